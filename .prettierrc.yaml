@@ -1,0 +1,4 @@
+printWidth: 100
+singleQuote: true
+semi: false
+trailingComma: none

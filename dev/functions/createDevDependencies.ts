@@ -1,0 +1,37 @@
+import { getApps, initializeApp } from 'firebase-admin/app'
+import { getAuth } from 'firebase-admin/auth'
+import { getFirestore } from 'firebase-admin/firestore'
+
+import { LOOPBACK_HOST, MEDIA_BUCKET, PORTS, PROJECT_ID } from '@dev/environment'
+import { createS3ObjectStore } from '@functions/adapters/s3ObjectStore'
+import type { ServerDependencies } from '@functions/common/dependencies'
+
+/** Points the Admin SDK at the emulators and keeps it from probing the cloud metadata address. */
+function configureEmulatorEnvironment(): void {
+  process.env.METADATA_SERVER_DETECTION = 'none'
+  delete process.env.K_SERVICE
+  process.env.GCLOUD_PROJECT = PROJECT_ID
+  process.env.FIRESTORE_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.firestore}`
+  process.env.FIREBASE_AUTH_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.auth}`
+}
+
+export function createDevDependencies(): ServerDependencies {
+  configureEmulatorEnvironment()
+  const app =
+    getApps().find(({ name }) => name === '[DEFAULT]') ??
+    initializeApp({
+      projectId: PROJECT_ID,
+      serviceAccountId: `emulator@${PROJECT_ID}.iam.gserviceaccount.com`
+    })
+  return {
+    auth: getAuth(app),
+    firestore: getFirestore(app),
+    objectStore: createS3ObjectStore(() => ({
+      bucketUrl: `http://${process.env.DEV_HOST ?? LOOPBACK_HOST}:${PORTS.media}/${MEDIA_BUCKET}`,
+      region: 'us-east-1',
+      accessKeyId: 'dev',
+      secretAccessKey: 'dev'
+    })),
+    getNowMs: Date.now
+  }
+}

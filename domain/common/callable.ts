@@ -1,0 +1,21 @@
+import type Joi from 'joi'
+
+import type { Role } from '@domain/team/types'
+
+/**
+ * `signedIn` admits any authenticated user and `member` any active member of an organisation.
+ * A role list admits active members who hold at least one of the roles.
+ */
+export type CallableAccess = 'signedIn' | MemberAccess
+export type MemberAccess = 'member' | readonly Role[]
+
+/** The contract of one callable function, shared by the app and the server. */
+export interface CallableDefinition<Request, Response, Access = MemberAccess> {
+  name: string
+  access: Access
+  requestSchema: Joi.ObjectSchema<Request>
+  /** Never set; it carries `Response` for type inference. */
+  responseType?: Response
+}
+
+export type EmptyObject = Record<string, never>

@@ -1,0 +1,1 @@
+export type EquipmentErrorCode = 'equipment.duplicate_tag_code'

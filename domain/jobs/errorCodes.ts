@@ -1,0 +1,1 @@
+export type JobErrorCode = 'jobs.already_taken'

@@ -1,0 +1,1 @@
+export type MediaErrorCode = 'media.photo_too_large'

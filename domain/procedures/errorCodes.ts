@@ -1,0 +1,1 @@
+export type ProcedureErrorCode = 'procedures.not_published'

@@ -1,0 +1,1 @@
+export type SpatialErrorCode = 'spatial.corrupt_map'

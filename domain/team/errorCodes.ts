@@ -1,0 +1,1 @@
+export type TeamErrorCode = 'team.invalid_invite_code'

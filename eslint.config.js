@@ -1,0 +1,84 @@
+const { defineConfig, globalIgnores } = require('eslint/config')
+const expoConfig = require('eslint-config-expo/flat')
+const globals = require('globals')
+const typescriptEslint = require('typescript-eslint')
+
+const TEST_FILES = ['**/__tests__/**', 'e2e/**', 'jest/**']
+
+/** Maps each layer to the other layers that it may import. */
+const ALLOWED_IMPORTS = {
+  'src/app': ['src/components', 'src/providers', 'src/lib', 'src/state', 'src/services', 'domain'],
+  'src/components': ['src/providers', 'src/lib', 'src/state', 'src/services', 'domain'],
+  'src/providers': ['src/lib', 'src/state', 'src/services', 'domain'],
+  'src/lib': ['src/state', 'src/services', 'domain'],
+  'src/state': ['domain'],
+  'src/services': ['domain'],
+  'src/adapters': ['src/lib', 'src/services', 'domain'],
+  'functions/src': ['domain'],
+  domain: []
+}
+
+function getImportPatterns(layer) {
+  const alias = layer.startsWith('src/') ? layer.replace('src/', '@/') : `@${layer.split('/')[0]}`
+  return [`${alias}/**`, `../**/${layer.replace('src/', '')}/**`]
+}
+
+function createLayerConfig([layer, allowedLayers]) {
+  const forbiddenLayers = [...Object.keys(ALLOWED_IMPORTS), 'dev'].filter(
+    (otherLayer) => otherLayer !== layer && !allowedLayers.includes(otherLayer)
+  )
+  const patterns = forbiddenLayers.map((forbiddenLayer) => ({
+    group: getImportPatterns(forbiddenLayer),
+    message: `${layer} must not import ${forbiddenLayer}.`
+  }))
+  if (layer === 'domain') {
+    patterns.push({
+      regex: '^@?(react|expo|firebase)',
+      message: 'domain has no framework imports.'
+    })
+  }
+  const paths = [{ name: '@hugeicons/core-free-icons', message: 'Import each icon by its path.' }]
+  return {
+    files: [`${layer}/**`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns, paths }] }
+  }
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'dev/.data', 'ios', 'android', 'test-results']),
+  expoConfig,
+  {
+    settings: { 'import/ignore': ['node_modules'], 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The compiler reports these.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error'
+    }
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...typescriptEslint.configs.recommended.at(-1).rules,
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true }
+      ]
+    }
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error'
+    }
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  ...Object.entries(ALLOWED_IMPORTS).map(createLayerConfig)
+])

@@ -1,0 +1,94 @@
+import {
+  type CallableFunction,
+  type CallableRequest,
+  type FunctionsErrorCode,
+  HttpsError,
+  onCall
+} from 'firebase-functions/v2/https'
+
+import type { CallableDefinition, MemberAccess } from '@domain/common/callable'
+import { DomainError, type ErrorCode } from '@domain/common/errors'
+import { parseInput } from '@domain/common/schemas'
+import { hasAnyRole } from '@domain/team/roles'
+import type { User } from '@domain/team/types'
+
+import type { ServerDependencies } from './dependencies'
+import { getCollection } from './documents'
+
+export interface SignedInContext extends ServerDependencies {
+  userId: string
+  email: string
+}
+
+export interface MemberContext extends ServerDependencies {
+  caller: User
+}
+
+export type Callable<Request, Response> = CallableFunction<Request, Promise<Response>>
+
+const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  'common.unauthenticated': 'unauthenticated',
+  'common.permission_denied': 'permission-denied',
+  'common.invalid_request': 'invalid-argument',
+  'common.not_found': 'not-found',
+  'common.id_conflict': 'already-exists'
+}
+
+function createAuthenticatedCallable<Request, Response>(
+  dependencies: ServerDependencies,
+  handleRequest: (input: unknown, context: SignedInContext) => Promise<Response>
+): Callable<Request, Response> {
+  return onCall(async ({ auth, data }: CallableRequest<Request>) => {
+    try {
+      if (!auth) throw new DomainError('common.unauthenticated', 'The request has no ID token')
+      const email = auth.token.email ?? ''
+      return await handleRequest(data, { ...dependencies, userId: auth.uid, email })
+    } catch (error) {
+      if (!(error instanceof DomainError)) throw error
+      const { code, message, params } = error
+      throw new HttpsError(HTTPS_ERROR_CODES[code] ?? 'failed-precondition', message, {
+        code,
+        params
+      })
+    }
+  })
+}
+
+/** Reads the `users` document and not the token's claims, so that deactivation is immediate. */
+async function authorizeMember(context: SignedInContext, access: MemberAccess): Promise<User> {
+  const { firestore, userId } = context
+  const caller = (await getCollection<User>(firestore, 'users').doc(userId).get()).data()
+  if (!caller?.active) {
+    throw new DomainError('common.permission_denied', `User ${userId} is not an active member`)
+  }
+  if (access !== 'member' && !hasAnyRole(caller, access)) {
+    throw new DomainError(
+      'common.permission_denied',
+      `User ${userId} has none of the roles ${access.join(', ')}`
+    )
+  }
+  return caller
+}
+
+/** Creates a callable that checks membership, roles and the request before `handleRequest` runs. */
+export function createCallable<Request, Response>(
+  dependencies: ServerDependencies,
+  definition: CallableDefinition<Request, Response>,
+  handleRequest: (request: Request, context: MemberContext) => Promise<NoInfer<Response>>
+): Callable<Request, Response> {
+  return createAuthenticatedCallable(dependencies, async (input, context) => {
+    const caller = await authorizeMember(context, definition.access)
+    return handleRequest(parseInput(definition.requestSchema, input), { ...dependencies, caller })
+  })
+}
+
+/** Creates a callable for users who need not belong to an organisation. */
+export function createSignedInCallable<Request, Response>(
+  dependencies: ServerDependencies,
+  definition: CallableDefinition<Request, Response, 'signedIn'>,
+  handleRequest: (request: Request, context: SignedInContext) => Promise<NoInfer<Response>>
+): Callable<Request, Response> {
+  return createAuthenticatedCallable(dependencies, (input, context) =>
+    handleRequest(parseInput(definition.requestSchema, input), context)
+  )
+}

@@ -1,0 +1,6 @@
+import type { ServerDependencies } from '@functions/common/dependencies'
+import type { FunctionGroup } from '@functions/common/functionGroup'
+
+export function createEquipmentFunctions(_dependencies: ServerDependencies): FunctionGroup {
+  return {}
+}

@@ -1,0 +1,29 @@
+import { createContext, use } from 'react'
+
+import type { ArService } from './arCamera'
+import type { Backend } from './backend'
+import type { DocumentExporter } from './documentExporter'
+import type { FileStore } from './fileStore'
+import type { MediaCapture } from './mediaCapture'
+import type { MediaStore } from './mediaStore'
+import type { PermissionService } from './permissionService'
+import type { TagScanner } from './tagScanner'
+
+/** The hardware and outside systems that an entry point passes to the app. */
+export interface Services extends Backend {
+  ar: ArService
+  TagScanner: TagScanner
+  documentExporter: DocumentExporter
+  fileStore: FileStore
+  mediaCapture: MediaCapture
+  mediaStore: MediaStore
+  permissions: PermissionService
+}
+
+export const ServicesContext = createContext<Services | null>(null)
+
+export function useServices(): Services {
+  const services = use(ServicesContext)
+  if (!services) throw new Error('useServices requires a ServicesContext provider')
+  return services
+}
