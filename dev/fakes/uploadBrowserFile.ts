@@ -1,0 +1,32 @@
+import { fetchBlob } from './fetchBlob'
+
+interface UploadRequest {
+  url: string
+  headers: Record<string, string>
+  fileUri: string
+  onProgress?: (fraction: number) => void
+}
+
+/** Uses XMLHttpRequest, because `fetch` does not report upload progress. */
+export async function uploadBrowserFile({
+  url,
+  headers,
+  fileUri,
+  onProgress
+}: UploadRequest): Promise<{ status: number }> {
+  const body = await fetchBlob(fileUri)
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest()
+    request.open('PUT', url)
+    for (const [name, value] of Object.entries(headers)) {
+      // The browser sets Content-Length itself and logs an error if a script does.
+      if (name.toLowerCase() !== 'content-length') request.setRequestHeader(name, value)
+    }
+    request.upload.onprogress = ({ loaded, total }) => onProgress?.(loaded / total)
+    request.onloadend = () => {
+      if (request.status === 0) reject(new TypeError(`PUT ${url} received no response`))
+      else resolve({ status: request.status })
+    }
+    request.send(body)
+  })
+}
