@@ -31,11 +31,22 @@ export interface Step {
   warning: WarningLevel
   /** In the tag frame. */
   anchor: Point3 | null
+  /** False only while `anchor` is a suggestion that was copied from other equipment. */
+  isAnchorConfirmed: boolean
   /** The close-up taken when the anchor was placed in live AR. */
   keyframe: Keyframe | null
   mediaKeys: string[]
   evidenceRequired: EvidenceRequirement
   reading: ReadingRequirement | null
+}
+
+export type StepText = Pick<Step, 'title' | 'body'>
+
+/** The content that an author edits. `steps` is sorted by `order`. */
+export interface ProcedureDraft {
+  title: string
+  prerequisites: Prerequisites
+  steps: Step[]
 }
 
 /** The `procedures/{procedureId}/steps` document. */

@@ -1,0 +1,62 @@
+import type { EmptyObject } from '@domain/common/callable'
+import { DomainError } from '@domain/common/errors'
+import { createSearchPrefixes } from '@domain/common/search'
+import type { DuplicateProcedureRequest } from '@domain/procedures/callables'
+import type { Step } from '@domain/procedures/types'
+import type { MemberContext } from '@functions/common/createCallable'
+import { findExistingDocument, requireDocument } from '@functions/common/documents'
+import { getEquipmentCollection } from '@functions/equipment/references'
+
+import { readDraft } from './readDraft'
+import { getProcedureReference, getStepsCollection } from './references'
+
+/** The other equipment's tag may be mounted elsewhere, and the close-up shows the wrong machine. */
+function convertAnchorToSuggestion(step: Step): Step {
+  return { ...step, isAnchorConfirmed: step.anchor === null, keyframe: null }
+}
+
+/** Copies the working draft of the source into a new, unpublished procedure of the caller. */
+export function duplicateProcedure(
+  { sourceProcedureId, procedureId, equipmentId, title }: DuplicateProcedureRequest,
+  { firestore, caller, getNowMs }: MemberContext
+): Promise<EmptyObject> {
+  const { orgId } = caller
+  const sourceReference = getProcedureReference(firestore, sourceProcedureId)
+  const copyReference = getProcedureReference(firestore, procedureId)
+  const equipmentReference = getEquipmentCollection(firestore).doc(equipmentId)
+
+  return firestore.runTransaction(async (transaction) => {
+    const existingCopy = findExistingDocument(await transaction.get(copyReference), orgId)
+    if (existingCopy?.authorId === caller.id) return {}
+    if (existingCopy) {
+      throw new DomainError('common.id_conflict', `procedureId (${procedureId}) is in use`)
+    }
+    const source = requireDocument(await transaction.get(sourceReference), orgId)
+    requireDocument(await transaction.get(equipmentReference), orgId)
+    const { prerequisites, steps } = await readDraft(transaction, firestore, source)
+
+    transaction.create(copyReference, {
+      id: procedureId,
+      orgId,
+      equipmentId,
+      authorId: caller.id,
+      title,
+      prerequisites,
+      stepCount: steps.length,
+      status: 'draft',
+      version: 0,
+      draftRevision: 1,
+      publishedDraftRevision: null,
+      saveId: procedureId,
+      searchPrefixes: createSearchPrefixes([title]),
+      updatedAt: getNowMs()
+    })
+    const copiedSteps =
+      equipmentId === source.equipmentId ? steps : steps.map(convertAnchorToSuggestion)
+    for (const step of copiedSteps) {
+      const stepReference = getStepsCollection(firestore, procedureId).doc()
+      transaction.create(stepReference, { ...step, id: stepReference.id, orgId, procedureId })
+    }
+    return {}
+  })
+}

@@ -1,0 +1,123 @@
+import type { Transaction } from 'firebase-admin/firestore'
+
+import { DomainError } from '@domain/common/errors'
+import { parseInput } from '@domain/common/schemas'
+import { getMediaDocumentId } from '@domain/media/mediaKey'
+import type { MediaDocument } from '@domain/media/types'
+import type {
+  PublishProcedureRequest,
+  PublishProcedureResponse
+} from '@domain/procedures/callables'
+import { listProcedureMediaKeys } from '@domain/procedures/draft'
+import { findPublishProblems } from '@domain/procedures/findPublishProblems'
+import {
+  prerequisitesSchema,
+  procedureTitleSchema,
+  publishedStepSchema
+} from '@domain/procedures/schemas'
+import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
+import type { MemberContext } from '@functions/common/createCallable'
+import { getCollection, requireDocument } from '@functions/common/documents'
+import { getEquipmentCollection } from '@functions/equipment/references'
+
+import { assertAuthor } from './assertAuthor'
+import { readDraft } from './readDraft'
+import { getProcedureReference, getProcedureVersionReference } from './references'
+
+function assertCurrentDraft(
+  { id, status, draftRevision }: Procedure,
+  expectedRevision: number
+): void {
+  if (status === 'archived') {
+    throw new DomainError('procedures.archived', `Procedure ${id} is archived`)
+  }
+  if (draftRevision !== expectedRevision) {
+    throw new DomainError(
+      'procedures.draft_changed',
+      `expectedDraftRevision (${expectedRevision}) differs from draftRevision (${draftRevision})`
+    )
+  }
+}
+
+function assertPublishable(draft: ProcedureDraft): void {
+  const [problem] = findPublishProblems(draft)
+  if (!problem) return
+  const { code, params, stepId } = problem
+  throw new DomainError(code, `The draft is invalid: ${code} (stepId ${stepId})`, params)
+}
+
+async function requireSpatialMapId(
+  transaction: Transaction,
+  equipmentId: string,
+  { firestore, caller }: MemberContext
+): Promise<string> {
+  const snapshot = await transaction.get(getEquipmentCollection(firestore).doc(equipmentId))
+  const { spatialMapId } = requireDocument(snapshot, caller.orgId)
+  if (!spatialMapId) {
+    throw new DomainError('procedures.equipment_not_mapped', `Equipment ${equipmentId} has no map`)
+  }
+  return spatialMapId
+}
+
+async function assertUploadsConfirmed(
+  transaction: Transaction,
+  mediaKeys: string[],
+  { firestore, caller }: MemberContext
+): Promise<void> {
+  if (mediaKeys.length === 0) return
+  const media = getCollection<MediaDocument>(firestore, 'media')
+  const references = mediaKeys.map((key) => media.doc(getMediaDocumentId(key)))
+  const snapshots = await transaction.getAll(...references)
+  const pendingCount = snapshots.filter(
+    (snapshot) => snapshot.data()?.orgId !== caller.orgId
+  ).length
+  if (pendingCount > 0) {
+    const message = `${pendingCount} of ${mediaKeys.length} media keys have no confirmed upload`
+    throw new DomainError('procedures.uploads_pending', message, { pendingCount })
+  }
+}
+
+export function publishProcedure(
+  { procedureId, expectedDraftRevision, changeNote }: PublishProcedureRequest,
+  context: MemberContext
+): Promise<PublishProcedureResponse> {
+  const { firestore, caller, getNowMs } = context
+  const procedureReference = getProcedureReference(firestore, procedureId)
+
+  return firestore.runTransaction(async (transaction) => {
+    const procedure = requireDocument(await transaction.get(procedureReference), caller.orgId)
+    assertAuthor(procedure, caller.id)
+    if (procedure.publishedDraftRevision === expectedDraftRevision) {
+      return { version: procedure.version }
+    }
+    assertCurrentDraft(procedure, expectedDraftRevision)
+
+    const spatialMapId = await requireSpatialMapId(transaction, procedure.equipmentId, context)
+    const draft = await readDraft(transaction, firestore, procedure)
+    assertPublishable(draft)
+    await assertUploadsConfirmed(transaction, listProcedureMediaKeys(draft), context)
+
+    const version = procedure.version + 1
+    const publishedAt = getNowMs()
+    transaction.create(getProcedureVersionReference(firestore, procedureId, version), {
+      orgId: caller.orgId,
+      procedureId,
+      version,
+      equipmentId: procedure.equipmentId,
+      spatialMapId,
+      title: parseInput(procedureTitleSchema, draft.title),
+      prerequisites: parseInput(prerequisitesSchema, draft.prerequisites),
+      steps: draft.steps.map((step) => parseInput(publishedStepSchema, step)),
+      changeNote,
+      publishedBy: caller.id,
+      publishedAt
+    })
+    transaction.update(procedureReference, {
+      status: 'published',
+      version,
+      publishedDraftRevision: expectedDraftRevision,
+      updatedAt: publishedAt
+    })
+    return { version }
+  })
+}
