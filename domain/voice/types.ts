@@ -1,0 +1,70 @@
+import type { EvidenceRequirement, WarningLevel } from '@domain/procedures/types'
+
+/** The commands that have no parameter. */
+export const SIMPLE_COMMAND_TYPES = [
+  'nextStep',
+  'previousStep',
+  'placeAnchor',
+  'placeAtTag',
+  'recordNote',
+  'recordTitle',
+  'takePhoto',
+  'recordVideo',
+  'deleteStep',
+  'saveDraft',
+  'undo',
+  'redo',
+  'newProcedure',
+  'publish',
+  'nextPhoto',
+  'previousPhoto',
+  'zoomIn',
+  'zoomOut',
+  'recenter',
+  'nextPage',
+  'previousPage',
+  'confirm',
+  'cancel',
+  'goBack',
+  'exit',
+  'showHelp',
+  'stopListening',
+  'completeStep',
+  'skipStep',
+  'readAloud',
+  'recordReading',
+  'pauseJob',
+  'resumeJob',
+  'realign',
+  'signOff',
+  'reportProblem',
+  'getExpert',
+  'endCall'
+] as const
+type SimpleCommandType = (typeof SIMPLE_COMMAND_TYPES)[number]
+
+export type VoiceCommand =
+  | { type: SimpleCommandType }
+  | { type: 'goToStep'; order: number }
+  /** `itemNumber` starts at 1. */
+  | { type: 'selectItem'; itemNumber: number }
+  | { type: 'setWarning'; warning: WarningLevel }
+  | { type: 'setEvidence'; evidenceRequired: EvidenceRequirement }
+
+export type PhraseKey =
+  | SimpleCommandType
+  | 'goToStep'
+  | 'selectItem'
+  | `setWarning.${WarningLevel}`
+  | `setEvidence.${EvidenceRequirement}`
+
+export interface Vocabulary {
+  /** The first phrase is the label. A number follows those of `goToStep` and `selectItem`. */
+  phrases: Record<PhraseKey, [string, ...string[]]>
+  /** Maps a word that recognisers mishear to the word of a phrase. */
+  phraseHomophones: ReadonlyMap<string, string>
+  /** The values of number words and their homophones, without accents. */
+  numberWords: ReadonlyMap<string, number>
+  /** The word between the parts of a number, as in "one hundred and five". */
+  numberConjunction: string
+}
