@@ -6,6 +6,8 @@ import { LOOPBACK_HOST, MEDIA_BUCKET, PORTS, PROJECT_ID } from '@dev/environment
 import { createS3ObjectStore } from '@functions/adapters/s3ObjectStore'
 import type { ServerDependencies } from '@functions/common/dependencies'
 
+import { createFakePushSender } from './fakePushSender'
+
 /** Points the Admin SDK at the emulators and keeps it from probing the cloud metadata address. */
 function configureEmulatorEnvironment(): void {
   process.env.METADATA_SERVER_DETECTION = 'none'
@@ -23,15 +25,17 @@ export function createDevDependencies(): ServerDependencies {
       projectId: PROJECT_ID,
       serviceAccountId: `emulator@${PROJECT_ID}.iam.gserviceaccount.com`
     })
+  const firestore = getFirestore(app)
   return {
     auth: getAuth(app),
-    firestore: getFirestore(app),
+    firestore,
     objectStore: createS3ObjectStore(() => ({
       bucketUrl: `http://${process.env.DEV_HOST ?? LOOPBACK_HOST}:${PORTS.media}/${MEDIA_BUCKET}`,
       region: 'us-east-1',
       accessKeyId: 'dev',
       secretAccessKey: 'dev'
     })),
+    pushSender: createFakePushSender(firestore),
     getNowMs: Date.now
   }
 }

@@ -1,4 +1,5 @@
 import type { EquipmentErrorCode } from '@domain/equipment/errorCodes'
+import type { HandoffErrorCode } from '@domain/handoffs/errorCodes'
 import type { JobErrorCode } from '@domain/jobs/errorCodes'
 import type { MediaErrorCode } from '@domain/media/errorCodes'
 import type { ProcedureErrorCode } from '@domain/procedures/errorCodes'
@@ -12,11 +13,14 @@ type CommonErrorCode =
   | 'common.not_found'
   | 'common.id_conflict'
   | 'common.unreachable'
+  | 'common.storage_failed'
+  | 'common.unexpected'
 
 /** Each code is also the key of its user-facing text in the `errors` translation namespace. */
 export type ErrorCode =
   | CommonErrorCode
   | EquipmentErrorCode
+  | HandoffErrorCode
   | JobErrorCode
   | MediaErrorCode
   | ProcedureErrorCode

@@ -1,18 +1,22 @@
 import type { ServerDependencies } from './common/dependencies'
 import type { FunctionGroup } from './common/functionGroup'
 import { createEquipmentFunctions } from './equipment/createEquipmentFunctions'
+import { createHandoffFunctions } from './handoffs/createHandoffFunctions'
 import { createJobFunctions } from './jobs/createJobFunctions'
 import { createMediaFunctions } from './media/createMediaFunctions'
 import { createProcedureFunctions } from './procedures/createProcedureFunctions'
+import { createPushFunctions } from './push/createPushFunctions'
 import { createSpatialFunctions } from './spatial/createSpatialFunctions'
 import { createTeamFunctions } from './team/createTeamFunctions'
 
 export function createFunctions(dependencies: ServerDependencies): FunctionGroup {
   return {
     ...createEquipmentFunctions(dependencies),
+    ...createHandoffFunctions(dependencies),
     ...createJobFunctions(dependencies),
     ...createMediaFunctions(dependencies),
     ...createProcedureFunctions(dependencies),
+    ...createPushFunctions(dependencies),
     ...createSpatialFunctions(dependencies),
     ...createTeamFunctions(dependencies)
   }

@@ -1,6 +1,47 @@
+import {
+  acceptJobCallable,
+  assignJobCallable,
+  cancelJobCallable,
+  createJobCallable,
+  dismissJobAttentionCallable,
+  reassignStepsCallable,
+  submitJobEventsCallable,
+  updateJobCallable
+} from '@domain/jobs/callables'
+import { createCallable } from '@functions/common/createCallable'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import type { FunctionGroup } from '@functions/common/functionGroup'
 
-export function createJobFunctions(_dependencies: ServerDependencies): FunctionGroup {
-  return {}
+import { createJob } from './createJob'
+import { dismissJobAttention } from './dismissJobAttention'
+import { commitAction } from './jobActions'
+import { submitJobEvents } from './submitJobEvents'
+import { updateJob } from './updateJob'
+
+export function createJobFunctions(dependencies: ServerDependencies): FunctionGroup {
+  return {
+    createJob: createCallable(dependencies, createJobCallable, createJob),
+    updateJob: createCallable(dependencies, updateJobCallable, updateJob),
+    acceptJob: createCallable(dependencies, acceptJobCallable, ({ jobId }, context) =>
+      commitAction(context, jobId, { type: 'jobAccepted' })
+    ),
+    assignJob: createCallable(dependencies, assignJobCallable, ({ jobId, assigneeId }, context) =>
+      commitAction(context, jobId, { type: 'jobAssigned', assigneeId })
+    ),
+    reassignSteps: createCallable(
+      dependencies,
+      reassignStepsCallable,
+      ({ jobId, stepIds, assigneeId }, context) =>
+        commitAction(context, jobId, { type: 'stepsReassigned', stepIds, assigneeId })
+    ),
+    cancelJob: createCallable(dependencies, cancelJobCallable, ({ jobId, reason }, context) =>
+      commitAction(context, jobId, { type: 'jobCancelled', reason })
+    ),
+    dismissJobAttention: createCallable(
+      dependencies,
+      dismissJobAttentionCallable,
+      dismissJobAttention
+    ),
+    submitJobEvents: createCallable(dependencies, submitJobEventsCallable, submitJobEvents)
+  }
 }

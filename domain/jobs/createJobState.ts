@@ -1,0 +1,46 @@
+import type { Step } from '@domain/procedures/types'
+
+import type { Job, JobState, StepState } from './types'
+
+function createStepState(step: Step): StepState {
+  return {
+    stepId: step.id,
+    order: step.order,
+    title: step.title,
+    warning: step.warning,
+    evidenceRequired: step.evidenceRequired,
+    reading: step.reading,
+    holderId: null,
+    status: 'pending',
+    startedAt: null,
+    doneAt: null,
+    doneBy: null,
+    skipReason: null,
+    readingValue: null,
+    evidenceCounts: { photo: 0, video: 0, note: 0 },
+    isOutOfOrder: false,
+    lastReopening: null
+  }
+}
+
+export function createJobState(
+  job: Pick<Job, 'id' | 'orgId' | 'createdBy' | 'createdAt'>,
+  steps: Step[]
+): JobState {
+  return {
+    jobId: job.id,
+    orgId: job.orgId,
+    createdAt: job.createdAt,
+    revision: 0,
+    status: 'open',
+    lastStatusChange: { actorId: job.createdBy, revision: 0, occurredAt: job.createdAt },
+    workedMs: 0,
+    startedAt: null,
+    cancelReason: null,
+    assigneeIds: [],
+    steps: steps.map(createStepState),
+    offers: [],
+    stepChangeRevisions: {},
+    log: { entryCount: 0, lastOccurredAt: {}, lastWorkEventIds: {} }
+  }
+}

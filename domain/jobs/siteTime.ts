@@ -1,0 +1,46 @@
+import { tzOffset } from '@date-fns/tz'
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants'
+import Joi from 'joi'
+
+const SITE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm'
+
+function parseAsUtc(siteTime: string): number {
+  return Date.parse(`${siteTime}:00Z`)
+}
+
+function formatAsUtc(timeMs: number): string {
+  return new Date(timeMs).toISOString().slice(0, SITE_TIME_FORMAT.length)
+}
+
+function getOffsetMs(timeZone: string, timeMs: number): number {
+  return tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute
+}
+
+/** A wall-clock time as `YYYY-MM-DDTHH:mm`. The round trip rejects dates such as 30 February. */
+export const siteTimeSchema = Joi.string()
+  .pattern(/^2\d{3}-\d\d-\d\dT\d\d:\d\d$/, SITE_TIME_FORMAT)
+  .custom((siteTime: string, helpers) => {
+    const timeMs = parseAsUtc(siteTime)
+    const isValid = !Number.isNaN(timeMs) && formatAsUtc(timeMs) === siteTime
+    return isValid ? siteTime : helpers.error('any.invalid')
+  })
+
+/** Returns the wall-clock time in `timeZone` at `timeMs`, as `YYYY-MM-DDTHH:mm`. */
+export function formatSiteTime(timeMs: number, timeZone: string): string {
+  return formatAsUtc(timeMs + getOffsetMs(timeZone, timeMs))
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `siteTime`, whatever the host's zone is.
+ * At a daylight-saving change, a repeated time is its first occurrence and a skipped time moves
+ * forward by the gap.
+ */
+export function parseSiteTime(siteTime: string, timeZone: string): number {
+  const utcMs = parseAsUtc(siteTime)
+  const withEarlierOffset = utcMs - getOffsetMs(timeZone, utcMs - millisecondsInDay)
+  const withLaterOffset = utcMs - getOffsetMs(timeZone, utcMs + millisecondsInDay)
+  const exactMatch = [withEarlierOffset, withLaterOffset].find(
+    (timeMs) => formatSiteTime(timeMs, timeZone) === siteTime
+  )
+  return exactMatch ?? withEarlierOffset
+}

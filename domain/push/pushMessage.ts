@@ -1,0 +1,71 @@
+import Joi from 'joi'
+
+import { idSchema, VALIDATION_OPTIONS } from '@domain/common/schemas'
+import type { Language, User } from '@domain/team/types'
+
+import {
+  PUSH_SCREENS,
+  type PushData,
+  type PushKind,
+  type PushMessage,
+  type PushNotification
+} from './types'
+
+/** The title names the job, and the body says what happened to it. */
+const BODY_TEXTS: Record<Language, Record<PushKind, (actorName: string) => string>> = {
+  en: {
+    handoff_offered: (name) => `${name} wants to hand steps to you.`,
+    handoff_accepted: (name) => `${name} accepted your hand-off.`,
+    handoff_declined: (name) => `${name} declined your hand-off. The steps are still yours.`,
+    handoff_withdrawn: () => 'The hand-off offer was withdrawn.',
+    handoff_expired: () => 'Your hand-off expired. The steps are still yours.',
+    handoff_ended: () => 'The hand-off offer ended because the job changed.',
+    job_assigned: (name) => `${name} assigned this job to you.`,
+    job_urgent: () => 'This job is urgent.',
+    job_cancelled: (name) => `${name} cancelled this job.`,
+    steps_assigned: (name) => `${name} assigned steps to you.`,
+    steps_removed: (name) => `${name} reassigned steps that you held.`,
+    problem_reported: (name) => `${name} reported a problem.`,
+    work_not_applied: (name) => `Work by ${name} was not applied. It is kept in the job history.`
+  },
+  es: {
+    handoff_offered: (name) => `${name} quiere traspasarte pasos.`,
+    handoff_accepted: (name) => `${name} ha aceptado tu traspaso.`,
+    handoff_declined: (name) => `${name} ha rechazado tu traspaso. Los pasos siguen siendo tuyos.`,
+    handoff_withdrawn: () => 'Se ha retirado la oferta de traspaso.',
+    handoff_expired: () => 'Tu traspaso ha caducado. Los pasos siguen siendo tuyos.',
+    handoff_ended: () => 'La oferta de traspaso ha terminado porque el trabajo ha cambiado.',
+    job_assigned: (name) => `${name} te ha asignado este trabajo.`,
+    job_urgent: () => 'Este trabajo es urgente.',
+    job_cancelled: (name) => `${name} ha cancelado este trabajo.`,
+    steps_assigned: (name) => `${name} te ha asignado pasos.`,
+    steps_removed: (name) => `${name} ha reasignado pasos que tenías.`,
+    problem_reported: (name) => `${name} ha informado de un problema.`,
+    work_not_applied: (name) =>
+      `No se ha aplicado lo que registró ${name}. Se conserva en el historial.`
+  }
+}
+
+const pushDataSchema = Joi.object<PushData>({
+  kind: Joi.valid(...Object.keys(BODY_TEXTS.en)),
+  screen: Joi.valid(...PUSH_SCREENS),
+  jobId: idSchema,
+  recipientId: idSchema
+}).prefs({ stripUnknown: true })
+
+export function createPushMessage(
+  { kind, params, target }: PushNotification,
+  recipient: Pick<User, 'id' | 'language'>
+): PushMessage {
+  return {
+    title: params.jobLabel,
+    body: BODY_TEXTS[recipient.language][kind](params.actorName),
+    data: { ...target, kind, recipientId: recipient.id }
+  }
+}
+
+/** Ignores the keys that the operating system adds. Returns null for an unknown payload. */
+export function parsePushData(payload: unknown): PushData | null {
+  const result = pushDataSchema.validate(payload, VALIDATION_OPTIONS)
+  return result.error ? null : result.value
+}

@@ -1,0 +1,22 @@
+import { initializeApp } from 'firebase-admin/app'
+import { getAuth } from 'firebase-admin/auth'
+import { getFirestore } from 'firebase-admin/firestore'
+import { setGlobalOptions } from 'firebase-functions/v2/options'
+
+import { createGorushPushSender } from './adapters/gorushPushSender'
+import { createS3ObjectStore } from './adapters/s3ObjectStore'
+import { createFunctions } from './createFunctions'
+import { GLOBAL_OPTIONS, readGorushConfig, readS3Config } from './settings'
+
+setGlobalOptions(GLOBAL_OPTIONS)
+
+const app = initializeApp()
+const firestore = getFirestore(app)
+
+module.exports = createFunctions({
+  auth: getAuth(app),
+  firestore,
+  objectStore: createS3ObjectStore(readS3Config),
+  pushSender: createGorushPushSender(firestore, readGorushConfig),
+  getNowMs: Date.now
+})
