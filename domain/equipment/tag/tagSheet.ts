@@ -34,12 +34,13 @@ body { width: ${TAG_SIZE_MM}mm; margin: 0 auto; padding-top: 12mm; color: #000;
   font: 3.4mm/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   -webkit-text-size-adjust: none }
 img { display: block; width: ${TAG_SIZE_MM}mm; height: ${TAG_SIZE_MM}mm; image-rendering: pixelated }
-header { display: flex; align-items: center; gap: 6mm; height: 32mm; overflow: hidden;
+header { max-height: 29mm; padding: 3.5mm 0; overflow: hidden; text-align: center;
   overflow-wrap: anywhere; border-bottom: 0.3mm dashed #777 }
-h1 { flex: none; max-width: 50%; font: 700 9mm/1.1 Menlo, monospace }
-h2 { font-size: 4.6mm; line-height: 1.2 }
+h1 { font: 700 9mm/1.2 Menlo, monospace }
+h2 { font-size: 4.4mm; line-height: 1.3 }
+p { font-size: 3.2mm; line-height: 1.3 }
 h3 { font-size: inherit }
-figure { display: flex; align-items: center; gap: 8mm; margin: 5mm 0 3mm }
+figure { display: flex; align-items: center; gap: 8mm; margin: 4mm 0 2mm }
 svg { flex: none; overflow: visible }
 ul { padding-left: 4.5mm }`
 
