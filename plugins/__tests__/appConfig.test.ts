@@ -1,0 +1,88 @@
+import { execFileSync } from 'node:child_process'
+import path from 'node:path'
+
+function introspectConfig() {
+  const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    cwd: path.resolve(__dirname, '../..'),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    encoding: 'utf8'
+  })
+  return JSON.parse(output)._internal.modResults
+}
+
+const { ios, android } = introspectConfig()
+const { manifest } = android.manifest
+
+function listNames(elements = []) {
+  return elements.map((element) => element.$['android:name'])
+}
+
+describe('iOS', () => {
+  it.each([
+    'NSCameraUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+    'NSSpeechRecognitionUsageDescription'
+  ])('replaces the default text of %s', (key) => {
+    expect(ios.infoPlist[key]).toMatch(/^Stepmark .+\.$/)
+  })
+
+  it('declares no location permission or background mode', () => {
+    expect(Object.keys(ios.infoPlist).filter((key) => /Location|Background/.test(key))).toEqual([])
+  })
+
+  it('targets the iOS version that Viro requires', () => {
+    expect(ios.podfileProperties['ios.deploymentTarget']).toBe('17.6')
+  })
+})
+
+describe('Android', () => {
+  it('requests only the permissions that the app uses', () => {
+    const permissions = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove')
+
+    expect([...new Set(listNames(permissions))].sort()).toEqual([
+      'android.permission.CAMERA',
+      'android.permission.INTERNET',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE'
+    ])
+  })
+
+  it.each(['ACTIVITY_RECOGNITION', 'NFC'])('blocks %s, which a library declares', (name) => {
+    expect(manifest['uses-permission']).toContainEqual({
+      $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' }
+    })
+  })
+
+  it('can query the speech recognition service', () => {
+    const intents = manifest.queries.flatMap((query) => query.intent ?? [])
+
+    expect(intents.flatMap((intent) => listNames(intent.action))).toContain(
+      'android.speech.RecognitionService'
+    )
+  })
+
+  it('can query ARCore', () => {
+    expect(manifest.queries.flatMap((query) => listNames(query.package))).toContain(
+      'com.google.ar.core'
+    )
+  })
+
+  it('installs on devices without ARCore', () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'com.google.ar.core', 'android:value': 'optional' }
+    })
+  })
+
+  it('raises the AsyncStorage limit', () => {
+    expect(android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '200'
+    })
+  })
+})
