@@ -1,0 +1,24 @@
+import { expoPermissionService } from '@/adapters/expoPermissionService'
+
+jest.mock('expo-camera', () => ({
+  Camera: {
+    getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+    requestCameraPermissionsAsync: async () => ({ status: 'denied', canAskAgain: false }),
+    getMicrophonePermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
+    requestMicrophonePermissionsAsync: async () => ({ status: 'granted', canAskAgain: true })
+  }
+}))
+
+it.each([
+  ['camera', 'undetermined'],
+  ['microphone', 'denied']
+])('returns the current status of the %s permission', async (name, expectedStatus) => {
+  expect(await expoPermissionService.getStatus(name)).toBe(expectedStatus)
+})
+
+it.each([
+  ['camera', 'denied'],
+  ['microphone', 'granted']
+])('returns the answer to the %s prompt', async (name, expectedStatus) => {
+  expect(await expoPermissionService.requestPermission(name)).toBe(expectedStatus)
+})

@@ -1,0 +1,72 @@
+import { ViroPolygon, ViroText } from '@reactvision/react-viro'
+import { memo, type ReactElement } from 'react'
+
+import { MARKER_LABEL_COLOR } from '@/lib/theme/tokens'
+import type { Marker } from '@domain/spatial/types'
+
+import { OUTLINE_MATERIAL } from './markerMaterials'
+import { getMarkerShape, MARKER_SYMBOLS, RING, TICK } from './markerShapes'
+
+interface MarkerGraphicProps extends Pick<Marker, 'label' | 'variant'> {
+  /** A marker covers those with a lower value. */
+  zIndex: number
+}
+
+const LAYER_COUNT = 3
+const LABEL_OFFSET_X = -5.5
+const SYMBOL_OFFSET_X = 8.5
+
+/** Viro rasterises glyphs at `fontSize` and draws one font point as 0.01 units. */
+const RASTER_FONT_SIZE = 64
+const UNITS_PER_FONT_POINT = 0.01
+
+const LABEL_STYLE = {
+  color: MARKER_LABEL_COLOR,
+  fontSize: RASTER_FONT_SIZE,
+  fontWeight: '700',
+  textAlign: 'center',
+  textAlignVertical: 'center'
+} as const
+
+/** Every variant has the same children, because inserting one between siblings can crash iOS. */
+export const MarkerGraphic = memo(function MarkerGraphic({
+  label,
+  variant,
+  zIndex
+}: MarkerGraphicProps): ReactElement {
+  const { body, outline, discRadius, discCenterY } = getMarkerShape(variant)
+  const symbol = MARKER_SYMBOLS[variant]
+  const glyphCount = label.length + (symbol ? 1 : 0)
+  const fontSize = discRadius * Math.min(1, 2.3 / glyphCount)
+  const labelScale = fontSize / (RASTER_FONT_SIZE * UNITS_PER_FONT_POINT)
+  const baseOrder = zIndex * LAYER_COUNT
+
+  return (
+    <>
+      <ViroPolygon {...outline} materials={OUTLINE_MATERIAL} renderingOrder={baseOrder + 1} />
+      <ViroPolygon {...body} materials={variant} renderingOrder={baseOrder + 2} />
+      <ViroPolygon
+        {...RING}
+        visible={variant === 'current'}
+        materials={variant}
+        renderingOrder={baseOrder + 2}
+      />
+      <ViroPolygon
+        {...(symbol ?? TICK)}
+        visible={symbol !== undefined}
+        position={[SYMBOL_OFFSET_X, discCenterY, 0]}
+        materials={OUTLINE_MATERIAL}
+        renderingOrder={baseOrder + 3}
+      />
+      <ViroText
+        text={label}
+        style={LABEL_STYLE}
+        textClipMode="None"
+        textLineBreakMode="None"
+        position={[symbol ? LABEL_OFFSET_X : 0, discCenterY, 0]}
+        scale={[labelScale, labelScale, labelScale]}
+        renderingOrder={baseOrder + 3}
+      />
+    </>
+  )
+})

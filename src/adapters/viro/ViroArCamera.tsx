@@ -1,0 +1,60 @@
+import { ViroARSceneNavigator } from '@reactvision/react-viro'
+import { useCallback, useEffect, useImperativeHandle, useState, type ReactElement } from 'react'
+import { Platform, StyleSheet, View, type LayoutChangeEvent } from 'react-native'
+
+import type { ArCameraProps } from '@/services/arCamera'
+
+import { ArScene, ArSceneContext } from './ArScene'
+import { createArSession, type ArSession } from './arSession'
+import { capturePhoto } from './capturePhoto'
+import { registerMarkerMaterials } from './markerMaterials'
+import { performHitTest } from './performHitTest'
+import { trackFieldOfView } from './trackFieldOfView'
+
+const INITIAL_SCENE = { scene: ArScene }
+
+/** Materials must exist before the first commit, which is earlier than any effect. */
+function startArSession(): ArSession {
+  registerMarkerMaterials()
+  return createArSession()
+}
+
+export function ViroArCamera({ ref, ...sceneProps }: ArCameraProps): ReactElement {
+  const [session] = useState(startArSession)
+  useEffect(() => trackFieldOfView(session), [session])
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      performHitTest: (point) => performHitTest(session, point),
+      capturePhoto: () => capturePhoto(session)
+    }),
+    [session]
+  )
+
+  const setNavigator = useCallback(
+    (component: ViroARSceneNavigator | null) =>
+      session.setState({ navigator: component?.arSceneNavigator ?? null }),
+    [session]
+  )
+
+  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    session.setState({ viewSize: { width: layout.width, height: layout.height } })
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill} collapsable={false} onLayout={handleLayout}>
+      <ArSceneContext value={{ ...sceneProps, session }}>
+        <ViroARSceneNavigator
+          ref={setNavigator}
+          initialScene={INITIAL_SCENE}
+          provider="none"
+          autofocus
+          numberOfTrackedImages={1}
+          // Without LiDAR, depth on iOS needs a machine-learning model that the app does not ship.
+          depthEnabled={Platform.OS === 'android'}
+        />
+      </ArSceneContext>
+    </View>
+  )
+}
