@@ -29,8 +29,6 @@ interface ArSceneProps extends Omit<ArCameraProps, 'ref'> {
 /** The navigator captures its scene component once, so props reach the scene through a context. */
 export const ArSceneContext = createContext<ArSceneProps | null>(null)
 
-const POINT_CLOUD_OPTIONS = { maxPoints: 500 }
-
 export function ArScene(): ReactElement {
   const props = use(ArSceneContext)
   if (!props) throw new Error('ArScene requires an ArSceneContext provider')
@@ -79,9 +77,7 @@ export function ArScene(): ReactElement {
     <ViroARScene
       ref={setScene}
       toneMappingEnabled={false}
-      displayPointCloud={
-        props.isPointCloudVisible && !isCapturing ? POINT_CLOUD_OPTIONS : undefined
-      }
+      displayPointCloud={props.isPointCloudVisible && !isCapturing ? {} : undefined}
       onCameraTransformUpdate={handleCameraTransform}
       onCameraARHitTest={handleCenterHitTest}
       onTrackingUpdated={handleTrackingUpdate}

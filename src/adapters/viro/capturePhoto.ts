@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto'
+import { File, Paths } from 'expo-file-system'
 
 import { rejectAfterTimeout } from '@/lib/time/rejectAfterTimeout'
 import type { ArPhoto } from '@/services/arCamera'
@@ -36,5 +37,9 @@ async function takeScreenshot(state: ArSessionState): Promise<ArPhoto> {
     SCREENSHOT_TIMEOUT_MS
   )
   if (!result.success) throw new Error(`takeScreenshot returned errorCode ${result.errorCode}`)
-  return { ...view, ...toPixelSize(view), uri: `file://${result.url}` }
+
+  // Android writes to a permanent directory, and the system purges only the cache.
+  const file = new File(`file://${result.url}`)
+  await file.move(Paths.cache)
+  return { ...view, ...toPixelSize(view), uri: file.uri }
 }

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { File } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 import { PixelRatio } from 'react-native'
 
 import { renderTagPng } from '@domain/equipment/tag/tagPng'
@@ -173,6 +173,11 @@ describe('performHitTest', () => {
 })
 
 describe('capturePhoto', () => {
+  function writeScreenshot(url: string) {
+    new File(`file://${url}`).create({ intermediates: true })
+    return { success: true, url, errorCode: -1 }
+  }
+
   function getVisibility() {
     return {
       markers: screen.UNSAFE_getByType(ViroNode).props.visible,
@@ -183,12 +188,12 @@ describe('capturePhoto', () => {
   it.each([
     ['iOS', '/private/var/mobile/tmp/photo.png'],
     ['Android', '/storage/emulated/0/Android/data/app/files/photo.jpg']
-  ])('returns the %s path as a file URI with the camera view', async (_platform, url) => {
+  ])('returns the %s screenshot from the cache with its camera view', async (_platform, url) => {
     const { camera } = await renderArCamera()
-    nativeCalls.takeScreenshot.mockResolvedValue({ success: true, url, errorCode: -1 })
+    nativeCalls.takeScreenshot.mockResolvedValue(writeScreenshot(url))
 
     expect(await runToCompletion(camera.capturePhoto)).toMatchObject({
-      uri: `file://${url}`,
+      uri: new File(Paths.cache, Paths.basename(url)).uri,
       verticalFovDeg: expect.closeTo(90),
       height: 800 * PixelRatio.get()
     })
@@ -199,7 +204,7 @@ describe('capturePhoto', () => {
     let visibility
     nativeCalls.takeScreenshot.mockImplementation(async () => {
       visibility = getVisibility()
-      return { success: true, url: '/photo.png' }
+      return writeScreenshot('/tmp/scene.png')
     })
 
     await runToCompletion(camera.capturePhoto)
