@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { HANDOFF_TIMEOUT_MS } from '@domain/handoffs/offers'
 import { applyJobEvent } from '@domain/jobs/applyJobEvent'
+import { decideWorkBatch } from '@domain/jobs/decideWorkBatch'
 import { applyDecisionToJob, createJobRecord } from '@domain/jobs/jobDocument'
 import { createDraftFixture } from '@domain/procedures/__tests__/support/fixtures'
 
@@ -12,6 +13,7 @@ export const OPERATOR_ID = 'operator-a'
 export const TEAMMATE_ID = 'operator-b'
 export const CREATED_AT = Date.UTC(2027, 0, 4, 8)
 export const MINUTE_MS = 60_000
+export const RECEIVED_AT = CREATED_AT + 60 * MINUTE_MS
 
 const DEFAULT_PAYLOADS = {
   jobAssigned: { actorId: MANAGER_ID, assigneeId: OPERATOR_ID },
@@ -112,4 +114,15 @@ export function createJobRecordFixture({ steps = undefined, events = [] } = {}) 
 
 export function createStateFixture(options = {}) {
   return createJobRecordFixture(options).state
+}
+
+/** Returns null if `event` is applied or redundant. */
+export function getRejection(state, event) {
+  return applyJobEvent(state, event).rejectionReason ?? null
+}
+
+export function decideBatch(state, inputs, { callerId = OPERATOR_ID, loggedEntries = [] } = {}) {
+  const roles = [callerId === MANAGER_ID ? 'manager' : 'operator']
+  const caller = { id: callerId, orgId: ORG_ID, roles }
+  return decideWorkBatch({ state, inputs, loggedEntries, caller, receivedAt: RECEIVED_AT })
 }

@@ -10,7 +10,11 @@ import { getHandoffsCollection } from './references'
 /** The next run, a minute later, takes any remainder. */
 const MAX_OFFERS_PER_RUN = 200
 
-async function expireHandoff(dependencies: ServerDependencies, handoff: Handoff): Promise<void> {
+/** Does nothing if the offer has closed since `handoff` was read. */
+export async function expireHandoff(
+  dependencies: ServerDependencies,
+  handoff: Handoff
+): Promise<void> {
   await changeExistingJob(dependencies, handoff, (current, { nowMs }) => {
     const offer = current.state.offers.find(({ id }) => id === handoff.id)
     if (!offer) return current
