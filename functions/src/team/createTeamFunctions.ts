@@ -1,6 +1,52 @@
+import { onDocumentWritten } from 'firebase-functions/v2/firestore'
+
+import {
+  createInviteCallable,
+  createOrganisationCallable,
+  deleteAccountCallable,
+  joinOrganisationCallable,
+  replaceInviteCodeCallable,
+  revokeInviteCallable,
+  setUserActiveCallable,
+  setUserRolesCallable
+} from '@domain/team/callables'
+import type { User } from '@domain/team/types'
+import { createCallable, createSignedInCallable } from '@functions/common/createCallable'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import type { FunctionGroup } from '@functions/common/functionGroup'
 
-export function createTeamFunctions(_dependencies: ServerDependencies): FunctionGroup {
-  return {}
+import { createInvite } from './createInvite'
+import { createOrganisation } from './createOrganisation'
+import { deleteAccount } from './deleteAccount'
+import { handleUserWritten } from './handleUserWritten'
+import { joinOrganisation } from './joinOrganisation'
+import { replaceInviteCode } from './replaceInviteCode'
+import { revokeInvite } from './revokeInvite'
+import { setUserActive } from './setUserActive'
+import { setUserRoles } from './setUserRoles'
+
+export function createTeamFunctions(dependencies: ServerDependencies): FunctionGroup {
+  return {
+    createOrganisation: createSignedInCallable(
+      dependencies,
+      createOrganisationCallable,
+      createOrganisation
+    ),
+    joinOrganisation: createSignedInCallable(
+      dependencies,
+      joinOrganisationCallable,
+      joinOrganisation
+    ),
+    deleteAccount: createSignedInCallable(dependencies, deleteAccountCallable, deleteAccount),
+    createInvite: createCallable(dependencies, createInviteCallable, createInvite),
+    revokeInvite: createCallable(dependencies, revokeInviteCallable, revokeInvite),
+    replaceInviteCode: createCallable(dependencies, replaceInviteCodeCallable, replaceInviteCode),
+    setUserRoles: createCallable(dependencies, setUserRolesCallable, setUserRoles),
+    setUserActive: createCallable(dependencies, setUserActiveCallable, setUserActive),
+    handleUserWritten: onDocumentWritten({ document: 'users/{userId}', retry: true }, (event) => {
+      const before = event.data?.before.data() as User | undefined
+      const after = event.data?.after.data() as User | undefined
+      return handleUserWritten({ userId: event.params.userId, before, after }, dependencies)
+    })
+  }
 }
