@@ -19,6 +19,8 @@ export interface Equipment {
   model: string
   /** The readable asset number, such as P-101. */
   tagCode: string
+  /** `tagCode` as returned by `createTagCodeKey`; unique within a site. */
+  tagCodeKey: string
   /** Where the printed tag is mounted, such as "on the starter box". May be empty. */
   tagLocation: string
   spatialMapId: string | null
@@ -33,3 +35,12 @@ export interface Equipment {
   searchPrefixes: string[]
   createdAt: number
 }
+
+/** A position on Earth in decimal degrees. */
+export interface Coordinates {
+  lat: number
+  lng: number
+}
+
+export const MAX_LATITUDE_DEG = 90
+export const MAX_LONGITUDE_DEG = 180
