@@ -2,6 +2,17 @@ import type { Step } from '@domain/procedures/types'
 
 import type { Job, JobState, StepState } from './types'
 
+/** The fields of a new step that a reopening restores. */
+export const PENDING_STEP_FIELDS = {
+  status: 'pending',
+  startedAt: null,
+  doneAt: null,
+  doneBy: null,
+  skipReason: null,
+  readingValue: null,
+  isOutOfOrder: false
+} as const
+
 function createStepState(step: Step): StepState {
   return {
     stepId: step.id,
@@ -11,14 +22,8 @@ function createStepState(step: Step): StepState {
     evidenceRequired: step.evidenceRequired,
     reading: step.reading,
     holderId: null,
-    status: 'pending',
-    startedAt: null,
-    doneAt: null,
-    doneBy: null,
-    skipReason: null,
-    readingValue: null,
+    ...PENDING_STEP_FIELDS,
     evidenceCounts: { photo: 0, video: 0, note: 0 },
-    isOutOfOrder: false,
     lastReopening: null
   }
 }

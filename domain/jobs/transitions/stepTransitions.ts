@@ -1,3 +1,4 @@
+import { PENDING_STEP_FIELDS } from '@domain/jobs/createJobState'
 import type { JobEventOf, WorkEventMetadata } from '@domain/jobs/events'
 import {
   getCompleteRejection,
@@ -139,13 +140,7 @@ function reopenStep(
   if (isStepPending(step)) return state
   const reopenedStep: StepState = {
     ...step,
-    status: 'pending',
-    startedAt: null,
-    doneAt: null,
-    doneBy: null,
-    skipReason: null,
-    readingValue: null,
-    isOutOfOrder: false,
+    ...PENDING_STEP_FIELDS,
     lastReopening: createStateChange(state, event)
   }
   return replaceStep(state, reopenedStep, event)
