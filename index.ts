@@ -1,0 +1,35 @@
+import '@expo/metro-runtime'
+import '@/polyfills'
+
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import { getReactNativePersistence } from 'firebase/auth'
+import { createElement } from 'react'
+
+import { readBackendConfig } from '@/adapters/appConfig'
+import { expoDocumentExporter } from '@/adapters/expoDocumentExporter'
+import { expoFileStore } from '@/adapters/expoFileStore'
+import { expoMediaCapture } from '@/adapters/expoMediaCapture'
+import { expoPermissionService } from '@/adapters/expoPermissionService'
+import { ExpoTagScanner } from '@/adapters/ExpoTagScanner'
+import { createFirebaseBackend } from '@/adapters/firebaseBackend'
+import { createHttpMediaStore } from '@/adapters/httpMediaStore'
+import { uploadNativeFile } from '@/adapters/uploadNativeFile'
+import { viroArService } from '@/adapters/viro/viroArService'
+import { Root } from '@/Root'
+import type { Services } from '@/services/services'
+
+const backend = createFirebaseBackend(readBackendConfig(), getReactNativePersistence(AsyncStorage))
+
+const services: Services = {
+  ...backend,
+  ar: viroArService,
+  TagScanner: ExpoTagScanner,
+  documentExporter: expoDocumentExporter,
+  fileStore: expoFileStore,
+  mediaCapture: expoMediaCapture,
+  mediaStore: createHttpMediaStore(backend.callFunction, uploadNativeFile),
+  permissions: expoPermissionService
+}
+
+registerRootComponent(() => createElement(Root, { services }))

@@ -1,0 +1,73 @@
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon'
+import type { ReactNode } from 'react'
+import { Pressable, View, type ViewProps } from 'react-native'
+
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import type { ColorToken } from '@/lib/theme/tokens'
+
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 bg-surface px-4 py-2.5'
+
+export interface ListRowProps extends Omit<ViewProps, 'children'> {
+  title: string
+  titleColor?: ColorToken
+  subtitle?: string
+  leading?: ReactNode
+  /** Defaults to a chevron on a row with `onPress`; pass null for none. */
+  trailing?: ReactNode
+  disabled?: boolean
+  onPress?(): void
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  disabled,
+  onPress,
+  className,
+  ...props
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="label" color={disabled ? 'foreground-muted' : titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="foreground-muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  )
+
+  if (!onPress) {
+    return (
+      <View className={mergeClasses(ROW_CLASSES, className)} {...props}>
+        {content}
+      </View>
+    )
+  }
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={mergeClasses(ROW_CLASSES, 'active:bg-surface-muted', className)}
+      {...props}
+    >
+      {content}
+      {trailing === undefined && (
+        <Icon icon={ArrowRight01Icon} size={20} color="foreground-muted" />
+      )}
+    </Pressable>
+  )
+}

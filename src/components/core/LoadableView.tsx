@@ -1,0 +1,50 @@
+import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon'
+import WifiDisconnected01Icon from '@hugeicons/core-free-icons/WifiDisconnected01Icon'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import type { Loadable } from '@/lib/query/loadable'
+
+import { EmptyState } from './EmptyState'
+import { Skeleton } from './Skeleton'
+
+interface LoadableViewProps<Data> {
+  loadable: Loadable<Data>
+  skeletonRowCount?: number
+  children?(data: Data): ReactNode
+}
+
+/** Renders the loading, offline and error states, and `children` once the data is there. */
+export function LoadableView<Data>({
+  loadable,
+  skeletonRowCount,
+  children
+}: LoadableViewProps<Data>): ReactNode {
+  const { t } = useTranslation()
+  switch (loadable.status) {
+    case 'ready':
+      return children?.(loadable.data)
+    case 'loading':
+      return <Skeleton rowCount={skeletonRowCount} />
+    case 'offline':
+      return (
+        <EmptyState
+          icon={WifiDisconnected01Icon}
+          tone="caution"
+          title={t('offline.notLoadedTitle')}
+          message={t('offline.notLoadedMessage')}
+        />
+      )
+    case 'error':
+      return (
+        <EmptyState
+          icon={Alert02Icon}
+          tone="danger"
+          title={t('loadFailed')}
+          message={getErrorMessage(loadable.error)}
+          action={{ label: t('retry'), onPress: loadable.retry }}
+        />
+      )
+  }
+}

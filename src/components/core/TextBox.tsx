@@ -1,0 +1,65 @@
+import { type ReactNode, type Ref, useState } from 'react'
+import { TextInput, type TextInputProps, View } from 'react-native'
+
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import { useTheme } from '@/lib/theme/useTheme'
+
+export interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>
+  /** Read by screen readers. */
+  label: string
+  isInvalid?: boolean
+  leading?: ReactNode
+  trailing?: ReactNode
+  inputClassName?: string
+}
+
+/** A bordered text input without a visible label. */
+export function TextBox({
+  label,
+  isInvalid = false,
+  leading,
+  trailing,
+  className,
+  inputClassName,
+  onFocus,
+  onBlur,
+  ...props
+}: TextBoxProps): ReactNode {
+  const { colors, scheme } = useTheme()
+  const [isFocused, setIsFocused] = useState(false)
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row items-center rounded-control bg-surface',
+        isFocused ? 'border-2 border-primary' : 'border border-border p-px',
+        isInvalid && 'border-danger',
+        className
+      )}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors['foreground-muted']}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        className={mergeClasses(
+          'min-h-12 min-w-0 flex-1 px-3 py-3 font-sans text-[16px] text-foreground outline-0',
+          props.multiline && 'max-h-60 min-h-28',
+          inputClassName
+        )}
+        onFocus={(event) => {
+          setIsFocused(true)
+          onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setIsFocused(false)
+          onBlur?.(event)
+        }}
+        {...props}
+      />
+      {trailing}
+    </View>
+  )
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { type PickerProps, PickerSheet } from '@/components/core/PickerSheet'
+import type { Site } from '@domain/equipment/types'
+
+export function SitePickerSheet(props: PickerProps<Site>): ReactNode {
+  const { t } = useTranslation('equipment')
+  return (
+    <PickerSheet<Site>
+      query={{ collectionPath: 'sites', order: [['name', 'asc']] }}
+      isSearchable={false}
+      emptyMessage={t('picker.noSites')}
+      describeItem={(site) => ({ title: site.name })}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Avatar } from '@/components/core/Avatar'
+import { type PickerProps, PickerSheet } from '@/components/core/PickerSheet'
+import { hasAnyRole } from '@domain/team/roles'
+import { type Role, ROLES, type User } from '@domain/team/types'
+
+interface MemberPickerSheetProps extends PickerProps<User> {
+  /** Members without one of these roles are listed but disabled. */
+  roles?: readonly Role[]
+}
+
+export function MemberPickerSheet({ roles = ROLES, ...props }: MemberPickerSheetProps): ReactNode {
+  const { t } = useTranslation('team')
+  return (
+    <PickerSheet<User>
+      query={{
+        collectionPath: 'users',
+        filters: [['active', '==', true]],
+        order: [['sortName', 'asc']]
+      }}
+      emptyMessage={t('picker.empty')}
+      describeItem={(member) => ({
+        title: member.displayName,
+        subtitle: member.roles.map((role) => t(`roles.${role}`)).join(' · '),
+        leading: <Avatar name={member.displayName} />,
+        disabled: !hasAnyRole(member, roles)
+      })}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,68 @@
+import { useEffect, useMemo, useRef } from 'react'
+
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useServices } from '@/services/services'
+import { useIsOnline } from '@/state/connectionStore'
+import { matchesSearchTerms, parseSearchTerms } from '@domain/common/search'
+
+import { listenToPages, type LoadedPages, type PagesListener } from './listenToPages'
+import type { Loadable } from './loadable'
+import { createOrganisationQuery, type QueryDescription } from './organisationQuery'
+import { type SubscriptionOptions, useSubscription } from './useSubscription'
+
+const PAGE_SIZE = 25
+
+export interface PagedItems<Item> extends LoadedPages<Item> {
+  loadNextPage(): void
+}
+
+interface PagedQueryOptions extends Omit<SubscriptionOptions, 'queryKey'> {
+  /** Matches `searchPrefixes` across the whole collection. Debounce it first. */
+  searchText?: string
+}
+
+/** A live list that loads one page at a time. */
+export function usePagedQuery<Item extends { id: string; searchPrefixes?: string[] }>(
+  { filters = [], ...baseDescription }: QueryDescription<Item>,
+  { searchText = '', isEnabled, isPersisted }: PagedQueryOptions = {}
+): Loadable<PagedItems<Item>> {
+  const { firestore } = useServices()
+  const { orgId } = useCurrentUser()
+  const isOnline = useIsOnline()
+  const listener = useRef<PagesListener>(null)
+  const terms = useMemo(() => parseSearchTerms(searchText), [searchText])
+  const description: QueryDescription<Item> = {
+    ...baseDescription,
+    filters: [...filters, ['searchPrefixes', 'array-contains', terms[0]]]
+  }
+
+  const pages = useSubscription<LoadedPages<Item>>(
+    { queryKey: ['pages', description], isEnabled, isPersisted: isPersisted && terms.length === 0 },
+    (observer) => {
+      const baseQuery = createOrganisationQuery(firestore, orgId, description)
+      listener.current = listenToPages(baseQuery, PAGE_SIZE, observer)
+      return listener.current.unsubscribe
+    }
+  )
+
+  const items = useMemo(
+    () => pages.data?.items.filter((item) => matchesSearchTerms(item.searchPrefixes ?? [], terms)),
+    [pages.data, terms]
+  )
+
+  // The server matches only the first term, so the others can leave less than a page to show.
+  useEffect(() => {
+    if (items && items.length < PAGE_SIZE) listener.current?.loadNextPage()
+  }, [items])
+
+  if (isOnline && pages.data?.hasNextPage && items?.length === 0) return { status: 'loading' }
+  if (pages.status !== 'ready') return pages
+  return {
+    status: 'ready',
+    data: {
+      items: items ?? [],
+      hasNextPage: isOnline && pages.data.hasNextPage,
+      loadNextPage: () => listener.current?.loadNextPage()
+    }
+  }
+}
