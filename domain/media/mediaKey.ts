@@ -46,3 +46,17 @@ export function parseMediaKey(key: string): MediaKeyParts {
 export function getMediaDocumentId(key: string): string {
   return key.replaceAll('/', ':')
 }
+
+/** Every photo and video has a small JPEG under this key. */
+export function getThumbnailKey(key: string): string {
+  return key.replace(/\.\w+$/, '-thumbnail.jpg')
+}
+
+export function isVideoKey(key: string): boolean {
+  return parseMediaKey(key).contentType.startsWith('video/')
+}
+
+/** The keys of all files that make up `key`. The thumbnail is first, as it is uploaded first. */
+export function listFileKeys(key: string): string[] {
+  return parseMediaKey(key).contentType === 'application/json' ? [key] : [getThumbnailKey(key), key]
+}

@@ -1,12 +1,8 @@
+import type { SignedUpload } from '@domain/media/callables'
+
 export interface ObjectMetadata {
   contentType: string
   sizeBytes: number
-}
-
-export interface SignedUpload {
-  url: string
-  /** The upload must send exactly these headers. */
-  headers: Record<string, string>
 }
 
 export interface ObjectStore {

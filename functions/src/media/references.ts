@@ -1,0 +1,12 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore'
+
+import { getMediaDocumentId } from '@domain/media/mediaKey'
+import type { MediaDocument } from '@domain/media/types'
+import { getCollection } from '@functions/common/documents'
+
+export function getMediaReference(
+  firestore: Firestore,
+  key: string
+): DocumentReference<MediaDocument> {
+  return getCollection<MediaDocument>(firestore, 'media').doc(getMediaDocumentId(key))
+}

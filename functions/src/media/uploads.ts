@@ -1,0 +1,59 @@
+import type { EmptyObject } from '@domain/common/callable'
+import { DomainError } from '@domain/common/errors'
+import type { MediaKeyRequest, SignedUpload, SignUploadRequest } from '@domain/media/callables'
+import { assertFileSize } from '@domain/media/limits'
+import { type MediaKeyParts, parseMediaKey } from '@domain/media/mediaKey'
+import type { User } from '@domain/team/types'
+import type { MemberContext } from '@functions/common/createCallable'
+
+import { getMediaReference } from './references'
+
+function parseOwnKey(key: string, caller: User): MediaKeyParts {
+  const parts = parseMediaKey(key)
+  if (parts.orgId !== caller.orgId || parts.uploaderId !== caller.id) {
+    throw new DomainError('common.permission_denied', `key (${key}) is not of user ${caller.id}`)
+  }
+  return parts
+}
+
+export async function signUpload(
+  { key, sizeBytes }: SignUploadRequest,
+  { caller, objectStore }: MemberContext
+): Promise<SignedUpload> {
+  const { contentType } = parseOwnKey(key, caller)
+  assertFileSize(contentType, sizeBytes)
+  return objectStore.signUpload(key, { contentType, sizeBytes })
+}
+
+export async function confirmUpload(
+  { key }: MediaKeyRequest,
+  { caller, firestore, objectStore, getNowMs }: MemberContext
+): Promise<EmptyObject> {
+  const { contentType } = parseOwnKey(key, caller)
+  const metadata = await objectStore.getMetadata(key)
+  if (metadata?.contentType !== contentType) {
+    throw new DomainError('media.upload_failed', `key (${key}) has no object of ${contentType}`)
+  }
+  assertFileSize(contentType, metadata.sizeBytes)
+  await getMediaReference(firestore, key).set({
+    orgId: caller.orgId,
+    key,
+    uploadedBy: caller.id,
+    contentType,
+    sizeBytes: metadata.sizeBytes,
+    confirmedAt: getNowMs()
+  })
+  return {}
+}
+
+export async function deleteUpload(
+  { key }: MediaKeyRequest,
+  { caller, firestore, objectStore }: MemberContext
+): Promise<EmptyObject> {
+  parseOwnKey(key, caller)
+  if ((await getMediaReference(firestore, key).get()).exists) {
+    throw new DomainError('media.already_confirmed', `key (${key}) is confirmed`)
+  }
+  await objectStore.deleteObject(key)
+  return {}
+}

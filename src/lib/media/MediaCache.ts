@@ -1,0 +1,124 @@
+import Joi from 'joi'
+
+import type { RecordFormat, RecordStore } from '@/lib/sync/UserStorage'
+import type { StoredFile } from '@/services/fileStore'
+import { DomainError } from '@domain/common/errors'
+import { BYTES_PER_MB } from '@domain/media/limits'
+import { listFileKeys } from '@domain/media/mediaKey'
+
+import type { MediaDependencies } from './mediaDependencies'
+import { getMediaDirectory, getMediaPath } from './mediaPaths'
+
+const MAX_UNPINNED_BYTES = 200 * BYTES_PER_MB
+const DOWNLOAD_BATCH_SIZE = 12
+
+const PIN_FORMAT: RecordFormat<string[]> = {
+  name: 'downloads/mediaPins',
+  version: 1,
+  schema: Joi.array().items(Joi.string().optional())
+}
+
+/** This user's local copies of media. Pinned files and unsent uploads are never evicted. */
+export class MediaCache {
+  private readonly dependencies: MediaDependencies
+  private readonly pins: RecordStore<string[]>
+  private readonly runningDownloads = new Map<string, Promise<StoredFile>>()
+
+  constructor(dependencies: MediaDependencies) {
+    this.dependencies = dependencies
+    this.pins = dependencies.storage.openStore(PIN_FORMAT)
+  }
+
+  /** Returns the URI of the local copy, which is downloaded first if there is none. */
+  async getFileUri(mediaKey: string): Promise<string> {
+    const file = await this.findFile(mediaKey)
+    if (file) return file.uri
+
+    const download =
+      this.runningDownloads.get(mediaKey) ??
+      this.downloadFile(mediaKey).finally(() => this.runningDownloads.delete(mediaKey))
+    this.runningDownloads.set(mediaKey, download)
+    return (await download).uri
+  }
+
+  /** Returns the URI of the local copy, or else a URL to stream from. */
+  async getPlaybackUri(mediaKey: string): Promise<string> {
+    return (await this.findFile(mediaKey))?.uri ?? this.getRemoteUrl(mediaKey)
+  }
+
+  async readText(mediaKey: string): Promise<string> {
+    await this.getFileUri(mediaKey)
+    return this.dependencies.fileStore.readText(this.getPath(mediaKey))
+  }
+
+  /** Downloads `mediaKeys` with their thumbnails, and keeps them until `unpinMedia(ownerId)`. */
+  async pinMedia(
+    ownerId: string,
+    mediaKeys: string[],
+    onProgress?: (fraction: number) => void
+  ): Promise<void> {
+    await this.pins.write(ownerId, mediaKeys)
+    const fileKeys = mediaKeys.flatMap(listFileKeys)
+    for (let startIndex = 0; startIndex < fileKeys.length; startIndex += DOWNLOAD_BATCH_SIZE) {
+      const batch = fileKeys.slice(startIndex, startIndex + DOWNLOAD_BATCH_SIZE)
+      await Promise.all(batch.map((fileKey) => this.getFileUri(fileKey)))
+      onProgress?.((startIndex + batch.length) / fileKeys.length)
+    }
+  }
+
+  unpinMedia(ownerId: string): Promise<void> {
+    return this.pins.remove([ownerId])
+  }
+
+  async measureSizeBytes(): Promise<number> {
+    const files = await this.listFiles()
+    return files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0)
+  }
+
+  /** Deletes unpinned files, largest first, until they take at most `maxUnpinnedBytes`. */
+  async evictFiles(maxUnpinnedBytes = MAX_UNPINNED_BYTES): Promise<void> {
+    const { fileStore, store } = this.dependencies
+    const files = await this.listFiles()
+    const pinnedKeys = (await this.pins.readAll()).flat()
+    const unsentKeys = store.getState().uploads.map((upload) => upload.mediaKey)
+    const retainedPaths = new Set(
+      [...pinnedKeys, ...unsentKeys].flatMap(listFileKeys).map((key) => this.getPath(key))
+    )
+    const unpinnedFiles = files.filter((file) => !retainedPaths.has(file.path))
+    unpinnedFiles.sort((first, second) => first.sizeBytes - second.sizeBytes)
+
+    let totalBytes = 0
+    for (const file of unpinnedFiles) {
+      totalBytes += file.sizeBytes
+      if (totalBytes > maxUnpinnedBytes) await fileStore.deleteFile(file.path)
+    }
+  }
+
+  private getPath(mediaKey: string): string {
+    return getMediaPath(this.dependencies.userId, mediaKey)
+  }
+
+  private listFiles(): Promise<{ path: string; sizeBytes: number }[]> {
+    return this.dependencies.fileStore.listFiles(getMediaDirectory(this.dependencies.userId))
+  }
+
+  private findFile(mediaKey: string): Promise<StoredFile | null> {
+    return this.dependencies.fileStore.getFile(this.getPath(mediaKey))
+  }
+
+  private async getRemoteUrl(mediaKey: string): Promise<string> {
+    if (!this.dependencies.connection.isOnline()) {
+      throw new DomainError('common.unreachable', `mediaKey (${mediaKey}) has no local copy`)
+    }
+    return this.dependencies.mediaStore.getUrl(mediaKey)
+  }
+
+  private async downloadFile(mediaKey: string): Promise<StoredFile> {
+    const url = await this.getRemoteUrl(mediaKey)
+    try {
+      return await this.dependencies.fileStore.downloadFile(url, this.getPath(mediaKey))
+    } catch (error) {
+      throw new DomainError('media.download_failed', `Downloading ${mediaKey} failed: ${error}`)
+    }
+  }
+}

@@ -1,0 +1,198 @@
+import Joi from 'joi'
+
+import { getErrorCode } from '@/lib/query/getErrorCode'
+import { OUTBOX_KINDS, type OutboxEntry, type OutboxKind, type SyncStore } from '@/state/syncStore'
+import { DomainError } from '@domain/common/errors'
+
+import type { Connection } from './connection'
+import { getRetryDelayMs } from './retryDelay'
+import type { RecordFormat, RecordStore, UserStorage } from './UserStorage'
+
+/** Ties a kind of entry to the type of its payload. */
+export interface OutboxChannel<Payload> {
+  kind: OutboxKind
+  maxBatchSize: number
+  /** Never set; it carries `Payload` for type inference. */
+  payloadType?: Payload
+}
+
+/**
+ * Sends consecutive entries of one stream. Resolving removes them from the outbox and rejecting
+ * keeps them, so a sender must tolerate entries that the server already has.
+ */
+export type OutboxSender<Payload> = (payloads: Payload[], streamId: string) => Promise<void>
+
+export type NewOutboxEntry<Payload> = Pick<
+  OutboxEntry<Payload>,
+  'id' | 'streamId' | 'title' | 'payload'
+>
+
+interface Registration {
+  maxBatchSize: number
+  send(payloads: unknown[], streamId: string): Promise<void>
+}
+
+interface OutboxDependencies {
+  storage: UserStorage
+  store: SyncStore
+  connection: Connection
+}
+
+const OUTBOX_FORMAT: RecordFormat<OutboxEntry> = {
+  name: 'outbox',
+  version: 1,
+  schema: Joi.object({
+    id: Joi.string(),
+    sequenceNumber: Joi.number().integer(),
+    kind: Joi.valid(...OUTBOX_KINDS),
+    streamId: Joi.string(),
+    title: Joi.string().allow(''),
+    payload: Joi.object(),
+    createdAt: Joi.number()
+  })
+}
+
+export function selectPayloads<Payload>(
+  entries: OutboxEntry[],
+  channel: OutboxChannel<Payload>,
+  streamId?: string
+): Payload[] {
+  return entries
+    .filter((entry) => entry.kind === channel.kind && (!streamId || entry.streamId === streamId))
+    .map((entry) => entry.payload as Payload)
+}
+
+/** A persistent queue that sends each stream in order and never discards an unsent entry. */
+export class Outbox {
+  private readonly records: RecordStore<OutboxEntry>
+  private readonly store: SyncStore
+  private readonly connection: Connection
+  private readonly registrations = new Map<OutboxKind, Registration>()
+  private readonly runningFlushes = new Map<string, Promise<void>>()
+  private readonly retries = new Map<string, { failureCount: number; cancel(): void }>()
+  private lastWrite: Promise<unknown> = Promise.resolve()
+  private nextSequenceNumber = 1
+
+  constructor({ storage, store, connection }: OutboxDependencies) {
+    this.records = storage.openStore(OUTBOX_FORMAT)
+    this.store = store
+    this.connection = connection
+  }
+
+  /** Reads the stored entries. Call it once, before any other method. */
+  async load(): Promise<void> {
+    const outboxEntries = await this.records.readAll()
+    outboxEntries.sort((first, second) => first.sequenceNumber - second.sequenceNumber)
+    this.nextSequenceNumber = (outboxEntries.at(-1)?.sequenceNumber ?? 0) + 1
+    this.store.setState({ outboxEntries })
+  }
+
+  /** Entries of `channel` are sent only until the returned function is called. */
+  registerSender<Payload>(
+    channel: OutboxChannel<Payload>,
+    send: OutboxSender<Payload>
+  ): () => void {
+    this.registrations.set(channel.kind, { maxBatchSize: channel.maxBatchSize, send })
+    this.flushAll()
+    return () => void this.registrations.delete(channel.kind)
+  }
+
+  /** Resolves once the entry is stored on the device; it does not wait for the network. */
+  async enqueue<Payload>(
+    channel: OutboxChannel<Payload>,
+    newEntry: NewOutboxEntry<NoInfer<Payload>>
+  ): Promise<void> {
+    const sequenceNumber = this.nextSequenceNumber++
+    const entry = { ...newEntry, kind: channel.kind, sequenceNumber, createdAt: Date.now() }
+    // Writes are chained, so that no entry is stored or sent before an earlier one.
+    const write = this.lastWrite.then(() => this.storeEntry(entry))
+    this.lastWrite = Promise.allSettled([write])
+    await write
+    this.flushInBackground(entry.streamId)
+  }
+
+  getPayloads<Payload>(channel: OutboxChannel<Payload>, streamId?: string): Payload[] {
+    return selectPayloads(this.store.getState().outboxEntries, channel, streamId)
+  }
+
+  /** Resolves once the stream is empty, or rejects with the failure that stopped it. */
+  async flushStream(streamId: string): Promise<void> {
+    await this.lastWrite
+    while (this.getStreamEntries(streamId).length > 0) {
+      const flush = this.runningFlushes.get(streamId) ?? this.startBatch(streamId)
+      await flush
+    }
+  }
+
+  /** Sends every stream now, without waiting for a retry delay. */
+  flushAll(): void {
+    const streamIds = new Set(this.store.getState().outboxEntries.map((entry) => entry.streamId))
+    for (const streamId of streamIds) this.flushInBackground(streamId)
+  }
+
+  stop(): void {
+    for (const retry of this.retries.values()) retry.cancel()
+  }
+
+  private async storeEntry(entry: OutboxEntry): Promise<void> {
+    await this.records.write(entry.id, entry)
+    this.store.setState(({ outboxEntries }) => ({ outboxEntries: [...outboxEntries, entry] }))
+  }
+
+  private getStreamEntries(streamId: string): OutboxEntry[] {
+    return this.store.getState().outboxEntries.filter((entry) => entry.streamId === streamId)
+  }
+
+  /** A failure is reported through `streamErrorCodes` and retried. */
+  private flushInBackground(streamId: string): void {
+    void Promise.allSettled([this.flushStream(streamId)])
+  }
+
+  private startBatch(streamId: string): Promise<void> {
+    const flush = this.sendBatch(streamId).finally(() => this.runningFlushes.delete(streamId))
+    this.runningFlushes.set(streamId, flush)
+    return flush
+  }
+
+  private async sendBatch(streamId: string): Promise<void> {
+    const entries = this.getStreamEntries(streamId)
+    const registration = entries[0] && this.registrations.get(entries[0].kind)
+    if (!registration || !this.connection.isOnline()) {
+      throw new DomainError('common.unreachable', `streamId (${streamId}) cannot be sent now`)
+    }
+
+    const batch = entries.slice(0, registration.maxBatchSize)
+    try {
+      const payloads = batch.map((entry) => entry.payload)
+      await registration.send(payloads, streamId)
+      await this.records.remove(batch.map((entry) => entry.id))
+    } catch (error) {
+      this.scheduleRetry(streamId, error)
+      throw error
+    }
+
+    this.retries.get(streamId)?.cancel()
+    this.retries.delete(streamId)
+    this.store.setState(({ outboxEntries, streamErrorCodes }) => {
+      const { [streamId]: resolvedErrorCode, ...otherErrorCodes } = streamErrorCodes
+      return {
+        outboxEntries: outboxEntries.filter((entry) => !batch.includes(entry)),
+        streamErrorCodes: otherErrorCodes
+      }
+    })
+  }
+
+  private scheduleRetry(streamId: string, error: unknown): void {
+    const previousRetry = this.retries.get(streamId)
+    previousRetry?.cancel()
+    const failureCount = (previousRetry?.failureCount ?? 0) + 1
+    const timer = setTimeout(() => this.flushInBackground(streamId), getRetryDelayMs(failureCount))
+    this.retries.set(streamId, { failureCount, cancel: () => clearTimeout(timer) })
+
+    const errorCode = getErrorCode(error)
+    if (errorCode === 'common.unreachable') void this.connection.checkConnection()
+    this.store.setState(({ streamErrorCodes }) => ({
+      streamErrorCodes: { ...streamErrorCodes, [streamId]: errorCode }
+    }))
+  }
+}

@@ -1,0 +1,109 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage'
+import Joi from 'joi'
+
+import { DomainError } from '@domain/common/errors'
+import { VALIDATION_OPTIONS } from '@domain/common/schemas'
+
+export type KeyValueStorage = Pick<
+  AsyncStorageStatic,
+  'getAllKeys' | 'getItem' | 'setItem' | 'multiRemove'
+>
+
+export interface RecordFormat<Value> {
+  /** Starts with `downloads/` for copies of server data, which `removeDownloads` deletes. */
+  name: string
+  version: number
+  /** Checked on every read. */
+  schema: Joi.Schema<Value>
+}
+
+export interface RecordStore<Value> {
+  listIds(): Promise<string[]>
+  read(id: string): Promise<Value | null>
+  readAll(): Promise<Value[]>
+  /** Rejects with `common.storage_failed`. */
+  write(id: string, value: Value): Promise<void>
+  remove(ids: string[]): Promise<void>
+}
+
+const DOWNLOADS_STORE_NAME = 'downloads'
+const UNREADABLE_STORE_NAME = 'unreadable'
+
+function parseRecord<Value>(text: string, format: RecordFormat<Value>): Value {
+  const schema = Joi.object({ formatVersion: Joi.valid(format.version), value: format.schema })
+  return Joi.attempt(JSON.parse(text), schema, { ...VALIDATION_OPTIONS, convert: false }).value
+}
+
+/** One user's versioned records, each under the key `stepmark/<userId>/<store name>/<id>`. */
+export class UserStorage {
+  private readonly storage: KeyValueStorage
+  private readonly userId: string
+
+  constructor(storage: KeyValueStorage, userId: string) {
+    this.storage = storage
+    this.userId = userId
+  }
+
+  openStore<Value>(format: RecordFormat<Value>): RecordStore<Value> {
+    return {
+      listIds: () => this.listIds(format.name),
+      read: (id) => this.readRecord(format, id),
+      readAll: async () => {
+        const ids = await this.listIds(format.name)
+        const values = await Promise.all(ids.map((id) => this.readRecord(format, id)))
+        return values.filter((value) => value !== null)
+      },
+      write: (id, value) => {
+        const text = JSON.stringify({ formatVersion: format.version, value })
+        return this.writeText(this.getKey(format.name, id), text)
+      },
+      remove: (ids) => this.removeRecords(format.name, ids)
+    }
+  }
+
+  async removeDownloads(): Promise<void> {
+    await this.removeRecords(DOWNLOADS_STORE_NAME, await this.listIds(DOWNLOADS_STORE_NAME))
+  }
+
+  /** The ids, as `<store name>/<id>/<time>`, of records that were set aside as unreadable. */
+  listUnreadableIds(): Promise<string[]> {
+    return this.listIds(UNREADABLE_STORE_NAME)
+  }
+
+  private getKey(storeName: string, id: string): string {
+    return `stepmark/${this.userId}/${storeName}/${id}`
+  }
+
+  private async listIds(storeName: string): Promise<string[]> {
+    const prefix = this.getKey(storeName, '')
+    const keys = await this.storage.getAllKeys()
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length))
+  }
+
+  private async removeRecords(storeName: string, ids: string[]): Promise<void> {
+    if (ids.length > 0) await this.storage.multiRemove(ids.map((id) => this.getKey(storeName, id)))
+  }
+
+  private async writeText(key: string, text: string): Promise<void> {
+    try {
+      await this.storage.setItem(key, text)
+    } catch (error) {
+      throw new DomainError('common.storage_failed', `Writing key (${key}) failed: ${error}`)
+    }
+  }
+
+  /** A record that cannot be parsed is moved aside, never deleted, and reads as missing. */
+  private async readRecord<Value>(format: RecordFormat<Value>, id: string): Promise<Value | null> {
+    const key = this.getKey(format.name, id)
+    const text = await this.storage.getItem(key)
+    if (text === null) return null
+    try {
+      return parseRecord(text, format)
+    } catch {
+      const unreadableId = `${format.name}/${id}/${Date.now()}`
+      await this.writeText(this.getKey(UNREADABLE_STORE_NAME, unreadableId), text)
+      await this.storage.multiRemove([key])
+      return null
+    }
+  }
+}
