@@ -14,3 +14,12 @@ export const PORTS = {
 
 export const MEDIA_BUCKET = 'stepmark'
 export const TEST_PASSWORD = 'stepmark-dev'
+
+export const DEV_BACKEND_CONFIG = {
+  projectId: PROJECT_ID,
+  apiKey: 'emulator',
+  functionsRegion: FUNCTIONS_REGION,
+  emulator: { host: LOOPBACK_HOST, ports: PORTS }
+}
+
+export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.preview}`

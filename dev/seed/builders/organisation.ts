@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto'
+
+import type { CallFunction } from '@/services/backend'
+import { createInProcessServer, type InProcessServer } from '@dev/functions/createInProcessServer'
+import { TEST_LOGINS, type TestLogin, type TestLoginName } from '@dev/seed/testLogins'
+import {
+  createInviteCallable,
+  createOrganisationCallable,
+  joinOrganisationCallable,
+  setUserRolesCallable
+} from '@domain/team/callables'
+
+export interface SeedAccount extends TestLogin {
+  id: string
+  callFunction: CallFunction
+}
+
+export interface SeedOrganisation {
+  id: string
+  server: InProcessServer
+  /** The in-process server's time is `Date.now() + clock.offsetMs`; set it to create history. */
+  clock: { offsetMs: number }
+  members: Record<TestLoginName, SeedAccount>
+  /** Uploads by media key, so that each asset is sent once. */
+  uploads: Map<string, Promise<void>>
+}
+
+export async function createAccount(
+  server: InProcessServer,
+  login: TestLogin
+): Promise<SeedAccount> {
+  const { email, password } = login
+  const { uid: id } = await server.auth.createUser({ email, password })
+  return { ...login, id, callFunction: server.createClient({ id, email }) }
+}
+
+/** Creates an organisation with every test login. `emailDomain` keeps organisations apart. */
+export async function createOrganisation(emailDomain = 'example.com'): Promise<SeedOrganisation> {
+  const clock = { offsetMs: 0 }
+  const server = createInProcessServer({ getNowMs: () => Date.now() + clock.offsetMs })
+
+  function createLoginAccount(name: TestLoginName): Promise<SeedAccount> {
+    const login = TEST_LOGINS[name]
+    return createAccount(server, { ...login, email: login.email.replace(/@.*/, `@${emailDomain}`) })
+  }
+
+  const admin = await createLoginAccount('admin')
+  const { orgId } = await admin.callFunction(createOrganisationCallable, {
+    orgName: 'Clearwell Water',
+    displayName: admin.displayName,
+    language: 'en'
+  })
+  await admin.callFunction(setUserRolesCallable, { userId: admin.id, roles: admin.roles })
+
+  async function inviteMember(name: TestLoginName): Promise<SeedAccount> {
+    const account = await createLoginAccount(name)
+    const { email, roles, displayName } = account
+    const inviteId = randomUUID()
+    const { code } = await admin.callFunction(createInviteCallable, { inviteId, email, roles })
+    await account.callFunction(joinOrganisationCallable, { code, displayName, language: 'en' })
+    return account
+  }
+
+  const members = {
+    admin,
+    manager: await inviteMember('manager'),
+    expert: await inviteMember('expert'),
+    secondExpert: await inviteMember('secondExpert'),
+    operator: await inviteMember('operator'),
+    secondOperator: await inviteMember('secondOperator'),
+    trainee: await inviteMember('trainee')
+  }
+  return { id: orgId, server, clock, members, uploads: new Map() }
+}

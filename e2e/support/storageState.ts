@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto'
+
+import { deleteApp } from 'firebase/app'
+import { inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth'
+
+import { createFirebaseBackend } from '@/adapters/firebaseBackend'
+import { DEV_BACKEND_CONFIG, PREVIEW_URL } from '@dev/environment'
+import { DEV_SETTINGS_KEY } from '@dev/menu/devSettings'
+
+/** Signs in outside the browser, and returns the entry in which Firebase Auth keeps a session. */
+async function createAuthEntry({ email, password }) {
+  const { auth } = createFirebaseBackend(DEV_BACKEND_CONFIG, inMemoryPersistence, randomUUID())
+  const { user } = await signInWithEmailAndPassword(auth, email, password)
+  const value = JSON.stringify(user)
+  await deleteApp(auth.app)
+  return { name: `firebase:authUser:${DEV_BACKEND_CONFIG.apiKey}:[DEFAULT]`, value }
+}
+
+/** The browser storage of a device on which `account` is signed in, or nobody for null. */
+export async function createStorageState(account, devSettings = {}) {
+  const state = { isMenuHidden: true, noiseSeed: account?.displayName ?? 'guest', ...devSettings }
+  const localStorage = [{ name: DEV_SETTINGS_KEY, value: JSON.stringify({ state, version: 0 }) }]
+  if (account) localStorage.push(await createAuthEntry(account))
+  return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] }
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test'
+
+import { PREVIEW_URL } from './dev/environment'
+import { getLaunchOptions } from './dev/scripts/chromium'
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 150_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    screenshot: 'only-on-failure',
+    launchOptions: getLaunchOptions()
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e/tests' },
+    { name: 'screenshots-phone', testDir: 'e2e/screenshots', use: { defaultDevice: 'phone' } },
+    { name: 'screenshots-tablet', testDir: 'e2e/screenshots', use: { defaultDevice: 'tablet' } }
+  ]
+})
