@@ -1,24 +1,20 @@
 import type { MediaCapture } from '@/services/mediaCapture'
 import { createCanvasContext } from '@dev/pumpRoom/view/canvas'
-import type { CapturedMedia } from '@domain/media/types'
 
 import { fetchBlob } from './fetchBlob'
 import { SAMPLE_CLIP_DURATION_MS, SAMPLE_FILE_NAMES } from './sampleMedia'
 
-async function loadSampleUri(fileName: string): Promise<string> {
-  return URL.createObjectURL(await fetchBlob(`/${fileName}`))
-}
-
-async function loadPhoto(fileName: string): Promise<CapturedMedia> {
-  return { kind: 'photo', uri: await loadSampleUri(fileName) }
-}
+// Loaded at start-up, because a camera also works while the browser is offline.
+const cameraPhoto = fetchBlob(`/${SAMPLE_FILE_NAMES.cameraPhoto}`)
+const libraryPhoto = fetchBlob(`/${SAMPLE_FILE_NAMES.libraryPhoto}`)
+const clip = fetchBlob(`/${SAMPLE_FILE_NAMES.clip}`)
 
 export const fakeMediaCapture: MediaCapture = {
-  takePhoto: () => loadPhoto(SAMPLE_FILE_NAMES.cameraPhoto),
-  pickFromLibrary: () => loadPhoto(SAMPLE_FILE_NAMES.libraryPhoto),
+  takePhoto: async () => ({ kind: 'photo', uri: URL.createObjectURL(await cameraPhoto) }),
+  pickFromLibrary: async () => ({ kind: 'photo', uri: URL.createObjectURL(await libraryPhoto) }),
   recordVideo: async () => ({
     kind: 'video',
-    uri: await loadSampleUri(SAMPLE_FILE_NAMES.clip),
+    uri: URL.createObjectURL(await clip),
     contentType: 'video/mp4',
     durationMs: SAMPLE_CLIP_DURATION_MS
   }),

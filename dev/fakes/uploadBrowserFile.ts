@@ -1,11 +1,6 @@
-import { fetchBlob } from './fetchBlob'
+import type { FileUpload } from '@/adapters/httpMediaStore'
 
-interface UploadRequest {
-  url: string
-  headers: Record<string, string>
-  fileUri: string
-  onProgress?: (fraction: number) => void
-}
+import { fetchBlob } from './fetchBlob'
 
 /** Uses XMLHttpRequest, because `fetch` does not report upload progress. */
 export async function uploadBrowserFile({
@@ -13,7 +8,7 @@ export async function uploadBrowserFile({
   headers,
   fileUri,
   onProgress
-}: UploadRequest): Promise<{ status: number }> {
+}: FileUpload): Promise<{ status: number }> {
   const body = await fetchBlob(fileUri)
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest()

@@ -16,7 +16,7 @@ export const PART_POSITIONS = {
   isolator: { x: -0.42, y: 1.17, z: -0.11 },
   valve: { x: 0.48, y: 1.27, z: 0.26 },
   gauge: { x: 0.28, y: 1.08, z: 0.037 },
-  motor: { x: -0.4, y: 0.62, z: 0.17 },
+  motor: { x: -0.4, y: 0.632, z: 0.173 },
   terminalBox: { x: -0.36, y: 0.78, z: 0.08 },
   fanCover: { x: -0.69, y: 0.62, z: 0.187 },
   couplingGuard: { x: -0.02, y: 0.58, z: 0.125 },
