@@ -1,7 +1,7 @@
 const PREFIX_MAX_LENGTH = 12
 
 /** Lower-cases `text`, removes accents and splits it at everything except letters and digits. */
-function splitIntoTokens(text: string): string[] {
+export function splitIntoWords(text: string): string[] {
   return text
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
@@ -12,8 +12,8 @@ function splitIntoTokens(text: string): string[] {
 
 /** Adds each word without its punctuation, so that "p101" finds "P-101". */
 function listIndexedTokens(text: string): string[] {
-  const joinedWords = text.split(/\s+/).map((word) => splitIntoTokens(word).join(''))
-  return [...splitIntoTokens(text), ...joinedWords]
+  const joinedWords = text.split(/\s+/).map((word) => splitIntoWords(word).join(''))
+  return [...splitIntoWords(text), ...joinedWords]
 }
 
 function listPrefixes(token: string): string[] {
@@ -31,7 +31,7 @@ export function createSearchPrefixes(texts: string[]): string[] {
  * so a query uses the first term and `matchesSearchTerms` applies the others.
  */
 export function parseSearchTerms(searchText: string): string[] {
-  return splitIntoTokens(searchText)
+  return splitIntoWords(searchText)
     .map((token) => Array.from(token).slice(0, PREFIX_MAX_LENGTH).join(''))
     .sort((first, second) => second.length - first.length)
 }

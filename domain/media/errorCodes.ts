@@ -2,6 +2,7 @@ export type MediaErrorCode =
   | 'media.photo_too_large'
   | 'media.video_too_large'
   | 'media.video_too_long'
+  | 'media.video_unsupported'
   | 'media.map_too_large'
   | 'media.upload_pending'
   | 'media.upload_failed'

@@ -1,13 +1,9 @@
+import { splitIntoWords } from '@domain/common/search'
 import type { Language } from '@domain/team/types'
 
 import { parseSpokenNumber } from './parseSpokenNumber'
 import { FIXED_COMMANDS, getVocabulary, listVoicePhrases, resolveVoiceLanguage } from './phrases'
 import type { Vocabulary, VoiceCommand } from './types'
-
-function splitIntoWords(text: string): string[] {
-  const unaccentedText = text.normalize('NFKD').replace(/\p{M}/gu, '')
-  return unaccentedText.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? []
-}
 
 /** Omits spaces, because recognisers write "re-align", "re align" and "realign" alike. */
 function createLookupKey(words: string[], { phraseHomophones }: Vocabulary): string {

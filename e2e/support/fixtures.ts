@@ -38,6 +38,7 @@ interface Fixtures {
 export const test = baseTest.extend<Fixtures>({
   defaultDevice: ['phone', { option: true }],
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter
   organisation: async ({}, provide) => {
     await provide(await createOrganisation(`${randomBytes(3).toString('hex')}.example`))
   },

@@ -20,7 +20,7 @@ function convertPickerResult(result: ImagePickerResult): CapturedMedia | null {
 
   const contentType = asset.mimeType ?? 'video/mp4'
   if (contentType !== 'video/mp4' && contentType !== 'video/quicktime') {
-    throw new DomainError('common.invalid_request', `Unsupported video mimeType (${contentType})`)
+    throw new DomainError('media.video_unsupported', `Unsupported video mimeType (${contentType})`)
   }
   return { kind: 'video', uri: asset.uri, contentType, durationMs: Math.round(asset.duration ?? 0) }
 }

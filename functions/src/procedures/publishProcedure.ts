@@ -2,8 +2,6 @@ import type { Transaction } from 'firebase-admin/firestore'
 
 import { DomainError } from '@domain/common/errors'
 import { parseInput } from '@domain/common/schemas'
-import { getMediaDocumentId } from '@domain/media/mediaKey'
-import type { MediaDocument } from '@domain/media/types'
 import type {
   PublishProcedureRequest,
   PublishProcedureResponse
@@ -17,8 +15,9 @@ import {
 } from '@domain/procedures/schemas'
 import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
 import type { MemberContext } from '@functions/common/createCallable'
-import { getCollection, requireDocument } from '@functions/common/documents'
+import { requireDocument } from '@functions/common/documents'
 import { getEquipmentCollection } from '@functions/equipment/references'
+import { getMediaReference } from '@functions/media/references'
 
 import { assertAuthor } from './assertAuthor'
 import { readDraft } from './readDraft'
@@ -65,8 +64,7 @@ async function assertUploadsConfirmed(
   { firestore, caller }: MemberContext
 ): Promise<void> {
   if (mediaKeys.length === 0) return
-  const media = getCollection<MediaDocument>(firestore, 'media')
-  const references = mediaKeys.map((key) => media.doc(getMediaDocumentId(key)))
+  const references = mediaKeys.map((key) => getMediaReference(firestore, key))
   const snapshots = await transaction.getAll(...references)
   const pendingCount = snapshots.filter(
     (snapshot) => snapshot.data()?.orgId !== caller.orgId

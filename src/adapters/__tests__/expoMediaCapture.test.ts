@@ -66,7 +66,7 @@ it('rejects a library video in a format that iOS cannot play', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(result)
 
   await expect(expoMediaCapture.pickFromLibrary()).rejects.toMatchObject({
-    code: 'common.invalid_request'
+    code: 'media.video_unsupported'
   })
 })
 
