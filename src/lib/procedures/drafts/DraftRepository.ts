@@ -1,0 +1,250 @@
+import { createStore } from 'zustand'
+
+import type { Outbox, OutboxChannel } from '@/lib/sync/Outbox'
+import type { RecordStore, UserStorage } from '@/lib/sync/UserStorage'
+import { DomainError } from '@domain/common/errors'
+import { createEmptyDraft } from '@domain/procedures/draft'
+import { assertWithinLimit } from '@domain/procedures/errors'
+import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
+
+import type { ConflictReason, DraftServer } from './draftServer'
+import {
+  applyAcknowledgement,
+  applyEdit,
+  createLocalDraft,
+  hasUnsyncedChanges,
+  LOCAL_DRAFT_FORMAT,
+  type LocalDraft,
+  sortByRecency
+} from './localDraft'
+
+export const AUTOSAVE_DELAY_MS = 700
+/** Drafts with unsynced changes are kept in addition to these. */
+export const MAX_SYNCED_DRAFT_COUNT = 20
+
+/** An entry only names its draft, so that any number of edits are sent as one save. */
+export const DRAFT_SAVE_CHANNEL: OutboxChannel<{ procedureId: string }> = {
+  kind: 'draftSave',
+  maxBatchSize: Infinity
+}
+
+export interface DraftsState {
+  isLoaded: boolean
+  localDraftsById: Record<string, LocalDraft>
+}
+
+/** Tells an editor of `procedureId` to continue with `draft` under `nextProcedureId`. */
+export interface DraftReplacement {
+  procedureId: string
+  nextProcedureId: string
+  draft: ProcedureDraft
+  reason: ConflictReason | 'downloaded'
+}
+
+export interface NewDraft {
+  equipmentId: string
+  title: string
+}
+
+interface DraftRepositoryDependencies {
+  userId: string
+  storage: UserStorage
+  outbox: Outbox
+  server: DraftServer
+  createId(): string
+  createCopyTitle(title: string): string
+  unpinMedia(procedureId: string): Promise<void>
+  onAutosaveError(error: unknown): void
+}
+
+/** One author's drafts on this device. Edits are stored here first and sent through the outbox. */
+export class DraftRepository {
+  readonly store = createStore<DraftsState>()(() => ({ isLoaded: false, localDraftsById: {} }))
+  private readonly dependencies: DraftRepositoryDependencies
+  private readonly records: RecordStore<LocalDraft>
+  /** Edits that are not on the device's storage yet, by `procedureId`. */
+  private readonly pendingEdits = new Map<string, ProcedureDraft>()
+  /** Drafts with an outbox entry that has not started to send. */
+  private readonly queuedIds = new Set<string>()
+  private readonly listeners = new Set<(replacement: DraftReplacement) => void>()
+  private autosaveTimer: ReturnType<typeof setTimeout> | undefined
+
+  constructor(dependencies: DraftRepositoryDependencies) {
+    this.dependencies = dependencies
+    this.records = dependencies.storage.openStore(LOCAL_DRAFT_FORMAT)
+  }
+
+  /** Reads the stored drafts. It must resolve before `sendDraft` is registered with the outbox. */
+  async load(): Promise<void> {
+    const localDrafts = sortByRecency(await this.records.readAll())
+    for (const localDraft of localDrafts) this.setLocalDraft(localDraft)
+    const syncedDrafts = localDrafts.filter((localDraft) => !hasUnsyncedChanges(localDraft))
+    const evictions = syncedDrafts
+      .slice(MAX_SYNCED_DRAFT_COUNT)
+      .map(({ procedureId }) => this.removeLocalDraft(procedureId))
+    for (const { procedureId } of this.dependencies.outbox.getPayloads(DRAFT_SAVE_CHANNEL)) {
+      this.queuedIds.add(procedureId)
+    }
+    this.store.setState({ isLoaded: true })
+    // The app may have been killed between storing a draft and storing its outbox entry.
+    await Promise.all([...evictions, ...localDrafts.map((draft) => this.enqueueSave(draft))])
+  }
+
+  subscribeToReplacements(listener: (replacement: DraftReplacement) => void): () => void {
+    this.listeners.add(listener)
+    return () => void this.listeners.delete(listener)
+  }
+
+  findLocalDraft(procedureId: string): LocalDraft | undefined {
+    return this.store.getState().localDraftsById[procedureId]
+  }
+
+  requireLocalDraft(procedureId: string): LocalDraft {
+    const localDraft = this.findLocalDraft(procedureId)
+    if (localDraft) return localDraft
+    throw new DomainError(
+      'procedures.not_author',
+      `procedureId (${procedureId}) has no local draft`
+    )
+  }
+
+  /** Resolves to the new `procedureId` once the draft is on the device. */
+  async createDraft({ equipmentId, title }: NewDraft): Promise<string> {
+    assertWithinLimit('procedures.title_too_long', title.length)
+    const localDraft = await this.storeNewDraft(equipmentId, createEmptyDraft(title))
+    await this.enqueueSave(localDraft)
+    return localDraft.procedureId
+  }
+
+  /** Takes constant time, so it can run on every keystroke. The save follows the next pause. */
+  scheduleSave(procedureId: string, draft: ProcedureDraft): void {
+    this.pendingEdits.set(procedureId, draft)
+    clearTimeout(this.autosaveTimer)
+    this.autosaveTimer = setTimeout(() => this.saveInBackground(), AUTOSAVE_DELAY_MS)
+  }
+
+  /** Resolves once the edits are on the device. After a failure they stay pending. */
+  async savePendingEdits(): Promise<void> {
+    clearTimeout(this.autosaveTimer)
+    await Promise.all([...this.pendingEdits].map((entry) => this.saveEdit(...entry)))
+  }
+
+  saveInBackground(): void {
+    this.savePendingEdits().catch(this.dependencies.onAutosaveError)
+  }
+
+  /** True if `followServer` has work to do. Unsynced changes are reconciled by `sendDraft`. */
+  isBehindServer({ id, authorId, draftRevision }: Procedure): boolean {
+    const localDraft = this.findLocalDraft(id)
+    const isAuthor = authorId === this.dependencies.userId
+    if (!this.store.getState().isLoaded || this.pendingEdits.has(id)) return false
+    if (!localDraft) return isAuthor
+    return !hasUnsyncedChanges(localDraft) && (!isAuthor || localDraft.baseRevision < draftRevision)
+  }
+
+  /** Downloads a newer revision, or removes the copy of a procedure that has another author. */
+  async followServer(procedure: Procedure): Promise<void> {
+    const { id: procedureId, equipmentId, authorId, draftRevision: baseRevision } = procedure
+    if (!this.isBehindServer(procedure)) return
+    if (authorId !== this.dependencies.userId) return this.removeLocalDraft(procedureId)
+
+    const draft = await this.dependencies.server.fetchDraft(procedure)
+    if (!draft || !this.isBehindServer(procedure)) return
+    this.notifyListeners({ procedureId, nextProcedureId: procedureId, draft, reason: 'downloaded' })
+    await this.storeLocalDraft(
+      createLocalDraft({ procedureId, equipmentId, draft, baseRevision, saveId: null })
+    )
+  }
+
+  /** The outbox's sender for `DRAFT_SAVE_CHANNEL`. */
+  async sendDraft(procedureId: string): Promise<void> {
+    this.queuedIds.delete(procedureId)
+    const sentDraft = this.findLocalDraft(procedureId)
+    if (!sentDraft?.saveId) return
+    const { saveId } = sentDraft
+    try {
+      const unacknowledgedSaveIds = [...new Set([...sentDraft.unacknowledgedSaveIds, saveId])]
+      await this.storeLocalDraft({ ...sentDraft, unacknowledgedSaveIds })
+      const outcome = await this.dependencies.server.saveDraft(sentDraft, saveId)
+      const localDraft = this.requireLocalDraft(procedureId)
+      await ('conflictReason' in outcome
+        ? this.moveToCopy(localDraft, outcome.conflictReason)
+        : this.storeLocalDraft(applyAcknowledgement(localDraft, sentDraft, outcome.draftRevision)))
+    } catch (error) {
+      this.queuedIds.add(procedureId)
+      throw error
+    }
+  }
+
+  private async saveEdit(procedureId: string, draft: ProcedureDraft): Promise<void> {
+    const saveId = this.dependencies.createId()
+    const localDraft = applyEdit(this.requireLocalDraft(procedureId), draft, saveId)
+    await this.storeLocalDraft(localDraft)
+    await this.enqueueSave(localDraft)
+    if (this.pendingEdits.get(procedureId) === draft) this.pendingEdits.delete(procedureId)
+  }
+
+  private async enqueueSave(localDraft: LocalDraft): Promise<void> {
+    const { procedureId, draft } = localDraft
+    if (!hasUnsyncedChanges(localDraft) || this.queuedIds.has(procedureId)) return
+    const { outbox, createId } = this.dependencies
+    const entry = { id: createId(), streamId: procedureId, title: draft.title }
+    this.queuedIds.add(procedureId)
+    try {
+      await outbox.enqueue(DRAFT_SAVE_CHANNEL, { ...entry, payload: { procedureId } })
+    } catch (error) {
+      this.queuedIds.delete(procedureId)
+      throw error
+    }
+  }
+
+  private async moveToCopy(original: LocalDraft, reason: ConflictReason): Promise<void> {
+    const { procedureId, equipmentId } = original
+    const title = this.dependencies.createCopyTitle(original.draft.title)
+    const copy = await this.storeNewDraft(equipmentId, { ...original.draft, title })
+
+    // Read after the write, because the author may have kept typing.
+    const latestDraft =
+      this.pendingEdits.get(procedureId) ?? this.requireLocalDraft(procedureId).draft
+    const draft = { ...latestDraft, title }
+    this.pendingEdits.delete(procedureId)
+    this.pendingEdits.set(copy.procedureId, draft)
+    this.notifyListeners({ procedureId, nextProcedureId: copy.procedureId, draft, reason })
+    await Promise.all([this.savePendingEdits(), this.removeLocalDraft(procedureId)])
+  }
+
+  private async storeNewDraft(equipmentId: string, draft: ProcedureDraft): Promise<LocalDraft> {
+    const { createId } = this.dependencies
+    const ids = { procedureId: createId(), saveId: createId(), equipmentId }
+    const localDraft = createLocalDraft({ ...ids, draft, baseRevision: 0 })
+    await this.records.write(localDraft.procedureId, localDraft)
+    this.setLocalDraft(localDraft)
+    return localDraft
+  }
+
+  /** Updates `store` synchronously, so that concurrent operations never read an older state. */
+  private storeLocalDraft(localDraft: LocalDraft): Promise<void> {
+    this.setLocalDraft(localDraft)
+    return this.records.write(localDraft.procedureId, localDraft)
+  }
+
+  private setLocalDraft(localDraft: LocalDraft): void {
+    this.store.setState(({ localDraftsById }) => ({
+      localDraftsById: { ...localDraftsById, [localDraft.procedureId]: localDraft }
+    }))
+  }
+
+  private async removeLocalDraft(procedureId: string): Promise<void> {
+    const { [procedureId]: removedDraft, ...localDraftsById } =
+      this.store.getState().localDraftsById
+    this.store.setState({ localDraftsById })
+    await Promise.all([
+      this.records.remove([procedureId]),
+      this.dependencies.unpinMedia(procedureId)
+    ])
+  }
+
+  private notifyListeners(replacement: DraftReplacement): void {
+    for (const listener of this.listeners) listener(replacement)
+  }
+}
