@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import { Card } from '@/components/core/Card'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import type { Job } from '@domain/jobs/types'
+
+import { JobDueText } from './JobDueText'
+import { JobHeading } from './JobHeading'
+import { JobPriorityBadge } from './JobPriorityBadge'
+import { JobSizeText } from './JobSizeText'
+
+interface JobCardProps {
+  job: Job
+  /** Defaults to the priority. */
+  badge?: ReactNode
+  /** Lines without controls. Defaults to the due date and the step count. */
+  details?: ReactNode
+  /** A button beside `details`. */
+  action?: ReactNode
+  /** Marks the job whose detail is shown beside the list. */
+  isSelected?: boolean
+  /** Full-width content without controls, between the heading and `details`. */
+  children?: ReactNode
+  onPress(): void
+}
+
+export function JobCard({
+  job,
+  badge = <JobPriorityBadge priority={job.priority} />,
+  details,
+  action,
+  isSelected = false,
+  children,
+  onPress
+}: JobCardProps): ReactNode {
+  const { t } = useTranslation('jobs')
+  const { procedureTitle: title, equipmentName: equipment, tagCode } = job
+  return (
+    <Card
+      role="group"
+      className={mergeClasses(
+        'flex-row flex-wrap items-center justify-end gap-3 overflow-hidden p-3.5',
+        isSelected && 'border-2 border-primary p-[13px]'
+      )}
+    >
+      {/* Lies behind the content, so that `action` is not a button inside a button. */}
+      <Pressable
+        role="button"
+        aria-label={t('cardLabel', { title, equipment, tagCode })}
+        onPress={() => onPress()}
+        className="absolute inset-0 active:bg-surface-muted"
+      />
+      <View className="pointer-events-none w-full gap-3">
+        <JobHeading job={job} badge={badge} />
+        {children}
+      </View>
+      <View className="pointer-events-none min-w-32 flex-1 gap-1">
+        {details ?? (
+          <>
+            <JobDueText job={job} />
+            <JobSizeText job={job} />
+          </>
+        )}
+      </View>
+      {action}
+    </Card>
+  )
+}

@@ -1,0 +1,37 @@
+import Location01Icon from '@hugeicons/core-free-icons/Location01Icon'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { IconText } from '@/components/core/IconText'
+import { Text } from '@/components/core/Text'
+import { Thumbnail } from '@/components/media/Thumbnail'
+import type { Job } from '@domain/jobs/types'
+
+export type JobSubject = Pick<
+  Job,
+  'procedureTitle' | 'equipmentName' | 'tagCode' | 'siteName' | 'coverMediaKey'
+>
+
+/** What a job is and where: the equipment's photo, the procedure, the equipment and the site. */
+export function JobHeading({ job, badge }: { job: JobSubject; badge?: ReactNode }): ReactNode {
+  return (
+    <View className="flex-row gap-3">
+      <Thumbnail mediaKey={job.coverMediaKey} />
+      <View className="flex-1 gap-0.5">
+        <View className="min-h-6 flex-row items-start gap-2">
+          <Text variant="heading" className="flex-1">
+            {job.procedureTitle}
+          </Text>
+          {badge}
+        </View>
+        <Text variant="caption">
+          {job.equipmentName}{' '}
+          <Text variant="mono" color="foreground-muted">
+            {job.tagCode}
+          </Text>
+        </Text>
+        <IconText icon={Location01Icon} text={job.siteName} />
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,56 @@
+import HardHatIcon from '@hugeicons/core-free-icons/HardHatIcon'
+import PackageIcon from '@hugeicons/core-free-icons/PackageIcon'
+import Wrench01Icon from '@hugeicons/core-free-icons/Wrench01Icon'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import type { IconSource } from '@/components/core/Icon'
+import { IconTile } from '@/components/core/IconTile'
+import { LabeledGroup } from '@/components/core/LabeledGroup'
+import { ListGroup } from '@/components/core/ListGroup'
+import { Text } from '@/components/core/Text'
+import type { Prerequisites } from '@domain/procedures/types'
+
+const CATEGORIES: { name: keyof Prerequisites; icon: IconSource }[] = [
+  { name: 'protectiveEquipment', icon: HardHatIcon },
+  { name: 'tools', icon: Wrench01Icon },
+  { name: 'parts', icon: PackageIcon }
+]
+
+interface PrerequisitesListProps {
+  prerequisites: Prerequisites
+  /** Set to false where the screen or sheet already has the title "Before you start". */
+  hasLabel?: boolean
+}
+
+/** Renders nothing if every list is empty. */
+export function PrerequisitesList({
+  prerequisites,
+  hasLabel = true
+}: PrerequisitesListProps): ReactNode {
+  const { t } = useTranslation('jobs')
+  const categories = CATEGORIES.filter(({ name }) => prerequisites[name].length > 0)
+  if (categories.length === 0) return null
+
+  const list = (
+    <ListGroup>
+      {categories.map(({ name, icon }) => (
+        <View key={name} className="flex-row gap-3 px-4 py-3">
+          <IconTile icon={icon} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="captionStrong" color="foreground-muted">
+              {t(`prerequisites.${name}`)}
+            </Text>
+            {prerequisites[name].map((item, index) => (
+              <Text key={index} variant="secondary">
+                {item}
+              </Text>
+            ))}
+          </View>
+        </View>
+      ))}
+    </ListGroup>
+  )
+  return hasLabel ? <LabeledGroup label={t('prerequisites.title')}>{list}</LabeledGroup> : list
+}

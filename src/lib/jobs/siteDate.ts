@@ -1,0 +1,22 @@
+import { addDays } from 'date-fns/addDays'
+import { formatISO } from 'date-fns/formatISO'
+import { parseISO } from 'date-fns/parseISO'
+
+import { formatSiteTime } from '@domain/jobs/siteTime'
+
+/** Splits `YYYY-MM-DDTHH:mm` into `YYYY-MM-DD` and `HH:mm`. */
+export function splitSiteTime(siteTime: string): { date: string; clockTime: string } {
+  const [date = '', clockTime = ''] = siteTime.split('T')
+  return { date, clockTime }
+}
+
+/** Returns the date in `timeZone` that is `dayOffset` days after `timeMs`, as `YYYY-MM-DD`. */
+export function getSiteDate(timeMs: number, timeZone: string, dayOffset = 0): string {
+  const { date } = splitSiteTime(formatSiteTime(timeMs, timeZone))
+  return formatISO(addDays(parseISO(date), dayOffset), { representation: 'date' })
+}
+
+/** For example "Los Angeles" for `America/Los_Angeles`. */
+export function getTimeZoneCity(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+}
