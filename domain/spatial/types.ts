@@ -99,3 +99,14 @@ export interface HitTestResult {
   source: 'depth' | 'plane' | 'feature_point'
   position: Point3
 }
+
+export interface Size {
+  width: number
+  height: number
+}
+
+export interface Ray {
+  origin: Point3
+  /** Unit vector. */
+  direction: Point3
+}

@@ -1,0 +1,29 @@
+import { intersectPlane, type PlaneHit } from './planes'
+import { intersectPointCloud } from './pointCloudIntersection'
+import { toPoint3, toVector3 } from './pose'
+import type { Point3, Ray, SpatialMapFile } from './types'
+
+/** Points this near to a plane are noisy samples of it, and the plane is the better estimate. */
+const PLANE_TOLERANCE_M = 0.025
+
+export type MapSurfaces = Pick<SpatialMapFile, 'points' | 'planes'>
+
+function selectHitDistance(
+  planeHit: PlaneHit | null,
+  pointDistanceM: number | null
+): number | null {
+  if (!planeHit) return pointDistanceM
+  if (pointDistanceM === null) return planeHit.distanceM
+  const heightAbovePlaneM = (planeHit.distanceM - pointDistanceM) * planeHit.incidenceCosine
+  return heightAbovePlaneM > PLANE_TOLERANCE_M ? pointDistanceM : planeHit.distanceM
+}
+
+/** Returns the first mapped surface along `ray`, or null. Both are in the tag frame. */
+export function castRayAtMap(ray: Ray, map: MapSurfaces): Point3 | null {
+  const [planeHit = null] = map.planes
+    .flatMap((plane) => intersectPlane(ray, plane) ?? [])
+    .sort((first, second) => first.distanceM - second.distanceM)
+  const distanceM = selectHitDistance(planeHit, intersectPointCloud(ray, map.points))
+  if (distanceM === null) return null
+  return toPoint3(toVector3(ray.direction).multiplyScalar(distanceM).add(ray.origin))
+}

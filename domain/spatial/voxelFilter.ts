@@ -1,0 +1,128 @@
+import { calculateDistance, toPoint3 } from './pose'
+import type { Point3 } from './types'
+
+const MAX_SCAN_RADIUS_M = 12
+const DETAIL_VOXEL_SIZE_M = 0.025
+const BACKGROUND_VOXEL_SIZE_M = 0.1
+const FLOOR_TOLERANCE_M = 0.03
+const BLOCK_SIZE_VOXELS = 8
+/** Cells per axis. It spans twice `MAX_SCAN_RADIUS_M` and keeps each key a small integer. */
+const GRID_SIZE = 1024
+/** A full filter admits a voxel only if its block holds less than this share of the densest one. */
+const ADMISSION_DENSITY_RATIO = 0.33
+
+/** A voxel is noise if an adjacent one was observed more than this many times as often. */
+const NOISE_OBSERVATION_RATIO = 2
+
+const AXIS_STEPS = [-1, 0, 1]
+const NEIGHBOR_KEY_OFFSETS = AXIS_STEPS.flatMap((x) =>
+  AXIS_STEPS.flatMap((y) => AXIS_STEPS.map((z) => (x * GRID_SIZE + y) * GRID_SIZE + z))
+)
+
+export interface VoxelFilterOptions {
+  center: Point3
+  /** Voxels are coarser beyond this distance from `center`, to leave capacity for the equipment. */
+  detailRadiusM: number
+  maxVoxelCount: number
+}
+
+export interface VoxelFilter {
+  /** Returns the key of the point's voxel, or null if it is beyond `MAX_SCAN_RADIUS_M`. */
+  addPoint(point: Point3): number | null
+  /** Voxels on the floor are also coarser, because a plane describes it. Infinity is no floor. */
+  setFloorHeight(heightM: number): void
+  getPointCount(): number
+  /** Returns the mean position of each voxel, without the scatter around well-observed points. */
+  getPoints(): Point3[]
+}
+
+interface Voxel extends Point3 {
+  key: number
+  observationCount: number
+}
+
+function addObservation(voxel: Voxel, point: Point3): void {
+  voxel.observationCount++
+  voxel.x += (point.x - voxel.x) / voxel.observationCount
+  voxel.y += (point.y - voxel.y) / voxel.observationCount
+  voxel.z += (point.z - voxel.z) / voxel.observationCount
+}
+
+/**
+ * Keeps one point per voxel. When it is full, a voxel in a sparse block replaces the least observed
+ * one of the densest block. Blocks are indexed by size, so each point takes constant time.
+ */
+export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
+  const { center, detailRadiusM, maxVoxelCount } = options
+  const voxels = new Map<number, Voxel>()
+  const blocks = new Map<number, Voxel[]>()
+  const blocksBySize: Set<Voxel[]>[] = []
+  let maxBlockSize = 0
+  let floorHeightM = Infinity
+
+  function getCellKey(point: Point3, isDetail: boolean, sizeInVoxels: number): number {
+    const sizeM = sizeInVoxels * (isDetail ? DETAIL_VOXEL_SIZE_M : BACKGROUND_VOXEL_SIZE_M)
+    const xIndex = Math.floor((point.x - center.x) / sizeM) + GRID_SIZE / 2
+    const yIndex = Math.floor((point.y - center.y) / sizeM) + GRID_SIZE / 2
+    const zIndex = Math.floor((point.z - center.z) / sizeM) + GRID_SIZE / 2
+    const key = (xIndex * GRID_SIZE + yIndex) * GRID_SIZE + zIndex
+    return isDetail ? key : -key
+  }
+
+  function reindexBlock(block: Voxel[], previousSize: number): void {
+    blocksBySize[previousSize]?.delete(block)
+    blocksBySize[block.length] = (blocksBySize[block.length] ?? new Set<Voxel[]>()).add(block)
+    if (block.length > maxBlockSize || !blocksBySize[maxBlockSize]?.size)
+      maxBlockSize = block.length
+  }
+
+  function evictVoxel(): void {
+    const [block] = blocksBySize[maxBlockSize] ?? []
+    if (!block) throw new Error(`No block has maxBlockSize (${maxBlockSize}) voxels`)
+    const evictedVoxel = block.reduce((leastObserved, voxel) =>
+      voxel.observationCount < leastObserved.observationCount ? voxel : leastObserved
+    )
+    voxels.delete(evictedVoxel.key)
+    block.splice(block.indexOf(evictedVoxel), 1)
+    reindexBlock(block, block.length + 1)
+  }
+
+  function insertVoxel(point: Point3, key: number, blockKey: number): void {
+    const block = blocks.get(blockKey) ?? []
+    if (voxels.size >= maxVoxelCount) {
+      if (block.length >= maxBlockSize * ADMISSION_DENSITY_RATIO) return
+      evictVoxel()
+    }
+    const voxel = { x: point.x, y: point.y, z: point.z, key, observationCount: 1 }
+    voxels.set(key, voxel)
+    blocks.set(blockKey, block)
+    block.push(voxel)
+    reindexBlock(block, block.length - 1)
+  }
+
+  function isNoise({ key, observationCount }: Voxel): boolean {
+    const maxNeighborCount = observationCount * NOISE_OBSERVATION_RATIO
+    return NEIGHBOR_KEY_OFFSETS.some(
+      (offset) => (voxels.get(key + offset)?.observationCount ?? 0) > maxNeighborCount
+    )
+  }
+
+  return {
+    addPoint(point) {
+      const distanceM = calculateDistance(point, center)
+      if (distanceM > MAX_SCAN_RADIUS_M) return null
+      const isOnFloor = Math.abs(point.y - floorHeightM) < FLOOR_TOLERANCE_M
+      const isDetail = distanceM <= detailRadiusM && !isOnFloor
+      const key = getCellKey(point, isDetail, 1)
+      const voxel = voxels.get(key)
+      if (voxel) addObservation(voxel, point)
+      else insertVoxel(point, key, getCellKey(point, isDetail, BLOCK_SIZE_VOXELS))
+      return key
+    },
+    setFloorHeight(heightM) {
+      floorHeightM = heightM
+    },
+    getPointCount: () => voxels.size,
+    getPoints: () => [...voxels.values()].filter((voxel) => !isNoise(voxel)).map(toPoint3)
+  }
+}
