@@ -39,18 +39,24 @@
     <main>
       <figure>
         <figcaption>Phone</figcaption>
-        <iframe title="Phone" data-hostname="127.0.0.1" width="390" height="844"></iframe>
+        <iframe title="Phone" data-subdomain="phone" width="390" height="844"></iframe>
       </figure>
       <figure>
         <figcaption>Tablet</figcaption>
-        <iframe title="Tablet" data-hostname="localhost" width="1180" height="820"></iframe>
+        <iframe title="Tablet" data-subdomain="tablet" width="1180" height="820"></iframe>
       </figure>
     </main>
     <script>
-      // Each hostname is its own origin, so each frame has its own sign-in and storage.
-      for (const frame of document.querySelectorAll('iframe')) {
-        frame.allow = 'autoplay; camera; clipboard-write; display-capture; microphone'
-        frame.src = `http://${frame.dataset.hostname}:${location.port}/`
+      // Each subdomain is its own origin, so each frame has its own sign-in. They share this page's
+      // site, because a browser that blocks third-party cookies denies storage to any other frame.
+      const SITE_HOSTNAME = 'stepmark.localhost'
+      if (location.hostname === SITE_HOSTNAME) {
+        for (const frame of document.querySelectorAll('iframe')) {
+          frame.allow = 'autoplay; camera; clipboard-write; display-capture; microphone'
+          frame.src = `http://${frame.dataset.subdomain}.${location.host}/`
+        }
+      } else {
+        location.replace(`http://${SITE_HOSTNAME}:${location.port}${location.pathname}`)
       }
 
       const main = document.querySelector('main')
