@@ -30,12 +30,15 @@ export async function confirmUpload(
   { caller, firestore, objectStore, getNowMs }: MemberContext
 ): Promise<EmptyObject> {
   const { contentType } = parseOwnKey(key, caller)
+  const reference = getMediaReference(firestore, key)
+  if ((await reference.get()).exists) return {}
+
   const metadata = await objectStore.getMetadata(key)
   if (metadata?.contentType !== contentType) {
     throw new DomainError('media.upload_failed', `key (${key}) has no object of ${contentType}`)
   }
   assertFileSize(contentType, metadata.sizeBytes)
-  await getMediaReference(firestore, key).set({
+  await reference.set({
     orgId: caller.orgId,
     key,
     uploadedBy: caller.id,

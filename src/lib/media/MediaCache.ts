@@ -1,5 +1,6 @@
 import Joi from 'joi'
 
+import { SerialQueue } from '@/lib/sync/SerialQueue'
 import type { RecordFormat, RecordStore } from '@/lib/sync/UserStorage'
 import type { StoredFile } from '@/services/fileStore'
 import { DomainError } from '@domain/common/errors'
@@ -22,6 +23,7 @@ const PIN_FORMAT: RecordFormat<string[]> = {
 export class MediaCache {
   private readonly dependencies: MediaDependencies
   private readonly pins: RecordStore<string[]>
+  private readonly pinUpdates = new SerialQueue()
   private readonly runningDownloads = new Map<string, Promise<StoredFile>>()
 
   constructor(dependencies: MediaDependencies) {
@@ -64,6 +66,13 @@ export class MediaCache {
       await Promise.all(batch.map((fileKey) => this.getFileUri(fileKey)))
       onProgress?.((startIndex + batch.length) / fileKeys.length)
     }
+  }
+
+  /** Adds a file that is already on the device to the pin of `ownerId`. */
+  pinLocalMedia(ownerId: string, mediaKey: string): Promise<void> {
+    return this.pinUpdates.runTask(async () => {
+      await this.pins.write(ownerId, [...((await this.pins.read(ownerId)) ?? []), mediaKey])
+    })
   }
 
   unpinMedia(ownerId: string): Promise<void> {

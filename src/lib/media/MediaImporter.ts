@@ -37,16 +37,16 @@ export class MediaImporter {
       const mediaKey = this.createKey(purpose, 'image/jpeg')
       const maxSidePx = purpose === 'keyframe' ? KEYFRAME_MAX_SIDE_PX : PHOTO_MAX_SIDE_PX
       const photo = await this.storeImage(mediaKey, capture.uri, maxSidePx)
-      await this.storeImage(getThumbnailKey(mediaKey), photo.uri, THUMBNAIL_MAX_SIDE_PX)
+      await this.storeThumbnail(mediaKey, photo.uri)
       return mediaKey
     }
 
     const { fileStore, mediaCapture } = this.dependencies
     assertVideoDuration(capture.durationMs)
     const mediaKey = this.createKey(purpose, capture.contentType)
-    await this.storeFile(mediaKey, (path) => fileStore.copyFile(capture.uri, path))
     const frameUri = await mediaCapture.extractVideoFrame(capture.uri)
-    await this.storeImage(getThumbnailKey(mediaKey), frameUri, THUMBNAIL_MAX_SIDE_PX)
+    await this.storeFile(mediaKey, (path) => fileStore.copyFile(capture.uri, path))
+    await this.storeThumbnail(mediaKey, frameUri)
     return mediaKey
   }
 
@@ -59,6 +59,17 @@ export class MediaImporter {
   private createKey(purpose: MediaPurpose, contentType: MediaContentType): string {
     const { id: uploaderId, orgId } = this.dependencies.user
     return createMediaKey({ orgId, uploaderId, purpose, contentType, fileId: randomUUID() })
+  }
+
+  /** A failure deletes the file of `mediaKey`, so that a failed import occupies no storage. */
+  private async storeThumbnail(mediaKey: string, sourceUri: string): Promise<void> {
+    const { fileStore, user } = this.dependencies
+    try {
+      await this.storeImage(getThumbnailKey(mediaKey), sourceUri, THUMBNAIL_MAX_SIDE_PX)
+    } catch (error) {
+      await fileStore.deleteFile(getMediaPath(user.id, mediaKey))
+      throw error
+    }
   }
 
   private storeImage(mediaKey: string, sourceUri: string, maxSidePx: number): Promise<StoredFile> {

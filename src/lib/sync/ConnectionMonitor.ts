@@ -42,7 +42,8 @@ export class ConnectionMonitor implements Connection {
   }
 
   async reconnect(): Promise<void> {
-    await this.transport.reconnect()
+    // The check schedules the next attempt, so it must also run after a failure.
+    await this.transport.reconnect().catch(console.warn)
     await this.checkConnection()
   }
 

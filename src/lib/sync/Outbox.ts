@@ -6,6 +6,7 @@ import { DomainError } from '@domain/common/errors'
 
 import type { Connection } from './connection'
 import { getRetryDelayMs } from './retryDelay'
+import { SerialQueue } from './SerialQueue'
 import type { RecordFormat, RecordStore, UserStorage } from './UserStorage'
 
 /** Ties a kind of entry to the type of its payload. */
@@ -62,6 +63,18 @@ export function selectPayloads<Payload>(
     .map((entry) => entry.payload as Payload)
 }
 
+/** Unique even if an id is reused, so that removing a sent entry cannot remove a later one. */
+function getRecordId({ sequenceNumber, id }: OutboxEntry): string {
+  return `${sequenceNumber}-${id}`
+}
+
+/** A stream can mix kinds, and a sender must receive only its own. */
+function selectBatch(entries: OutboxEntry[], maxBatchSize: number): OutboxEntry[] {
+  const candidates = entries.slice(0, maxBatchSize)
+  const otherKindIndex = candidates.findIndex(({ kind }) => kind !== entries[0]?.kind)
+  return otherKindIndex === -1 ? candidates : candidates.slice(0, otherKindIndex)
+}
+
 /** A persistent queue that sends each stream in order and never discards an unsent entry. */
 export class Outbox {
   private readonly records: RecordStore<OutboxEntry>
@@ -70,7 +83,7 @@ export class Outbox {
   private readonly registrations = new Map<OutboxKind, Registration>()
   private readonly runningFlushes = new Map<string, Promise<void>>()
   private readonly retries = new Map<string, { failureCount: number; cancel(): void }>()
-  private lastWrite: Promise<unknown> = Promise.resolve()
+  private readonly writes = new SerialQueue()
   private nextSequenceNumber = 1
 
   constructor({ storage, store, connection }: OutboxDependencies) {
@@ -104,10 +117,8 @@ export class Outbox {
   ): Promise<void> {
     const sequenceNumber = this.nextSequenceNumber++
     const entry = { ...newEntry, kind: channel.kind, sequenceNumber, createdAt: Date.now() }
-    // Writes are chained, so that no entry is stored or sent before an earlier one.
-    const write = this.lastWrite.then(() => this.storeEntry(entry))
-    this.lastWrite = Promise.allSettled([write])
-    await write
+    // No entry may be stored or sent before an earlier one.
+    await this.writes.runTask(() => this.storeEntry(entry))
     this.flushInBackground(entry.streamId)
   }
 
@@ -117,7 +128,7 @@ export class Outbox {
 
   /** Resolves once the stream is empty, or rejects with the failure that stopped it. */
   async flushStream(streamId: string): Promise<void> {
-    await this.lastWrite
+    await this.writes.waitForTasks()
     while (this.getStreamEntries(streamId).length > 0) {
       const flush = this.runningFlushes.get(streamId) ?? this.startBatch(streamId)
       await flush
@@ -135,7 +146,7 @@ export class Outbox {
   }
 
   private async storeEntry(entry: OutboxEntry): Promise<void> {
-    await this.records.write(entry.id, entry)
+    await this.records.write(getRecordId(entry), entry)
     this.store.setState(({ outboxEntries }) => ({ outboxEntries: [...outboxEntries, entry] }))
   }
 
@@ -161,11 +172,11 @@ export class Outbox {
       throw new DomainError('common.unreachable', `streamId (${streamId}) cannot be sent now`)
     }
 
-    const batch = entries.slice(0, registration.maxBatchSize)
+    const batch = selectBatch(entries, registration.maxBatchSize)
     try {
       const payloads = batch.map((entry) => entry.payload)
       await registration.send(payloads, streamId)
-      await this.records.remove(batch.map((entry) => entry.id))
+      await this.records.remove(batch.map(getRecordId))
     } catch (error) {
       this.scheduleRetry(streamId, error)
       throw error

@@ -26,12 +26,20 @@ export interface RecordStore<Value> {
   remove(ids: string[]): Promise<void>
 }
 
+export interface UnreadableRecord {
+  id: string
+  text: string
+}
+
 const DOWNLOADS_STORE_NAME = 'downloads'
 const UNREADABLE_STORE_NAME = 'unreadable'
 
 function parseRecord<Value>(text: string, format: RecordFormat<Value>): Value {
-  const schema = Joi.object({ formatVersion: Joi.valid(format.version), value: format.schema })
-  return Joi.attempt(JSON.parse(text), schema, { ...VALIDATION_OPTIONS, convert: false }).value
+  const { formatVersion, value } = JSON.parse(text)
+  if (formatVersion !== format.version) {
+    throw new RangeError(`formatVersion (${formatVersion}) must be ${format.version}`)
+  }
+  return Joi.attempt(value, format.schema, { ...VALIDATION_OPTIONS, convert: false })
 }
 
 /** One user's versioned records, each under the key `stepmark/<userId>/<store name>/<id>`. */
@@ -70,6 +78,18 @@ export class UserStorage {
     return this.listIds(UNREADABLE_STORE_NAME)
   }
 
+  async readUnreadableRecords(): Promise<UnreadableRecord[]> {
+    const records = (await this.listUnreadableIds()).map(async (id) => ({
+      id,
+      text: (await this.storage.getItem(this.getKey(UNREADABLE_STORE_NAME, id))) ?? ''
+    }))
+    return Promise.all(records)
+  }
+
+  removeUnreadableRecords(ids: string[]): Promise<void> {
+    return this.removeRecords(UNREADABLE_STORE_NAME, ids)
+  }
+
   private getKey(storeName: string, id: string): string {
     return `stepmark/${this.userId}/${storeName}/${id}`
   }
@@ -92,18 +112,25 @@ export class UserStorage {
     }
   }
 
-  /** A record that cannot be parsed is moved aside, never deleted, and reads as missing. */
+  /** A record that cannot be parsed reads as missing. */
   private async readRecord<Value>(format: RecordFormat<Value>, id: string): Promise<Value | null> {
-    const key = this.getKey(format.name, id)
-    const text = await this.storage.getItem(key)
+    const text = await this.storage.getItem(this.getKey(format.name, id))
     if (text === null) return null
     try {
       return parseRecord(text, format)
     } catch {
-      const unreadableId = `${format.name}/${id}/${Date.now()}`
-      await this.writeText(this.getKey(UNREADABLE_STORE_NAME, unreadableId), text)
-      await this.storage.multiRemove([key])
+      // If the storage is full, the record stays under its key until the next read.
+      await this.setRecordAside(format.name, id, text).catch(console.warn)
       return null
     }
+  }
+
+  /** Keeps the text for recovery, unless it is a download that the server can replace. */
+  private async setRecordAside(storeName: string, id: string, text: string): Promise<void> {
+    if (!storeName.startsWith(`${DOWNLOADS_STORE_NAME}/`)) {
+      const unreadableId = `${storeName}/${id}/${Date.now()}`
+      await this.writeText(this.getKey(UNREADABLE_STORE_NAME, unreadableId), text)
+    }
+    await this.removeRecords(storeName, [id])
   }
 }

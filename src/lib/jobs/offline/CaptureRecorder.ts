@@ -1,0 +1,104 @@
+import Joi from 'joi'
+
+import type { MediaCache } from '@/lib/media/MediaCache'
+import type { MediaImporter } from '@/lib/media/MediaImporter'
+import type { UploadQueue } from '@/lib/media/UploadQueue'
+import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStorage'
+import type { MediaCapture } from '@/services/mediaCapture'
+import type { EvidenceContent } from '@domain/jobs/events'
+import type { CapturedMedia } from '@domain/media/types'
+
+import type { JobCache } from './JobCache'
+import { getCapturesOwnerId } from './JobDownloader'
+import type { JobEventQueue } from './JobEventQueue'
+import { getJobTitle } from './jobWork'
+
+export interface CaptureTarget {
+  jobId: string
+  stepId: string
+}
+
+export interface ProblemReport {
+  stepId: string | null
+  text: string
+  photo: CapturedMedia | null
+}
+
+interface CaptureRecorderDependencies {
+  storage: UserStorage
+  cache: JobCache
+  eventQueue: JobEventQueue
+  mediaImporter: MediaImporter
+  mediaCache: MediaCache
+  uploadQueue: UploadQueue
+  mediaCapture: MediaCapture
+}
+
+const CAPTURE_TARGET_RECORD_ID = 'current'
+
+const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
+  name: 'captureTarget',
+  version: 1,
+  schema: Joi.object({ jobId: Joi.string(), stepId: Joi.string() })
+}
+
+/** Turns photos and videos into job events. An event refers only to a stored and queued file. */
+export class CaptureRecorder {
+  private readonly dependencies: CaptureRecorderDependencies
+  private readonly targets: RecordStore<CaptureTarget>
+
+  constructor(dependencies: CaptureRecorderDependencies) {
+    this.dependencies = dependencies
+    this.targets = dependencies.storage.openStore(CAPTURE_TARGET_FORMAT)
+  }
+
+  async addMediaEvidence({ jobId, stepId }: CaptureTarget, capture: CapturedMedia): Promise<void> {
+    const fileKey = await this.storeCapture(jobId, capture)
+    const evidence: EvidenceContent =
+      capture.kind === 'photo'
+        ? { kind: 'photo', fileKey }
+        : { kind: 'video', fileKey, durationMs: capture.durationMs }
+    const { eventQueue } = this.dependencies
+    await eventQueue.recordEvent(jobId, { type: 'evidenceAdded', stepId, evidence })
+  }
+
+  async reportProblem(jobId: string, { stepId, text, photo }: ProblemReport): Promise<void> {
+    const photoKey = photo && (await this.storeCapture(jobId, photo))
+    const { eventQueue } = this.dependencies
+    await eventQueue.recordEvent(jobId, { type: 'problemReported', stepId, text, photoKey })
+  }
+
+  /** Keeps `target` on the device during `openCamera`, because Android may kill the app then. */
+  async runCapture(
+    target: CaptureTarget,
+    openCamera: () => Promise<CapturedMedia | null>
+  ): Promise<CapturedMedia | null> {
+    await this.targets.write(CAPTURE_TARGET_RECORD_ID, target)
+    try {
+      return await openCamera()
+    } finally {
+      // A failure here must not discard the capture.
+      await this.targets.remove([CAPTURE_TARGET_RECORD_ID]).catch(console.warn)
+    }
+  }
+
+  /** Call at launch. Attaches the result of an interrupted capture, and returns its target. */
+  async recoverCapture(): Promise<(CaptureTarget & { capture: CapturedMedia | null }) | null> {
+    const target = await this.targets.read(CAPTURE_TARGET_RECORD_ID)
+    if (!target) return null
+    // The system hands a pending result over only once, so there is no second attempt.
+    await this.targets.remove([CAPTURE_TARGET_RECORD_ID])
+    const capture = await this.dependencies.mediaCapture.getPendingCapture()
+    if (capture) await this.addMediaEvidence(target, capture)
+    return { ...target, capture }
+  }
+
+  private async storeCapture(jobId: string, capture: CapturedMedia): Promise<string> {
+    const { cache, mediaImporter, mediaCache, uploadQueue } = this.dependencies
+    const { job } = cache.getJob(jobId)
+    const mediaKey = await mediaImporter.importCapture(capture, 'evidence')
+    await mediaCache.pinLocalMedia(getCapturesOwnerId(jobId), mediaKey)
+    await uploadQueue.enqueue({ mediaKey, ownerId: jobId, title: job ? getJobTitle(job) : '' })
+    return mediaKey
+  }
+}

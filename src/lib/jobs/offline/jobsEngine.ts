@@ -1,0 +1,32 @@
+import { randomUUID } from 'expo-crypto'
+
+import { loadSpatialMap } from '@/lib/spatial/loadSpatialMap'
+import type { SyncEngine } from '@/lib/sync/syncEngine'
+import type { Services } from '@/services/services'
+
+import { CaptureRecorder } from './CaptureRecorder'
+import { type JobClient, loadJobClient } from './jobClient'
+import { JobDownloader } from './JobDownloader'
+
+/** Everything that one signed-in user needs to run jobs, with or without a connection. */
+export interface JobsEngine extends JobClient {
+  downloader: JobDownloader
+  captureRecorder: CaptureRecorder
+}
+
+export async function loadJobsEngine(
+  { firestore, mediaCapture }: Services,
+  syncEngine: SyncEngine,
+  userId: string
+): Promise<JobsEngine> {
+  const client = await loadJobClient({ ...syncEngine, userId, createId: randomUUID })
+  const downloader = new JobDownloader({
+    ...client,
+    syncStore: syncEngine.store,
+    mediaCache: syncEngine.mediaCache,
+    loadMapMediaKeys: async (spatialMapId) =>
+      (await loadSpatialMap(syncEngine, firestore, spatialMapId)).mediaKeys
+  })
+  const captureRecorder = new CaptureRecorder({ ...syncEngine, ...client, mediaCapture })
+  return { ...client, downloader, captureRecorder }
+}

@@ -1,0 +1,23 @@
+import { useIsOnline } from '@/state/connectionStore'
+
+import { WAITING_DOWNLOAD } from './JobDownloader'
+import type { JobDownload } from './jobsStore'
+import { useJobsEngine, useJobsState } from './useJobsEngine'
+
+function getVisibleStatus({ status }: JobDownload, isOnline: boolean): JobDownload['status'] {
+  if (status === 'ready') return status
+  if (!isOnline) return 'waiting'
+  return status === 'failed' ? status : 'downloading'
+}
+
+/** For one of the user's active jobs. `waiting` means that it needs a connection. */
+export function useJobDownload(jobId: string): JobDownload & { retry(): void } {
+  const { downloader } = useJobsEngine()
+  const isOnline = useIsOnline()
+  const download = useJobsState((state) => state.downloads[jobId] ?? WAITING_DOWNLOAD)
+  return {
+    ...download,
+    status: getVisibleStatus(download, isOnline),
+    retry: () => void downloader.downloadJob(jobId)
+  }
+}
