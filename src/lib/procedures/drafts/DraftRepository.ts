@@ -30,6 +30,8 @@ export const DRAFT_SAVE_CHANNEL: OutboxChannel<{ procedureId: string }> = {
 
 export interface DraftsState {
   isLoaded: boolean
+  /** True from a failed write to the device's storage until the next one succeeds. */
+  hasSaveFailed: boolean
   localDraftsById: Record<string, LocalDraft>
 }
 
@@ -59,7 +61,11 @@ interface DraftRepositoryDependencies {
 
 /** One author's drafts on this device. Edits are stored here first and sent through the outbox. */
 export class DraftRepository {
-  readonly store = createStore<DraftsState>()(() => ({ isLoaded: false, localDraftsById: {} }))
+  readonly store = createStore<DraftsState>()(() => ({
+    isLoaded: false,
+    hasSaveFailed: false,
+    localDraftsById: {}
+  }))
   private readonly dependencies: DraftRepositoryDependencies
   private readonly records: RecordStore<LocalDraft>
   /** Edits that are not on the device's storage yet, by `procedureId`. */
@@ -126,7 +132,13 @@ export class DraftRepository {
   /** Resolves once the edits are on the device. After a failure they stay pending. */
   async savePendingEdits(): Promise<void> {
     clearTimeout(this.autosaveTimer)
-    await Promise.all([...this.pendingEdits].map((entry) => this.saveEdit(...entry)))
+    try {
+      await Promise.all([...this.pendingEdits].map((entry) => this.saveEdit(...entry)))
+      this.store.setState({ hasSaveFailed: false })
+    } catch (error) {
+      this.store.setState({ hasSaveFailed: true })
+      throw error
+    }
   }
 
   saveInBackground(): void {
