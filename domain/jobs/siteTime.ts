@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz'
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants'
+import { millisecondsInDay } from 'date-fns/constants'
 import Joi from 'joi'
 
 const SITE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm'
@@ -13,7 +12,7 @@ function formatAsUtc(timeMs: number): string {
 }
 
 function getOffsetMs(timeZone: string, timeMs: number): number {
-  return tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute
+  return parseAsUtc(formatSiteTime(timeMs, timeZone)) - parseAsUtc(formatAsUtc(timeMs))
 }
 
 /** A wall-clock time as `YYYY-MM-DDTHH:mm`. The round trip rejects dates such as 30 February. */
@@ -25,9 +24,32 @@ export const siteTimeSchema = Joi.string()
     return isValid ? siteTime : helpers.error('any.invalid')
   })
 
-/** Returns the wall-clock time in `timeZone` at `timeMs`, as `YYYY-MM-DDTHH:mm`. */
+/** Creating a formatter costs far more than using one. */
+const formatters = new Map<string, Intl.DateTimeFormat>()
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23'
+    })
+  formatters.set(timeZone, formatter)
+  return formatter
+}
+
+/**
+ * Returns the wall-clock time in `timeZone` at `timeMs`, as `YYYY-MM-DDTHH:mm`. It uses only
+ * numeric `Intl` fields, because `@date-fns/tz` needs megabytes of polyfills on Hermes.
+ */
 export function formatSiteTime(timeMs: number, timeZone: string): string {
-  return formatAsUtc(timeMs + getOffsetMs(timeZone, timeMs))
+  const [day, month, year, hour, minute] = getFormatter(timeZone).format(timeMs).split(/\D+/)
+  return `${year}-${month}-${day}T${hour}:${minute}`
 }
 
 /**

@@ -1,4 +1,4 @@
-import { tz } from '@date-fns/tz'
+import { UTCDateMini } from '@date-fns/utc/date/mini'
 import type { Locale } from 'date-fns'
 import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
@@ -6,17 +6,16 @@ import { enGB } from 'date-fns/locale/en-GB'
 import { es } from 'date-fns/locale/es'
 
 import { i18n } from '@/lib/i18n/i18n'
+import { formatSiteTime } from '@domain/jobs/siteTime'
 
 export function getDateLocale(): Locale {
   return i18n.language === 'es' ? es : enGB
 }
 
-/** Formats with a date-fns `pattern`, in `timeZone` or else in the device's zone. */
+/** Formats with a date-fns `pattern`: to the minute in `timeZone`, or else in the device's zone. */
 export function formatTimestamp(timeMs: number, pattern: string, timeZone?: string): string {
-  return format(timeMs, pattern, {
-    locale: getDateLocale(),
-    in: timeZone ? tz(timeZone) : undefined
-  })
+  const date = timeZone ? new UTCDateMini(`${formatSiteTime(timeMs, timeZone)}:00Z`) : timeMs
+  return format(date, pattern, { locale: getDateLocale() })
 }
 
 export function formatClockTime(timeMs: number, timeZone?: string): string {
