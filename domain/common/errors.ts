@@ -1,3 +1,4 @@
+import type { AuthErrorCode } from '@domain/auth/errorCodes'
 import type { EquipmentErrorCode } from '@domain/equipment/errorCodes'
 import type { HandoffErrorCode } from '@domain/handoffs/errorCodes'
 import type { JobErrorCode } from '@domain/jobs/errorCodes'
@@ -18,6 +19,7 @@ type CommonErrorCode =
 
 /** Each code is also the key of its user-facing text in the `errors` translation namespace. */
 export type ErrorCode =
+  | AuthErrorCode
   | CommonErrorCode
   | EquipmentErrorCode
   | HandoffErrorCode

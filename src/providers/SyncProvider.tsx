@@ -2,19 +2,18 @@ import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { type ReactNode, useEffect } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
-import { loadSyncEngine, startSyncEngine, type SyncEngine } from '@/lib/sync/syncEngine'
+import {
+  deleteDownloads,
+  loadSyncEngine,
+  startSyncEngine,
+  type SyncEngine
+} from '@/lib/sync/syncEngine'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { useServices } from '@/services/services'
 
 async function evictCaches({ queryPersister, mediaCache }: SyncEngine): Promise<void> {
   await queryPersister.evictOldestQueries()
   await mediaCache.evictFiles()
-}
-
-/** Unsent work stays on the device until the user is reactivated. */
-async function deleteDownloads({ storage, mediaCache }: SyncEngine): Promise<void> {
-  await storage.removeDownloads()
-  await mediaCache.evictFiles(0)
 }
 
 /** Loads the current user's queues, and runs them while that user is active. */

@@ -13,7 +13,8 @@ const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 bg-surface px-4 py-2.5
 export interface ListRowProps extends Omit<ViewProps, 'children'> {
   title: string
   titleColor?: ColorToken
-  subtitle?: string
+  /** Text, or components that render text. */
+  subtitle?: ReactNode
   leading?: ReactNode
   /** Defaults to a chevron on a row with `onPress`; pass null for none. */
   trailing?: ReactNode

@@ -1,6 +1,7 @@
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import type { QueryDescription } from '@/lib/query/organisationQuery'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
@@ -27,6 +28,8 @@ export interface PickerProps<Item> {
 interface PickerSheetProps<Item> extends PickerProps<Item> {
   query: QueryDescription<Item>
   isSearchable?: boolean
+  /** Shown below the search field. */
+  toolbar?: ReactNode
   emptyMessage: string
   describeItem(item: Item): Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'disabled'>
 }
@@ -36,6 +39,7 @@ export function PickerSheet<Item extends { id: string; searchPrefixes?: string[]
   title,
   query,
   isSearchable = true,
+  toolbar,
   emptyMessage,
   selectedId,
   clearOption,
@@ -72,6 +76,7 @@ export function PickerSheet<Item extends { id: string; searchPrefixes?: string[]
           className="mx-4 mb-3"
         />
       )}
+      {toolbar ? <View className="px-4 pb-3">{toolbar}</View> : null}
       <PagedList
         list={list}
         header={clearRow}

@@ -24,7 +24,7 @@ interface PagedQueryOptions extends Omit<SubscriptionOptions, 'queryKey'> {
 /** A live list that loads one page at a time. */
 export function usePagedQuery<Item extends { id: string; searchPrefixes?: string[] }>(
   { filters = [], ...baseDescription }: QueryDescription<Item>,
-  { searchText = '', isEnabled, isPersisted }: PagedQueryOptions = {}
+  { searchText = '', isPersisted, ...options }: PagedQueryOptions = {}
 ): Loadable<PagedItems<Item>> {
   const { firestore } = useServices()
   const { orgId } = useCurrentUser()
@@ -37,7 +37,11 @@ export function usePagedQuery<Item extends { id: string; searchPrefixes?: string
   }
 
   const pages = useSubscription<LoadedPages<Item>>(
-    { queryKey: ['pages', description], isEnabled, isPersisted: isPersisted && terms.length === 0 },
+    {
+      queryKey: ['pages', description],
+      ...options,
+      isPersisted: isPersisted && terms.length === 0
+    },
     (observer) => {
       const baseQuery = createOrganisationQuery(firestore, orgId, description)
       listener.current = listenToPages(baseQuery, PAGE_SIZE, observer)

@@ -15,18 +15,24 @@ export interface SubscriptionOptions {
   isEnabled?: boolean
   /** Keeps the latest result on the device, for a start without a connection. */
   isPersisted?: boolean
+  /** Set to false to forget the result on unmount, so that stale rows are never shown. */
+  isCached?: boolean
 }
 
 /** Feeds a listener's results into the query cache for as long as the component is mounted. */
 export function useSubscription<Data>(
-  { queryKey, isEnabled = true, isPersisted = false }: SubscriptionOptions,
+  { queryKey, isEnabled = true, isPersisted = false, isCached = true }: SubscriptionOptions,
   subscribe: (observer: Observer<Data>) => () => void
 ): Loadable<Data> {
   const queryClient = useQueryClient()
   const { queryPersister } = useSyncEngine()
   const { roles } = useCurrentUser()
   const isOnline = useIsOnline()
-  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken })
+  const { data } = useQuery<Data>({
+    queryKey,
+    queryFn: skipToken,
+    gcTime: isCached ? undefined : 0
+  })
   const [retryCount, setRetryCount] = useState(0)
   const [failure, setFailure] = useState<{ subscriptionId: string; error: unknown } | null>(null)
   // A denied listener never recovers, so a change of roles starts a new one.
