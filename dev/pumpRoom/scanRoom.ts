@@ -1,7 +1,8 @@
 import { type Alignment, createAlignmentSession, type TagFrame } from '@domain/spatial/alignment'
 import { SECTOR_COUNT } from '@domain/spatial/coverage'
-import { createHitTestGrid, selectBestHit } from '@domain/spatial/hitTest'
+import { selectBestHit } from '@domain/spatial/hitTest'
 import { VIEW_CENTER } from '@domain/spatial/projection'
+import { HIT_TEST_INTERVAL_MS } from '@domain/spatial/scanHitTests'
 import { createScanSession } from '@domain/spatial/scanSession'
 import {
   IDENTITY_POSE,
@@ -25,7 +26,6 @@ const FRAME_INTERVAL_MS = 100
 const MAX_ALIGNMENT_FRAME_COUNT = 100
 /** One walk around the skid takes 40 s. */
 const FRAMES_PER_SECTOR = 20
-const FRAMES_PER_HIT_TEST_GRID = 5
 
 /** A simulated phone without a screen, aligned to the tag by the app's own alignment. */
 export interface AlignedDevice {
@@ -89,9 +89,9 @@ export function scanRoom({ camera, sensors, alignment }: AlignedDevice): RoomSca
     session.addPoints(points)
     for (const plane of planes) session.updatePlane(plane)
 
-    if (frameIndex % FRAMES_PER_HIT_TEST_GRID === 0) {
-      const grid = createHitTestGrid(frameIndex / FRAMES_PER_HIT_TEST_GRID)
-      session.addPoints(grid.flatMap((point) => measureSurface(sensors, point) ?? []))
+    if ((frameIndex * FRAME_INTERVAL_MS) % HIT_TEST_INTERVAL_MS === 0) {
+      const viewPoints = session.createHitTestPoints()
+      session.addPoints(viewPoints.flatMap((point) => measureSurface(sensors, point) ?? []))
     }
 
     const sectorIndex = session.getPendingKeyframeSector()

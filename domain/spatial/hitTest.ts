@@ -9,11 +9,6 @@ export const MAX_HIT_DISTANCE_M = 5
 /** Feature points are noisy, so one must be this much nearer than a surface to outrank it. */
 const FEATURE_POINT_MARGIN_M = 0.1
 
-const GRID_SIZE = 4
-const GRID_MARGIN = 0.1
-/** Increments of the R2 low-discrepancy sequence, which fills a square evenly without repeating. */
-const GRID_OFFSET_STEP = { x: 0.7548776662, y: 0.569840291 }
-
 export interface AnchorQuery {
   /** The result of `performHitTest(point)`. */
   hits: HitTestResult[]
@@ -50,15 +45,4 @@ export function resolveAnchor({ hits, point, view, originPose, map }: AnchorQuer
   const ray = createRay(transformViewToTag(view, originPose), point)
   const mapHit = castRayAtMap(ray, map)
   return mapHit && isInHitRange(mapHit, ray.origin) ? mapHit : null
-}
-
-/** Returns the view points to hit-test while scanning. Each `passIndex` shifts the grid. */
-export function createHitTestGrid(passIndex: number): NormalizedPoint[] {
-  const cellSize = (1 - 2 * GRID_MARGIN) / GRID_SIZE
-  const offsetX = (0.5 + passIndex * GRID_OFFSET_STEP.x) % 1
-  const offsetY = (0.5 + passIndex * GRID_OFFSET_STEP.y) % 1
-  return Array.from({ length: GRID_SIZE ** 2 }, (_, index) => ({
-    x: GRID_MARGIN + ((index % GRID_SIZE) + offsetX) * cellSize,
-    y: GRID_MARGIN + (Math.floor(index / GRID_SIZE) + offsetY) * cellSize
-  }))
 }

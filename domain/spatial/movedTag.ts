@@ -52,7 +52,7 @@ export function calculateMovedTagPose(
     throw new DomainError(
       'spatial.reference_points_mismatch',
       `The measured separation differs from the stored one by ${mismatchM} m`,
-      { mismatchCm: Math.ceil(mismatchM * 100) }
+      { mismatchCm: Math.round(mismatchM * 100) }
     )
   }
   return composePoses(invertPose(originPose), tagWorldPose)

@@ -7,7 +7,7 @@ import type { Point3, Ray } from './types'
 // This module works in the ray frame: z is the distance along the ray, and x and y are lateral.
 
 const SEARCH_RADIUS_M = 0.15
-const MAX_SEED_OFFSET_M = 0.06
+const MAX_SEED_OFFSET_M = 0.08
 const PATCH_RADIUS_M = 0.15
 const MAX_PATCH_SIZE = 16
 /** A sample's spacing is the distance to its neighbour of this rank. */
@@ -15,9 +15,9 @@ const SPACING_NEIGHBOR_RANK = 3
 /** A sample is an outlier if its spacing exceeds that of its nearest neighbours by this factor. */
 const OUTLIER_SPACING_RATIO = 1.5
 /** Samples stop short of a part's outline, so a ray within this share of the spacing hits it. */
-const SILHOUETTE_SPACING_RATIO = 0.5
+const SILHOUETTE_SPACING_RATIO = 0.25
 const LAYER_HALF_DEPTH_M = 0.07
-const WEIGHT_RADIUS_M = 0.015
+const WEIGHT_RADIUS_M = 0.03
 
 function getLateralOffset({ x, y }: Point3): number {
   return Math.sqrt(x * x + y * y)

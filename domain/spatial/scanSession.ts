@@ -1,3 +1,5 @@
+import { createSeededRandom } from '@domain/common/random'
+
 import type { Alignment } from './alignment'
 import {
   calculateAzimuthDeg,
@@ -13,9 +15,11 @@ import { MAP_FORMAT_VERSION, MAX_MAP_POINTS, packPoints } from './mapFile'
 import { calculatePlaneHeight, selectMapPlanes } from './planes'
 import { calculateDistance, invertPose, transformPoint, transformViewToTag } from './pose'
 import { findCameraProblem, getWalkGuidance, type ScanGuidance } from './scanGuidance'
+import { createHitTestPass } from './scanHitTests'
 import type {
   CameraView,
   Keyframe,
+  NormalizedPoint,
   Point3,
   ScanMode,
   SpatialMapFile,
@@ -57,6 +61,8 @@ export interface ScanSession {
   removePlane(planeId: string): void
   /** Needs a camera view. A second call discards the points, coverage and keyframes. */
   startScan(options: ScanOptions): void
+  /** Returns new view points to hit-test. Call it every `HIT_TEST_INTERVAL_MS`. */
+  createHitTestPoints(): NormalizedPoint[]
   /** Takes feature points and hit-test positions. */
   addPoints(points: Point3[]): void
   /** Returns the index of the sector to photograph now, on every call until it has a keyframe. */
@@ -106,6 +112,7 @@ function createMapFile(scan: Scan, planes: SurfacePlane[], sectors: Sector[]): S
 }
 
 export function createScanSession(): ScanSession {
+  const random = createSeededRandom('hit-tests')
   const planes = new Map<string, SurfacePlane>()
   const horizontalPlaneHeightsM = new Map<string, number>()
   let view: CameraView | null = null
@@ -167,6 +174,11 @@ export function createScanSession(): ScanSession {
       })
       scan = { ...options, startPosition, voxelFilter }
       sectors = createSectors()
+    },
+
+    createHitTestPoints() {
+      if (!scan || !view || tracking !== 'normal') return []
+      return createHitTestPass(view, scan.voxelFilter, random)
     },
 
     addPoints(points) {

@@ -1,3 +1,5 @@
+import type { RandomSource } from '@domain/common/random'
+
 import { calculateDistance, toPoint3 } from './pose'
 import type { Point3 } from './types'
 
@@ -11,6 +13,8 @@ const GRID_SIZE = 1024
 /** A full filter admits a voxel only if its block holds less than this share of the densest one. */
 const ADMISSION_DENSITY_RATIO = 0.33
 
+/** By this count the mean has converged to about 2 mm, so later observations skip the update. */
+const MAX_AVERAGED_OBSERVATIONS = 16
 /** A voxel is noise if an adjacent one was observed more than this many times as often. */
 const NOISE_OBSERVATION_RATIO = 2
 
@@ -31,6 +35,8 @@ export interface VoxelFilter {
   addPoint(point: Point3): number | null
   /** Voxels on the floor are also coarser, because a plane describes it. Infinity is no floor. */
   setFloorHeight(heightM: number): void
+  /** Returns a point of a random fine block, so sparse and dense regions are equally likely. */
+  sampleDetailPoint(random: RandomSource): Point3 | null
   getPointCount(): number
   /** Returns the mean position of each voxel, without the scatter around well-observed points. */
   getPoints(): Point3[]
@@ -43,6 +49,7 @@ interface Voxel extends Point3 {
 
 function addObservation(voxel: Voxel, point: Point3): void {
   voxel.observationCount++
+  if (voxel.observationCount > MAX_AVERAGED_OBSERVATIONS) return
   voxel.x += (point.x - voxel.x) / voxel.observationCount
   voxel.y += (point.y - voxel.y) / voxel.observationCount
   voxel.z += (point.z - voxel.z) / voxel.observationCount
@@ -56,6 +63,7 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
   const { center, detailRadiusM, maxVoxelCount } = options
   const voxels = new Map<number, Voxel>()
   const blocks = new Map<number, Voxel[]>()
+  const detailBlocks: Voxel[][] = []
   const blocksBySize: Set<Voxel[]>[] = []
   let maxBlockSize = 0
   let floorHeightM = Infinity
@@ -72,8 +80,9 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
   function reindexBlock(block: Voxel[], previousSize: number): void {
     blocksBySize[previousSize]?.delete(block)
     blocksBySize[block.length] = (blocksBySize[block.length] ?? new Set<Voxel[]>()).add(block)
-    if (block.length > maxBlockSize || !blocksBySize[maxBlockSize]?.size)
+    if (block.length > maxBlockSize || !blocksBySize[maxBlockSize]?.size) {
       maxBlockSize = block.length
+    }
   }
 
   function evictVoxel(): void {
@@ -87,7 +96,8 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     reindexBlock(block, block.length + 1)
   }
 
-  function insertVoxel(point: Point3, key: number, blockKey: number): void {
+  function insertVoxel(point: Point3, key: number, isDetail: boolean): void {
+    const blockKey = getCellKey(point, isDetail, BLOCK_SIZE_VOXELS)
     const block = blocks.get(blockKey) ?? []
     if (voxels.size >= maxVoxelCount) {
       if (block.length >= maxBlockSize * ADMISSION_DENSITY_RATIO) return
@@ -96,6 +106,7 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     const voxel = { x: point.x, y: point.y, z: point.z, key, observationCount: 1 }
     voxels.set(key, voxel)
     blocks.set(blockKey, block)
+    if (isDetail && block.length === 0) detailBlocks.push(block)
     block.push(voxel)
     reindexBlock(block, block.length - 1)
   }
@@ -116,11 +127,15 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
       const key = getCellKey(point, isDetail, 1)
       const voxel = voxels.get(key)
       if (voxel) addObservation(voxel, point)
-      else insertVoxel(point, key, getCellKey(point, isDetail, BLOCK_SIZE_VOXELS))
+      else insertVoxel(point, key, isDetail)
       return key
     },
     setFloorHeight(heightM) {
       floorHeightM = heightM
+    },
+    sampleDetailPoint(random) {
+      const block = detailBlocks[Math.floor(random() * detailBlocks.length)]
+      return block?.[Math.floor(random() * block.length)] ?? null
     },
     getPointCount: () => voxels.size,
     getPoints: () => [...voxels.values()].filter((voxel) => !isNoise(voxel)).map(toPoint3)

@@ -1,0 +1,102 @@
+import { createSeededRandom } from '@domain/common/random'
+import { packPoints } from '@domain/spatial/mapFile'
+import { createRay } from '@domain/spatial/projection'
+import { castRayAtMap } from '@domain/spatial/rayCast'
+
+import { expectPointNear } from './support/arbitraries'
+import { createFloorPlane, createPoint, ORIGIN } from './support/fixtures'
+import { castRayAtScene, createWalkView, samplePoints, startPumpScan } from './support/pumpScene'
+
+/** Returns a horizontal 36 cm square of points that are 4 cm apart. */
+function createSurface(heightM, centerX = 0) {
+  const offsetsM = Array.from({ length: 10 }, (_, index) => (index - 4.5) * 0.04)
+  return offsetsM.flatMap((x) => offsetsM.map((z) => createPoint(centerX + x, heightM, z)))
+}
+
+function castRayDown({ points = [], planes = [], x = 0 }) {
+  const ray = { origin: createPoint(x, 2, 0), direction: createPoint(0, -1, 0) }
+  return castRayAtMap(ray, { points: packPoints(points), planes })
+}
+
+describe('planes', () => {
+  it('hits the nearest plane', () => {
+    expectPointNear(castRayDown({ planes: [createFloorPlane(1, -1), createFloorPlane(1)] }), ORIGIN)
+  })
+
+  it('hits a plane with the opposite winding', () => {
+    const plane = createFloorPlane(1)
+    plane.vertices.reverse()
+
+    expectPointNear(castRayDown({ planes: [plane] }), ORIGIN)
+  })
+
+  it('misses outside the polygon', () => {
+    expect(castRayDown({ planes: [createFloorPlane(1)], x: 1.1 })).toBeNull()
+  })
+
+  it('prefers a plane to its own noisy points', () => {
+    expectPointNear(
+      castRayDown({ planes: [createFloorPlane(1)], points: createSurface(0.02) }),
+      ORIGIN
+    )
+  })
+
+  it('hits points that occlude a plane', () => {
+    expectPointNear(
+      castRayDown({ planes: [createFloorPlane(1, -1)], points: createSurface(0) }),
+      ORIGIN
+    )
+  })
+})
+
+describe('points', () => {
+  it('hits the front surface between its points', () => {
+    expectPointNear(castRayDown({ points: [...createSurface(-0.3), ...createSurface(0)] }), ORIGIN)
+  })
+
+  it('passes the silhouette of a nearer part', () => {
+    expectPointNear(
+      castRayDown({ points: [...createSurface(0.5, 0.22), ...createSurface(0)] }),
+      ORIGIN
+    )
+  })
+
+  it.each([0.1, 0.5])('ignores an outlier %f m in front of a surface', (heightM) => {
+    expectPointNear(
+      castRayDown({ points: [createPoint(0, heightM, 0), ...createSurface(0)] }),
+      ORIGIN
+    )
+  })
+
+  it('returns null beside the mapped surface', () => {
+    expect(castRayDown({ points: createSurface(0), x: 0.25 })).toBeNull()
+  })
+})
+
+it('ignores surfaces behind the origin of the ray', () => {
+  expect(castRayDown({ planes: [createFloorPlane(1, 3)], points: createSurface(3) })).toBeNull()
+})
+
+it('places 90% of taps on a scanned pump within 5 cm of its surface', () => {
+  const random = createSeededRandom('taps')
+  const session = startPumpScan()
+  session.updatePlane(createFloorPlane(3))
+  for (let azimuthDeg = 0; azimuthDeg < 360; azimuthDeg += 10) {
+    const view = createWalkView(azimuthDeg)
+    session.setCameraView(view)
+    session.addPoints(samplePoints(view, 800, random))
+  }
+  const map = session.buildMapFile()
+  const taps = Array.from({ length: 1500 }, () => {
+    const view = createWalkView(360 * random())
+    const point = { x: random(), y: random() }
+    return { ray: createRay(view, point), ...castRayAtScene(view, point) }
+  }).filter(({ isOnPump }) => isOnPump)
+
+  const accurateTaps = taps.filter(({ ray, position }) => {
+    const hit = castRayAtMap(ray, map)
+    return hit && position.distanceTo(hit) <= 0.05
+  })
+
+  expect(accurateTaps.length / taps.length).toBeGreaterThanOrEqual(0.9)
+})
