@@ -15,8 +15,10 @@ interface JobCardProps {
   job: Job
   /** Defaults to the priority. */
   badge?: ReactNode
-  /** Lines without controls. Defaults to the due date and the step count. */
+  /** Defaults to the due date and the step count. */
   details?: ReactNode
+  /** Gives taps on `details` to a control in them, instead of to the card. */
+  areDetailsInteractive?: boolean
   /** A button beside `details`. */
   action?: ReactNode
   /** Marks the job whose detail is shown beside the list. */
@@ -30,6 +32,7 @@ export function JobCard({
   job,
   badge = <JobPriorityBadge priority={job.priority} />,
   details,
+  areDetailsInteractive = false,
   action,
   isSelected = false,
   children,
@@ -56,7 +59,12 @@ export function JobCard({
         <JobHeading job={job} badge={badge} />
         {children}
       </View>
-      <View className="pointer-events-none min-w-32 flex-1 gap-1">
+      <View
+        className={mergeClasses(
+          'min-w-32 flex-1 gap-1',
+          !areDetailsInteractive && 'pointer-events-none'
+        )}
+      >
         {details ?? (
           <>
             <JobDueText job={job} />

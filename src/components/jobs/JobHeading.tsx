@@ -5,15 +5,15 @@ import { View } from 'react-native'
 import { IconText } from '@/components/core/IconText'
 import { Text } from '@/components/core/Text'
 import { Thumbnail } from '@/components/media/Thumbnail'
-import type { Job } from '@domain/jobs/types'
+import type { JobSubject } from '@/lib/jobs/useJobSubject'
 
-export type JobSubject = Pick<
-  Job,
-  'procedureTitle' | 'equipmentName' | 'tagCode' | 'siteName' | 'coverMediaKey'
->
+interface JobHeadingProps {
+  job: Omit<JobSubject, 'siteTimeZone'>
+  badge?: ReactNode
+}
 
 /** What a job is and where: the equipment's photo, the procedure, the equipment and the site. */
-export function JobHeading({ job, badge }: { job: JobSubject; badge?: ReactNode }): ReactNode {
+export function JobHeading({ job, badge }: JobHeadingProps): ReactNode {
   return (
     <View className="flex-row gap-3">
       <Thumbnail mediaKey={job.coverMediaKey} />

@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { LabeledGroup } from '@/components/core/LabeledGroup'
+import { ListGroup } from '@/components/core/ListGroup'
+import { OptionRow } from '@/components/core/OptionRow'
+import { Sheet } from '@/components/core/Sheet'
+import { StepNumber } from '@/components/core/StepNumber'
+import { OnlineButton } from '@/components/jobs/OnlineButton'
+import { StepHolderField } from '@/components/jobs/StepHolderField'
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { showToast } from '@/lib/feedback/toast'
+import { describeStepStatus } from '@/lib/jobs/describeStepStatus'
+import { useJobCallable } from '@/lib/jobs/offline/useJobCallable'
+import { reassignStepsCallable } from '@domain/jobs/callables'
+import type { JobRecord } from '@domain/jobs/jobDocument'
+import { isStepPending } from '@domain/jobs/selectors'
+
+export function ReassignStepsSheet({
+  job,
+  state,
+  onClose
+}: JobRecord & { onClose(): void }): ReactNode {
+  const { t } = useTranslation('jobBoard')
+  const { id: userId } = useCurrentUser()
+  const [assigneeId, setAssigneeId] = useState<string | null>(null)
+  const [excludedStepIds, setExcludedStepIds] = useState<string[]>([])
+  const reassignment = useJobCallable(reassignStepsCallable, job.id, {
+    onSuccess() {
+      showToast({ message: t('manage.reassigned') })
+      onClose()
+    }
+  })
+
+  const pendingSteps = state.steps.filter(isStepPending)
+  const pendingStepIds = pendingSteps.map((step) => step.stepId)
+  const stepIds = pendingStepIds.filter((stepId) => !excludedStepIds.includes(stepId))
+  const areAllSelected = stepIds.length === pendingStepIds.length
+
+  function toggleStep(stepId: string): void {
+    const otherStepIds = excludedStepIds.filter((excludedId) => excludedId !== stepId)
+    setExcludedStepIds(stepIds.includes(stepId) ? [...otherStepIds, stepId] : otherStepIds)
+  }
+
+  const isComplete = assigneeId !== null && stepIds.length > 0
+  const footer = (
+    <OnlineButton
+      label={t('manage.reassign')}
+      disabledReason={isComplete ? undefined : t('manage.reassignIncomplete')}
+      isLoading={reassignment.isPending}
+      onPress={() => isComplete && reassignment.mutate({ jobId: job.id, assigneeId, stepIds })}
+    />
+  )
+
+  return (
+    <Sheet title={t('manage.reassign')} footer={footer} onClose={onClose}>
+      <StepHolderField
+        label={t('manage.newHolder')}
+        placeholder={t('manage.choosePerson')}
+        onChange={setAssigneeId}
+      />
+      <LabeledGroup label={t('manage.pendingSteps')}>
+        <ListGroup>
+          <OptionRow
+            role="checkbox"
+            title={t('manage.allPendingSteps')}
+            isChecked={areAllSelected}
+            onPress={() => setExcludedStepIds(areAllSelected ? pendingStepIds : [])}
+          />
+          {pendingSteps.map((step) => (
+            <OptionRow
+              key={step.stepId}
+              role="checkbox"
+              leading={<StepNumber order={step.order} />}
+              title={step.title}
+              subtitle={describeStepStatus(job, step, userId)}
+              isChecked={stepIds.includes(step.stepId)}
+              onPress={() => toggleStep(step.stepId)}
+            />
+          ))}
+        </ListGroup>
+      </LabeledGroup>
+    </Sheet>
+  )
+}

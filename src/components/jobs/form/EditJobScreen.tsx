@@ -1,0 +1,70 @@
+import { type ReactNode, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Card } from '@/components/core/Card'
+import { LoadableView } from '@/components/core/LoadableView'
+import { Screen } from '@/components/core/Screen'
+import { JobHeading } from '@/components/jobs/JobHeading'
+import { OnlineButton } from '@/components/jobs/OnlineButton'
+import { showToast } from '@/lib/feedback/toast'
+import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { createJobDetails, createJobFormValues, jobFormSchema } from '@/lib/jobs/jobForm'
+import { useJobCallable } from '@/lib/jobs/offline/useJobCallable'
+import { navigateBack } from '@/lib/navigation/navigateBack'
+import { useLiveDocument } from '@/lib/query/useLiveDocument'
+import { updateJobCallable } from '@domain/jobs/callables'
+import { getClosedJobRejection } from '@domain/jobs/permissions'
+import type { Job } from '@domain/jobs/types'
+
+import { DiscardGuard } from './DiscardGuard'
+import { JobDetailsFields } from './JobDetailsFields'
+
+function EditJobForm({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation(['jobBoard', 'errors'])
+  const initialValues = createJobFormValues(job)
+  const { control, formState, handleSubmit, reset } = useValidatedForm(jobFormSchema, initialValues)
+  const { mutate, isPending, isSuccess } = useJobCallable(updateJobCallable, job.id, {
+    onSuccess: () => showToast({ message: t('form.saved') })
+  })
+
+  // Untouched fields follow the server, so saving never restores a value that someone replaced.
+  useEffect(() => reset(createJobFormValues(job), { keepDirtyValues: true }), [job, reset])
+
+  // Runs after the render in which `DiscardGuard` stops blocking.
+  useEffect(() => {
+    if (isSuccess) navigateBack()
+  }, [isSuccess])
+
+  const hasChanges = Object.keys(formState.dirtyFields).length > 0
+  const rejection = getClosedJobRejection(job)
+  const footer = (
+    <OnlineButton
+      label={t('form.save')}
+      disabledReason={rejection ? t(`errors:jobs.${rejection}`) : undefined}
+      isLoading={isPending}
+      onPress={handleSubmit((values) => mutate({ jobId: job.id, ...createJobDetails(values) }))}
+    />
+  )
+
+  return (
+    <Screen isNarrow title={t('manage.edit')} offlineMessage={t('form.offline')} footer={footer}>
+      <Card className="p-3">
+        <JobHeading job={job} />
+      </Card>
+      <JobDetailsFields control={control} timeZone={job.siteTimeZone} />
+      <DiscardGuard hasUnsavedChanges={hasChanges && !isSuccess} />
+    </Screen>
+  )
+}
+
+export function EditJobScreen({ jobId }: { jobId: string }): ReactNode {
+  const { t } = useTranslation('jobBoard')
+  const job = useLiveDocument<Job>('jobs', jobId)
+  if (job.status === 'ready') return <EditJobForm job={job.data} />
+
+  return (
+    <Screen isNarrow title={t('manage.edit')}>
+      <LoadableView loadable={job} />
+    </Screen>
+  )
+}

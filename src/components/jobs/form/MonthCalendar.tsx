@@ -1,0 +1,115 @@
+import ArrowLeft01Icon from '@hugeicons/core-free-icons/ArrowLeft01Icon'
+import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon'
+import { fromDateId, toDateId, useCalendar } from '@marceloterreiro/flash-calendar'
+import { addMonths } from 'date-fns/addMonths'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import { IconButton } from '@/components/core/IconButton'
+import { Text } from '@/components/core/Text'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import { formatTimestamp } from '@/lib/time/formatTime'
+
+/** Dates are `YYYY-MM-DD`. */
+interface MonthCalendarProps {
+  selectedDate: string | null
+  /** Earlier dates are disabled. */
+  today: string
+  onSelect(date: string): void
+}
+
+function formatDateId(dateId: string, pattern: string): string {
+  return formatTimestamp(fromDateId(dateId).getTime(), pattern)
+}
+
+function DayButton({
+  date,
+  selectedDate,
+  today,
+  onSelect
+}: MonthCalendarProps & { date: string }): ReactNode {
+  const isSelected = date === selectedDate
+  return (
+    <Pressable
+      role="radio"
+      aria-label={formatDateId(date, 'PPPP')}
+      aria-checked={isSelected}
+      disabled={date < today}
+      onPress={() => onSelect(date)}
+      className={mergeClasses(
+        'h-12 items-center justify-center rounded-control border active:opacity-70',
+        date === today ? 'border-primary' : 'border-transparent',
+        date < today && 'opacity-40',
+        isSelected && 'bg-primary'
+      )}
+    >
+      <Text
+        variant="label"
+        color={isSelected ? 'on-primary' : 'foreground'}
+        maxFontSizeMultiplier={1.5}
+      >
+        {formatDateId(date, 'd')}
+      </Text>
+    </Pressable>
+  )
+}
+
+export function MonthCalendar(props: MonthCalendarProps): ReactNode {
+  const { t } = useTranslation('jobBoard')
+  const [monthId, setMonthId] = useState(props.selectedDate ?? props.today)
+  const { weeksList, weekDaysList } = useCalendar({
+    calendarMonthId: monthId,
+    calendarFirstDayOfWeek: 'monday',
+    getCalendarWeekDayFormat: (date) => formatTimestamp(date.getTime(), 'EEEEEE')
+  })
+
+  function changeMonth(monthOffset: number): void {
+    setMonthId(toDateId(addMonths(fromDateId(monthId), monthOffset)))
+  }
+
+  return (
+    <View className="gap-1 rounded-card border border-border bg-surface p-1">
+      <View className="flex-row items-center">
+        <IconButton
+          icon={ArrowLeft01Icon}
+          label={t('form.previousMonth')}
+          onPress={() => changeMonth(-1)}
+        />
+        <Text variant="heading" aria-live="polite" className="flex-1 text-center capitalize">
+          {formatDateId(monthId, 'LLLL yyyy')}
+        </Text>
+        <IconButton
+          icon={ArrowRight01Icon}
+          label={t('form.nextMonth')}
+          onPress={() => changeMonth(1)}
+        />
+      </View>
+      <View aria-hidden className="flex-row">
+        {weekDaysList.map((weekDay) => (
+          <Text
+            key={weekDay}
+            variant="captionStrong"
+            color="foreground-muted"
+            maxFontSizeMultiplier={1.5}
+            className="flex-1 text-center"
+          >
+            {weekDay}
+          </Text>
+        ))}
+      </View>
+      {/* The height of six weeks, so that the month buttons keep their position in a sheet. */}
+      <View role="radiogroup" className="h-[288px] justify-around">
+        {weeksList.map((week, weekIndex) => (
+          <View key={weekIndex} className="flex-row">
+            {week.map(({ id, isDifferentMonth }) => (
+              <View key={id} className="flex-1">
+                {!isDifferentMonth && <DayButton date={id} {...props} />}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
+  )
+}

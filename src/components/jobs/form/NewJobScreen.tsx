@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto'
+import { router } from 'expo-router'
+import { type ReactNode, useEffect, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { Screen } from '@/components/core/Screen'
+import { OnlineButton } from '@/components/jobs/OnlineButton'
+import { StepHolderField } from '@/components/jobs/StepHolderField'
+import { showToast } from '@/lib/feedback/toast'
+import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { createJobDetails, EMPTY_JOB_FORM, jobFormSchema } from '@/lib/jobs/jobForm'
+import { useJobSubject } from '@/lib/jobs/useJobSubject'
+import { useCallable } from '@/lib/query/useCallable'
+import { createJobCallable } from '@domain/jobs/callables'
+
+import { DiscardGuard } from './DiscardGuard'
+import { JobDetailsFields } from './JobDetailsFields'
+import { ProcedureField } from './ProcedureField'
+
+export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): ReactNode {
+  const { t } = useTranslation('jobBoard')
+  const [jobId] = useState(() => randomUUID())
+  const initialValues = { ...EMPTY_JOB_FORM, procedureId }
+  const { control, formState, handleSubmit, setValue } = useValidatedForm(
+    jobFormSchema,
+    initialValues
+  )
+  const subject = useJobSubject(useWatch({ control, name: 'procedureId' }))
+  const { mutate, isPending, isSuccess } = useCallable(createJobCallable, {
+    onSuccess: () => showToast({ message: t('form.created') })
+  })
+
+  // Runs after the render in which `DiscardGuard` stops blocking.
+  useEffect(() => {
+    if (isSuccess) router.replace(`/jobs/${jobId}`)
+  }, [isSuccess, jobId])
+
+  const submitForm = handleSubmit((values) => {
+    const { procedureId: chosenId, assigneeId } = values
+    mutate({ jobId, procedureId: chosenId, assigneeId, ...createJobDetails(values) })
+  })
+
+  return (
+    <Screen
+      isNarrow
+      title={t('newJob')}
+      offlineMessage={t('form.offline')}
+      footer={<OnlineButton label={t('form.create')} isLoading={isPending} onPress={submitForm} />}
+    >
+      <ProcedureField control={control} subject={subject} />
+      <JobDetailsFields control={control} timeZone={subject.data?.siteTimeZone} />
+      <StepHolderField
+        isOptional
+        label={t('form.assignee')}
+        placeholder={t('form.noAssignee')}
+        onChange={(userId) => setValue('assigneeId', userId, { shouldDirty: true })}
+      />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty && !isSuccess} />
+    </Screen>
+  )
+}
