@@ -14,6 +14,8 @@ interface TextEntrySheetProps {
   initialText?: string
   isOptional?: boolean
   submitButton: Omit<ButtonProps, 'onPress'>
+  /** Set when `children` hold input of their own. */
+  hasUnsavedChanges?: boolean
   /** Shown above the field. */
   children?: ReactNode
   /** Receives the trimmed text. If it rejects, the sheet shows the error and keeps the text. */
@@ -28,6 +30,7 @@ export function TextEntrySheet({
   initialText = '',
   isOptional = false,
   submitButton,
+  hasUnsavedChanges = false,
   children,
   onSubmit,
   onClose
@@ -53,7 +56,7 @@ export function TextEntrySheet({
   return (
     <Sheet
       title={title}
-      hasUnsavedChanges={text !== initialText}
+      hasUnsavedChanges={hasUnsavedChanges || text !== initialText}
       footer={
         <Button size="large" isLoading={isSubmitting} onPress={submitText} {...submitButton} />
       }
@@ -63,7 +66,7 @@ export function TextEntrySheet({
       <TextField
         autoFocus
         multiline={multiline}
-        characterLimit={characterLimit}
+        characterLimit={multiline || text.length > characterLimit ? characterLimit : undefined}
         value={text}
         error={errorMessage}
         onChangeText={(nextText) => {
