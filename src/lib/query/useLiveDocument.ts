@@ -1,3 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query'
+
 import { useServices } from '@/services/services'
 import { DomainError } from '@domain/common/errors'
 
@@ -6,6 +8,10 @@ import { listenToDocument } from './listeners'
 import type { Loadable } from './loadable'
 import { useSubscription } from './useSubscription'
 
+export function getDocumentQueryKey(collectionPath: string, id?: string | null): QueryKey {
+  return ['document', collectionPath, id]
+}
+
 /** Stays `loading` while `id` is absent. A missing document is a `common.not_found` error. */
 export function useLiveDocument<Data>(
   collectionPath: string,
@@ -13,7 +19,11 @@ export function useLiveDocument<Data>(
   { isPersisted }: { isPersisted?: boolean } = {}
 ): Loadable<Data> {
   const { firestore } = useServices()
-  const options = { queryKey: ['document', collectionPath, id], isEnabled: !!id, isPersisted }
+  const options = {
+    queryKey: getDocumentQueryKey(collectionPath, id),
+    isEnabled: !!id,
+    isPersisted
+  }
 
   return useSubscription<Data>(options, ({ onData, onError }) => {
     const notFoundError = new DomainError('common.not_found', `No ${collectionPath}/${id}`)
