@@ -1,0 +1,67 @@
+import AlertDiamondIcon from '@hugeicons/core-free-icons/AlertDiamondIcon'
+import CancelCircleIcon from '@hugeicons/core-free-icons/CancelCircleIcon'
+import TaskDaily01Icon from '@hugeicons/core-free-icons/TaskDaily01Icon'
+import UserSwitchIcon from '@hugeicons/core-free-icons/UserSwitchIcon'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/core/Button'
+import { EmptyState } from '@/components/core/EmptyState'
+import type { IllustrationProps } from '@/components/core/Illustration'
+import { Notice } from '@/components/core/Notice'
+import { Screen } from '@/components/core/Screen'
+import type { JobWork } from '@/lib/jobs/offline/jobWork'
+import { getParticipantName } from '@domain/jobs/jobDocument'
+import { listDoneDangerSteps } from '@domain/jobs/selectors'
+
+import { NotAppliedNotice } from './NotAppliedNotice'
+
+const ILLUSTRATIONS: Record<'cancelled' | 'open' | 'reassigned', IllustrationProps> = {
+  cancelled: { icon: CancelCircleIcon, tone: 'danger' },
+  open: { icon: TaskDaily01Icon },
+  reassigned: { icon: UserSwitchIcon }
+}
+
+/** For a job that is cancelled, still open, or assigned only to other people. */
+export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): ReactNode {
+  const { t } = useTranslation(['jobRun', 'common'])
+  const cause = job.status === 'cancelled' || job.status === 'open' ? job.status : 'reassigned'
+  const names = job.assigneeIds.map((userId) => getParticipantName(job, userId)).join(', ')
+  const dangerStep = cause === 'cancelled' ? listDoneDangerSteps(state).at(-1) : undefined
+
+  return (
+    <Screen
+      isNarrow
+      title={job.procedureTitle}
+      subtitle={t('equipment', { name: job.equipmentName, tagCode: job.tagCode })}
+      footer={
+        <Button size="large" label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
+      }
+    >
+      <EmptyState
+        {...ILLUSTRATIONS[cause]}
+        title={t(`inactive.${cause}.title`)}
+        message={t(`inactive.${cause}.message`, { names })}
+      />
+      {job.cancelReason ? (
+        <Notice
+          title={t('inactive.cancelReason', { name: getParticipantName(job, job.cancelledBy) })}
+          message={job.cancelReason}
+        />
+      ) : null}
+      {dangerStep && (
+        <Notice
+          tone="danger"
+          icon={AlertDiamondIcon}
+          title={t('inactive.isolationTitle')}
+          message={t('inactive.isolationMessage', {
+            order: dangerStep.order,
+            title: dangerStep.title
+          })}
+        />
+      )}
+      <NotAppliedNotice jobId={job.id} />
+    </Screen>
+  )
+}

@@ -1,0 +1,39 @@
+import { Redirect } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { LoadableView } from '@/components/core/LoadableView'
+import { Screen } from '@/components/core/Screen'
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useJobWork } from '@/lib/jobs/offline/useJobWork'
+import { useStoredRunPosition } from '@/lib/jobs/run/useStoredRunPosition'
+import { combineLoadables } from '@/lib/query/loadable'
+import { getAssigneeRejection } from '@domain/jobs/permissions'
+
+import { ActiveJobRun } from './ActiveJobRun'
+import { InactiveJobScreen } from './InactiveJobScreen'
+
+interface JobRunScreenProps {
+  jobId: string
+  /** Opens this step instead of the one that the user left. */
+  stepId?: string
+}
+
+export function JobRunScreen({ jobId, stepId }: JobRunScreenProps): ReactNode {
+  const { t } = useTranslation('jobRun')
+  const { id: userId } = useCurrentUser()
+  const loadable = combineLoadables(useJobWork(jobId), useStoredRunPosition())
+  if (loadable.status !== 'ready') {
+    return (
+      <Screen title={t('title')} isNarrow>
+        <LoadableView loadable={loadable} />
+      </Screen>
+    )
+  }
+
+  const [work, storedPosition] = loadable.data
+  const rejection = getAssigneeRejection(work.state, userId)
+  if (rejection === 'job_done') return <Redirect href={`/jobs/${jobId}/summary`} />
+  if (rejection) return <InactiveJobScreen work={work} />
+  return <ActiveJobRun work={work} entry={{ storedPosition, requestedStepId: stepId }} />
+}

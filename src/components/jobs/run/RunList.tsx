@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Screen } from '@/components/core/Screen'
+import { UploadNotice } from '@/components/media/UploadNotice'
+import { ArUnavailableNotice } from '@/components/spatial/ArUnavailableNotice'
+import type { JobRun } from '@/lib/jobs/run/useJobRun'
+
+import { RunMenu } from './RunMenu'
+import { StepBlockerNotice } from './StepBlockerNotice'
+import { StepControls } from './StepControls'
+import { StepList } from './StepList'
+
+export function RunList({ run }: { run: JobRun }): ReactNode {
+  const { t } = useTranslation('jobRun')
+  const { job } = run.work
+  return (
+    <Screen
+      title={job.procedureTitle}
+      subtitle={t('equipment', { name: job.equipmentName, tagCode: job.tagCode })}
+      actions={<RunMenu run={run} />}
+      toolbar={run.isFallbackView && <ArUnavailableNotice session={run.arSession} />}
+      isScrollable={false}
+      footer={
+        <>
+          <UploadNotice ownerId={job.id} isFailureOnly />
+          <StepBlockerNotice run={run} />
+          <StepControls run={run} />
+        </>
+      }
+    >
+      <StepList run={run} />
+    </Screen>
+  )
+}

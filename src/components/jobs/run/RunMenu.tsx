@@ -1,0 +1,87 @@
+import AugmentedRealityArIcon from '@hugeicons/core-free-icons/AugmentedRealityArIcon'
+import CenterFocusIcon from '@hugeicons/core-free-icons/CenterFocusIcon'
+import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon'
+import LeftToRightListNumberIcon from '@hugeicons/core-free-icons/LeftToRightListNumberIcon'
+import PauseIcon from '@hugeicons/core-free-icons/PauseIcon'
+import PlayIcon from '@hugeicons/core-free-icons/PlayIcon'
+import QrCodeIcon from '@hugeicons/core-free-icons/QrCodeIcon'
+import UserMultipleIcon from '@hugeicons/core-free-icons/UserMultipleIcon'
+import Wrench01Icon from '@hugeicons/core-free-icons/Wrench01Icon'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ActionMenu } from '@/components/core/ActionMenu'
+import type { MenuAction } from '@/components/core/ActionSheet'
+import { showError } from '@/lib/feedback/toast'
+import { hasBriefing } from '@/lib/jobs/run/runSteps'
+import type { JobRun } from '@/lib/jobs/run/useJobRun'
+import { useIsOnline } from '@/state/connectionStore'
+
+export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }): ReactNode {
+  const { t } = useTranslation(['jobRun', 'jobs', 'common'])
+  const isOnline = useIsOnline()
+  const { work, view, arSession, openDialog } = run
+
+  const actions: MenuAction[] = [
+    {
+      label: t('menu.list'),
+      icon: LeftToRightListNumberIcon,
+      isHidden: view === 'list',
+      onPress: () => run.setView('list')
+    },
+    {
+      label: t('showInAr'),
+      icon: AugmentedRealityArIcon,
+      isHidden: view === 'ar' || run.isFallbackView,
+      onPress: () => run.setView('ar')
+    },
+    {
+      label: t('menu.realign'),
+      description: t('menu.realignDescription'),
+      icon: CenterFocusIcon,
+      isHidden: view === 'list' || !arSession.isAligned,
+      onPress: arSession.realign
+    },
+    {
+      label: t('jobs:prerequisites.title'),
+      icon: Wrench01Icon,
+      isHidden: !hasBriefing(work),
+      onPress: () => openDialog('briefing')
+    },
+    {
+      label: t('holders.title'),
+      icon: UserMultipleIcon,
+      isHidden: work.state.assigneeIds.length === 1,
+      onPress: () => openDialog('holders')
+    },
+    {
+      label: t('menu.pause'),
+      description: t('menu.pauseDescription'),
+      icon: PauseIcon,
+      isHidden: work.state.status !== 'in_progress',
+      onPress: () => run.pauseJob().catch(showError)
+    },
+    {
+      label: t('menu.resume'),
+      icon: PlayIcon,
+      isHidden: work.state.status !== 'paused',
+      onPress: () => run.resumeJob().catch(showError)
+    },
+    {
+      label: t('tagMoved.action'),
+      description: t('tagMoved.description'),
+      disabledReason: isOnline ? undefined : t('common:needsConnection'),
+      icon: QrCodeIcon,
+      isHidden: arSession.isUnavailable,
+      onPress: () => openDialog('tagMoved')
+    },
+    {
+      label: t('problem.title'),
+      description: t('problem.description'),
+      icon: Flag02Icon,
+      isDestructive: true,
+      onPress: () => openDialog('problem')
+    }
+  ]
+  return <ActionMenu title={t('menu.title')} actions={actions} variant={variant} />
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Sheet } from '@/components/core/Sheet'
+import { TextEntrySheet } from '@/components/core/TextEntrySheet'
+import { BriefingContent } from '@/components/jobs/run/BriefingContent'
+import type { JobRun } from '@/lib/jobs/run/useJobRun'
+
+import { EvidenceSheet } from './EvidenceSheet'
+import { HoldersSheet } from './HoldersSheet'
+import { ProblemSheet } from './ProblemSheet'
+import { ReadingSheet } from './ReadingSheet'
+import { TagMovedSheet } from './TagMovedSheet'
+
+/** The open sheet. It is a sibling of the views, so that typed text survives a change of view. */
+export function RunSheet({ run }: { run: JobRun }): ReactNode {
+  const { t } = useTranslation(['jobRun', 'jobs'])
+  const { dialog, order, closeDialog } = run
+
+  switch (dialog) {
+    case 'note':
+    case 'skip':
+    case 'reopen':
+      return (
+        <TextEntrySheet
+          title={t(`${dialog}.title`, { order })}
+          field={{
+            label: t(`${dialog}.label`),
+            placeholder: t(`${dialog}.placeholder`),
+            hint: t(`${dialog}.hint`)
+          }}
+          submitButton={{ label: t(`${dialog}.submit`) }}
+          onSubmit={{ note: run.addNote, skip: run.skipStep, reopen: run.reopenStep }[dialog]}
+          onClose={closeDialog}
+        />
+      )
+    case 'briefing':
+      return (
+        <Sheet title={t('jobs:prerequisites.title')} onClose={closeDialog}>
+          <BriefingContent work={run.work} />
+        </Sheet>
+      )
+    case 'evidence':
+      return <EvidenceSheet run={run} />
+    case 'reading':
+      return <ReadingSheet run={run} />
+    case 'problem':
+      return <ProblemSheet run={run} />
+    case 'holders':
+      return <HoldersSheet run={run} />
+    case 'tagMoved':
+      return <TagMovedSheet run={run} />
+    default:
+      return null
+  }
+}
