@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
 import { useStore } from 'zustand'
 
-import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { showError, showToast } from '@/lib/feedback/toast'
 import { i18n } from '@/lib/i18n/i18n'
 import { createCopyTitle } from '@/lib/procedures/drafts/createCopyTitle'
@@ -14,6 +14,11 @@ import {
 } from '@/lib/procedures/drafts/DraftRepository'
 import { createDraftServer } from '@/lib/procedures/drafts/draftServer'
 import { DraftRepositoryContext } from '@/lib/procedures/drafts/useDrafts'
+import {
+  getDraftPinId,
+  useOfflineDraft,
+  useRecentDraftIds
+} from '@/lib/procedures/drafts/useOfflineDraft'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { useServices } from '@/services/services'
 
@@ -26,11 +31,21 @@ function reportConflict({ reason, draft }: DraftReplacement): void {
   })
 }
 
+function OfflineDraft({ procedureId }: { procedureId: string }): null {
+  useOfflineDraft(procedureId)
+  return null
+}
+
+function RecentOfflineDrafts(): ReactNode {
+  return useRecentDraftIds().map((id) => <OfflineDraft key={id} procedureId={id} />)
+}
+
 /** Loads the current user's drafts and syncs them, whichever screen is open. */
 export function DraftsProvider({ children }: { children: ReactNode }): ReactNode {
   const { firestore } = useServices()
   const { storage, outbox, mediaCache } = useSyncEngine()
   const user = useCurrentUser()
+  const isExpert = useHasRole('expert')
   const [repository] = useState(
     () =>
       new DraftRepository({
@@ -40,7 +55,7 @@ export function DraftsProvider({ children }: { children: ReactNode }): ReactNode
         server: createDraftServer(firestore, user),
         createId: randomUUID,
         createCopyTitle,
-        unpinMedia: (procedureId) => mediaCache.unpinMedia(`draft-${procedureId}`),
+        unpinMedia: (procedureId) => mediaCache.unpinMedia(getDraftPinId(procedureId)),
         onAutosaveError: showError
       })
   )
@@ -66,5 +81,10 @@ export function DraftsProvider({ children }: { children: ReactNode }): ReactNode
     )
   }, [isLoaded, outbox, repository])
 
-  return <DraftRepositoryContext value={repository}>{children}</DraftRepositoryContext>
+  return (
+    <DraftRepositoryContext value={repository}>
+      {isExpert && <RecentOfflineDrafts />}
+      {children}
+    </DraftRepositoryContext>
+  )
 }

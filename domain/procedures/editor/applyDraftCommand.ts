@@ -97,6 +97,12 @@ export function applyDraftCommand(snapshot: EditorSnapshot, command: DraftComman
       return setPrerequisites(snapshot, command.category, command.items)
     case 'addStep':
       return insertSteps(snapshot, [createEmptyStep(command.newStepId)])
+    case 'appendStep':
+      return insertSteps(
+        snapshot,
+        [createEmptyStep(command.newStepId)],
+        snapshot.draft.steps.length - 1
+      )
     case 'insertSteps':
       return insertSteps(
         snapshot,

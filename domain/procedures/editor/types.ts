@@ -44,6 +44,8 @@ export type DraftCommand =
   | { type: 'setTitle'; title: string }
   | { type: 'setPrerequisites'; category: keyof Prerequisites; items: string[] }
   | { type: 'addStep'; newStepId: string }
+  /** Adds a step after the last one, whichever is selected. */
+  | { type: 'appendStep'; newStepId: string }
   | { type: 'insertSteps'; steps: (StepText & { id: string })[] }
   | { type: 'duplicateStep'; stepId: string; newStepId: string }
   | { type: 'deleteStep' | 'moveStepUp' | 'moveStepDown'; stepId: string }

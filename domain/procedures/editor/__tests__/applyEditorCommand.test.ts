@@ -23,6 +23,7 @@ describe('step list commands, with step 2 of 3 selected', () => {
     [{ type: 'previousStep' }, 'abc', 'a'],
     [{ type: 'nextStep', newStepId: 'x' }, 'abc', 'c'],
     [{ type: 'addStep', newStepId: 'x' }, 'abxc', 'x'],
+    [{ type: 'appendStep', newStepId: 'x' }, 'abcx', 'x'],
     [{ type: 'insertSteps', steps: pastedSteps }, 'abxyc', 'x'],
     [{ type: 'duplicateStep', stepId: 'a', newStepId: 'x' }, 'axbc', 'x'],
     [{ type: 'deleteStep', stepId: 'a' }, 'bc', 'b'],

@@ -5,6 +5,7 @@ import { diffDrafts } from '@domain/procedures/diffDrafts'
 import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import {
   EVIDENCE_REQUIREMENTS,
+  type Procedure,
   type ProcedureDraft,
   WARNING_LEVELS
 } from '@domain/procedures/types'
@@ -74,6 +75,12 @@ export function hasUnsyncedChanges(localDraft: LocalDraft): boolean {
 /** True until the server acknowledges the first save. */
 export function isLocalOnly(localDraft: LocalDraft): boolean {
   return localDraft.baseRevision === 0
+}
+
+export function hasUnpublishedChanges(localDraft: LocalDraft, procedure: Procedure): boolean {
+  return (
+    hasUnsyncedChanges(localDraft) || localDraft.baseRevision !== procedure.publishedDraftRevision
+  )
 }
 
 export function createLocalDraft(

@@ -117,6 +117,14 @@ export function createEditorStore(procedureId: string, draft: ProcedureDraft): E
   }
 }
 
+export function selectStepCount(state: EditorState): number {
+  return state.draft.steps.length
+}
+
+export function selectHasSteps(state: EditorState): boolean {
+  return selectStepCount(state) > 0
+}
+
 /** Renders again only when the selection changes under shallow comparison. */
 export function useEditorState<Selection>(
   store: EditorStore,

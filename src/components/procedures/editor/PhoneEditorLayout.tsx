@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { SegmentedControl } from '@/components/core/SegmentedControl'
+import { StepFormPane } from '@/components/procedures/editor/form/StepFormPane'
+import { StepListPane } from '@/components/procedures/editor/list/StepListPane'
+import { ScenePane } from '@/components/procedures/editor/scene/ScenePane'
+import { EDITOR_PANES } from '@/lib/procedures/editor/useTouchNavigation'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+
+import { AddStepButton } from './AddStepButton'
+import type { EditorPaneProps } from './editorProps'
+import { PublishButton } from './PublishButton'
+import { StepPager } from './StepPager'
+import { UndoRedoButtons } from './UndoRedoButtons'
+
+interface RetainedPaneProps {
+  isActive: boolean
+  children: ReactNode
+}
+
+/** Mounts when first shown and then stays, which keeps the alignment and the scroll position. */
+function RetainedPane({ isActive, children }: RetainedPaneProps): ReactNode {
+  const [isMounted, setIsMounted] = useState(isActive)
+  if (isActive && !isMounted) setIsMounted(true)
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isActive}
+      className={mergeClasses('absolute inset-0 bg-background', isActive ? 'z-10' : 'z-0')}
+    >
+      {isMounted && children}
+    </View>
+  )
+}
+
+export function PhoneEditorLayout(props: EditorPaneProps): ReactNode {
+  const { t } = useTranslation('editor')
+  const { session, navigation } = props
+  const { pane } = navigation
+
+  return (
+    <>
+      <View className="flex-row items-center gap-1 pb-2 pl-3 pr-1">
+        <SegmentedControl
+          label={t('panes.label')}
+          options={EDITOR_PANES.map((value) => ({ value, label: t(`panes.${value}`) }))}
+          value={pane}
+          className="flex-1"
+          onChange={navigation.showPane}
+        />
+        <UndoRedoButtons session={session} />
+      </View>
+      <View className="flex-1">
+        <RetainedPane isActive={pane === 'scene'}>
+          <ScenePane session={session} />
+        </RetainedPane>
+        <RetainedPane isActive={pane === 'list'}>
+          <StepListPane {...props} />
+        </RetainedPane>
+        {pane === 'form' && (
+          <View className="flex-1 bg-background">
+            <StepFormPane {...props} />
+          </View>
+        )}
+      </View>
+      <View className="flex-row items-center gap-2 border-t border-border bg-surface p-3">
+        {pane === 'list' ? (
+          <>
+            <AddStepButton {...props} />
+            <PublishButton {...props} size="large" className="flex-1" />
+          </>
+        ) : (
+          <StepPager {...props} />
+        )}
+      </View>
+    </>
+  )
+}

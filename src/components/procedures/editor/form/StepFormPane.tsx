@@ -1,0 +1,60 @@
+import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon'
+import { type ReactNode, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+
+import { EmptyState } from '@/components/core/EmptyState'
+import type { EditorPaneProps } from '@/components/procedures/editor/editorProps'
+import { useLayout } from '@/lib/layout/useLayout'
+import { useEditorState } from '@/lib/procedures/editor/editorStore'
+import { getSelectedStep } from '@domain/procedures/editor/editorState'
+
+import { StepAnchorField } from './StepAnchorField'
+import { StepMediaField } from './StepMediaField'
+import { StepRequirementFields } from './StepRequirementFields'
+import { StepTextFields } from './StepTextFields'
+import { StepToolbar } from './StepToolbar'
+
+/** Stays mounted from step to step, so that the keyboard keeps its focus. */
+export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNode {
+  const { t } = useTranslation('editor')
+  const { isTablet } = useLayout()
+  const scrollViewRef = useRef<ScrollView>(null)
+  const step = useEditorState(session.store, getSelectedStep)
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false })
+  }, [step?.id])
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow"
+    >
+      {step ? (
+        <View className="gap-3.5 px-4 pb-4 pt-1">
+          <StepToolbar session={session} step={step} />
+          <StepTextFields
+            session={session}
+            step={step}
+            isNewStep={step.id === navigation.newStepId && step.title === ''}
+          />
+          <StepAnchorField
+            session={session}
+            step={step}
+            onShowScene={isTablet ? undefined : () => navigation.showPane('scene')}
+          />
+          <StepRequirementFields session={session} step={step} />
+          <StepMediaField session={session} step={step} />
+        </View>
+      ) : (
+        <EmptyState
+          icon={PencilEdit02Icon}
+          title={t('form.emptyTitle')}
+          message={t('form.emptyMessage')}
+        />
+      )}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Notice } from '@/components/core/Notice'
+import { OfflineBanner } from '@/components/core/OfflineBanner'
+import { ArchivedNotice } from '@/components/procedures/editor/ArchivedNotice'
+import { type EditorStore, useEditorState } from '@/lib/procedures/editor/editorStore'
+import { useDraftStatus } from '@/lib/procedures/editor/useDraftStatus'
+import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
+
+function PublishProblemNotice({ store }: { store: EditorStore }): ReactNode {
+  const { t } = useTranslation(['editor', 'errors'])
+  const problems = useEditorState(store, (state) => state.stepProblems)
+  const [problem] = problems
+  if (!problem) return null
+
+  if (problems.length === 1 && problem.code === 'procedures.step_anchor_missing') {
+    const title = t('list.placeBeforePublishing', { order: problem.params.order })
+    return <Notice tone="danger" title={title} className="mb-2" />
+  }
+  return (
+    <Notice
+      tone="danger"
+      title={t('list.fixBeforePublishing', {
+        count: new Set(problems.map(({ stepId }) => stepId)).size
+      })}
+      message={t(problem.code, { ns: 'errors', replace: problem.params })}
+      className="mb-2"
+    />
+  )
+}
+
+export function StepListNotices({ session }: { session: EditorSession }): ReactNode {
+  const { t } = useTranslation(['editor', 'common'])
+  const { publishStatus, saveStatus } = useDraftStatus(session)
+  const unconfirmedCount = useEditorState(
+    session.store,
+    ({ draft }) => draft.steps.filter((step) => !step.isAnchorConfirmed).length
+  )
+
+  return (
+    <View className="px-3">
+      <OfflineBanner className="mb-2" />
+      {saveStatus === 'failed' && (
+        <Notice
+          tone="danger"
+          title={t('saveFailed')}
+          action={{ label: t('common:retry'), onPress: session.saveDraft }}
+          className="mb-2"
+        />
+      )}
+      {publishStatus === 'archived' && <ArchivedNotice session={session} className="mb-2" />}
+      {unconfirmedCount > 0 && (
+        <Notice
+          title={t('list.copiedPins', { count: unconfirmedCount })}
+          message={t('list.copiedPinsMessage')}
+          action={{
+            label: t('list.confirmAll'),
+            onPress: () => session.dispatch({ type: 'confirmAllAnchors' })
+          }}
+          className="mb-2"
+        />
+      )}
+      <PublishProblemNotice store={session.store} />
+    </View>
+  )
+}

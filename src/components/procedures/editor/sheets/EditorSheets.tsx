@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ConfirmSheet } from '@/components/core/ConfirmSheet'
+import { TextEntrySheet } from '@/components/core/TextEntrySheet'
+import type { EditorPaneProps, EditorSheetProps } from '@/components/procedures/editor/editorProps'
+import { useEditorState } from '@/lib/procedures/editor/editorStore'
+import type { EditorSheetName } from '@/lib/procedures/editor/useTouchNavigation'
+import { PROCEDURE_TITLE_MAX_LENGTH } from '@domain/procedures/limits'
+
+import { PasteStepsSheet } from './PasteStepsSheet'
+import { PrerequisitesSheet } from './PrerequisitesSheet'
+import { PreviewSheet } from './PreviewSheet'
+import { PublishSheet } from './PublishSheet'
+
+function RenameSheet({ session: { store }, onClose }: EditorSheetProps): ReactNode {
+  const { t } = useTranslation(['editor', 'common'])
+  const currentTitle = useEditorState(store, ({ draft }) => draft.title)
+  return (
+    <TextEntrySheet
+      title={t('rename.title')}
+      field={{
+        label: t('rename.label'),
+        multiline: false,
+        characterLimit: PROCEDURE_TITLE_MAX_LENGTH
+      }}
+      initialText={currentTitle}
+      submitButton={{ label: t('common:save') }}
+      onSubmit={async (title) => store.applyCommand({ type: 'setTitle', title })}
+      onClose={onClose}
+    />
+  )
+}
+
+function ArchiveSheet({ session, onClose }: EditorSheetProps): ReactNode {
+  const { t } = useTranslation('editor')
+  const [isLoading, setIsLoading] = useState(false)
+
+  async function archiveProcedure(): Promise<void> {
+    setIsLoading(true)
+    await session.setArchived(true)
+    onClose()
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('archive.title')}
+      message={t('archive.message')}
+      confirm={{
+        label: t('archive.action'),
+        variant: 'danger',
+        isLoading,
+        onPress: archiveProcedure
+      }}
+      onClose={onClose}
+    />
+  )
+}
+
+const SHEETS: Record<EditorSheetName, (props: EditorSheetProps) => ReactNode> = {
+  rename: RenameSheet,
+  prerequisites: PrerequisitesSheet,
+  paste: PasteStepsSheet,
+  preview: PreviewSheet,
+  publish: PublishSheet,
+  archive: ArchiveSheet
+}
+
+export function EditorSheets({ session, navigation }: EditorPaneProps): ReactNode {
+  if (!navigation.sheetName) return null
+  const OpenSheet = SHEETS[navigation.sheetName]
+  return <OpenSheet session={session} onClose={navigation.closeSheet} />
+}

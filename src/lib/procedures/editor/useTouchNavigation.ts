@@ -1,0 +1,99 @@
+import { randomUUID } from 'expo-crypto'
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+
+import { showToast } from '@/lib/feedback/toast'
+import { hasUnpublishedChanges } from '@/lib/procedures/drafts/localDraft'
+import { useDraftRepository } from '@/lib/procedures/drafts/useDrafts'
+
+import type { EditorSession } from './useEditorSession'
+
+export const EDITOR_PANES = ['list', 'form', 'scene'] as const
+export type EditorPane = (typeof EDITOR_PANES)[number]
+export type EditorSheetName =
+  'rename' | 'prerequisites' | 'paste' | 'preview' | 'publish' | 'archive'
+
+/** The active pane, sheet and field of the touch view. */
+export interface TouchNavigation {
+  /** The pane that a phone shows; a tablet shows all three. */
+  pane: EditorPane
+  sheetName: EditorSheetName | null
+  /** The step whose title field takes the focus when it appears. */
+  newStepId: string | null
+  showPane(pane: EditorPane): void
+  openSheet(sheetName: EditorSheetName): void
+  closeSheet(): void
+  /** Keeps its identity, for the memoised rows. */
+  openStep(stepId: string): void
+  addStep(): void
+  /** Opens the publish sheet, or else shows what is invalid. */
+  requestPublish(): void
+}
+
+export function useTouchNavigation({ store, procedure, dispatch }: EditorSession): TouchNavigation {
+  const { t } = useTranslation(['editor', 'errors'])
+  const repository = useDraftRepository()
+  const [pane, setPane] = useState<EditorPane>('list')
+  const [sheetName, setSheetName] = useState<EditorSheetName | null>(null)
+  const [newStepId, setNewStepId] = useState<string | null>(null)
+
+  const openStep = useCallback(
+    (stepId: string) => {
+      store.applyCommand({ type: 'selectStep', stepId })
+      setNewStepId(null)
+      setPane('form')
+    },
+    [store]
+  )
+
+  function showPane(nextPane: EditorPane): void {
+    Keyboard.dismiss()
+    setNewStepId(null)
+    setPane(nextPane)
+  }
+
+  function openSheet(nextSheetName: EditorSheetName): void {
+    Keyboard.dismiss()
+    setSheetName(nextSheetName)
+  }
+
+  function addStep(): void {
+    const stepId = randomUUID()
+    void dispatch({ type: 'appendStep', newStepId: stepId })
+    setNewStepId(stepId)
+    setPane('form')
+  }
+
+  function requestPublish(): void {
+    repository.saveInBackground()
+    const localDraft = repository.requireLocalDraft(store.getState().procedureId)
+    if (procedure && !hasUnpublishedChanges(localDraft, procedure)) {
+      return showToast({
+        type: 'info',
+        message: t('publish.unchanged', { version: procedure.version })
+      })
+    }
+    const [problem] = store.validateDraft()
+    if (!problem) return openSheet('publish')
+    showPane('list')
+    if (problem.stepId) return
+    showToast({
+      type: 'danger',
+      message: t(problem.code, { ns: 'errors', replace: problem.params })
+    })
+  }
+
+  const closeSheet = (): void => setSheetName(null)
+  return {
+    pane,
+    sheetName,
+    newStepId,
+    showPane,
+    openSheet,
+    closeSheet,
+    openStep,
+    addStep,
+    requestPublish
+  }
+}
