@@ -10,6 +10,7 @@ import { type Account, type Session, useSessionStore } from '@/state/sessionStor
 import type { User } from '@domain/team/types'
 
 const RESUBSCRIBE_DELAY_MS = 3000
+const SPLASH_TIMEOUT_MS = 10_000
 const SIGNED_IN_USER_ID = 'signedIn'
 
 const SESSION_FORMAT: RecordFormat<User> = {
@@ -40,11 +41,21 @@ async function restoreSession(): Promise<void> {
 }
 
 function watchUser({ firestore }: Backend, account: Account): () => void {
+  const { session } = useSessionStore.getState()
+  const isRestored = 'user' in session && session.user.id === account.id
+  // At launch the splash screen stays for a while, because leaving it drops the link being opened.
+  const loadingTimer = setTimeout(
+    () => {
+      if (!isRestored) setSession({ status: 'loadingUser', account })
+    },
+    session.status === 'restoring' ? SPLASH_TIMEOUT_MS : 0
+  )
   let unsubscribe = subscribe()
 
   function subscribe(): () => void {
     return listenToDocument(getDocument<User>(firestore, 'users', account.id), {
       onData(user) {
+        clearTimeout(loadingTimer)
         setSession(user ? createMemberSession(user) : { status: 'noOrganisation', account })
       },
       onError() {
@@ -54,10 +65,10 @@ function watchUser({ firestore }: Backend, account: Account): () => void {
     })
   }
 
-  const { session } = useSessionStore.getState()
-  const isRestored = 'user' in session && session.user.id === account.id
-  if (!isRestored) setSession({ status: 'loadingUser', account })
-  return () => unsubscribe()
+  return () => {
+    clearTimeout(loadingTimer)
+    unsubscribe()
+  }
 }
 
 /** Keeps the session store in step with Firebase Auth and the user's own document. */

@@ -1,8 +1,12 @@
 import { type QueryKey, useQuery } from '@tanstack/react-query'
 
 import { useIsOnline } from '@/state/connectionStore'
+import type { ErrorCode } from '@domain/common/errors'
 
+import { getErrorCode } from './getErrorCode'
 import type { Loadable } from './loadable'
+
+const NETWORK_ERROR_CODES: ErrorCode[] = ['common.unreachable', 'media.download_failed']
 
 interface FetchOptions {
   queryKey: QueryKey
@@ -26,5 +30,6 @@ export function useFetchedData<Data>(
 
   if (data !== undefined) return { status: 'ready', data }
   if (!error) return { status: 'loading' }
-  return isOnline ? { status: 'error', error, retry: () => void refetch() } : { status: 'offline' }
+  if (!isOnline && NETWORK_ERROR_CODES.includes(getErrorCode(error))) return { status: 'offline' }
+  return { status: 'error', error, retry: () => void refetch() }
 }
