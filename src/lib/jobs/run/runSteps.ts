@@ -1,6 +1,6 @@
 import type { JobEvidence, JobWork } from '@/lib/jobs/offline/jobWork'
 import type { HandoffOffer } from '@domain/handoffs/types'
-import { findBlockingDangerStep, getCurrentStep, isStepPending } from '@domain/jobs/selectors'
+import { getCurrentStep, isStepPending } from '@domain/jobs/selectors'
 import type { JobState, StepState } from '@domain/jobs/types'
 import type { PublishedStep } from '@domain/procedures/types'
 
@@ -27,7 +27,7 @@ export function getDefaultOrder(state: JobState, userId: string): number {
 
 /**
  * Returns the step to show once step `finishedOrder` is finished, or null if none is left. It
- * prefers the user's steps that nothing blocks, then their other steps, then a teammate's.
+ * prefers the user's later steps, then their earlier ones, then a teammate's.
  */
 export function findFollowingStep(
   state: JobState,
@@ -36,8 +36,7 @@ export function findFollowingStep(
 ): StepState | null {
   const steps = state.steps.filter((step) => isStepPending(step) && step.order !== finishedOrder)
   const heldSteps = steps.filter(({ holderId }) => holderId === userId)
-  const readySteps = heldSteps.filter((step) => !findBlockingDangerStep({ ...state, steps }, step))
-  return readySteps.find(({ order }) => order > finishedOrder) ?? heldSteps[0] ?? steps[0] ?? null
+  return heldSteps.find(({ order }) => order > finishedOrder) ?? heldSteps[0] ?? steps[0] ?? null
 }
 
 /** Includes an offer past `expiresAt`, because it may have been accepted in time while offline. */

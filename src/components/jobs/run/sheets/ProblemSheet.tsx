@@ -25,6 +25,7 @@ export function ProblemSheet({ run }: { run: JobRun }): ReactNode {
       title={t('problem.title')}
       field={{ label: t('problem.label'), placeholder: t('problem.placeholder'), autoFocus: false }}
       isOptional={photo !== null}
+      hasUnsavedChanges={photo !== null}
       submitButton={{ label: t('problem.submit'), variant: 'danger' }}
       onSubmit={(text) => run.reportProblem(text, photo)}
       onClose={run.closeDialog}
