@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react'
 
-import { Logo } from '@/components/core/Logo'
+import { AccountDeletionGuard } from '@/components/auth/AccountDeletionGuard'
+import { DeactivatedScreen } from '@/components/auth/DeactivatedScreen'
+import { UserProvider } from '@/providers/UserProvider'
 
-export default function Route(): ReactNode {
-  return <Logo size={72} />
+export default function DeactivatedRoute(): ReactNode {
+  return (
+    <AccountDeletionGuard>
+      <UserProvider>
+        <DeactivatedScreen />
+      </UserProvider>
+    </AccountDeletionGuard>
+  )
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react'
 
-import { Logo } from '@/components/core/Logo'
+import { AccountDeletionGuard } from '@/components/auth/AccountDeletionGuard'
+import { WelcomeScreen } from '@/components/auth/WelcomeScreen'
 
-export default function Route(): ReactNode {
-  return <Logo size={72} />
+export default function WelcomeRoute(): ReactNode {
+  return (
+    <AccountDeletionGuard>
+      <WelcomeScreen />
+    </AccountDeletionGuard>
+  )
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
-import { Logo } from '@/components/core/Logo'
+import { SignInScreen } from '@/components/auth/SignInScreen'
 
-export default function Route(): ReactNode {
-  return <Logo size={72} />
+export default function SignInRoute(): ReactNode {
+  return <SignInScreen />
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/core/Avatar'
 import { type PickerProps, PickerSheet } from '@/components/core/PickerSheet'
+import { formatRoles } from '@/lib/team/formatRoles'
 import { hasAnyRole } from '@domain/team/roles'
 import { type Role, ROLES, type User } from '@domain/team/types'
 
@@ -23,7 +24,7 @@ export function MemberPickerSheet({ roles = ROLES, ...props }: MemberPickerSheet
       emptyMessage={t('picker.empty')}
       describeItem={(member) => ({
         title: member.displayName,
-        subtitle: member.roles.map((role) => t(`roles.${role}`)).join(' · '),
+        subtitle: formatRoles(member.roles),
         leading: <Avatar name={member.displayName} />,
         disabled: !hasAnyRole(member, roles)
       })}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { Notice } from '@/components/core/Notice'
+import { OfflineBanner } from '@/components/core/OfflineBanner'
+import { SyncStatusNotice } from '@/components/sync/SyncStatusNotice'
+import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
+import { useCountRefresh } from '@/lib/home/useCountRefresh'
+import { useLayout } from '@/lib/layout/useLayout'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
+
+import { HomeHeader } from './HomeHeader'
+import { HomeJobs } from './HomeJobs'
+import { ScanTagButton } from './ScanTagButton'
+import { SetupChecklistCard } from './SetupChecklistCard'
+import { TileGrid } from './TileGrid'
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('home')
+  const { isTablet } = useLayout()
+  const { isAwaitingRole } = useCurrentUser()
+  const canHoldJobs = useHasRole(...DESTINATIONS.myJobs.roles)
+  useCountRefresh()
+
+  return (
+    <SafeAreaView style={{ flex: 1 }}>
+      <HomeHeader />
+      <OfflineBanner className="px-4 pb-2.5" />
+      <ScrollView contentContainerClassName="gap-2.5 px-4 pb-4">
+        <SyncStatusNotice />
+        {isAwaitingRole && (
+          <Notice title={t('awaitingRole.title')} message={t('awaitingRole.message')} />
+        )}
+        {canHoldJobs && <HomeJobs />}
+        <SetupChecklistCard />
+        <TileGrid />
+      </ScrollView>
+      {!isTablet && <ScanTagButton size="large" className="mx-4 my-3" />}
+    </SafeAreaView>
+  )
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'expo-crypto'
+import { type ReactNode, useState } from 'react'
+import { Controller } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { EmailField } from '@/components/auth/EmailField'
+import { Button } from '@/components/core/Button'
+import { Sheet } from '@/components/core/Sheet'
+import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import { useCallable } from '@/lib/query/useCallable'
+import { createInviteCallable } from '@domain/team/callables'
+import { INVITE_VALIDITY_DAYS } from '@domain/team/inviteCode'
+import { inviteFormSchema } from '@domain/team/schemas'
+import type { Invite } from '@domain/team/types'
+
+import { RolesField } from './RolesField'
+
+interface CreateInviteSheetProps {
+  onCreated(invite: Invite): void
+  /** Also called after the invite is created. */
+  onClose(): void
+}
+
+export function CreateInviteSheet({ onCreated, onClose }: CreateInviteSheetProps): ReactNode {
+  const { t } = useTranslation('team', { keyPrefix: 'invite' })
+  const [inviteId] = useState(randomUUID)
+  const form = useValidatedForm(inviteFormSchema, { email: '', roles: ['operator'] })
+  const { mutate, isPending } = useCallable(createInviteCallable, {
+    onSuccess(invite) {
+      onClose()
+      onCreated(invite)
+    },
+    onError(error) {
+      form.setError('email', { message: getErrorMessage(error) }, { shouldFocus: true })
+    }
+  })
+  const submitForm = form.handleSubmit((values) => mutate({ ...values, inviteId }))
+
+  return (
+    <Sheet
+      title={t('title')}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={
+        <Button size="large" label={t('submit')} isLoading={isPending} onPress={submitForm} />
+      }
+      onClose={onClose}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        hint={t('emailHint', { days: INVITE_VALIDITY_DAYS })}
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <Controller
+        control={form.control}
+        name="roles"
+        render={({ field }) => <RolesField roles={field.value} onChange={field.onChange} />}
+      />
+    </Sheet>
+  )
+}

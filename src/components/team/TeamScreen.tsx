@@ -1,0 +1,95 @@
+import UserAdd01Icon from '@hugeicons/core-free-icons/UserAdd01Icon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/core/Button'
+import { Screen } from '@/components/core/Screen'
+import { SegmentedControl } from '@/components/core/SegmentedControl'
+import { SplitView } from '@/components/core/SplitView'
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useLayout } from '@/lib/layout/useLayout'
+import type { Invite, User } from '@domain/team/types'
+
+import { CreateInviteSheet } from './CreateInviteSheet'
+import { InviteList } from './InviteList'
+import { MemberDetail } from './MemberDetail'
+import { MemberList } from './MemberList'
+import { OrganisationCodeCard } from './OrganisationCodeCard'
+import { SendInviteSheet } from './SendInviteSheet'
+
+const TABS = ['members', 'invites'] as const
+type TeamTab = (typeof TABS)[number]
+
+export function TeamScreen(): ReactNode {
+  const { t } = useTranslation(['team', 'common'])
+  const { isTablet } = useLayout()
+  const currentUser = useCurrentUser()
+  const [tab, setTab] = useState<TeamTab>('members')
+  const [selectedMember, setSelectedMember] = useState<User | null>(null)
+  const [isInviting, setIsInviting] = useState(false)
+  const [inviteToSend, setInviteToSend] = useState<Invite | null>(null)
+  const paneMember = selectedMember ?? currentUser
+
+  function showCreatedInvite(invite: Invite): void {
+    setTab('invites')
+    setInviteToSend(invite)
+  }
+
+  const list = (
+    <Screen
+      isDestination
+      isScrollable={false}
+      title={t('common:destinations.team')}
+      subtitle={currentUser.orgName}
+      offlineMessage={t('offline')}
+      toolbar={
+        <SegmentedControl<TeamTab>
+          label={t('tabs.label')}
+          value={tab}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          onChange={setTab}
+        />
+      }
+      footer={
+        <Button
+          size="large"
+          icon={UserAdd01Icon}
+          label={t('invite.action')}
+          onPress={() => setIsInviting(true)}
+        />
+      }
+    >
+      {tab === 'members' ? (
+        <MemberList
+          selectedId={isTablet ? paneMember.id : undefined}
+          onSelect={setSelectedMember}
+        />
+      ) : (
+        <InviteList onSend={setInviteToSend} />
+      )}
+    </Screen>
+  )
+  const detail =
+    tab === 'members' ? (
+      <MemberDetail key={paneMember.id} initialMember={paneMember} />
+    ) : (
+      <Screen title={t('organisationCode.title')}>
+        <OrganisationCodeCard />
+      </Screen>
+    )
+
+  return (
+    <>
+      <SplitView list={list} detail={detail} />
+      {!isTablet && selectedMember && (
+        <MemberDetail initialMember={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+      {isInviting && (
+        <CreateInviteSheet onCreated={showCreatedInvite} onClose={() => setIsInviting(false)} />
+      )}
+      {inviteToSend && (
+        <SendInviteSheet invite={inviteToSend} onClose={() => setInviteToSend(null)} />
+      )}
+    </>
+  )
+}
