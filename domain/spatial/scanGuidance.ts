@@ -12,9 +12,9 @@ export type EquipmentSide = 'front' | 'right' | 'back' | 'left'
 export type CameraProblem =
   'slow_down' | 'low_light' | 'tracking_lost' | 'step_back' | 'aim_at_center'
 
-export type ScanGuidance =
-  | { type: CameraProblem | 'tap_center' | 'scan_here' | 'complete' }
-  | { type: 'walk_left' | 'walk_right'; missingSide: EquipmentSide }
+export interface ScanGuidance {
+  type: CameraProblem | 'tap_center' | 'scan_here' | 'walk_left' | 'walk_right' | 'complete'
+}
 
 export function findCameraProblem(
   view: CameraView,
@@ -35,6 +35,17 @@ function getEquipmentSide(azimuthDeg: number): EquipmentSide {
   return azimuthDeg > 0 ? 'right' : 'left'
 }
 
+/** Returns the side of the middle one of the uncovered sectors, or null if all are covered. */
+export function findMissingSide(
+  scanMode: ScanMode,
+  coveredSectors: boolean[]
+): EquipmentSide | null {
+  const missingIndexes = coveredSectors.flatMap((isCovered, index) => (isCovered ? [] : index))
+  const middleIndex = missingIndexes[Math.floor(missingIndexes.length / 2)]
+  if (middleIndex === undefined) return null
+  return getEquipmentSide(getSectorAzimuthDeg(scanMode, middleIndex))
+}
+
 /** Directs a camera at `azimuthDeg` to the nearest of `pendingSectorIndexes`. */
 export function getWalkGuidance(
   scanMode: ScanMode,
@@ -46,17 +57,13 @@ export function getWalkGuidance(
 
   // Measuring from the sector's middle keeps the direction steady while the hand sways.
   const fromDeg = currentIndex === null ? azimuthDeg : getSectorAzimuthDeg(scanMode, currentIndex)
-  const [nearestSector] = pendingSectorIndexes
+  const [nearestTurnDeg] = pendingSectorIndexes
     .map((sectorIndex) => {
-      const targetDeg = getSectorAzimuthDeg(scanMode, sectorIndex)
-      const turnDeg = targetDeg - fromDeg
+      const turnDeg = getSectorAzimuthDeg(scanMode, sectorIndex) - fromDeg
       // The shorter way round may lead through the wall.
-      return { targetDeg, turnDeg: scanMode === 'all_round' ? normalizeAngleDeg(turnDeg) : turnDeg }
+      return scanMode === 'all_round' ? normalizeAngleDeg(turnDeg) : turnDeg
     })
-    .sort((first, second) => Math.abs(first.turnDeg) - Math.abs(second.turnDeg))
-  if (!nearestSector) return { type: 'complete' }
-  return {
-    type: nearestSector.turnDeg > 0 ? 'walk_right' : 'walk_left',
-    missingSide: getEquipmentSide(nearestSector.targetDeg)
-  }
+    .sort((first, second) => Math.abs(first) - Math.abs(second))
+  if (nearestTurnDeg === undefined) return { type: 'complete' }
+  return { type: nearestTurnDeg > 0 ? 'walk_right' : 'walk_left' }
 }

@@ -152,17 +152,16 @@ describe('guidance', () => {
     expect(session.getStatus().guidance).toEqual({ type })
   })
 
-  it('names the nearest missing side', () => {
+  it('directs the expert to the nearest missing sector', () => {
     expect(scanArc(startPumpScan(), 0, 144).getStatus().guidance).toEqual({
-      type: 'walk_right',
-      missingSide: 'back'
+      type: 'walk_right'
     })
   })
 
   it('turns back at the wall', () => {
     const session = scanArc(startPumpScan({ scanMode: 'against_wall' }), -70, 120)
 
-    expect(session.getStatus().guidance).toEqual({ type: 'walk_left', missingSide: 'left' })
+    expect(session.getStatus().guidance).toEqual({ type: 'walk_left' })
   })
 
   it('is complete once every sector has a keyframe', () => {

@@ -9,6 +9,8 @@ import { mediaKeySchema } from '@domain/media/mediaKey'
 import { parseMapFile } from '@domain/spatial/mapFile'
 import type { SpatialMap, SpatialMapFile } from '@domain/spatial/types'
 
+import { SPATIAL_MAP_CHANNEL } from './unsentMaps'
+
 const READ_TIMEOUT_MS = 15_000
 
 /** The `fileKey` of each map that this device has opened or saved, by map id. */
@@ -24,19 +26,20 @@ export interface LoadedSpatialMap {
   mediaKeys: string[]
 }
 
-type MapLoaderEngine = Pick<SyncEngine, 'storage' | 'mediaCache' | 'connection'>
+type MapLoaderEngine = Pick<SyncEngine, 'storage' | 'outbox' | 'mediaCache' | 'connection'>
 
 export function listMapMediaKeys(fileKey: string, map: SpatialMapFile): string[] {
   return [fileKey, ...map.keyframes.map(({ mediaKey }) => mediaKey)]
 }
 
 async function loadFileKey(
-  { storage, connection }: MapLoaderEngine,
+  { storage, outbox, connection }: MapLoaderEngine,
   firestore: Firestore,
   spatialMapId: string
 ): Promise<string> {
   const fileKeys = storage.openStore(MAP_FILE_KEY_FORMAT)
-  const storedFileKey = await fileKeys.read(spatialMapId)
+  const unsentMap = outbox.getPayloads(SPATIAL_MAP_CHANNEL).find(({ id }) => id === spatialMapId)
+  const storedFileKey = unsentMap?.fileKey ?? (await fileKeys.read(spatialMapId))
   if (storedFileKey) return storedFileKey
   if (!connection.isOnline()) {
     throw new DomainError('common.unreachable', `spatialMapId (${spatialMapId}) has no local copy`)

@@ -1,5 +1,10 @@
 import { createLevelRotation } from '@domain/spatial/levelFrame'
-import { calculatePlanBounds, type Plan, type PlanBounds } from '@domain/spatial/plan'
+import {
+  calculatePlanBounds,
+  type Plan,
+  type PlanBounds,
+  type PlanPoint
+} from '@domain/spatial/plan'
 import { rotateVector, toQuaternion } from '@domain/spatial/pose'
 import { castRayAtMap } from '@domain/spatial/rayCast'
 import type { NormalizedPoint, Point3, Size, SpatialMapFile } from '@domain/spatial/types'
@@ -16,7 +21,10 @@ export interface PlanDrawing {
   bandPaths: string[]
 }
 
-export function createPlanDrawing({ points, center }: Plan): PlanDrawing {
+export function createPlanDrawing(
+  { points, center }: Plan,
+  markerPoints: PlanPoint[]
+): PlanDrawing {
   const bottomHeightM = points.reduce((min, { heightM }) => Math.min(min, heightM), center.heightM)
   const topHeightM = points.reduce((max, { heightM }) => Math.max(max, heightM), center.heightM)
   const bandHeightM = (topHeightM - bottomHeightM) / (HEIGHT_BAND_COUNT - 1) || 1
@@ -26,7 +34,7 @@ export function createPlanDrawing({ points, center }: Plan): PlanDrawing {
       .map(({ x, y }) => `M${x.toFixed(3)} ${y.toFixed(3)}h0.001`)
       .join('')
   )
-  return { bounds: calculatePlanBounds(points), topHeightM, bandPaths }
+  return { bounds: calculatePlanBounds([...points, ...markerPoints]), topHeightM, bandPaths }
 }
 
 /** Returns the rectangle of the plan that fills the view. At a zoom of 1 it contains `bounds`. */

@@ -46,7 +46,11 @@ export function PlanMode({
 }: ModeProps): ReactNode {
   const { t } = useTranslation('viewer')
   const { colors } = useTheme()
-  const { bounds, bandPaths, topHeightM } = useMemo(() => createPlanDrawing(createPlan(map)), [map])
+  const plan = useMemo(() => createPlan(map), [map])
+  const { bounds, bandPaths, topHeightM } = useMemo(() => {
+    const markerPoints = markers.map(({ position }) => projectToPlan(position, map.gravity))
+    return createPlanDrawing(plan, markerPoints)
+  }, [map, markers, plan])
   const { framing, panBy, zoomBy } = usePanZoom(size, size, DEFAULT_FRAMING)
   const viewBox = calculateViewBox(bounds, size, framing)
   const pointsPerM = size.width / viewBox.width

@@ -1,0 +1,155 @@
+import type { MediaImporter } from '@/lib/media/MediaImporter'
+import type { ArController } from '@/lib/spatial/ArController'
+import { isDeepEqual } from '@domain/procedures/isDeepEqual'
+import { composePoses, invertPose, transformPoint } from '@domain/spatial/pose'
+import { HIT_TEST_INTERVAL_MS } from '@domain/spatial/scanHitTests'
+import { createScanSession, type ScanOptions, type ScanStatus } from '@domain/spatial/scanSession'
+import type { CameraView, Point3, Pose, SpatialMapFile, SurfacePlane } from '@domain/spatial/types'
+
+export const KEYFRAME_RETRY_DELAY_MS = 2000
+
+export interface ScanProgress extends Pick<
+  ScanStatus,
+  'coverage' | 'coveredSectors' | 'currentSectorIndex' | 'canSave' | 'guidance'
+> {
+  /** In the order in which they were taken. */
+  keyframeKeys: string[]
+  /** Why the latest keyframe could not be stored, or null. */
+  keyframeError: unknown
+}
+
+interface ScanRecorderDependencies {
+  controller: ArController
+  mediaImporter: Pick<MediaImporter, 'importCapture'>
+}
+
+/** Feeds one scan from the camera: feature points, planes, hit tests and a photo per sector. */
+export class ScanRecorder {
+  private readonly controller: ArController
+  private readonly mediaImporter: ScanRecorderDependencies['mediaImporter']
+  private readonly originPose: Pose
+  private readonly scan = createScanSession()
+  private runningCapture: Promise<void> | null = null
+  private keyframeKeys: string[] = []
+  private keyframeFailure: { error: unknown; retryAtMs: number } | null = null
+  private isHitTestRunning = false
+
+  /** Requires an aligned `controller`. */
+  constructor({ controller, mediaImporter }: ScanRecorderDependencies, options: ScanOptions) {
+    this.controller = controller
+    this.mediaImporter = mediaImporter
+    this.originPose = options.alignment.originPose
+
+    const view = controller.getWorldView()
+    if (view) this.setCameraView(view)
+    for (const plane of controller.getWorldPlanes()) this.updatePlane(plane)
+    this.scan.setTrackingState(controller.store.getState().trackingState)
+    this.scan.startScan(options)
+  }
+
+  /** Records until the returned function is called. `onProgress` receives only changed values. */
+  start(onProgress: (progress: ScanProgress) => void): () => void {
+    let reportedProgress = this.getProgress()
+    onProgress(reportedProgress)
+
+    const removeListener = this.controller.addListener({
+      onCameraView: (view) => this.setCameraView(view),
+      onPoints: (points) => this.addPoints(points),
+      onPlaneUpdate: (plane) => this.updatePlane(plane),
+      onPlaneRemove: (planeId) => this.scan.removePlane(planeId),
+      onTrackingChange: (state) => this.scan.setTrackingState(state)
+    })
+    const timer = setInterval(() => {
+      void this.runHitTests()
+      const progress = this.getProgress()
+      if (isDeepEqual(progress, reportedProgress)) return
+      reportedProgress = progress
+      onProgress(progress)
+    }, HIT_TEST_INTERVAL_MS)
+
+    return () => {
+      removeListener()
+      clearInterval(timer)
+    }
+  }
+
+  /** Waits for the photo that is still being stored. */
+  async buildMap(): Promise<{ map: SpatialMapFile; coverage: number }> {
+    await this.runningCapture
+    return { map: this.scan.buildMapFile(), coverage: this.scan.getStatus().coverage }
+  }
+
+  /**
+   * A remounted camera has another world origin. This pose maps it into the world in which the
+   * scan began, so that an interrupted scan continues. It is null until the camera is aligned.
+   */
+  private getWorldToScanPose(): Pose | null {
+    const alignment = this.controller.getAlignment()
+    return alignment && composePoses(this.originPose, invertPose(alignment.originPose))
+  }
+
+  private setCameraView(view: CameraView): void {
+    const pose = this.getWorldToScanPose()
+    if (pose) this.scan.setCameraView({ ...view, pose: composePoses(pose, view.pose) })
+  }
+
+  private updatePlane({ id, vertices }: SurfacePlane): void {
+    const pose = this.getWorldToScanPose()
+    if (!pose) return
+    this.scan.updatePlane({ id, vertices: vertices.map((vertex) => transformPoint(vertex, pose)) })
+  }
+
+  private addPoints(points: Point3[]): void {
+    const pose = this.getWorldToScanPose()
+    if (!pose) return
+    this.scan.addPoints(points.map((point) => transformPoint(point, pose)))
+    this.startPendingCapture(pose)
+  }
+
+  private async runHitTests(): Promise<void> {
+    if (this.isHitTestRunning || !this.controller.getAlignment()) return
+    this.isHitTestRunning = true
+    const hits = await Promise.all(
+      this.scan.createHitTestPoints().map((point) => this.controller.findWorldPoint(point))
+    )
+    this.isHitTestRunning = false
+    this.addPoints(hits.filter((hit) => hit !== null))
+  }
+
+  private startPendingCapture(worldToScanPose: Pose): void {
+    const sectorIndex = this.scan.getPendingKeyframeSector()
+    if (sectorIndex === null || this.runningCapture) return
+    if (this.keyframeFailure && Date.now() < this.keyframeFailure.retryAtMs) return
+
+    this.runningCapture = this.captureKeyframe(sectorIndex, worldToScanPose)
+      .catch((error: unknown) => {
+        this.keyframeFailure = { error, retryAtMs: Date.now() + KEYFRAME_RETRY_DELAY_MS }
+      })
+      .finally(() => {
+        this.runningCapture = null
+      })
+  }
+
+  private async captureKeyframe(sectorIndex: number, worldToScanPose: Pose): Promise<void> {
+    const { uri, ...view } = await this.controller.capturePhoto()
+    const mediaKey = await this.mediaImporter.importCapture({ kind: 'photo', uri }, 'keyframe')
+    const pose = composePoses(worldToScanPose, view.pose)
+    this.scan.addKeyframe(sectorIndex, { ...view, pose }, mediaKey)
+    this.keyframeKeys = [...this.keyframeKeys, mediaKey]
+    this.keyframeFailure = null
+  }
+
+  private getProgress(): ScanProgress {
+    const { coverage, coveredSectors, currentSectorIndex, canSave, guidance } =
+      this.scan.getStatus()
+    return {
+      coverage,
+      coveredSectors,
+      currentSectorIndex,
+      canSave,
+      guidance,
+      keyframeKeys: this.keyframeKeys,
+      keyframeError: this.keyframeFailure?.error ?? null
+    }
+  }
+}

@@ -1,0 +1,94 @@
+import { ArController } from '@/lib/spatial/ArController'
+import { KEYFRAME_RETRY_DELAY_MS, ScanRecorder } from '@/lib/spatial/mapping/ScanRecorder'
+import { createPoint, createPose } from '@domain/spatial/__tests__/support/fixtures'
+import {
+  castRayAtScene,
+  createWalkView,
+  PUMP_CENTER
+} from '@domain/spatial/__tests__/support/pumpScene'
+import { ALIGNMENT_POSE_COUNT } from '@domain/spatial/alignment'
+import { calculateDistance, composePoses, transformPoint } from '@domain/spatial/pose'
+import { IDENTITY_POSE } from '@domain/spatial/types'
+
+/** Mounts and aligns a camera whose world has the room at `roomPose`; returns its move function. */
+function mountCamera(controller, roomPose) {
+  const { ref, onCameraView, onTagPose, onTrackingChange } = controller.cameraProps
+  let roomView
+  function moveCamera(azimuthDeg) {
+    roomView = createWalkView(azimuthDeg)
+    onCameraView({ ...roomView, pose: composePoses(roomPose, roomView.pose) })
+  }
+
+  ref({
+    capturePhoto: async () => ({ ...controller.getWorldView(), uri: 'file:///photo.jpg' }),
+    async performHitTest(point) {
+      const position = transformPoint(castRayAtScene(roomView, point).position, roomPose)
+      return [{ source: 'depth', position }]
+    }
+  })
+  onTrackingChange('normal')
+  for (let index = 0; index < ALIGNMENT_POSE_COUNT; index++) onTagPose(roomPose)
+  moveCamera(0)
+  return moveCamera
+}
+
+function startRecorder() {
+  const controller = new ArController({ gravity: null, tagPose: IDENTITY_POSE })
+  mountCamera(controller, IDENTITY_POSE)
+  const importCapture = jest.fn(async () => 'org/user/keyframe/photo.jpg')
+  const recorder = new ScanRecorder(
+    { controller, mediaImporter: { importCapture } },
+    { alignment: controller.getAlignment(), scanMode: 'all_round', center: PUMP_CENTER }
+  )
+  const onProgress = jest.fn()
+  recorder.start(onProgress)
+  return { controller, recorder, importCapture, onProgress }
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.clearAllTimers())
+
+it('takes one keyframe of a sector that hit tests have covered', async () => {
+  const { recorder, importCapture } = startRecorder()
+
+  await jest.advanceTimersByTimeAsync(2000)
+
+  expect((await recorder.buildMap()).coverage).toBe(5)
+  expect(importCapture).toHaveBeenCalledTimes(1)
+})
+
+it('reports no progress while the camera stays in a covered sector', async () => {
+  const { onProgress } = startRecorder()
+  await jest.advanceTimersByTimeAsync(2000)
+  onProgress.mockClear()
+
+  await jest.advanceTimersByTimeAsync(1000)
+
+  expect(onProgress).not.toHaveBeenCalled()
+})
+
+it('reports a failed keyframe until a retry stores it', async () => {
+  const { importCapture, onProgress } = startRecorder()
+  const error = new Error('The disk is full')
+  importCapture.mockRejectedValueOnce(error)
+
+  await jest.advanceTimersByTimeAsync(1500)
+  expect(onProgress.mock.lastCall[0].keyframeError).toBe(error)
+
+  await jest.advanceTimersByTimeAsync(KEYFRAME_RETRY_DELAY_MS)
+  expect(onProgress.mock.lastCall[0].keyframeError).toBeNull()
+})
+
+it('continues in the same tag frame after the camera remounts with another origin', async () => {
+  const { controller, recorder } = startRecorder()
+  await jest.advanceTimersByTimeAsync(2000)
+
+  controller.cameraProps.ref(null)
+  const moveCamera = mountCamera(controller, createPose(createPoint(3, -1, 2), { yawDeg: 130 }))
+  moveCamera(90)
+  await jest.advanceTimersByTimeAsync(2000)
+
+  const { map } = await recorder.buildMap()
+  const expectedPosition = createWalkView(90).pose.position
+  expect(calculateDistance(map.keyframes[1].pose.position, expectedPosition)).toBeCloseTo(0)
+})
