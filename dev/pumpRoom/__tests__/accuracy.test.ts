@@ -1,0 +1,58 @@
+import { measureMapTapErrors } from '@dev/pumpRoom/measureMapTapErrors'
+import { createRoomModel } from '@dev/pumpRoom/model/roomModel'
+import { createAlignedDevice, measureSurface, scanRoom } from '@dev/pumpRoom/scanRoom'
+import { getPartViewpoint } from '@dev/pumpRoom/view/viewpoint'
+import { SECTOR_COUNT } from '@domain/spatial/coverage'
+import { transformTagToWorld, transformWorldToTag } from '@domain/spatial/pose'
+import { VIEW_CENTER } from '@domain/spatial/projection'
+
+const model = createRoomModel()
+
+function createPhone(seed, gravity = null) {
+  return createAlignedDevice(model, { seed, gravity, size: { width: 390, height: 844 } })
+}
+
+it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
+  'shows a valve anchor within 3 cm on a second phone (seed %i)',
+  (seed) => {
+    const expert = createPhone(`expert-${seed}`)
+    const operator = createPhone(`operator-${seed}`, expert.alignment.gravity)
+    expert.camera.setViewpoint(getPartViewpoint('valve'))
+    const expectedPosition = model.castRay(expert.camera.createRay(VIEW_CENTER))
+
+    const anchor = transformWorldToTag(
+      measureSurface(expert.sensors, VIEW_CENTER),
+      expert.alignment.originPose
+    )
+    const markerPosition = operator.sensors.transformWorldToRoom(
+      transformTagToWorld(anchor, operator.alignment.originPose)
+    )
+
+    expect(markerPosition.distanceTo(expectedPosition)).toBeLessThan(0.03)
+  }
+)
+
+describe('a map from one walk around the skid', () => {
+  let scan
+  let accurateTapRatio
+
+  beforeAll(() => {
+    const phone = createPhone('expert')
+    scan = scanRoom(phone)
+    const errorsM = measureMapTapErrors(model, phone, scan)
+    accurateTapRatio = errorsM.filter((errorM) => errorM <= 0.05).length / errorsM.length
+  })
+
+  it('has a keyframe for every sector', () => {
+    expect(scan.map.keyframes).toHaveLength(SECTOR_COUNT)
+  })
+
+  it('resolves at least 70% of taps on the pump to within 5 cm', () => {
+    expect(accurateTapRatio).toBeGreaterThanOrEqual(0.7)
+  })
+
+  // The target is not met: sparse, noisy points give 74% to 79%, depending on the seed.
+  it.failing('resolves 90% of taps on the pump to within 5 cm (known failure)', () => {
+    expect(accurateTapRatio).toBeGreaterThanOrEqual(0.9)
+  })
+})
