@@ -23,7 +23,7 @@ const PIN_FORMAT: RecordFormat<string[]> = {
 export class MediaCache {
   private readonly dependencies: MediaDependencies
   private readonly pins: RecordStore<string[]>
-  private readonly pinUpdates = new SerialQueue()
+  private readonly importsAndEvictions = new SerialQueue()
   private readonly runningDownloads = new Map<string, Promise<StoredFile>>()
 
   constructor(dependencies: MediaDependencies) {
@@ -68,10 +68,12 @@ export class MediaCache {
     }
   }
 
-  /** Adds a file that is already on the device to the pin of `ownerId`. */
-  pinLocalMedia(ownerId: string, mediaKey: string): Promise<void> {
-    return this.pinUpdates.runTask(async () => {
+  /** Adds the result of `importMedia` to the pin of `ownerId`, with no eviction in between. */
+  pinImportedMedia(ownerId: string, importMedia: () => Promise<string>): Promise<string> {
+    return this.importsAndEvictions.runTask(async () => {
+      const mediaKey = await importMedia()
       await this.pins.write(ownerId, [...((await this.pins.read(ownerId)) ?? []), mediaKey])
+      return mediaKey
     })
   }
 
@@ -85,7 +87,11 @@ export class MediaCache {
   }
 
   /** Deletes unpinned files, largest first, until they take at most `maxUnpinnedBytes`. */
-  async evictFiles(maxUnpinnedBytes = MAX_UNPINNED_BYTES): Promise<void> {
+  evictFiles(maxUnpinnedBytes = MAX_UNPINNED_BYTES): Promise<void> {
+    return this.importsAndEvictions.runTask(() => this.deleteUnpinnedFiles(maxUnpinnedBytes))
+  }
+
+  private async deleteUnpinnedFiles(maxUnpinnedBytes: number): Promise<void> {
     const { fileStore, store } = this.dependencies
     const files = await this.listFiles()
     const pinnedKeys = (await this.pins.readAll()).flat()

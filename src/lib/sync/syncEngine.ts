@@ -95,3 +95,9 @@ export function startSyncEngine({ connection, outbox, uploadQueue }: SyncEngine)
     useConnectionStore.setState({ isServerResponding: true })
   }
 }
+
+/** Unsent work stays on the device until the user is reactivated. */
+export async function deleteDownloads({ storage, mediaCache }: SyncEngine): Promise<void> {
+  await storage.removeDownloads()
+  await mediaCache.evictFiles(0)
+}

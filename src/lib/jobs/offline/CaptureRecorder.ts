@@ -96,8 +96,9 @@ export class CaptureRecorder {
   private async storeCapture(jobId: string, capture: CapturedMedia): Promise<string> {
     const { cache, mediaImporter, mediaCache, uploadQueue } = this.dependencies
     const { job } = cache.getJob(jobId)
-    const mediaKey = await mediaImporter.importCapture(capture, 'evidence')
-    await mediaCache.pinLocalMedia(getCapturesOwnerId(jobId), mediaKey)
+    const mediaKey = await mediaCache.pinImportedMedia(getCapturesOwnerId(jobId), () =>
+      mediaImporter.importCapture(capture, 'evidence')
+    )
     await uploadQueue.enqueue({ mediaKey, ownerId: jobId, title: job ? getJobTitle(job) : '' })
     return mediaKey
   }

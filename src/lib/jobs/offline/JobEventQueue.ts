@@ -1,14 +1,9 @@
 import type { Outbox, OutboxChannel } from '@/lib/sync/Outbox'
 import { SerialQueue } from '@/lib/sync/SerialQueue'
-import type { CallFunction } from '@/services/backend'
 import { DomainError } from '@domain/common/errors'
 import { applyJobEvent } from '@domain/jobs/applyJobEvent'
 import { applyPendingEvents, omitLoggedEvents } from '@domain/jobs/applyPendingEvents'
-import {
-  MAX_EVENTS_PER_REQUEST,
-  submitJobEventsCallable,
-  type SubmitJobEventsResponse
-} from '@domain/jobs/callables'
+import { MAX_EVENTS_PER_REQUEST, type SubmitJobEventsResponse } from '@domain/jobs/callables'
 import { createEvidence } from '@domain/jobs/documents'
 import type { WorkEvent, WorkEventPayload } from '@domain/jobs/events'
 import { isNotAppliedWork } from '@domain/jobs/jobLog'
@@ -33,7 +28,7 @@ export interface JobEventQueueDependencies {
   cache: JobCache
   clock: ServerClock
   notAppliedLog: NotAppliedLog
-  callFunction: CallFunction
+  submitEvents(jobId: string, events: WorkEvent[]): Promise<SubmitJobEventsResponse>
   createId(): string
 }
 
@@ -115,12 +110,14 @@ export class JobEventQueue {
 
   /** The outbox drops `events` when this resolves, so their results are on the device by then. */
   private async sendEvents(jobId: string, events: WorkEvent[]): Promise<void> {
-    const { cache, clock, notAppliedLog, callFunction } = this.dependencies
+    const { cache, clock, notAppliedLog, submitEvents } = this.dependencies
     const sentAt = Date.now()
-    const response = await callFunction(submitJobEventsCallable, { jobId, events })
-    clock.recordSample(sentAt, response.serverTimeMs)
+    const response = await submitEvents(jobId, events)
     const evidence = listLoggedEvidence(events, response)
-    await cache.storeDocuments(jobId, { state: response.state, evidence })
+    await Promise.all([
+      cache.storeDocuments(jobId, { state: response.state, evidence }),
+      clock.recordSample(sentAt, response.serverTimeMs)
+    ])
     await notAppliedLog.addItems(this.listNotAppliedWork(events, response))
   }
 

@@ -30,10 +30,10 @@ export class ServerClock {
   }
 
   /** Call when a response arrives; `sentAt` is the device time of its request. */
-  recordSample(sentAt: number, serverTimeMs: number): void {
+  async recordSample(sentAt: number, serverTimeMs: number): Promise<void> {
     const roundTripMs = Date.now() - sentAt
     if (roundTripMs < 0 || roundTripMs > MAX_ROUND_TRIP_MS) return
     this.offsetMs = Math.round(serverTimeMs - (sentAt + roundTripMs / 2))
-    this.records.write(OFFSET_RECORD_ID, this.offsetMs).catch(console.warn)
+    await this.records.write(OFFSET_RECORD_ID, this.offsetMs)
   }
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { loadSpatialMap } from '@/lib/spatial/loadSpatialMap'
 import type { SyncEngine } from '@/lib/sync/syncEngine'
 import type { Services } from '@/services/services'
+import { submitJobEventsCallable } from '@domain/jobs/callables'
 
 import { CaptureRecorder } from './CaptureRecorder'
 import { type JobClient, loadJobClient } from './jobClient'
@@ -19,7 +20,13 @@ export async function loadJobsEngine(
   syncEngine: SyncEngine,
   userId: string
 ): Promise<JobsEngine> {
-  const client = await loadJobClient({ ...syncEngine, userId, createId: randomUUID })
+  const client = await loadJobClient({
+    ...syncEngine,
+    userId,
+    submitEvents: (jobId, events) =>
+      syncEngine.callFunction(submitJobEventsCallable, { jobId, events }),
+    createId: randomUUID
+  })
   const downloader = new JobDownloader({
     ...client,
     syncStore: syncEngine.store,
