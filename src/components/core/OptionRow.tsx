@@ -18,11 +18,18 @@ function Indicator({ role, isChecked }: Pick<OptionRowProps, 'role' | 'isChecked
     return (
       <View
         className={mergeClasses(
-          'h-8 w-[52px] justify-center rounded-full px-1',
-          isChecked ? 'items-end bg-primary' : 'items-start bg-foreground-muted'
+          'h-8 w-[52px] justify-center rounded-full border-2 px-0.5',
+          isChecked
+            ? 'items-end border-primary bg-primary'
+            : 'items-start border-foreground-muted bg-surface-muted'
         )}
       >
-        <View className="h-6 w-6 rounded-full bg-surface" />
+        <View
+          className={mergeClasses(
+            'rounded-full',
+            isChecked ? 'h-6 w-6 bg-on-primary' : 'ml-1 h-4 w-4 bg-foreground-muted'
+          )}
+        />
       </View>
     )
   }

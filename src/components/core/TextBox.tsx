@@ -43,9 +43,11 @@ export function TextBox({
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors['foreground-muted']}
+        // The surrounding border shows the focus.
+        style={{ outlineStyle: 'solid', outlineWidth: 0 }}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={mergeClasses(
-          'min-h-12 min-w-0 flex-1 px-3 py-3 font-sans text-[16px] text-foreground outline-0',
+          'min-h-12 min-w-0 flex-1 px-3 py-3 font-sans text-[16px] text-foreground',
           props.multiline && 'max-h-60 min-h-28',
           inputClassName
         )}
