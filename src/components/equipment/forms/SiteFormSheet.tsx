@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { FormTextField } from '@/components/core/FormTextField'
+import { Sheet } from '@/components/core/Sheet'
+import { OnlineButton } from '@/components/jobs/OnlineButton'
+import { useSiteForm } from '@/lib/equipment/useSiteForm'
+import type { Site } from '@domain/equipment/types'
+
+import { LocationField } from './LocationField'
+import { TimeZoneField } from './TimeZoneField'
+
+interface SiteFormSheetProps {
+  /** Omit to add a site. */
+  site?: Site
+  onSaved?(siteId: string): void
+  onClose(): void
+}
+
+export function SiteFormSheet({ site, onSaved, onClose }: SiteFormSheetProps): ReactNode {
+  const { t } = useTranslation('equipment')
+  const { control, isDirty, isSaving, submitForm } = useSiteForm(site, (siteId) => {
+    onClose()
+    onSaved?.(siteId)
+  })
+
+  return (
+    <Sheet
+      title={t(site ? 'editSite' : 'addSite')}
+      hasUnsavedChanges={isDirty}
+      footer={<OnlineButton label={t('siteForm.save')} isLoading={isSaving} onPress={submitForm} />}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('siteForm.name')}
+        placeholder={t('siteForm.namePlaceholder')}
+      />
+      <TimeZoneField control={control} />
+      <LocationField control={control} />
+    </Sheet>
+  )
+}

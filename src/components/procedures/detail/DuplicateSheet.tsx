@@ -1,0 +1,39 @@
+import { randomUUID } from 'expo-crypto'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ProcedureFormSheet } from '@/components/procedures/list/ProcedureFormSheet'
+import { createCopyTitle } from '@/lib/procedures/drafts/createCopyTitle'
+import type { ProcedureSummary } from '@/lib/procedures/procedureSummary'
+import { useSyncEngine } from '@/lib/sync/useSyncEngine'
+import { duplicateProcedureCallable } from '@domain/procedures/callables'
+
+interface DuplicateSheetProps {
+  summary: ProcedureSummary
+  onClose(): void
+}
+
+export function DuplicateSheet({ summary, onClose }: DuplicateSheetProps): ReactNode {
+  const { t } = useTranslation('procedures', { keyPrefix: 'duplicate' })
+  const { outbox, callFunction } = useSyncEngine()
+  const [procedureId] = useState(() => randomUUID())
+
+  return (
+    <ProcedureFormSheet
+      title={t('title')}
+      submitLabel={t('confirm')}
+      defaultValues={{ title: createCopyTitle(summary.title), equipmentId: summary.equipmentId }}
+      otherEquipmentHint={t('otherEquipmentHint')}
+      createProcedure={async (values) => {
+        await outbox.flushStream(summary.id)
+        await callFunction(duplicateProcedureCallable, {
+          ...values,
+          sourceProcedureId: summary.id,
+          procedureId
+        })
+        return procedureId
+      }}
+      onClose={onClose}
+    />
+  )
+}

@@ -1,0 +1,39 @@
+import Add01Icon from '@hugeicons/core-free-icons/Add01Icon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/core/Button'
+import { describeEquipment } from '@/lib/equipment/equipmentQueries'
+import { useCreateDraft } from '@/lib/procedures/drafts/useDrafts'
+import { usePagedQuery } from '@/lib/query/usePagedQuery'
+
+import { ProcedureFormSheet } from './ProcedureFormSheet'
+
+/** Works offline. `equipmentId` preselects the equipment. */
+export function NewProcedureButton({ equipmentId = '' }: { equipmentId?: string }): ReactNode {
+  const { t } = useTranslation('procedures', { keyPrefix: 'create' })
+  const createDraft = useCreateDraft()
+  const [isFormOpen, setIsFormOpen] = useState(false)
+  // Stores the picker's first page, so that it has equipment to offer offline.
+  usePagedQuery(describeEquipment(), { isPersisted: true, isEnabled: equipmentId === '' })
+
+  return (
+    <>
+      <Button
+        size="large"
+        icon={Add01Icon}
+        label={t('action')}
+        onPress={() => setIsFormOpen(true)}
+      />
+      {isFormOpen && (
+        <ProcedureFormSheet
+          title={t('action')}
+          submitLabel={t('confirm')}
+          defaultValues={{ title: '', equipmentId }}
+          createProcedure={createDraft}
+          onClose={() => setIsFormOpen(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto'
+import Joi from 'joi'
+import { useState } from 'react'
+import type { Control } from 'react-hook-form'
+
+import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { i18n } from '@/lib/i18n/i18n'
+import { useCallable } from '@/lib/query/useCallable'
+import { saveSiteCallable } from '@domain/equipment/callables'
+import { formatCoordinates, parseCoordinates } from '@domain/equipment/coordinates/parseCoordinates'
+import { siteFormSchema } from '@domain/equipment/schemas'
+import type { Site } from '@domain/equipment/types'
+
+import { getSiteCoordinates } from './getSiteCoordinates'
+import { getDeviceTimeZone } from './timeZones'
+
+export interface SiteFormValues extends Pick<Site, 'name' | 'timeZone'> {
+  /** Coordinates or a map link, as entered. */
+  location: string
+}
+
+const siteFormValuesSchema = Joi.object<SiteFormValues>({
+  name: siteFormSchema.extract('name'),
+  timeZone: siteFormSchema.extract('timeZone'),
+  location: Joi.string().allow('')
+})
+
+interface SiteFormState {
+  control: Control<SiteFormValues>
+  isDirty: boolean
+  isSaving: boolean
+  submitForm(): void
+}
+
+export function useSiteForm(
+  site: Site | undefined,
+  onSaved: (siteId: string) => void
+): SiteFormState {
+  const [siteId] = useState(() => site?.id ?? randomUUID())
+  const coordinates = site && getSiteCoordinates(site)
+  const { control, formState, handleSubmit, setError } = useValidatedForm(siteFormValuesSchema, {
+    name: site?.name ?? '',
+    timeZone: site?.timeZone ?? getDeviceTimeZone() ?? '',
+    location: coordinates ? formatCoordinates(coordinates) : ''
+  })
+  const saveSite = useCallable(saveSiteCallable, { onSuccess: () => onSaved(siteId) })
+
+  const submitForm = handleSubmit(({ location, ...fields }) => {
+    const result = parseCoordinates(location)
+    if ('errorCode' in result) {
+      setError(
+        'location',
+        { message: i18n.t(result.errorCode, { ns: 'errors' }) },
+        { shouldFocus: true }
+      )
+      return
+    }
+    saveSite.mutate({ siteId, ...fields, ...(result.coordinates ?? { lat: null, lng: null }) })
+  })
+
+  return {
+    control,
+    isDirty: formState.isDirty,
+    isSaving: saveSite.isPending,
+    submitForm: () => void submitForm()
+  }
+}

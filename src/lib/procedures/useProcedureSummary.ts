@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next'
+
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { isLocalOnly } from '@/lib/procedures/drafts/localDraft'
+import { useLocalDraft } from '@/lib/procedures/drafts/useDrafts'
+import { type Loadable, mapLoadable } from '@/lib/query/loadable'
+import { useLiveDocument } from '@/lib/query/useLiveDocument'
+import type { Procedure } from '@domain/procedures/types'
+
+import { type ProcedureSummary, summarizeLocalDraft, summarizeProcedure } from './procedureSummary'
+
+/** Pass `listedProcedure` if a list has already read the document; no listener is started then. */
+export function useProcedureSummary(
+  procedureId: string,
+  listedProcedure?: Procedure
+): Loadable<ProcedureSummary> {
+  const { t } = useTranslation('procedures')
+  const { id: userId } = useCurrentUser()
+  const localDraft = useLocalDraft(procedureId)
+  const liveProcedure = useLiveDocument<Procedure>(
+    'procedures',
+    listedProcedure ? null : procedureId,
+    { isPersisted: true }
+  )
+  const procedure: Loadable<Procedure> = listedProcedure
+    ? { status: 'ready', data: listedProcedure }
+    : liveProcedure
+
+  const summary: Loadable<ProcedureSummary> =
+    !procedure.data && localDraft && isLocalOnly(localDraft)
+      ? { status: 'ready', data: summarizeLocalDraft(localDraft, userId) }
+      : mapLoadable(procedure, (data) => summarizeProcedure(data, localDraft))
+  return mapLoadable(summary, (data) => ({ ...data, title: data.title.trim() || t('untitled') }))
+}
