@@ -31,6 +31,8 @@ const sharedConfig = {
 const nodeConfig = {
   ...sharedConfig,
   testEnvironment: 'node',
+  // Global lookups are slow in Jest's sandbox, and the geometry code makes millions.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.(m?js|ts)$': '<rootDir>/jest/esbuildTransformer.js' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`]
 }
