@@ -121,7 +121,7 @@ service cloud.firestore {
           && presence.get('isAvailableForCalls', true) is bool;
       }
 
-      allow get: if isCaller(userId) && canGetMissingDocument();
+      allow get: if canGetMissingDocument();
       allow read: if isMemberOf(resource.data.orgId);
       allow create, update: if isCaller(userId)
         && isMemberOf(request.resource.data.orgId)
@@ -301,35 +301,25 @@ service cloud.firestore {
     }
 
     match /messages/{messageId} {
-      function hasContent(message) {
-        return message.mediaKey == null
-          ? message.text.trim() != ''
-          : message.mediaKey.matches(getMediaKeyPattern(message.orgId, 'message', 'jpg'));
-      }
-
-      function isValidMessage(message) {
-        return hasExactKeys(message, [
-            'id', 'orgId', 'jobId', 'authorId', 'authorName', 'text', 'mediaKey', 'createdAt'
-          ])
-          && message.id == messageId
-          && message.jobId is string
-          && getJob(message.jobId).orgId == message.orgId
-          && message.authorName == getCaller().displayName
-          && isText(message.text, 2000)
-          && hasContent(message);
-      }
-
-      function canSendMessage(message) {
-        return isCaller(message.authorId)
-          && isJobReader(message.orgId)
-          && message.createdAt == request.time;
-      }
-
       allow read: if isJobReader(resource.data.orgId);
-      allow create: if canSendMessage(request.resource.data)
-        && isValidMessage(request.resource.data);
-      // A replay differs from the stored message only in its server timestamp.
-      allow update: if canSendMessage(request.resource.data) && changesOnly(['createdAt']);
+    }
+
+    match /threads/{threadId} {
+      function isOwnThread() {
+        return isCaller(resource.data.userId) && isJobReader(resource.data.orgId);
+      }
+
+      allow read: if isOwnThread();
+      // The app also writes the `lastMessageId` that it showed, so a late write is denied instead of
+      // marking a newer message as read.
+      allow update: if isOwnThread()
+        && changesOnly(['unreadCount'])
+        && request.resource.data.unreadCount == 0;
+    }
+
+    match /notifications/{userId} {
+      allow get: if isCaller(userId)
+        && (canGetMissingDocument() || isMemberOf(resource.data.orgId));
     }
   }
 }

@@ -11,9 +11,14 @@ import {
   type PushNotification
 } from './types'
 
+type FormatBody = (actorName: string, previewText?: string) => string
+
 /** The title names the job, and the body says what happened to it. */
-const BODY_TEXTS: Record<Language, Record<PushKind, (actorName: string) => string>> = {
+const BODY_TEXTS: Record<Language, Record<PushKind, FormatBody>> = {
   en: {
+    message_posted: (name, text) => `${name}: ${text}`,
+    photo_posted: (name) => `${name} sent a photo.`,
+    question_posted: (name) => `${name} has a question for an expert.`,
     handoff_offered: (name) => `${name} wants to hand steps to you.`,
     handoff_accepted: (name) => `${name} accepted your hand-off.`,
     handoff_declined: (name) => `${name} declined your hand-off. The steps are still yours.`,
@@ -29,6 +34,9 @@ const BODY_TEXTS: Record<Language, Record<PushKind, (actorName: string) => strin
     work_not_applied: (name) => `Work by ${name} was not applied. It is kept in the job history.`
   },
   es: {
+    message_posted: (name, text) => `${name}: ${text}`,
+    photo_posted: (name) => `${name} ha enviado una foto.`,
+    question_posted: (name) => `${name} tiene una pregunta para un experto.`,
     handoff_offered: (name) => `${name} quiere traspasarte pasos.`,
     handoff_accepted: (name) => `${name} ha aceptado tu traspaso.`,
     handoff_declined: (name) => `${name} ha rechazado tu traspaso. Los pasos siguen siendo tuyos.`,
@@ -59,7 +67,7 @@ export function createPushMessage(
 ): PushMessage {
   return {
     title: params.jobLabel,
-    body: BODY_TEXTS[recipient.language][kind](params.actorName),
+    body: BODY_TEXTS[recipient.language][kind](params.actorName, params.previewText),
     data: { ...target, kind, recipientId: recipient.id }
   }
 }
@@ -68,4 +76,9 @@ export function createPushMessage(
 export function parsePushData(payload: unknown): PushData | null {
   const result = pushDataSchema.validate(payload, VALIDATION_OPTIONS)
   return result.error ? null : result.value
+}
+
+/** Each user has an Android channel, so that deleting it blocks that user's pushes on a device. */
+export function getAndroidChannelId(userId: string): string {
+  return `user-${userId}`
 }

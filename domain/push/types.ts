@@ -23,6 +23,9 @@ export type PushKind =
   | 'steps_removed'
   | 'problem_reported'
   | 'work_not_applied'
+  | 'message_posted'
+  | 'photo_posted'
+  | 'question_posted'
 
 export const PUSH_SCREENS = ['inbox', 'job', 'job_history'] as const
 
@@ -43,6 +46,8 @@ export interface PushData extends PushTarget {
 export interface PushParams {
   actorName: string
   jobLabel: string
+  /** Only for a message. */
+  previewText?: string
 }
 
 /** A notification before it is addressed to one user and translated. */
@@ -58,4 +63,11 @@ export interface PushMessage {
   title: string
   body: string
   data: PushData
+}
+
+/** The `notifications/{userId}` document, which the open app shows as a banner. */
+export interface LatestNotification extends PushMessage {
+  orgId: string
+  /** Distinguishes consecutive notifications with the same text. */
+  deliveryId: string
 }

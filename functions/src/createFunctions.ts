@@ -4,6 +4,7 @@ import { createEquipmentFunctions } from './equipment/createEquipmentFunctions'
 import { createHandoffFunctions } from './handoffs/createHandoffFunctions'
 import { createJobFunctions } from './jobs/createJobFunctions'
 import { createMediaFunctions } from './media/createMediaFunctions'
+import { createMessageFunctions } from './messages/createMessageFunctions'
 import { createProcedureFunctions } from './procedures/createProcedureFunctions'
 import { createPushFunctions } from './push/createPushFunctions'
 import { createSpatialFunctions } from './spatial/createSpatialFunctions'
@@ -15,6 +16,7 @@ export function createFunctions(dependencies: ServerDependencies): FunctionGroup
     ...createHandoffFunctions(dependencies),
     ...createJobFunctions(dependencies),
     ...createMediaFunctions(dependencies),
+    ...createMessageFunctions(dependencies),
     ...createProcedureFunctions(dependencies),
     ...createPushFunctions(dependencies),
     ...createSpatialFunctions(dependencies),

@@ -3,6 +3,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler'
 import {
   acceptHandoffCallable,
   declineHandoffCallable,
+  getServerTimeCallable,
   offerHandoffCallable,
   withdrawHandoffCallable
 } from '@domain/handoffs/callables'
@@ -28,6 +29,9 @@ export function createHandoffFunctions(dependencies: ServerDependencies): Functi
       withdrawHandoffCallable,
       ({ handoffId }, context) => closeHandoff(context, handoffId, 'handoffWithdrawn')
     ),
+    getServerTime: createCallable(dependencies, getServerTimeCallable, async () => ({
+      serverTimeMs: dependencies.getNowMs()
+    })),
     expireHandoffs: onSchedule('every 1 minutes', () => expireHandoffs(dependencies))
   }
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore'
 import * as logger from 'firebase-functions/logger'
 
@@ -6,7 +8,7 @@ import type { User } from '@domain/team/types'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import { getUsersCollection, queryMembers } from '@functions/team/references'
 
-import type { PushRequest } from './references'
+import { getNotificationsCollection, type PushRequest } from './references'
 
 async function listRecipients(
   firestore: Firestore,
@@ -23,7 +25,10 @@ async function listRecipients(
   return [...new Map(users.map((user) => [user.id, user])).values()]
 }
 
-/** Logs a failure for one recipient and continues with the others. */
+/**
+ * Stores each recipient's in-app banner, which needs no gateway, and then sends their push. Logs a
+ * failure for one recipient and continues with the others.
+ */
 export async function deliverPush(
   { firestore, pushSender }: ServerDependencies,
   request: PushRequest
@@ -31,8 +36,11 @@ export async function deliverPush(
   const recipients = await listRecipients(firestore, request)
   await Promise.all(
     recipients.map(async (recipient) => {
+      const message = createPushMessage(request, recipient)
+      const notification = { ...message, orgId: request.orgId, deliveryId: randomUUID() }
       try {
-        await pushSender.send(recipient.id, createPushMessage(request, recipient))
+        await getNotificationsCollection(firestore).doc(recipient.id).set(notification)
+        await pushSender.send(recipient.id, message)
       } catch (error) {
         logger.error(`Push ${request.kind} to user ${recipient.id} failed`, error)
       }

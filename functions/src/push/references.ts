@@ -1,6 +1,6 @@
 import type { CollectionReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore'
 
-import type { PushDevice, PushNotification } from '@domain/push/types'
+import type { LatestNotification, PushDevice, PushNotification } from '@domain/push/types'
 import { getCollection } from '@functions/common/documents'
 
 export interface PushToken extends PushDevice {
@@ -24,4 +24,10 @@ export function queryPushTokens(firestore: Firestore, userId: string): Query<Pus
 
 export function getPushRequestsCollection(firestore: Firestore): CollectionReference<PushRequest> {
   return getCollection(firestore, 'pushRequests')
+}
+
+export function getNotificationsCollection(
+  firestore: Firestore
+): CollectionReference<LatestNotification> {
+  return getCollection(firestore, 'notifications')
 }

@@ -3,7 +3,7 @@ import { isActiveAdmin } from '@domain/team/roles'
 import type { User } from '@domain/team/types'
 import type { SignedInContext } from '@functions/common/createCallable'
 import { releaseUserWork } from '@functions/jobs/releaseUserWork'
-import { queryPushTokens } from '@functions/push/references'
+import { getNotificationsCollection, queryPushTokens } from '@functions/push/references'
 
 import { assertAnotherAdminExists } from './assertAnotherAdminExists'
 import { ignoreMissingAccount } from './ignoreMissingAccount'
@@ -28,6 +28,7 @@ async function deleteUserDocuments({ firestore, userId }: SignedInContext): Prom
   const pushTokens = await queryPushTokens(firestore, userId).get()
   const batch = firestore.batch()
   for (const pushToken of pushTokens.docs) batch.delete(pushToken.ref)
+  batch.delete(getNotificationsCollection(firestore).doc(userId))
   batch.delete(getPresenceCollection(firestore).doc(userId))
   batch.delete(getUsersCollection(firestore).doc(userId))
   await batch.commit()

@@ -1,0 +1,72 @@
+import type { JobEvent, JobLogEntry } from '@domain/jobs/events'
+
+import type { Message } from './types'
+
+/** The events that a thread shows between its messages. */
+export const THREAD_EVENT_TYPES: JobEvent['type'][] = [
+  'jobAccepted',
+  'jobAssigned',
+  'jobEdited',
+  'jobPaused',
+  'jobResumed',
+  'jobSignedOff',
+  'jobCancelled',
+  'problemReported',
+  'stepCompleted',
+  'stepSkipped',
+  'stepReopened',
+  'stepsReassigned',
+  'handoffOffered',
+  'handoffAccepted',
+  'handoffDeclined',
+  'handoffWithdrawn',
+  'handoffExpired'
+]
+
+export type ThreadItem = { key: string; timeMs: number } & (
+  { type: 'message'; message: Message } | { type: 'event'; entry: JobLogEntry }
+)
+
+/** Newest first. */
+interface LoadedItems<Item> {
+  items: Item[]
+  hasNextPage: boolean
+}
+
+export interface MergedThread {
+  /** Newest first. */
+  items: ThreadItem[]
+  /** The source whose next page extends `items`; null once both are fully loaded. */
+  nextSource: ThreadItem['type'] | null
+}
+
+function getCutoffMs(items: ThreadItem[], hasNextPage: boolean): number {
+  return hasNextPage ? (items.at(-1)?.timeMs ?? Infinity) : -Infinity
+}
+
+/** Omits items older than either source has loaded, so that a page never lands between shown items. */
+export function mergeThreadItems(
+  messages: LoadedItems<Message>,
+  entries: LoadedItems<JobLogEntry>
+): MergedThread {
+  const messageItems = messages.items.map((message): ThreadItem => ({
+    type: 'message',
+    key: `message/${message.id}`,
+    timeMs: message.createdAt,
+    message
+  }))
+  const eventItems = entries.items.map((entry): ThreadItem => ({
+    type: 'event',
+    key: `event/${entry.id}`,
+    timeMs: entry.receivedAt,
+    entry
+  }))
+  const messageCutoffMs = getCutoffMs(messageItems, messages.hasNextPage)
+  const eventCutoffMs = getCutoffMs(eventItems, entries.hasNextPage)
+  const items = [...messageItems, ...eventItems]
+    .filter(({ timeMs }) => timeMs >= Math.max(messageCutoffMs, eventCutoffMs))
+    .sort((first, second) => second.timeMs - first.timeMs)
+
+  if (!messages.hasNextPage && !entries.hasNextPage) return { items, nextSource: null }
+  return { items, nextSource: messageCutoffMs >= eventCutoffMs ? 'message' : 'event' }
+}
