@@ -1,7 +1,5 @@
 import { expect, type Page } from '@playwright/test'
 
-import { DEV_SETTINGS_KEY } from '@dev/menu/devSettings'
-
 export class HomePage {
   constructor(readonly page: Page) {}
 
@@ -21,16 +19,6 @@ export class HomePage {
 
   async openSettings() {
     await this.page.getByRole('button', { name: 'Settings' }).click()
-  }
-
-  /** Restarts the app with every request to the backend failing. */
-  async reloadOffline() {
-    await this.page.evaluate((key) => {
-      const settings = JSON.parse(localStorage.getItem(key))
-      settings.state.isOffline = true
-      localStorage.setItem(key, JSON.stringify(settings))
-    }, DEV_SETTINGS_KEY)
-    await this.page.reload()
   }
 
   /** Takes the expert and operator roles that the first-run checklist offers. */

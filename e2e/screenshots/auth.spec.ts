@@ -65,3 +65,9 @@ test('welcome and first run', async ({ openApp }) => {
   await expect(page.getByRole('status')).toBeHidden()
   await captureScreen(page, 'home-empty')
 })
+
+test('first sign-in on a device without a connection', async ({ organisation, openApp }) => {
+  const page = await openApp(organisation.members.operator, { devSettings: { isOffline: true } })
+  await expect(page.getByText('Opening your account')).toBeVisible()
+  await captureScreen(page, 'welcome-offline')
+})

@@ -9,6 +9,7 @@ import { HomePage } from '../pages/HomePage'
 import { captureScreen } from '../support/captureScreen'
 import { VIEWPORTS } from '../support/devices'
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restartApp'
 
 test('home with every role', async ({ organisation, pump, openApp, defaultDevice }) => {
   const { admin } = organisation.members
@@ -32,7 +33,7 @@ test('home with every role', async ({ organisation, pump, openApp, defaultDevice
   await captureScreen(page, 'home-loaded')
 
   await page.setViewportSize(VIEWPORTS[defaultDevice])
-  await home.reloadOffline()
+  await restartApp(page, { isOffline: true })
   await expect(page.getByRole('button', { name: 'Continue job' })).toBeVisible()
   await captureScreen(page, 'home-offline')
 })

@@ -7,6 +7,7 @@ import { HomePage } from '../pages/HomePage'
 import { SignInPage } from '../pages/SignInPage'
 import { captureScreen } from '../support/captureScreen'
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restartApp'
 
 /** Stores an outbox entry that the app reads at its next start. */
 async function storeUnsentEvent(page, actorId) {
@@ -53,7 +54,7 @@ test('settings', async ({ organisation, pump, openApp }) => {
   await expect(page.getByRole('dialog')).toBeHidden()
 
   await storeUnsentEvent(page, expert.id)
-  await home.reloadOffline()
+  await restartApp(page, { isOffline: true })
   await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded()
   await captureScreen(page, 'settings-offline')
   await captureSheet(page, 'Delete account', 'settings-delete-blocked')
@@ -67,7 +68,7 @@ test('deactivated account', async ({ organisation, openApp }) => {
   const { admin, operator } = organisation.members
   await admin.callFunction(setUserActiveCallable, { userId: operator.id, active: false })
   const page = await openApp(operator)
-  await expect(page.getByText('All your work was sent')).toBeVisible()
+  await expect(page.getByText('All work on this device was sent')).toBeVisible()
   await captureScreen(page, 'deactivated-synced')
 
   await storeUnsentEvent(page, operator.id)

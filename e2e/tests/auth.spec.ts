@@ -8,6 +8,7 @@ import { HomePage } from '../pages/HomePage'
 import { SignInPage } from '../pages/SignInPage'
 import { TeamPage } from '../pages/TeamPage'
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restartApp'
 
 function createCredentials() {
   return { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD }
@@ -47,7 +48,7 @@ test('auth: a member stays signed in after a restart without a connection', asyn
   await new SignInPage(page).signIn(organisation.members.operator)
   await expect(home.getGreeting()).toBeVisible()
 
-  await home.reloadOffline()
+  await restartApp(page, { isOffline: true })
 
   await expect(page.getByText('Offline', { exact: true })).toBeVisible()
   await expect(home.getTile('My jobs')).toBeVisible()

@@ -47,7 +47,7 @@ export function AuthScreen({
           contentContainerStyle={{ flexGrow: 1 }}
         >
           <View className="w-full max-w-[448px] grow self-center px-6 pb-6">
-            <View className={mergeClasses('min-h-16 grow pt-2', !isTablet && 'max-h-20')}>
+            <View className={mergeClasses('min-h-16 pt-2', isTablet && 'grow')}>
               {onBack && (
                 <IconButton
                   icon={ArrowLeft01Icon}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { Avatar } from '@/components/core/Avatar'
 import { IconButton } from '@/components/core/IconButton'
@@ -14,6 +14,8 @@ import { useBadgeCounts } from '@/lib/navigation/useBadgeCounts'
 import { useNowMs } from '@/lib/time/useNowMs'
 
 import { ScanTagButton } from './ScanTagButton'
+
+const LARGE_GREETING_MIN_WIDTH = 360
 
 function InboxButton(): ReactNode {
   const { t } = useTranslation(['home', 'common'])
@@ -35,6 +37,8 @@ export function HomeHeader(): ReactNode {
   const { isTablet } = useLayout()
   const { displayName, orgName } = useCurrentUser()
   const hasInbox = useHasRole(...DESTINATIONS.inbox.roles)
+  const greetingVariant =
+    useWindowDimensions().width < LARGE_GREETING_MIN_WIDTH ? 'title' : 'display'
   const dayPeriod = getDayPeriod(useNowMs())
 
   return (
@@ -43,7 +47,7 @@ export function HomeHeader(): ReactNode {
         <Text variant="caption" color="foreground-muted" numberOfLines={1}>
           {orgName}
         </Text>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+        <Text role="heading" variant={greetingVariant} maxFontSizeMultiplier={1.2}>
           {t(`greeting.${dayPeriod}`)}
         </Text>
       </View>

@@ -13,6 +13,7 @@ import { formatDue } from '@/lib/jobs/formatDue'
 import { getJobTitle, type MyJob } from '@/lib/jobs/offline/jobWork'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
 import { useLayout } from '@/lib/layout/useLayout'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useNowMs } from '@/lib/time/useNowMs'
 
 import { CurrentJobCard } from './CurrentJobCard'
@@ -40,21 +41,22 @@ function OtherJobList({ myJobs }: { myJobs: MyJob[] }): ReactNode {
   )
 }
 
-/** The job to continue, and on a wide tablet the user's other jobs beside it. */
+/** The job to continue, and on a tablet the user's other jobs. */
 export function HomeJobs(): ReactNode {
-  const { isWide } = useLayout()
+  const { isTablet, isWide } = useLayout()
   const myJobs = useMyJobs().data ?? []
   const currentJob = selectCurrentJob(myJobs, useCurrentUser().id)
   if (!currentJob) return null
 
   const otherJobs = myJobs.filter((myJob) => myJob !== currentJob && !myJob.isSignOffPending)
+  const columnClassName = isWide ? 'flex-1' : undefined
   return (
-    <View className="flex-row gap-2.5">
-      <View className="flex-1">
+    <View className={mergeClasses('gap-2.5', isWide && 'flex-row')}>
+      <View className={columnClassName}>
         <CurrentJobCard myJob={currentJob} />
       </View>
-      {isWide && otherJobs.length > 0 && (
-        <View className="flex-1">
+      {isTablet && otherJobs.length > 0 && (
+        <View className={columnClassName}>
           <OtherJobList myJobs={otherJobs} />
         </View>
       )}

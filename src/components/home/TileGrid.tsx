@@ -24,6 +24,7 @@ const MAIN_TILE_NAMES: TileName[] = [
 ]
 /** One line high on a phone. */
 const COMPACT_TILE_NAMES: TileName[] = ['equipment', 'jobHistory']
+const MAX_THREE_COLUMN_TILE_COUNT = 6
 
 function CompactTile({ name }: { name: TileName }): ReactNode {
   const { t } = useTranslation()
@@ -47,7 +48,8 @@ function TileRows({ names, isCompact }: { names: TileName[]; isCompact?: boolean
   const shownNames = names.filter((name) => destinationNames.includes(name))
   if (shownNames.length === 0) return null
 
-  const wideBasisClassName = shownNames.length > 6 ? 'basis-1/4' : 'basis-[33%]'
+  const wideBasisClassName =
+    shownNames.length > MAX_THREE_COLUMN_TILE_COUNT ? 'basis-1/4' : 'basis-[33%]'
   return (
     <View className="-m-[5px] flex-row flex-wrap">
       {shownNames.map((name) => {

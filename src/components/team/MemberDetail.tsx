@@ -43,7 +43,7 @@ export function MemberDetail({ initialMember, onClose }: MemberDetailProps): Rea
         {!isCurrentUser && <MemberActivationButton member={member} />}
         <Button
           size="large"
-          label={t('saveRoles')}
+          label={t(editor.hasChanges || editor.canSave ? 'saveRoles' : 'noChanges')}
           disabled={!editor.canSave}
           isLoading={editor.isSaving}
           className="grow-[3]"

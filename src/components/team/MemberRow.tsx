@@ -33,19 +33,21 @@ export function MemberRow({ member, isSelected, onPress }: MemberRowProps): Reac
       onPress={onPress}
     >
       <Avatar name={member.displayName} />
-      <View className="flex-1">
-        <Text
-          variant="heading"
-          color={member.active ? 'foreground' : 'foreground-muted'}
-          numberOfLines={2}
-        >
-          {member.displayName}
-        </Text>
-        <Text variant="caption" color="foreground-muted">
-          {formatRoles(member.roles)}
-        </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="min-w-32 flex-1">
+          <Text
+            variant="heading"
+            color={member.active ? 'foreground' : 'foreground-muted'}
+            numberOfLines={2}
+          >
+            {member.displayName}
+          </Text>
+          <Text variant="caption" color="foreground-muted">
+            {formatRoles(member.roles)}
+          </Text>
+        </View>
+        <MemberBadge member={member} />
       </View>
-      <MemberBadge member={member} />
     </Card>
   )
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/core/Button'
+import { EmptyState } from '@/components/core/EmptyState'
 import { Screen } from '@/components/core/Screen'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { SplitView } from '@/components/core/SplitView'
@@ -75,6 +76,11 @@ export function TeamScreen(): ReactNode {
     ) : (
       <Screen title={t('organisationCode.title')}>
         <OrganisationCodeCard />
+        <EmptyState
+          icon={UserAdd01Icon}
+          title={t('organisationCode.usageTitle')}
+          message={t('organisationCode.usageMessage')}
+        />
       </Screen>
     )
 

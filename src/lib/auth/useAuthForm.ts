@@ -25,7 +25,9 @@ export function useAuthForm<Values extends FieldValues>(
   })
 
   function submitForm(): void {
-    if (!request.isPending) void form.handleSubmit((values) => request.mutate(values))()
+    if (request.isPending) return
+    request.reset()
+    void form.handleSubmit((values) => request.mutate(values))()
   }
 
   return { form, request, submitForm }

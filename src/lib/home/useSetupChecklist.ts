@@ -39,13 +39,15 @@ function useSetupSteps(isEnabled: boolean): SetupStep[] | null {
   const members = useLiveQuery({ collectionPath: 'users' }, { ...options, maxCount: 2 }).data
   if (!sites || !equipment || !maps || !procedures || !jobs || !invites || !members) return null
 
+  // A job proves a publication even after its procedure is archived.
+  const hasPublished = procedures.length > 0 || jobs.length > 0
   const equipmentPath = DESTINATIONS.equipment.path
   const firstEquipmentPath = equipment[0] ? `${equipmentPath}/${equipment[0].id}` : equipmentPath
   return [
     { name: 'site', isDone: sites.length > 0, path: equipmentPath },
     { name: 'equipment', isDone: equipment.length > 0, path: equipmentPath },
     { name: 'map', isDone: maps.length > 0, path: firstEquipmentPath },
-    { name: 'procedure', isDone: procedures.length > 0, path: DESTINATIONS.procedures.path },
+    { name: 'procedure', isDone: hasPublished, path: DESTINATIONS.procedures.path },
     { name: 'job', isDone: jobs.length > 0, path: '/jobs/new' },
     {
       name: 'invite',

@@ -8,7 +8,7 @@ import { BYTES_PER_MB } from '@domain/media/limits'
 const STORAGE_QUERY = { queryKey: ['storageSizeMb'] }
 
 interface StorageUsage {
-  /** The size of this user's media files; undefined until it is measured. */
+  /** The size of this user's media files, rounded up to 0.1; undefined until it is measured. */
   sizeMb: number | undefined
   /** Deletes every file that is neither pinned nor unsent. */
   eviction: UseMutationResult<void, unknown, void>
@@ -17,10 +17,10 @@ interface StorageUsage {
 export function useStorageUsage(): StorageUsage {
   const { mediaCache } = useSyncEngine()
   const queryClient = useQueryClient()
-  const size = useFetchedData(
-    STORAGE_QUERY,
-    async () => (await mediaCache.measureSizeBytes()) / BYTES_PER_MB
-  )
+  const size = useFetchedData(STORAGE_QUERY, async () => {
+    const sizeBytes = await mediaCache.measureSizeBytes()
+    return Math.ceil((sizeBytes / BYTES_PER_MB) * 10) / 10
+  })
   const eviction = useMutation<void, unknown, void>({
     mutationFn: () => mediaCache.evictFiles(0),
     onError: showError,

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native'
+
+import { DeactivatedScreen } from '@/components/auth/DeactivatedScreen'
+import { DeleteAccountSheet } from '@/components/auth/DeleteAccountSheet'
+import { SignOutSheet } from '@/components/auth/SignOutSheet'
+import { showError } from '@/lib/feedback/toast'
+import { createSyncStore } from '@/state/syncStore'
+import { DomainError } from '@domain/common/errors'
+
+import { pressControl, renderWithServices } from './support/renderWithServices'
+
+jest.mock('@/lib/feedback/toast')
+
+function createEngineWithUnsentWork() {
+  const store = createSyncStore()
+  const entry = { streamId: 'job-1', title: 'Pump service' }
+  store.setState({
+    outboxEntries: [entry, entry],
+    uploads: [{ ownerId: 'job-1', title: 'Pump service' }]
+  })
+  return { store }
+}
+
+it('warns about unsent work before signing out', async () => {
+  await renderWithServices(<SignOutSheet />, { engine: createEngineWithUnsentWork() })
+
+  expect(screen.getByText('3 items are not sent yet')).toBeOnTheScreen()
+})
+
+it('signs out an account that has no organisation', async () => {
+  const auth = { signOut: jest.fn() }
+  await renderWithServices(<SignOutSheet />, { services: { auth }, user: null })
+
+  await pressControl('button', 'Sign out')
+
+  expect(auth.signOut).toHaveBeenCalledTimes(1)
+})
+
+it('disables account deletion while work is unsent', async () => {
+  await renderWithServices(<DeleteAccountSheet />, { engine: createEngineWithUnsentWork() })
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled()
+})
+
+it('stays signed in when the server refuses the deletion', async () => {
+  const error = new DomainError('team.last_admin', 'No other admin')
+  const services = { auth: { signOut: jest.fn() }, callFunction: () => Promise.reject(error) }
+  await renderWithServices(<DeleteAccountSheet />, { services })
+
+  await pressControl('button', 'Delete my account')
+
+  expect(showError).toHaveBeenCalledWith(error)
+  expect(services.auth.signOut).not.toHaveBeenCalled()
+})
+
+it('lists the unsent changes and files of a deactivated member by job', async () => {
+  await renderWithServices(<DeactivatedScreen />, { engine: createEngineWithUnsentWork() })
+
+  expect(screen.getByText('Pump service')).toBeOnTheScreen()
+  expect(screen.getByText('2 changes · 1 file')).toBeOnTheScreen()
+})
