@@ -12,7 +12,7 @@ const MAX_ELEVATION_DEG = 85
 const MIN_DISTANCE_M = 0.4
 const MAX_DISTANCE_M = 15
 
-type OrbitTarget = Pick<SpatialMapFile, 'center' | 'gravity'>
+export type OrbitTarget = Pick<SpatialMapFile, 'center' | 'gravity'>
 
 export interface Orbit {
   /** 0 is in front of the tag. A larger value moves the camera to its right. */

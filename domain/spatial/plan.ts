@@ -9,7 +9,8 @@ import type { Point3, Rotation, Size, SpatialMapFile } from './types'
 export const PLAN_CELL_SIZE_M = 0.04
 
 const BOUNDS_PADDING_M = 0.3
-const FLOOR_CLEARANCE_M = 0.06
+/** Clears the depth noise of floor points, which would otherwise look like equipment. */
+const FLOOR_CLEARANCE_M = 0.15
 /** The floor is at this quantile of the heights, so that outliers below it are ignored. */
 const FLOOR_QUANTILE = 0.05
 
@@ -42,10 +43,14 @@ export function projectToPlan(position: Point3, gravity: Point3): PlanPoint {
   return projectWithRotation(position, createLevelRotation(gravity))
 }
 
+export function estimateFloorHeight(heightsM: number[]): number {
+  return Float64Array.from(heightsM).sort()[Math.floor(heightsM.length * FLOOR_QUANTILE)] ?? 0
+}
+
 /** Drops the floor and keeps the highest point of each cell. */
 function selectFootprint(points: PlanPoint[]): PlanPoint[] {
   const sortedPoints = [...points].sort((first, second) => first.heightM - second.heightM)
-  const floorHeightM = sortedPoints[Math.floor(points.length * FLOOR_QUANTILE)]?.heightM ?? 0
+  const floorHeightM = estimateFloorHeight(points.map(({ heightM }) => heightM))
   const pointsByCell = new Map<string, PlanPoint>()
   for (const point of sortedPoints) {
     if (point.heightM < floorHeightM + FLOOR_CLEARANCE_M) continue

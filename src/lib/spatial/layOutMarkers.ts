@@ -4,7 +4,12 @@ import type { CameraView, Marker, NormalizedPoint, Point3, Size } from '@domain/
 /** Between the centres of two heads, so that each keeps a touch target of its own. */
 export const MIN_HEAD_SPACING = 44
 
-const FAN_RING_COUNT = 4
+/** Between the edge of a head and another marker's anchor, so that the anchor stays visible. */
+const MIN_ANCHOR_CLEARANCE = 8
+/** Bounds the cost of a layout, which runs on every frame of a drag. */
+const MAX_HEAD_COUNT = 60
+const FAN_RING_COUNT = 7
+const FAN_SPACING = MIN_HEAD_SPACING / 2
 
 export interface ViewerMarker extends Marker {
   /** Defaults to the pin's label and status. */
@@ -20,7 +25,7 @@ export interface ViewPoint {
 export interface MarkerLayout {
   marker: ViewerMarker
   anchor: ViewPoint
-  /** Null when the area around `anchor` is full; zooming in makes room. */
+  /** Null when the view is too crowded; zooming in makes room. */
   head: ViewPoint | null
   headRadius: number
 }
@@ -35,14 +40,16 @@ interface MarkerGeometry {
 function createMarkerGeometry(headRadius: number, stemLength: number): MarkerGeometry {
   const headOffsets: ViewPoint[] = []
   for (let ringIndex = 0; ringIndex < FAN_RING_COUNT; ringIndex++) {
-    const length = stemLength + ringIndex * MIN_HEAD_SPACING
-    const angleStep = MIN_HEAD_SPACING / 2 / length
+    const length = stemLength + ringIndex * FAN_SPACING
+    const angleStep = FAN_SPACING / length
     for (let angle = 0; angle <= Math.PI; angle += angleStep) {
       const x = length * Math.sin(angle)
       const y = -length * Math.cos(angle)
       headOffsets.push({ x, y }, { x: -x, y })
     }
   }
+  const getCost = ({ x, y }: ViewPoint): number => Math.hypot(x, y + stemLength)
+  headOffsets.sort((first, second) => getCost(first) - getCost(second))
   return { headRadius, stemLength, headOffsets }
 }
 
@@ -65,6 +72,27 @@ function toViewPoint({ x, y }: NormalizedPoint, { width, height }: Size): ViewPo
   return { x: x * width, y: y * height }
 }
 
+function isClearOf(point: ViewPoint, obstacles: ViewPoint[], minDistance: number): boolean {
+  return obstacles.every((obstacle) => calculateViewDistance(point, obstacle) >= minDistance)
+}
+
+/** Prefers a position that hides no anchor, and accepts one that only avoids the other heads. */
+function findHeadPosition(
+  { marker, anchor, headRadius }: MarkerLayout,
+  { heads, anchors }: Record<'heads' | 'anchors', ViewPoint[]>,
+  viewSize: Size
+): ViewPoint | null {
+  let fallbackHead: ViewPoint | null = null
+  for (const offset of getMarkerGeometry(marker).headOffsets) {
+    const head = { x: anchor.x + offset.x, y: anchor.y + offset.y }
+    if (!isInsideView(head, viewSize, headRadius)) continue
+    if (!isClearOf(head, heads, MIN_HEAD_SPACING)) continue
+    if (isClearOf(head, anchors, headRadius + MIN_ANCHOR_CLEARANCE)) return head
+    fallbackHead ??= head
+  }
+  return fallbackHead
+}
+
 /** Omits markers outside the view, and fans out heads that would overlap or be clipped. */
 export function layOutMarkers(
   markers: readonly ViewerMarker[],
@@ -78,17 +106,12 @@ export function layOutMarkers(
     return [{ marker, anchor, head: null, headRadius: getMarkerGeometry(marker).headRadius }]
   })
 
+  const anchors = layouts.map(({ anchor }) => anchor)
   const heads: ViewPoint[] = []
   const largestFirst = [...layouts].sort((first, second) => second.headRadius - first.headRadius)
-  for (const layout of largestFirst) {
-    for (const offset of getMarkerGeometry(layout.marker).headOffsets) {
-      const head = { x: layout.anchor.x + offset.x, y: layout.anchor.y + offset.y }
-      if (!isInsideView(head, viewSize, layout.headRadius)) continue
-      if (heads.some((other) => calculateViewDistance(head, other) < MIN_HEAD_SPACING)) continue
-      layout.head = head
-      heads.push(head)
-      break
-    }
+  for (const layout of largestFirst.slice(0, MAX_HEAD_COUNT)) {
+    layout.head = findHeadPosition(layout, { heads, anchors }, viewSize)
+    if (layout.head) heads.push(layout.head)
   }
   return layouts
 }

@@ -19,10 +19,16 @@ export interface PlanDrawing {
   topHeightM: number
   /** SVG paths of dots, one per height band, lowest first. */
   bandPaths: string[]
+  /** An SVG path of the planes' outlines. A wall is a line. */
+  planePath: string
+}
+
+function formatPoint({ x, y }: PlanPoint): string {
+  return `${x.toFixed(3)} ${y.toFixed(3)}`
 }
 
 export function createPlanDrawing(
-  { points, center }: Plan,
+  { points, center, planes }: Plan,
   markerPoints: PlanPoint[]
 ): PlanDrawing {
   const bottomHeightM = points.reduce((min, { heightM }) => Math.min(min, heightM), center.heightM)
@@ -31,10 +37,18 @@ export function createPlanDrawing(
   const bandPaths = Array.from({ length: HEIGHT_BAND_COUNT }, (_, bandIndex) =>
     points
       .filter(({ heightM }) => Math.round((heightM - bottomHeightM) / bandHeightM) === bandIndex)
-      .map(({ x, y }) => `M${x.toFixed(3)} ${y.toFixed(3)}h0.001`)
+      .map((point) => `M${formatPoint(point)}h0.001`)
       .join('')
   )
-  return { bounds: calculatePlanBounds([...points, ...markerPoints]), topHeightM, bandPaths }
+  const planePath = planes
+    .map(({ vertices }) => `M${vertices.map(formatPoint).join('L')}Z`)
+    .join('')
+  return {
+    bounds: calculatePlanBounds([...points, ...markerPoints]),
+    topHeightM,
+    bandPaths,
+    planePath
+  }
 }
 
 /** Returns the rectangle of the plan that fills the view. At a zoom of 1 it contains `bounds`. */

@@ -5,14 +5,13 @@ import { Vector3 } from 'three/src/math/Vector3.js'
 import { COLORS } from '@/lib/theme/tokens'
 import { createLevelRotation } from '@domain/spatial/levelFrame'
 import { getCoverKeyframe, packPoints } from '@domain/spatial/mapFile'
+import { estimateFloorHeight } from '@domain/spatial/plan'
 import { calculateDistance, toQuaternion, toVector3 } from '@domain/spatial/pose'
 import type { SpatialMapFile, SurfacePlane } from '@domain/spatial/types'
 
 const GRID_CELL_SIZE_M = 0.25
 const GRID_HALF_CELL_COUNT = 12
-/** The floor is at this quantile of the heights, so that outliers below it are ignored. */
-const FLOOR_QUANTILE = 0.02
-const FLOOR_BRIGHTNESS = 0.1
+const FLOOR_BRIGHTNESS = 0.05
 const SURROUNDINGS_BRIGHTNESS = 0.06
 
 /** Consecutive triples for vertex buffers. Positions are in the tag frame. */
@@ -52,15 +51,14 @@ export function createSceneGeometry(map: SpatialMapFile): SceneGeometry {
   const offsets = Array.from({ length: map.points.length / 3 }, (_, index) =>
     new Vector3().fromArray(map.points, index * 3).sub(map.center)
   )
-  const sortedHeightsM = Float32Array.from(offsets, (offset) => offset.dot(up)).sort()
-  const floorHeightM = sortedHeightsM[Math.floor(offsets.length * FLOOR_QUANTILE)] ?? 0
+  const floorHeightM = estimateFloorHeight(offsets.map((offset) => offset.dot(up)))
 
   const darkColor = new Color(COLORS.dark.background)
   const brightColor = new Color(COLORS.dark.primary)
   const color = new Color()
   const pointColors = new Float32Array(map.points.length)
   offsets.forEach((offset, index) => {
-    const height = smoothstep(offset.dot(up) - floorHeightM, 0, walkRadiusM / 3)
+    const height = smoothstep(offset.dot(up) - floorHeightM, 0, walkRadiusM / 3.5)
     const proximity = 1 - smoothstep(offset.length(), walkRadiusM * 0.6, walkRadiusM)
     const brightness =
       Math.max(height, FLOOR_BRIGHTNESS) * Math.max(proximity, SURROUNDINGS_BRIGHTNESS)

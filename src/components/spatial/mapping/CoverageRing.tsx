@@ -14,6 +14,8 @@ const RING_SIZE = 108
 const RING_RADIUS = 46
 /** The share of a sector's angle that is drawn; the rest is the gap to its neighbours. */
 const SECTOR_FILL_RATIO = 0.78
+/** For a covered sector that the guidance still leads to, because it has no keyframe. */
+const NO_PHOTO_OPACITY = 0.45
 
 /** Seen from above, with the start of the scan at the bottom. */
 function getRingPoint(azimuthDeg: number): { cx: number; cy: number } {
@@ -39,7 +41,8 @@ interface CoverageRingProps {
 export function CoverageRing({ scanMode, progress }: CoverageRingProps): ReactNode {
   const { t } = useTranslation('spatial')
   const { colors } = useTheme()
-  const { coverage, coveredSectors, currentSectorIndex } = progress
+  const { coverage, coveredSectors, currentSectorIndex, keyframes } = progress
+  const photographedIndexes = new Set(keyframes.map(({ sectorIndex }) => sectorIndex))
 
   return (
     <View
@@ -57,6 +60,9 @@ export function CoverageRing({ scanMode, progress }: CoverageRingProps): ReactNo
             key={sectorIndex}
             d={createSectorPath(scanMode, sectorIndex)}
             stroke={isCovered ? colors.accent : colors.border}
+            strokeOpacity={
+              isCovered && !photographedIndexes.has(sectorIndex) ? NO_PHOTO_OPACITY : 1
+            }
             strokeWidth={9}
           />
         ))}

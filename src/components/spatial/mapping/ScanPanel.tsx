@@ -45,7 +45,7 @@ interface ScanPanelProps {
 
 export function ScanPanel({ scanMode, progress, saveButton }: ScanPanelProps): ReactNode {
   const { t } = useTranslation('spatial')
-  const { canSave, coveredSectors, keyframeKeys, keyframeError } = progress
+  const { canSave, coveredSectors, keyframes, keyframeError } = progress
   const missingSide = findMissingSide(scanMode, coveredSectors)
 
   function getHeading(): { title: string; message: string } {
@@ -71,7 +71,7 @@ export function ScanPanel({ scanMode, progress, saveButton }: ScanPanelProps): R
         <CoverageRing scanMode={scanMode} progress={progress} />
         <PanelHeading {...getHeading()} />
       </View>
-      <KeyframeStrip mediaKeys={keyframeKeys} />
+      <KeyframeStrip mediaKeys={keyframes.map(({ mediaKey }) => mediaKey)} />
     </CameraPanel>
   )
 }

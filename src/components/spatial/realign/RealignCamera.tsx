@@ -30,6 +30,8 @@ import type { PublishedStep } from '@domain/procedures/types'
 import { saveTagPoseCallable, type SaveTagPoseRequest } from '@domain/spatial/callables'
 import { transformPoint } from '@domain/spatial/pose'
 
+const REFERENCE_PHOTO_ZOOM = 2
+
 interface MeasurePanelProps {
   referencePair: ReferencePair
   index: 0 | 1
@@ -57,7 +59,7 @@ function MeasurePanel({ referencePair, index, onMeasure }: MeasurePanelProps): R
         <KeyframePhoto
           keyframe={point.keyframe}
           markers={[{ ...marker, variant: 'pending' }]}
-          zoom={3}
+          zoom={REFERENCE_PHOTO_ZOOM}
           className="h-[136px] w-[42%] rounded-control"
         />
         <PanelHeading

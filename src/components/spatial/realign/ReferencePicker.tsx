@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
-import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
 import type { ScreenHeaderProps } from '@/components/core/ScreenHeader'
+import { Text } from '@/components/core/Text'
 import { EquipmentViewer } from '@/components/spatial/EquipmentViewer'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
 import { PanelHeading } from '@/components/spatial/PanelHeading'
 import { useLayout } from '@/lib/layout/useLayout'
 import {
@@ -66,14 +65,16 @@ export function ReferencePicker({
     setProblem(null)
   }
 
+  const message = problem ? (
+    <Text role="alert" variant="secondary" color="danger" className="font-sans-medium">
+      {t(`realign.choose.${problem}`)}
+    </Text>
+  ) : (
+    t(`realign.choose.${stage}Message`, { minSeparationCm: MIN_REFERENCE_SEPARATION_M * 100 })
+  )
   const footer = (
     <View className={isTablet ? 'flex-row items-center gap-6 py-1' : 'min-h-[142px] gap-3'}>
-      <PanelHeading
-        title={t(`realign.choose.${stage}`)}
-        message={t(`realign.choose.${stage}Message`, {
-          minSeparationCm: MIN_REFERENCE_SEPARATION_M * 100
-        })}
-      />
+      <PanelHeading title={t(`realign.choose.${stage}`)} message={message} />
       <View className={isTablet ? 'w-80 flex-row gap-2' : 'flex-row gap-2'}>
         {first && (
           <Button
@@ -105,15 +106,6 @@ export function ReferencePicker({
         onSurfacePress={handleSurfacePress}
         onViewChange={setShownPose}
       />
-      {problem && (
-        <View className="absolute inset-x-3 top-3" style={overlayStyles.ignoreTouches}>
-          <Notice
-            tone="caution"
-            title={t(`realign.choose.${problem}`)}
-            className="w-full max-w-xl self-center"
-          />
-        </View>
-      )}
     </Screen>
   )
 }

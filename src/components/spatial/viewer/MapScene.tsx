@@ -7,7 +7,7 @@ import { createSceneGeometry } from '@/lib/spatial/sceneGeometry'
 import { COLORS } from '@/lib/theme/tokens'
 import type { CameraView, Pose, SpatialMapFile } from '@domain/spatial/types'
 
-const POINT_SIZE_M = 0.026
+const POINT_SIZE_M = 0.024
 const PLANE_OPACITY = 0.03
 
 function SceneCamera({ pose }: { pose: Pose }): null {

@@ -1,14 +1,23 @@
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Box3 } from 'three/src/math/Box3.js'
+import { Vector3 } from 'three/src/math/Vector3.js'
 
 import { GestureSurface } from '@/components/spatial/GestureSurface'
 import { overlayStyles } from '@/components/spatial/overlayStyles'
 import { useViewChange } from '@/lib/spatial/useViewChange'
 import { getCoverKeyframe } from '@domain/spatial/mapFile'
-import { calculateOrbit, clampOrbit, createOrbitView } from '@domain/spatial/orbit'
+import {
+  calculateOrbit,
+  clampOrbit,
+  createOrbitView,
+  type OrbitTarget
+} from '@domain/spatial/orbit'
+import { toVector3 } from '@domain/spatial/pose'
 import { createRay, projectPoint } from '@domain/spatial/projection'
 import { castRayAtMap } from '@domain/spatial/rayCast'
+import { IDENTITY_POSE, type Marker, type SpatialMapFile } from '@domain/spatial/types'
 
 import { ZoomButtons } from './CornerButtons'
 import { MapScene } from './MapScene'
@@ -16,6 +25,18 @@ import { MarkerOverlay } from './MarkerOverlay'
 import type { ModeProps } from './modeProps'
 
 const ROTATION_DEG_PER_POINT = 0.4
+/** Further back than the expert stood, which leaves room for marker heads and controls. */
+const INITIAL_DISTANCE_RATIO = 1.1
+
+/** The scan's centre is on a surface, so the orbit turns about the middle of all known positions. */
+function createOrbitTarget(
+  { center, gravity }: SpatialMapFile,
+  markers: readonly Marker[]
+): OrbitTarget {
+  const positions = [IDENTITY_POSE.position, center, ...markers.map(({ position }) => position)]
+  const bounds = new Box3().setFromPoints(positions.map(toVector3))
+  return { center: bounds.getCenter(new Vector3()), gravity }
+}
 
 export function OrbitMode({
   map,
@@ -27,10 +48,12 @@ export function OrbitMode({
   onViewChange
 }: ModeProps): ReactNode {
   const { t } = useTranslation('viewer')
-  const [orbit, setOrbit] = useState(() =>
-    clampOrbit(calculateOrbit(map, getCoverKeyframe(map).pose.position))
-  )
-  const view = useMemo(() => createOrbitView(map, orbit, size), [map, orbit, size])
+  const [target] = useState(() => createOrbitTarget(map, markers))
+  const [orbit, setOrbit] = useState(() => {
+    const coverOrbit = calculateOrbit(target, getCoverKeyframe(map).pose.position)
+    return clampOrbit({ ...coverOrbit, distanceM: coverOrbit.distanceM * INITIAL_DISTANCE_RATIO })
+  })
+  const view = useMemo(() => createOrbitView(target, orbit, size), [target, orbit, size])
   useViewChange(view.pose, onViewChange)
 
   function rotateBy(changeX: number, changeY: number): void {

@@ -20,6 +20,9 @@ import { MarkerOverlay } from './MarkerOverlay'
 import type { ModeProps } from './modeProps'
 
 const GRID_SPACING_M = 0.5
+const DOT_SIZE_M = PLAN_CELL_SIZE_M * 0.6
+/** Large enough for neighbouring dots to merge into the equipment's outline. */
+const SILHOUETTE_DOT_SIZE_M = PLAN_CELL_SIZE_M * 2.5
 /** A camera at exactly 90° would have no heading. */
 const OVERHEAD_ORBIT: Orbit = { azimuthDeg: 0, elevationDeg: 89.9, distanceM: 3 }
 
@@ -47,7 +50,7 @@ export function PlanMode({
   const { t } = useTranslation('viewer')
   const { colors } = useTheme()
   const plan = useMemo(() => createPlan(map), [map])
-  const { bounds, bandPaths, topHeightM } = useMemo(() => {
+  const { bounds, bandPaths, planePath, topHeightM } = useMemo(() => {
     const markerPoints = markers.map(({ position }) => projectToPlan(position, map.gravity))
     return createPlanDrawing(plan, markerPoints)
   }, [map, markers, plan])
@@ -77,13 +80,26 @@ export function PlanMode({
               stroke={colors['surface-muted']}
               strokeWidth={1 / pointsPerM}
             />
+            <Path
+              d={planePath}
+              fill="none"
+              stroke={colors['foreground-muted']}
+              strokeOpacity={0.5}
+              strokeWidth={1 / pointsPerM}
+            />
+            <Path
+              d={bandPaths.slice(1).join('')}
+              stroke={colors.brand}
+              strokeWidth={SILHOUETTE_DOT_SIZE_M}
+              strokeLinecap="round"
+            />
             {bandPaths.map((path, bandIndex) => (
               <Path
                 key={bandIndex}
                 d={path}
                 stroke={colors.primary}
-                strokeOpacity={(bandIndex + 0.7) / bandPaths.length}
-                strokeWidth={PLAN_CELL_SIZE_M}
+                strokeOpacity={(bandIndex + 1) / bandPaths.length}
+                strokeWidth={DOT_SIZE_M}
                 strokeLinecap="round"
               />
             ))}

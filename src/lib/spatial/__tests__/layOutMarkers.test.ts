@@ -29,6 +29,13 @@ it('gives each of 25 markers at one position its own touch target', () => {
   expect(Math.min(...spacings)).toBeGreaterThanOrEqual(MIN_HEAD_SPACING)
 })
 
+it('moves a head that would hide another anchor', () => {
+  const [lower, upper] = layOutInView([createMarker(0.5, 0.5), createMarker(0.5, 0.4, 'upper')])
+
+  const distance = Math.hypot(lower.head.x - upper.anchor.x, lower.head.y - upper.anchor.y)
+  expect(distance).toBeGreaterThan(lower.headRadius)
+})
+
 it('keeps the head of a marker in the corner inside the view', () => {
   const [{ head, headRadius }] = layOutInView([createMarker(0, 0)])
 

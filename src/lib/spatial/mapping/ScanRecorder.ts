@@ -13,7 +13,7 @@ export interface ScanProgress extends Pick<
   'coverage' | 'coveredSectors' | 'currentSectorIndex' | 'canSave' | 'guidance'
 > {
   /** In the order in which they were taken. */
-  keyframeKeys: string[]
+  keyframes: { sectorIndex: number; mediaKey: string }[]
   /** Why the latest keyframe could not be stored, or null. */
   keyframeError: unknown
 }
@@ -29,10 +29,11 @@ export class ScanRecorder {
   private readonly mediaImporter: ScanRecorderDependencies['mediaImporter']
   private readonly originPose: Pose
   private readonly scan = createScanSession()
-  private runningCapture: Promise<void> | null = null
-  private keyframeKeys: string[] = []
+  private readonly runningCaptures = new Map<number, Promise<void>>()
+  private keyframes: ScanProgress['keyframes'] = []
   private keyframeFailure: { error: unknown; retryAtMs: number } | null = null
   private isHitTestRunning = false
+  private isTakingPhoto = false
 
   /** Requires an aligned `controller`. */
   constructor({ controller, mediaImporter }: ScanRecorderDependencies, options: ScanOptions) {
@@ -73,9 +74,9 @@ export class ScanRecorder {
     }
   }
 
-  /** Waits for the photo that is still being stored. */
+  /** Waits for the photos that are still being stored. */
   async buildMap(): Promise<{ map: SpatialMapFile; coverage: number }> {
-    await this.runningCapture
+    await Promise.all(this.runningCaptures.values())
     return { map: this.scan.buildMapFile(), coverage: this.scan.getStatus().coverage }
   }
 
@@ -118,24 +119,27 @@ export class ScanRecorder {
 
   private startPendingCapture(worldToScanPose: Pose): void {
     const sectorIndex = this.scan.getPendingKeyframeSector()
-    if (sectorIndex === null || this.runningCapture) return
+    if (sectorIndex === null || this.isTakingPhoto || this.runningCaptures.has(sectorIndex)) return
     if (this.keyframeFailure && Date.now() < this.keyframeFailure.retryAtMs) return
 
-    this.runningCapture = this.captureKeyframe(sectorIndex, worldToScanPose)
+    const capture = this.captureKeyframe(sectorIndex, worldToScanPose)
       .catch((error: unknown) => {
         this.keyframeFailure = { error, retryAtMs: Date.now() + KEYFRAME_RETRY_DELAY_MS }
       })
-      .finally(() => {
-        this.runningCapture = null
-      })
+      .finally(() => this.runningCaptures.delete(sectorIndex))
+    this.runningCaptures.set(sectorIndex, capture)
   }
 
+  /** The camera takes one photo at a time; storing it overlaps with the next sector. */
   private async captureKeyframe(sectorIndex: number, worldToScanPose: Pose): Promise<void> {
-    const { uri, ...view } = await this.controller.capturePhoto()
+    this.isTakingPhoto = true
+    const { uri, ...view } = await this.controller.capturePhoto().finally(() => {
+      this.isTakingPhoto = false
+    })
     const mediaKey = await this.mediaImporter.importCapture({ kind: 'photo', uri }, 'keyframe')
     const pose = composePoses(worldToScanPose, view.pose)
     this.scan.addKeyframe(sectorIndex, { ...view, pose }, mediaKey)
-    this.keyframeKeys = [...this.keyframeKeys, mediaKey]
+    this.keyframes = [...this.keyframes, { sectorIndex, mediaKey }]
     this.keyframeFailure = null
   }
 
@@ -148,7 +152,7 @@ export class ScanRecorder {
       currentSectorIndex,
       canSave,
       guidance,
-      keyframeKeys: this.keyframeKeys,
+      keyframes: this.keyframes,
       keyframeError: this.keyframeFailure?.error ?? null
     }
   }

@@ -1,5 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native'
 
+import { getDocumentQueryKey } from '@/lib/query/useLiveDocument'
 import { EQUIPMENT, startDevice } from '@/lib/spatial/__tests__/support/device'
 import { saveMap } from '@/lib/spatial/mapping/saveMap'
 import { startMapSender } from '@/lib/spatial/mapping/startMapSender'
@@ -8,8 +9,10 @@ import { useConnectionStore } from '@/state/connectionStore'
 import { createMapFixture } from '@domain/spatial/__tests__/support/fixtures'
 import { saveSpatialMapCallable } from '@domain/spatial/callables'
 
+jest.mock('firebase/firestore', () => ({}))
+
 const MAP = createMapFixture()
-const EQUIPMENT_QUERY_KEY = ['document', 'equipment', EQUIPMENT.id]
+const EQUIPMENT_QUERY_KEY = getDocumentQueryKey('equipment', EQUIPMENT.id)
 
 async function startDeviceWithSavedMap() {
   const device = await startDevice()
