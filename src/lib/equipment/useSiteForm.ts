@@ -4,7 +4,6 @@ import { useState } from 'react'
 import type { Control } from 'react-hook-form'
 
 import { useValidatedForm } from '@/lib/forms/useValidatedForm'
-import { i18n } from '@/lib/i18n/i18n'
 import { useCallable } from '@/lib/query/useCallable'
 import { saveSiteCallable } from '@domain/equipment/callables'
 import { formatCoordinates, parseCoordinates } from '@domain/equipment/coordinates/parseCoordinates'
@@ -38,7 +37,7 @@ export function useSiteForm(
 ): SiteFormState {
   const [siteId] = useState(() => site?.id ?? randomUUID())
   const coordinates = site && getSiteCoordinates(site)
-  const { control, formState, handleSubmit, setError } = useValidatedForm(siteFormValuesSchema, {
+  const { control, formState, handleSubmit, setFocus } = useValidatedForm(siteFormValuesSchema, {
     name: site?.name ?? '',
     timeZone: site?.timeZone ?? getDeviceTimeZone() ?? '',
     location: coordinates ? formatCoordinates(coordinates) : ''
@@ -47,14 +46,8 @@ export function useSiteForm(
 
   const submitForm = handleSubmit(({ location, ...fields }) => {
     const result = parseCoordinates(location)
-    if ('errorCode' in result) {
-      setError(
-        'location',
-        { message: i18n.t(result.errorCode, { ns: 'errors' }) },
-        { shouldFocus: true }
-      )
-      return
-    }
+    // `LocationField` shows the error.
+    if ('errorCode' in result) return setFocus('location')
     saveSite.mutate({ siteId, ...fields, ...(result.coordinates ?? { lat: null, lng: null }) })
   })
 

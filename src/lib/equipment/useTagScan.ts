@@ -7,7 +7,7 @@ import { parseTagPayload } from '@domain/equipment/tag/tagPayload'
 import { useEquipment } from './useEquipment'
 
 /** A code that is reported again within this interval is still in view. */
-export const REPEAT_SCAN_INTERVAL_MS = 2000
+const REPEAT_SCAN_INTERVAL_MS = 2000
 
 const UNKNOWN_TAG_ERROR_CODES: ErrorCode[] = ['common.not_found', 'common.permission_denied']
 

@@ -4,7 +4,7 @@ import type { Procedure } from '@domain/procedures/types'
 
 import { matchesProcedureSearch } from './procedureFilters'
 
-export const MIN_RESULT_COUNT = 15
+const MIN_RESULT_COUNT = 15
 
 export interface SourcePage<Item> {
   items: Item[]

@@ -29,6 +29,7 @@ interface JobsSectionProps {
 
 function JobRow({ job, onPress }: { job: Job; onPress(): void }): ReactNode {
   const nowMs = useNowMs()
+  const assigneeNames = job.assigneeIds.flatMap((id) => job.participantNames[id] ?? [])
   const timeText =
     job.closedAt === null ? formatDue(job, nowMs) : formatDateTime(job.closedAt, job.siteTimeZone)
 
@@ -37,7 +38,7 @@ function JobRow({ job, onPress }: { job: Job; onPress(): void }): ReactNode {
       title={job.procedureTitle}
       subtitle={
         <Text variant="caption" color={isJobOverdue(job, nowMs) ? 'danger' : 'foreground-muted'}>
-          {timeText}
+          {[timeText, ...assigneeNames].join(' · ')}
         </Text>
       }
       trailing={

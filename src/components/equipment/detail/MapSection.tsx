@@ -64,7 +64,7 @@ export function MapSection({ equipment }: { equipment: Equipment }): ReactNode {
 
   const coverage = (unsentMap ?? savedMap)?.coverage
   const savedText = savedMap && t('savedOn', { date: formatDate(savedMap.createdAt) })
-  const viewerClassName = isTablet ? 'h-80' : 'h-60'
+  const viewerClassName = isTablet ? 'h-80' : 'h-72'
 
   return (
     <>

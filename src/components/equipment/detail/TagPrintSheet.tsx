@@ -40,7 +40,7 @@ export function TagPrintSheet({ equipment, onClose }: TagPrintSheetProps): React
         icon={Share08Icon}
         label={t('share')}
         isLoading={pendingAction === 'share'}
-        className="min-w-32 grow"
+        className="min-w-36 flex-1"
         onPress={() => exportTag('share')}
       />
       <Button
@@ -48,7 +48,7 @@ export function TagPrintSheet({ equipment, onClose }: TagPrintSheetProps): React
         icon={PrinterIcon}
         label={t('print')}
         isLoading={pendingAction === 'print'}
-        className="min-w-32 grow"
+        className="min-w-36 flex-1"
         onPress={() => exportTag('print')}
       />
     </View>

@@ -10,10 +10,14 @@ import type { SiteFormValues } from '@/lib/equipment/useSiteForm'
 import { formatCoordinates, parseCoordinates } from '@domain/equipment/coordinates/parseCoordinates'
 
 export function LocationField({ control }: { control: Control<SiteFormValues> }): ReactNode {
-  const { t } = useTranslation('equipment', { keyPrefix: 'siteForm' })
-  const { value, onChange } = useController({ control, name: 'location' }).field
+  const { t } = useTranslation(['equipment', 'errors'])
+  const {
+    field: { value, onChange },
+    formState
+  } = useController({ control, name: 'location' })
   const result = parseCoordinates(value)
   const coordinates = 'coordinates' in result ? result.coordinates : null
+  const error = 'errorCode' in result ? t(`errors:${result.errorCode}`) : undefined
   const markers = coordinates
     ? [{ id: 'site', coordinates, accessibilityLabel: formatCoordinates(coordinates) }]
     : []
@@ -23,9 +27,10 @@ export function LocationField({ control }: { control: Control<SiteFormValues> })
       <FormTextField
         control={control}
         name="location"
-        label={t('location')}
-        placeholder={t('locationPlaceholder')}
-        hint={t('locationHint')}
+        label={t('siteForm.location')}
+        placeholder={t('siteForm.locationPlaceholder')}
+        hint={t('siteForm.locationHint')}
+        error={formState.isSubmitted ? error : undefined}
         autoCapitalize="none"
         autoCorrect={false}
       />
