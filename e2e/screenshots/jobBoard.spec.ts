@@ -13,6 +13,7 @@ import { JobBoardPage } from '../pages/JobBoardPage'
 import { JobDetailPage } from '../pages/JobDetailPage'
 import { captureScreen } from '../support/captureScreen'
 import { test } from '../support/fixtures'
+import { restartApp } from '../support/restartApp'
 
 const NOTE = 'The night shift heard a rattle at the coupling. The standby pump is already running.'
 const BOARD_JOBS = [
@@ -184,11 +185,16 @@ test('my jobs and job management', async ({ organisation, pump, openApp }) => {
   await captureAfterText(page, 'Cancelled by', 'job-detail-cancelled')
   await page.goto('/jobs/missing')
   await captureAfterText(page, 'This could not be loaded', 'job-detail-error')
+
+  await page.goto('/my-jobs')
+  await page.getByText('Ready offline').nth(2).waitFor()
+  await restartApp(page, { isOffline: true })
+  await captureAfterText(page, 'Ready offline', 'my-jobs-offline')
 })
 
 test('jobs with the longest text', async ({ organisation, openApp, defaultDevice }) => {
   const longText =
-    'Replace the mechanical shaft seal and inspect the sleeve of the high-lift set no2'.slice(0, 80)
+    'Replace the mechanical shaft seal and inspect the sleeves of the high-lift pumps'
   const siteId = await addSite(organisation, { name: longText, timeZone: 'America/Los_Angeles' })
   const equipment = { siteId, name: longText, tagCode: 'WTW-HL-P-2041-B' }
   const procedureId = await addProcedure(organisation, longText, equipment)

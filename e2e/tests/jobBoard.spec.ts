@@ -96,7 +96,7 @@ test('job form: a due time stays in site time through three edits from another z
 
   for (const priority of ['High', 'Low', 'Urgent'] as const) {
     await detail.openEditForm()
-    await expect(page.getByText('Los Angeles time, where it is')).toBeVisible()
+    await expect(page.getByText('Site time zone: Los Angeles')).toBeVisible()
     await form.choosePriority(priority)
     await form.saveChanges()
     await expect(detail.getOverview()).toContainText(priority)
@@ -108,7 +108,7 @@ test('job form: a due time stays in site time through three edits from another z
   expect(dueDate.toLocaleTimeString('en-GB', { timeZone: 'America/Los_Angeles' })).toBe('09:00:00')
 })
 
-test('job board: filters and search find a job beyond the first page', async ({
+test('job board: scrolling, filters and search find a job beyond the first page', async ({
   organisation,
   pump,
   openApp
@@ -121,6 +121,12 @@ test('job board: filters and search find a job beyond the first page', async ({
   const board = new JobBoardPage(await openApp(organisation.members.operator, { path: '/board' }))
   await expect(board.getSegment('All · 27')).toBeVisible()
   const expectedCards = [new RegExp(LOS_ANGELES_TITLE)]
+
+  await board.getCards().first().hover()
+  await expect(async () => {
+    await board.page.mouse.wheel(0, 3000)
+    await expect(board.getCards(LOS_ANGELES_TITLE)).toBeVisible({ timeout: 500 })
+  }).toPass()
 
   for (const filters of [
     { site: 'Harbor station' },

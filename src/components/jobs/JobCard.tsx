@@ -61,7 +61,7 @@ export function JobCard({
       </View>
       <View
         className={mergeClasses(
-          'min-w-32 flex-1 gap-1',
+          'min-w-40 flex-[100] gap-1',
           !areDetailsInteractive && 'pointer-events-none'
         )}
       >

@@ -18,8 +18,9 @@ export function JobHeading({ job, badge }: JobHeadingProps): ReactNode {
     <View className="flex-row gap-3">
       <Thumbnail mediaKey={job.coverMediaKey} />
       <View className="flex-1 gap-0.5">
-        <View className="min-h-6 flex-row items-start gap-2">
-          <Text variant="heading" className="flex-1">
+        {/* The badge moves above a title that needs the whole line. */}
+        <View className="min-h-6 flex-row flex-wrap-reverse items-center gap-x-2 gap-y-1">
+          <Text variant="heading" className="shrink grow">
             {job.procedureTitle}
           </Text>
           {badge}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Animated, { FadeIn } from 'react-native-reanimated'
 
@@ -10,14 +9,14 @@ import type { Job } from '@domain/jobs/types'
 interface BoardCardProps {
   job: Job
   isOpen: boolean
+  gapLabel: string
   isSelected: boolean
   action: ReactNode
   onPress(): void
 }
 
 /** A job that has left the board fades into a gap of the same size, so no other card moves. */
-export function BoardCard({ isOpen, ...cardProps }: BoardCardProps): ReactNode {
-  const { t } = useTranslation('jobBoard')
+export function BoardCard({ isOpen, gapLabel, ...cardProps }: BoardCardProps): ReactNode {
   const { procedureTitle, tagCode } = cardProps.job
   return (
     <View>
@@ -29,7 +28,7 @@ export function BoardCard({ isOpen, ...cardProps }: BoardCardProps): ReactNode {
           <View className="flex-1 bg-background">
             <View className="flex-1 items-center justify-center gap-0.5 rounded-card border-2 border-dashed border-border p-4">
               <Text variant="heading" color="foreground-muted">
-                {t('board.noLongerOpen')}
+                {gapLabel}
               </Text>
               <Text variant="caption" color="foreground-muted" className="text-center">
                 {procedureTitle} · {tagCode}

@@ -11,6 +11,36 @@ import { SitePickerSheet } from '@/components/equipment/SitePickerSheet'
 import { type BoardFilters, DUE_PERIODS } from '@/lib/jobs/board/boardQuery'
 import { JOB_PRIORITIES } from '@domain/jobs/types'
 
+interface FilterChipsProps<Value extends string> {
+  label: string
+  options: { value: Value; label: string }[]
+  value: Value | undefined
+  /** Receives undefined when the selected chip is pressed again. */
+  onChange(value: Value | undefined): void
+}
+
+function FilterChips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange
+}: FilterChipsProps<Value>): ReactNode {
+  return (
+    <LabeledGroup label={label}>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value === value ? undefined : option.value)}
+          />
+        ))}
+      </View>
+    </LabeledGroup>
+  )
+}
+
 interface BoardFilterSheetProps {
   initialFilters: BoardFilters
   onApply(filters: BoardFilters): void
@@ -47,30 +77,18 @@ export function BoardFilterSheet({
           placeholder={t('filters.allSites')}
           onPress={() => setIsChoosingSite(true)}
         />
-        <LabeledGroup label={t('filters.priority')}>
-          <View role="radiogroup" className="flex-row flex-wrap gap-x-1.5">
-            {[undefined, ...JOB_PRIORITIES].map((priority) => (
-              <Chip
-                key={priority ?? 'any'}
-                label={priority ? t(`jobs:priority.${priority}`) : t('filters.anyPriority')}
-                isSelected={filters.priority === priority}
-                onPress={() => setFilters({ ...filters, priority })}
-              />
-            ))}
-          </View>
-        </LabeledGroup>
-        <LabeledGroup label={t('filters.due')}>
-          <View role="radiogroup" className="flex-row flex-wrap gap-x-1.5">
-            {[undefined, ...DUE_PERIODS].map((duePeriod) => (
-              <Chip
-                key={duePeriod ?? 'any'}
-                label={duePeriod ? t(`filters.duePeriods.${duePeriod}`) : t('filters.anyDue')}
-                isSelected={filters.duePeriod === duePeriod}
-                onPress={() => setFilters({ ...filters, duePeriod })}
-              />
-            ))}
-          </View>
-        </LabeledGroup>
+        <FilterChips
+          label={t('filters.priority')}
+          options={JOB_PRIORITIES.map((value) => ({ value, label: t(`jobs:priority.${value}`) }))}
+          value={filters.priority}
+          onChange={(priority) => setFilters({ ...filters, priority })}
+        />
+        <FilterChips
+          label={t('filters.due')}
+          options={DUE_PERIODS.map((value) => ({ value, label: t(`filters.duePeriods.${value}`) }))}
+          value={filters.duePeriod}
+          onChange={(duePeriod) => setFilters({ ...filters, duePeriod })}
+        />
       </Sheet>
       {isChoosingSite && (
         <SitePickerSheet

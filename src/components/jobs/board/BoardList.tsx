@@ -9,22 +9,31 @@ import { useHasRole } from '@/lib/auth/useCurrentUser'
 import type { BoardRow } from '@/lib/jobs/board/boardRows'
 import type { StableRows } from '@/lib/jobs/board/useStableRows'
 import { useAcceptJob } from '@/lib/jobs/useAcceptJob'
-import type { JobSelection } from '@/lib/jobs/useJobSelection'
 import { type Loadable, mapLoadable } from '@/lib/query/loadable'
 import type { PagedItems } from '@/lib/query/usePagedQuery'
 import { useIsOnline } from '@/state/connectionStore'
 import type { Job } from '@domain/jobs/types'
 
 import { BoardCard } from './BoardCard'
+import { BoardEmptyState } from './BoardEmptyState'
 
 interface BoardListProps {
   list: Loadable<PagedItems<Job>>
   stableRows: StableRows
-  selection: JobSelection
-  emptyState: ReactNode
+  selectedJobId: string | undefined
+  isFiltered: boolean
+  onClearFilters(): void
+  onOpenJob(jobId: string): void
 }
 
-export function BoardList({ list, stableRows, selection, emptyState }: BoardListProps): ReactNode {
+export function BoardList({
+  list,
+  stableRows,
+  selectedJobId,
+  isFiltered,
+  onClearFilters,
+  onOpenJob
+}: BoardListProps): ReactNode {
   const { t } = useTranslation('jobBoard')
   const isOnline = useIsOnline()
   const isOperator = useHasRole('operator')
@@ -42,7 +51,7 @@ export function BoardList({ list, stableRows, selection, emptyState }: BoardList
         variant={isOperator ? 'primary' : 'secondary'}
         isLoading={id === pendingJobId}
         disabled={id !== pendingJobId && !(isOnline && isOpen)}
-        className="min-w-28"
+        className="min-w-28 grow"
         onPress={() => (isOperator ? acceptJob(id) : setAssignedJobId(id))}
       />
     )
@@ -53,14 +62,15 @@ export function BoardList({ list, stableRows, selection, emptyState }: BoardList
       <PagedList
         key={refreshCount}
         list={mapLoadable(list, (pages) => ({ ...pages, items: rows }))}
-        emptyState={emptyState}
+        emptyState={<BoardEmptyState isFiltered={isFiltered} onClearFilters={onClearFilters} />}
         renderItem={(row) => (
           <BoardCard
             job={row.job}
             isOpen={row.isOpen || row.id === pendingJobId}
-            isSelected={row.id === selection.selectedJobId}
+            gapLabel={t(isFiltered ? 'board.takenOrChanged' : 'board.noLongerOpen')}
+            isSelected={row.id === selectedJobId}
             action={renderAction(row)}
-            onPress={() => selection.openJob(row.id)}
+            onPress={() => onOpenJob(row.id)}
           />
         )}
       />

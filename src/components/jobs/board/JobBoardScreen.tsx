@@ -1,4 +1,3 @@
-import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon'
 import FilterHorizontalIcon from '@hugeicons/core-free-icons/FilterHorizontalIcon'
 import Search01Icon from '@hugeicons/core-free-icons/Search01Icon'
 import { hashKey } from '@tanstack/react-query'
@@ -10,14 +9,13 @@ import { Screen } from '@/components/core/Screen'
 import { SearchField } from '@/components/core/SearchField'
 import { JobSplitView } from '@/components/jobs/detail/JobSplitView'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
+import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { useBoardFilters } from '@/lib/jobs/board/useBoardFilters'
 import { useSegmentCounts } from '@/lib/jobs/board/useSegmentCounts'
 import { useStableRows } from '@/lib/jobs/board/useStableRows'
-import { useJobSelection } from '@/lib/jobs/useJobSelection'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
 import { useDebouncedValue } from '@/lib/time/useDebouncedValue'
 
-import { BoardEmptyState } from './BoardEmptyState'
 import { BoardFilterSheet } from './BoardFilterSheet'
 import { BoardFooter } from './BoardFooter'
 import { BoardList } from './BoardList'
@@ -36,14 +34,18 @@ export function JobBoardScreen(): ReactNode {
   const query = describeSegment(segment)
   const list = usePagedQuery(query, { searchText, isCached: false })
   const counts = useSegmentCounts(filterState, list.data?.items)
-  const stableRows = useStableRows(hashKey([query, searchText]), list.data)
-  const selection = useJobSelection(stableRows.rows)
+  const filterKey = hashKey([query, searchText])
+  const stableRows = useStableRows(filterKey, list.data)
+  const firstId = stableRows.rows[0]?.id
+  const { selectedId, openDetail } = useDetailSelection({ basePath: '/jobs', firstId, filterKey })
 
+  const isFiltered = searchText !== '' || segment !== 'all' || Object.values(filters).some(Boolean)
   const isSearchOpen = typedText !== null
   const actions = (
     <>
       <IconButton
-        icon={isSearchOpen ? Cancel01Icon : Search01Icon}
+        icon={Search01Icon}
+        variant={isSearchOpen ? 'outline' : 'plain'}
         label={isSearchOpen ? t('board.closeSearch') : t('common:search')}
         onPress={() => setTypedText(isSearchOpen ? null : '')}
       />
@@ -67,18 +69,14 @@ export function JobBoardScreen(): ReactNode {
       <BoardToolbar filterState={filterState} counts={searchText === '' ? counts : {}} />
     </>
   )
-  const emptyState = (
-    <BoardEmptyState
-      isFiltered={searchText !== '' || segment !== 'all' || Object.values(filters).some(Boolean)}
-      onClearFilters={() => {
-        setTypedText(null)
-        setFilters({})
-      }}
-    />
-  )
+
+  function clearFilters(): void {
+    setTypedText(null)
+    setFilters({})
+  }
 
   return (
-    <JobSplitView jobId={selection.selectedJobId}>
+    <JobSplitView jobId={selectedId}>
       <Screen
         isDestination
         isScrollable={false}
@@ -91,8 +89,10 @@ export function JobBoardScreen(): ReactNode {
         <BoardList
           list={list}
           stableRows={stableRows}
-          selection={selection}
-          emptyState={emptyState}
+          selectedJobId={selectedId}
+          isFiltered={isFiltered}
+          onClearFilters={clearFilters}
+          onOpenJob={openDetail}
         />
         {isFilterSheetOpen && (
           <BoardFilterSheet

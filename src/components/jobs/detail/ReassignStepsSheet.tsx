@@ -16,11 +16,11 @@ import { reassignStepsCallable } from '@domain/jobs/callables'
 import type { JobRecord } from '@domain/jobs/jobDocument'
 import { isStepPending } from '@domain/jobs/selectors'
 
-export function ReassignStepsSheet({
-  job,
-  state,
-  onClose
-}: JobRecord & { onClose(): void }): ReactNode {
+interface ReassignStepsSheetProps extends JobRecord {
+  onClose(): void
+}
+
+export function ReassignStepsSheet({ job, state, onClose }: ReassignStepsSheetProps): ReactNode {
   const { t } = useTranslation('jobBoard')
   const { id: userId } = useCurrentUser()
   const [assigneeId, setAssigneeId] = useState<string | null>(null)

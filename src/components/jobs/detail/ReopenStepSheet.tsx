@@ -15,12 +15,12 @@ import type { JobRecord } from '@domain/jobs/jobDocument'
 import { isStepPending } from '@domain/jobs/selectors'
 import type { StepState } from '@domain/jobs/types'
 
+interface ReopenStepSheetProps extends JobRecord {
+  onClose(): void
+}
+
 /** Lets a manager choose any finished step, then asks for the reason. */
-export function ReopenStepSheet({
-  job,
-  state,
-  onClose
-}: JobRecord & { onClose(): void }): ReactNode {
+export function ReopenStepSheet({ job, state, onClose }: ReopenStepSheetProps): ReactNode {
   const { t } = useTranslation('jobBoard')
   const { id: userId } = useCurrentUser()
   const { recordEvent } = useJobRecorder(job.id)

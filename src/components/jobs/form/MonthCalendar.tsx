@@ -38,7 +38,7 @@ function DayButton({
       disabled={date < today}
       onPress={() => onSelect(date)}
       className={mergeClasses(
-        'h-12 items-center justify-center rounded-control border active:opacity-70',
+        'mx-px h-12 items-center justify-center rounded-control border active:opacity-70',
         date === today ? 'border-primary' : 'border-transparent',
         date < today && 'opacity-40',
         isSelected && 'bg-primary'

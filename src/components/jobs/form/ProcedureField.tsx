@@ -2,6 +2,7 @@ import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon'
 import { type ReactNode, useState } from 'react'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Card } from '@/components/core/Card'
 import { Icon } from '@/components/core/Icon'
@@ -36,11 +37,11 @@ export function ProcedureField({ control, subject }: ProcedureFieldProps): React
         <LabeledGroup label={t('procedure')}>
           {isLoading && <Skeleton rowCount={1} />}
           {subject.data && (
-            <Card className="p-3" onPress={() => setIsChoosing(true)}>
-              <JobHeading
-                job={subject.data}
-                badge={<Icon icon={ArrowDown01Icon} size={20} color="foreground-muted" />}
-              />
+            <Card className="flex-row items-center gap-2 p-3" onPress={() => setIsChoosing(true)}>
+              <View className="flex-1">
+                <JobHeading job={subject.data} />
+              </View>
+              <Icon icon={ArrowDown01Icon} size={20} color="foreground-muted" />
             </Card>
           )}
         </LabeledGroup>
@@ -55,9 +56,8 @@ export function ProcedureField({ control, subject }: ProcedureFieldProps): React
       )}
       {isChoosing && (
         <PublishedProcedurePickerSheet
-          title={t('chooseProcedure')}
           selectedId={procedureId}
-          onSelect={(procedure) => setProcedureId(procedure.id)}
+          onSelect={setProcedureId}
           onClose={() => setIsChoosing(false)}
         />
       )}

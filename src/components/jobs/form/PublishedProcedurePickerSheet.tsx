@@ -1,73 +1,90 @@
-import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Chip } from '@/components/core/Chip'
-import { ChipRow } from '@/components/core/ChipRow'
-import { type PickerProps, PickerSheet } from '@/components/core/PickerSheet'
-import { EquipmentPickerSheet } from '@/components/equipment/EquipmentPickerSheet'
+import { EmptyState } from '@/components/core/EmptyState'
+import { ListGroup } from '@/components/core/ListGroup'
+import { OptionRow } from '@/components/core/OptionRow'
+import { PagedList } from '@/components/core/PagedList'
+import { SearchField } from '@/components/core/SearchField'
+import { Sheet } from '@/components/core/Sheet'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { useEquipment, useSite } from '@/lib/equipment/useEquipment'
-import type { Equipment } from '@domain/equipment/types'
-import type { Procedure } from '@domain/procedures/types'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
+import { type ProcedureListEntry, useProcedureList } from '@/lib/procedures/useProcedureList'
+import { useProcedureSummary } from '@/lib/procedures/useProcedureSummary'
+import { useDebouncedValue } from '@/lib/time/useDebouncedValue'
 
-function EquipmentThumbnail({ equipmentId }: { equipmentId: string }): ReactNode {
-  const equipment = useEquipment(equipmentId).data
-  return <Thumbnail mediaKey={equipment?.coverMediaKey ?? null} className="h-12 w-12" />
+interface ProcedureOptionProps {
+  entry: ProcedureListEntry
+  isChecked: boolean
+  onPress(): void
 }
 
-function EquipmentLabel({ equipmentId }: { equipmentId: string }): ReactNode {
-  const equipment = useEquipment(equipmentId).data
+function ProcedureOption({ entry, ...rowProps }: ProcedureOptionProps): ReactNode {
+  const summary = useProcedureSummary(entry.id, entry.procedure).data
+  const equipment = useEquipment(entry.equipmentId).data
   const site = useSite(equipment?.siteId).data
-  return equipment && site && `${equipment.name} ${equipment.tagCode} · ${site.name}`
-}
-
-export function PublishedProcedurePickerSheet(props: PickerProps<Procedure>): ReactNode {
-  const { t } = useTranslation('jobBoard', { keyPrefix: 'form' })
-  const [equipment, setEquipment] = useState<Equipment | null>(null)
-  const [isChoosingEquipment, setIsChoosingEquipment] = useState(false)
-
-  const toolbar = (
-    <ChipRow>
-      <Chip
-        role="button"
-        label={equipment ? `${equipment.name} ${equipment.tagCode}` : t('allEquipment')}
-        isSelected={equipment !== null}
-        trailingIcon={ArrowDown01Icon}
-        onPress={() => setIsChoosingEquipment(true)}
-      />
-    </ChipRow>
-  )
+  if (!summary) return null
 
   return (
-    <>
-      <PickerSheet<Procedure>
-        query={{
-          collectionPath: 'procedures',
-          filters: [
-            ['status', '==', 'published'],
-            ['equipmentId', '==', equipment?.id]
-          ],
-          order: [['updatedAt', 'desc']]
-        }}
-        toolbar={toolbar}
-        emptyMessage={t('noProcedures')}
-        describeItem={({ title, equipmentId }) => ({
-          title,
-          subtitle: <EquipmentLabel equipmentId={equipmentId} />,
-          leading: <EquipmentThumbnail equipmentId={equipmentId} />
-        })}
-        {...props}
+    <ListGroup>
+      <OptionRow
+        role="radio"
+        title={summary.title}
+        subtitle={equipment && site && `${equipment.name} ${equipment.tagCode} · ${site.name}`}
+        leading={<Thumbnail mediaKey={equipment?.coverMediaKey ?? null} className="h-12 w-12" />}
+        {...rowProps}
       />
-      {isChoosingEquipment && (
-        <EquipmentPickerSheet
-          title={t('equipment')}
-          selectedId={equipment?.id}
-          clearOption={{ label: t('allEquipment'), onPress: () => setEquipment(null) }}
-          onSelect={setEquipment}
-          onClose={() => setIsChoosingEquipment(false)}
-        />
-      )}
-    </>
+    </ListGroup>
+  )
+}
+
+interface PublishedProcedurePickerSheetProps {
+  selectedId: string | null
+  onSelect(procedureId: string): void
+  /** Also called after a choice. */
+  onClose(): void
+}
+
+/** Searches by title and by equipment. */
+export function PublishedProcedurePickerSheet({
+  selectedId,
+  onSelect,
+  onClose
+}: PublishedProcedurePickerSheetProps): ReactNode {
+  const { t } = useTranslation(['jobBoard', 'common'])
+  const [typedText, setTypedText] = useState('')
+  const searchText = useDebouncedValue(typedText)
+  const list = useProcedureList({ status: 'published', equipmentId: undefined, searchText })
+
+  return (
+    <Sheet title={t('form.chooseProcedure')} isScrollable={false} onClose={onClose}>
+      <SearchField
+        label={t('form.searchProcedures')}
+        value={typedText}
+        onChangeText={setTypedText}
+        className="mx-4 mb-3"
+      />
+      <PagedList
+        list={list}
+        emptyState={
+          <EmptyState
+            icon={DESTINATIONS.procedures.icon}
+            title={t(searchText ? 'common:noMatches.title' : 'common:nothingToChoose')}
+            message={t(searchText ? 'common:noMatches.message' : 'form.noProcedures')}
+          />
+        }
+        renderItem={(entry) => (
+          <ProcedureOption
+            entry={entry}
+            isChecked={entry.id === selectedId}
+            onPress={() => {
+              onClose()
+              onSelect(entry.id)
+            }}
+          />
+        )}
+      />
+    </Sheet>
   )
 }

@@ -33,7 +33,7 @@ export function MyJobCard({ myJob, ...cardProps }: MyJobCardProps): ReactNode {
     <Button
       label={t(`myJobs.${actionName}`)}
       aria-label={t(`myJobs.${actionName}Label`, labelValues)}
-      className="min-w-28"
+      className="min-w-28 grow"
       onPress={() => router.push(`/jobs/${job.id}/run`)}
     />
   )

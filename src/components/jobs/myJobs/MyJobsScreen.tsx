@@ -8,8 +8,8 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
 import { JobSplitView } from '@/components/jobs/detail/JobSplitView'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
+import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
-import { useJobSelection } from '@/lib/jobs/useJobSelection'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 
 import { MyJobCard } from './MyJobCard'
@@ -33,10 +33,14 @@ function MyJobsEmptyState(): ReactNode {
 export function MyJobsScreen(): ReactNode {
   const { t } = useTranslation()
   const myJobs = useMyJobs()
-  const { selectedJobId, openJob } = useJobSelection(myJobs.data?.map(({ job }) => job))
+  const { selectedId, openDetail } = useDetailSelection({
+    basePath: '/jobs',
+    firstId: myJobs.data?.[0]?.job.id,
+    filterKey: ''
+  })
 
   return (
-    <JobSplitView jobId={selectedJobId}>
+    <JobSplitView jobId={selectedId}>
       <Screen isDestination title={t('destinations.myJobs')}>
         <LoadableView loadable={myJobs}>
           {(items) =>
@@ -48,8 +52,8 @@ export function MyJobsScreen(): ReactNode {
                   <MyJobCard
                     key={myJob.job.id}
                     myJob={myJob}
-                    isSelected={myJob.job.id === selectedJobId}
-                    onPress={() => openJob(myJob.job.id)}
+                    isSelected={myJob.job.id === selectedId}
+                    onPress={() => openDetail(myJob.job.id)}
                   />
                 ))}
               </View>

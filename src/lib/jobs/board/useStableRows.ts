@@ -31,12 +31,13 @@ export function useStableRows(queryId: string, pages = NO_PAGES): StableRows {
   const layoutId = [queryId, refreshCount, isFocused].join()
   const [merged, setMerged] = useState(() => ({ layoutId, jobs, rows: mergeRows([], pages) }))
 
+  let { rows } = merged
   if (merged.layoutId !== layoutId || merged.jobs !== jobs) {
     const fixedRows = isFocused && merged.layoutId === layoutId ? merged.rows : []
-    setMerged({ layoutId, jobs, rows: mergeRows(fixedRows, pages) })
+    rows = mergeRows(fixedRows, pages)
+    setMerged({ layoutId, jobs, rows })
   }
 
-  const { rows } = merged
   const hasOnlyGaps = rows.length > 0 && rows.every((row) => !row.isOpen)
   useEffect(() => {
     if (!hasOnlyGaps) return
