@@ -71,6 +71,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Optional: without it, Android gets no push token and shows in-app banners only.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A restored backup would send another device's outbox again.
     allowBackup: false,
     adaptiveIcon: {
@@ -94,6 +96,14 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-camera',
     'expo-image-picker',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/images/monochrome-icon.png',
+        color: BRAND_COLOR,
+        defaultChannel: 'signed-out'
+      }
+    ],
     'expo-speech-recognition',
     [
       'expo-splash-screen',

@@ -11,6 +11,7 @@ import { expoDocumentExporter } from '@/adapters/expoDocumentExporter'
 import { expoFileStore } from '@/adapters/expoFileStore'
 import { expoMediaCapture } from '@/adapters/expoMediaCapture'
 import { expoPermissionService } from '@/adapters/expoPermissionService'
+import { createExpoPushReceiver } from '@/adapters/expoPushReceiver'
 import { ExpoTagScanner } from '@/adapters/ExpoTagScanner'
 import { createFirebaseBackend } from '@/adapters/firebaseBackend'
 import { createHttpMediaStore } from '@/adapters/httpMediaStore'
@@ -29,7 +30,8 @@ const services: Services = {
   fileStore: expoFileStore,
   mediaCapture: expoMediaCapture,
   mediaStore: createHttpMediaStore(backend.callFunction, uploadNativeFile),
-  permissions: expoPermissionService
+  permissions: expoPermissionService,
+  pushReceiver: createExpoPushReceiver()
 }
 
 registerRootComponent(() => createElement(Root, { services }))

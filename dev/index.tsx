@@ -15,6 +15,7 @@ import { fakeFileStore } from './fakes/fakeFileStore'
 import { fakeMediaCapture } from './fakes/fakeMediaCapture'
 import { installFakeNetwork } from './fakes/fakeNetwork'
 import { fakePermissionService } from './fakes/fakePermissionService'
+import { fakePushReceiver } from './fakes/fakePushReceiver'
 import { FakeTagScanner } from './fakes/FakeTagScanner'
 import { uploadBrowserFile } from './fakes/uploadBrowserFile'
 import { DevMenu } from './menu/DevMenu'
@@ -32,7 +33,8 @@ const services: Services = {
   fileStore: fakeFileStore,
   mediaCapture: fakeMediaCapture,
   mediaStore: createHttpMediaStore(backend.callFunction, uploadBrowserFile),
-  permissions: fakePermissionService
+  permissions: fakePermissionService,
+  pushReceiver: fakePushReceiver
 }
 
 registerRootComponent(() => (

@@ -9,6 +9,7 @@ import { LoginSection } from './LoginSection'
 import { PANEL_STYLE } from './menuControls'
 import { NetworkSection } from './NetworkSection'
 import { PumpRoomSection } from './PumpRoomSection'
+import { PushSection } from './PushSection'
 
 const LAYER_STYLE: CSSProperties = { position: 'fixed', zIndex: 1000, border: 0, padding: 0 }
 
@@ -63,6 +64,7 @@ export function DevMenu({ services }: { services: Services }): ReactNode {
         <LoginSection auth={services.auth} onSignedIn={closeMenu} />
         <NetworkSection />
         <DeviceSection />
+        <PushSection backend={services} />
         <PumpRoomSection />
       </div>
     </>

@@ -17,6 +17,11 @@ export function listOpenOffers(state: JobState, nowMs: number): HandoffOffer[] {
   return state.offers.filter((offer) => !isOfferExpired(offer, nowMs))
 }
 
+/** The oldest unanswered offer that `userId` sent or received. */
+export function findUserOffer(state: JobState, userId: string): HandoffOffer | null {
+  return state.offers.find(({ fromId, toId }) => fromId === userId || toId === userId) ?? null
+}
+
 function findOverlappingOffer(
   state: JobState,
   range: StepRange,

@@ -33,6 +33,10 @@ describe('iOS', () => {
     expect(Object.keys(ios.infoPlist).filter((key) => /Location|Background/.test(key))).toEqual([])
   })
 
+  it('has the push entitlement', () => {
+    expect(ios.entitlements).toHaveProperty('aps-environment')
+  })
+
   it('targets the iOS version that Viro requires', () => {
     expect(ios.podfileProperties['ios.deploymentTarget']).toBe('17.6')
   })
@@ -75,6 +79,15 @@ describe('Android', () => {
   it('installs on devices without ARCore', () => {
     expect(manifest.application[0]['meta-data']).toContainEqual({
       $: { 'android:name': 'com.google.ar.core', 'android:value': 'optional' }
+    })
+  })
+
+  it('posts a push without a known channel to the blocked channel', () => {
+    expect(manifest.application[0]['meta-data']).toContainEqual({
+      $: {
+        'android:name': 'com.google.firebase.messaging.default_notification_channel_id',
+        'android:value': 'signed-out'
+      }
     })
   })
 

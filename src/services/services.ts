@@ -7,6 +7,7 @@ import type { FileStore } from './fileStore'
 import type { MediaCapture } from './mediaCapture'
 import type { MediaStore } from './mediaStore'
 import type { PermissionService } from './permissionService'
+import type { PushReceiver } from './pushReceiver'
 import type { TagScanner } from './tagScanner'
 
 /** The hardware and outside systems that an entry point passes to the app. */
@@ -18,6 +19,7 @@ export interface Services extends Backend {
   mediaCapture: MediaCapture
   mediaStore: MediaStore
   permissions: PermissionService
+  pushReceiver: PushReceiver
 }
 
 export const ServicesContext = createContext<Services | null>(null)

@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore'
 
+import { getAndroidChannelId } from '@domain/push/pushMessage'
 import type { PushDevice, PushMessage, PushPlatform } from '@domain/push/types'
 import { createPushRegistry } from '@functions/push/createPushRegistry'
 import type { PushSender } from '@functions/push/pushSender'
@@ -17,6 +18,11 @@ export interface GorushConfig {
 const REQUEST_TIMEOUT_MS = 10_000
 const PLATFORM_CODES: Record<PushPlatform, number> = { ios: 1, android: 2 }
 
+/** FCM's `AndroidConfig`, which Gorush passes on. */
+function createAndroidConfig({ data }: PushMessage): object {
+  return { priority: 'high', notification: { channel_id: getAndroidChannelId(data.recipientId) } }
+}
+
 function createNotification(device: PushDevice, message: PushMessage, iosBundleId: string): object {
   return {
     tokens: [device.token],
@@ -27,7 +33,9 @@ function createNotification(device: PushDevice, message: PushMessage, iosBundleI
     priority: 'high',
     sound: 'default',
     // On Android, `topic` would address an FCM topic.
-    ...(device.platform === 'ios' && { topic: iosBundleId })
+    ...(device.platform === 'ios'
+      ? { topic: iosBundleId }
+      : { android: createAndroidConfig(message) })
   }
 }
 

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { Notice } from '@/components/core/Notice'
 import { OfflineBanner } from '@/components/core/OfflineBanner'
+import { NotificationPrompt } from '@/components/push/NotificationPrompt'
 import { SyncStatusNotice } from '@/components/sync/SyncStatusNotice'
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { useCountRefresh } from '@/lib/home/useCountRefresh'
@@ -22,6 +23,7 @@ export function HomeScreen(): ReactNode {
   const { isTablet } = useLayout()
   const { isAwaitingRole } = useCurrentUser()
   const canHoldJobs = useHasRole(...DESTINATIONS.myJobs.roles)
+  const canReadJobs = useHasRole(...DESTINATIONS.jobHistory.roles)
   useCountRefresh()
 
   return (
@@ -35,6 +37,7 @@ export function HomeScreen(): ReactNode {
         )}
         {canHoldJobs && <HomeJobs />}
         <SetupChecklistCard />
+        {canReadJobs && <NotificationPrompt />}
         <TileGrid />
       </ScrollView>
       {!isTablet && <ScanTagButton size="large" className="mx-4 my-3" />}

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { showError } from '@/lib/feedback/toast'
+import { removePushToken } from '@/lib/push/removePushToken'
 import { useServices } from '@/services/services'
 
 import { useUnsentCount } from './useUnsentCount'
@@ -13,9 +14,12 @@ interface SignOutAction {
 }
 
 export function useSignOut(): SignOutAction {
-  const { auth } = useServices()
+  const services = useServices()
   const { mutate, isPending } = useMutation({
-    mutationFn: () => auth.signOut(),
+    async mutationFn() {
+      await removePushToken(services)
+      await services.auth.signOut()
+    },
     onError: showError
   })
   return { unsentCount: useUnsentCount(), isSigningOut: isPending, signOut: () => mutate() }

@@ -1,4 +1,6 @@
-import { useHasRole } from '@/lib/auth/useCurrentUser'
+import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
+import { useOpenOffers } from '@/lib/handoffs/useOffers'
+import { useUnreadMessageCount } from '@/lib/messages/useThreads'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import type { User } from '@domain/team/types'
 
@@ -18,5 +20,8 @@ export function useBadgeCounts(): Partial<Record<DestinationName, number>> {
     },
     { maxCount: MAX_BADGE_COUNT, isEnabled: useHasRole('admin') }
   )
-  return { team: membersAwaitingRole.data?.length }
+  const { id: userId } = useCurrentUser()
+  const receivedOffers = useOpenOffers().data?.filter(({ toId }) => toId === userId) ?? []
+  const unreadCount = useUnreadMessageCount(MAX_BADGE_COUNT)
+  return { inbox: receivedOffers.length + unreadCount, team: membersAwaitingRole.data?.length }
 }

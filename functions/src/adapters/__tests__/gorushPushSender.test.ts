@@ -42,7 +42,16 @@ async function sendToNewDevice(platform, getConfig = getGatewayConfig) {
 describe('the Gorush push sender', () => {
   it.each([
     ['ios', { platform: 1, topic: 'com.example.app' }],
-    ['android', { platform: 2 }]
+    [
+      'android',
+      {
+        platform: 2,
+        android: {
+          priority: 'high',
+          notification: { channel_id: `user-${MESSAGE.data.recipientId}` }
+        }
+      }
+    ]
   ])('posts a notification for an %s device', async (platform, expectedFields) => {
     const token = await sendToNewDevice(platform)
 

@@ -1,16 +1,14 @@
-import Message01Icon from '@hugeicons/core-free-icons/Message01Icon'
-import { router } from 'expo-router'
 import { type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Card } from '@/components/core/Card'
-import { IconButton } from '@/components/core/IconButton'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
 import { Text } from '@/components/core/Text'
+import { MessagesButton } from '@/components/messages/MessagesButton'
 import { PrerequisitesList } from '@/components/procedures/PrerequisitesList'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
@@ -73,11 +71,7 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactNode {
 
   const actions = work && (
     <>
-      <IconButton
-        icon={Message01Icon}
-        label={t('detail.messages')}
-        onPress={() => router.push(`/inbox/${jobId}`)}
-      />
+      <MessagesButton jobId={jobId} />
       <JobManagerMenu job={work.job} state={work.state} />
     </>
   )

@@ -26,6 +26,8 @@ export type RunDialog =
   | 'skip'
   | 'reopen'
   | 'problem'
+  | 'handOff'
+  | 'messages'
   | 'holders'
   | 'briefing'
   | 'tagMoved'

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next'
 
 import { Sheet } from '@/components/core/Sheet'
 import { TextEntrySheet } from '@/components/core/TextEntrySheet'
+import { HandOffSheet } from '@/components/handoffs/HandOffSheet'
 import { BriefingContent } from '@/components/jobs/run/BriefingContent'
+import { ThreadSheet } from '@/components/messages/ThreadSheet'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 
 import { EvidenceSheet } from './EvidenceSheet'
@@ -46,6 +48,10 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
       return <ReadingSheet run={run} />
     case 'problem':
       return <ProblemSheet run={run} />
+    case 'handOff':
+      return <HandOffSheet state={run.work.state} onClose={closeDialog} />
+    case 'messages':
+      return <ThreadSheet record={run.work} onClose={closeDialog} />
     case 'holders':
       return <HoldersSheet run={run} />
     case 'tagMoved':

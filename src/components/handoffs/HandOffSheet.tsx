@@ -1,0 +1,66 @@
+import UserSwitchIcon from '@hugeicons/core-free-icons/UserSwitchIcon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/core/Button'
+import { EmptyState } from '@/components/core/EmptyState'
+import { LoadableView } from '@/components/core/LoadableView'
+import { OfflineBanner } from '@/components/core/OfflineBanner'
+import { Sheet } from '@/components/core/Sheet'
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useOpenJobOffers } from '@/lib/handoffs/useOffers'
+import { useServerNowMs } from '@/lib/handoffs/useServerNowMs'
+import { findUserOffer } from '@domain/handoffs/offers'
+import { createDefaultSelection } from '@domain/handoffs/rangeSelection'
+import type { JobState } from '@domain/jobs/types'
+
+import { OfferCard } from './OfferCard'
+import { OfferFormSheet } from './OfferFormSheet'
+
+const EXPIRY_CHECK_INTERVAL_MS = 10_000
+
+interface HandOffSheetProps {
+  state: JobState
+  onClose(): void
+}
+
+/** Shows the user's open offers on the job if there are any, and otherwise the form for a new one. */
+export function HandOffSheet({ state, onClose }: HandOffSheetProps): ReactNode {
+  const { t } = useTranslation(['handoffs', 'messages'])
+  const { id: fromId } = useCurrentUser()
+  const context = { state, fromId, nowMs: useServerNowMs(EXPIRY_CHECK_INTERVAL_MS) }
+  const offers = useOpenJobOffers(state.jobId)
+  const defaultSelection = createDefaultSelection(context)
+  const [formSelection, setFormSelection] = useState(
+    findUserOffer(state, fromId) ? null : defaultSelection
+  )
+
+  if (formSelection)
+    return <OfferFormSheet context={context} initialSelection={formSelection} onClose={onClose} />
+
+  const footer = defaultSelection && (
+    <Button
+      size="large"
+      variant="secondary"
+      label={t('form.offerMore')}
+      onPress={() => setFormSelection(defaultSelection)}
+    />
+  )
+  return (
+    <Sheet title={t('form.title')} footer={footer} onClose={onClose}>
+      <OfflineBanner message={t('messages:offline')} />
+      <LoadableView loadable={offers} skeletonRowCount={2}>
+        {(items) =>
+          items.map((offer) => <OfferCard key={offer.id} offer={offer} onAccepted={onClose} />)
+        }
+      </LoadableView>
+      {offers.data?.length === 0 && (
+        <EmptyState
+          icon={UserSwitchIcon}
+          title={t('form.noOffer.title')}
+          message={t('form.noOffer.message')}
+        />
+      )}
+    </Sheet>
+  )
+}

@@ -1,0 +1,85 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Notice } from '@/components/core/Notice'
+import { Sheet } from '@/components/core/Sheet'
+import { Text } from '@/components/core/Text'
+import { TextBox } from '@/components/core/TextBox'
+import { OnlineButton } from '@/components/jobs/OnlineButton'
+import { getRangeParams } from '@/lib/handoffs/getRangeParams'
+import { useOfferForm } from '@/lib/handoffs/useOfferForm'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
+import { HANDOFF_TIMEOUT_MS } from '@domain/handoffs/offers'
+import {
+  listOfferableSteps,
+  type OfferContext,
+  type RangeSelection
+} from '@domain/handoffs/rangeSelection'
+
+import { StepRangeField } from './StepRangeField'
+import { TeammateField } from './TeammateField'
+
+interface OfferFormSheetProps {
+  context: OfferContext
+  initialSelection: RangeSelection
+  onClose(): void
+}
+
+export function OfferFormSheet({
+  context,
+  initialSelection,
+  onClose
+}: OfferFormSheetProps): ReactNode {
+  const { t } = useTranslation('handoffs')
+  const form = useOfferForm(context, initialSelection, onClose)
+
+  const footer = (
+    <>
+      {form.errorMessage !== null && <Notice tone="danger" title={form.errorMessage} />}
+      <OnlineButton
+        label={t('form.submit', getRangeParams(form.selection))}
+        isLoading={form.isSubmitting}
+        onPress={form.submitOffer}
+      />
+      <Text
+        variant="caption"
+        color="foreground-muted"
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
+        {t('form.terms', { minutes: HANDOFF_TIMEOUT_MS / millisecondsInMinute })}
+      </Text>
+    </>
+  )
+
+  return (
+    <Sheet
+      title={t('form.title')}
+      footer={footer}
+      hasUnsavedChanges={form.note.trim() !== ''}
+      onClose={onClose}
+    >
+      <StepRangeField
+        steps={listOfferableSteps(context)}
+        selection={form.selection}
+        onChooseStep={form.chooseStep}
+      />
+      <TeammateField
+        assigneeIds={context.state.assigneeIds}
+        teammate={form.teammate}
+        onChange={form.setTeammate}
+      />
+      <TextBox
+        multiline
+        label={t('form.note')}
+        placeholder={t('form.note')}
+        value={form.note}
+        isInvalid={form.note.length > NOTE_MAX_LENGTH}
+        inputClassName={mergeClasses('max-h-32 min-h-12', form.note === '' && 'h-12')}
+        onChangeText={form.setNote}
+      />
+    </Sheet>
+  )
+}

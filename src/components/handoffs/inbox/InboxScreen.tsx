@@ -1,0 +1,90 @@
+import UserSwitchIcon from '@hugeicons/core-free-icons/UserSwitchIcon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { EmptyState } from '@/components/core/EmptyState'
+import { PagedList } from '@/components/core/PagedList'
+import { Screen } from '@/components/core/Screen'
+import { SegmentedControl } from '@/components/core/SegmentedControl'
+import { SplitView } from '@/components/core/SplitView'
+import { Text } from '@/components/core/Text'
+import { ThreadScreen } from '@/components/messages/ThreadScreen'
+import { NotificationPrompt } from '@/components/push/NotificationPrompt'
+import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
+import { useOpenOffers, usePastOffers } from '@/lib/handoffs/useOffers'
+import { useThreads } from '@/lib/messages/useThreads'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
+import { combineLoadables } from '@/lib/query/loadable'
+
+import { CurrentList } from './CurrentList'
+import type { InboxSelection } from './InboxRow'
+import { OfferRow } from './OfferRow'
+
+const SEGMENTS = ['current', 'past'] as const
+
+function PastOfferList({ selection }: { selection: InboxSelection }): ReactNode {
+  const { t } = useTranslation('handoffs')
+  return (
+    <PagedList
+      list={usePastOffers()}
+      emptyState={
+        <EmptyState
+          icon={UserSwitchIcon}
+          title={t('inbox.pastEmpty.title')}
+          message={t('inbox.pastEmpty.message')}
+        />
+      }
+      extraData={selection.selectedId}
+      renderItem={(offer) => <OfferRow offer={offer} selection={selection} />}
+    />
+  )
+}
+
+export function InboxScreen(): ReactNode {
+  const { t } = useTranslation(['handoffs', 'messages', 'common'])
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('current')
+  const content = combineLoadables(useOpenOffers(), useThreads())
+  const [offers, threads] = content.data ?? []
+  const selection = useDetailSelection({
+    basePath: DESTINATIONS.inbox.path,
+    firstId: segment === 'current' ? (offers?.[0] ?? threads?.items[0])?.jobId : undefined,
+    filterKey: segment
+  })
+  const title = t('common:destinations.inbox')
+
+  const toolbar = (
+    <>
+      <NotificationPrompt isShownWhenDenied />
+      <SegmentedControl
+        label={title}
+        options={SEGMENTS.map((value) => ({ value, label: t(`inbox.${value}`) }))}
+        value={segment}
+        onChange={setSegment}
+      />
+    </>
+  )
+  const list = (
+    <Screen
+      isDestination
+      isScrollable={false}
+      title={title}
+      toolbar={toolbar}
+      offlineMessage={t('messages:offline')}
+    >
+      {segment === 'current' ? (
+        <CurrentList content={content} selection={selection} />
+      ) : (
+        <PastOfferList selection={selection} />
+      )}
+    </Screen>
+  )
+  const detail = selection.selectedId ? (
+    <ThreadScreen key={selection.selectedId} jobId={selection.selectedId} />
+  ) : (
+    <View className="flex-1 items-center justify-center p-6">
+      <Text color="foreground-muted">{t('inbox.noSelection')}</Text>
+    </View>
+  )
+  return <SplitView list={list} detail={detail} />
+}

@@ -1,0 +1,110 @@
+import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon'
+import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon'
+import Image01Icon from '@hugeicons/core-free-icons/Image01Icon'
+import SentIcon from '@hugeicons/core-free-icons/SentIcon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, View } from 'react-native'
+
+import { ActionSheet } from '@/components/core/ActionSheet'
+import { IconButton } from '@/components/core/IconButton'
+import { Notice } from '@/components/core/Notice'
+import { Text } from '@/components/core/Text'
+import { TextBox } from '@/components/core/TextBox'
+import { Thumbnail } from '@/components/media/Thumbnail'
+import { UploadNotice } from '@/components/media/UploadNotice'
+import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import { useComposer } from '@/lib/messages/useComposer'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import { useTheme } from '@/lib/theme/useTheme'
+import { useIsOnline } from '@/state/connectionStore'
+import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
+import type { Job } from '@domain/jobs/types'
+
+const PHOTO_SOURCES = [
+  { source: 'takePhoto', icon: Camera01Icon },
+  { source: 'pickFromLibrary', icon: Image01Icon }
+] as const
+
+export function MessageComposer({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation(['messages', 'common'])
+  const { colors } = useTheme()
+  const isOnline = useIsOnline()
+  const composer = useComposer(job)
+  const [isChoosingPhoto, setIsChoosingPhoto] = useState(false)
+  const { text, mediaKey } = composer.draft
+
+  return (
+    <>
+      <UploadNotice ownerId={job.id} isFailureOnly />
+      {composer.sendError && (
+        <Notice
+          tone="danger"
+          title={t('composer.notSent')}
+          message={getErrorMessage(composer.sendError)}
+        />
+      )}
+      {composer.isTooLong && (
+        <Notice tone="danger" title={t('common:validation.tooLong', { limit: NOTE_MAX_LENGTH })} />
+      )}
+      {mediaKey !== null && (
+        <View className="flex-row items-center gap-3">
+          <Thumbnail mediaKey={mediaKey} className="h-12 w-12" />
+          <Text variant="secondary" className="flex-1">
+            {t('composer.photoAttached')}
+          </Text>
+          <IconButton
+            icon={Cancel01Icon}
+            label={t('composer.removePhoto')}
+            onPress={composer.removePhoto}
+          />
+        </View>
+      )}
+      <View className="flex-row items-end gap-2">
+        <TextBox
+          multiline
+          label={t('composer.label')}
+          placeholder={t('composer.label')}
+          value={text}
+          readOnly={!isOnline}
+          isInvalid={composer.isTooLong}
+          className={mergeClasses('flex-1 items-end', !isOnline && 'bg-surface-muted')}
+          inputClassName={mergeClasses('max-h-32 min-h-12', text === '' && 'h-12')}
+          trailing={
+            <IconButton
+              icon={Camera01Icon}
+              label={t('composer.addPhoto')}
+              disabled={!isOnline}
+              onPress={() => setIsChoosingPhoto(true)}
+            />
+          }
+          onChangeText={composer.setText}
+        />
+        <View className="h-[52px] w-12 justify-center">
+          {composer.isBusy ? (
+            <ActivityIndicator aria-label={t('composer.sending')} color={colors.primary} />
+          ) : (
+            <IconButton
+              variant="primary"
+              icon={SentIcon}
+              label={t('composer.send')}
+              disabled={!isOnline || !composer.canSend}
+              onPress={composer.sendDraft}
+            />
+          )}
+        </View>
+      </View>
+      {isChoosingPhoto && (
+        <ActionSheet
+          title={t('composer.addPhoto')}
+          actions={PHOTO_SOURCES.map(({ source, icon }) => ({
+            icon,
+            label: t(`composer.${source}`),
+            onPress: () => composer.attachPhoto(source)
+          }))}
+          onClose={() => setIsChoosingPhoto(false)}
+        />
+      )}
+    </>
+  )
+}

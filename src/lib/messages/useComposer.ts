@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+
+import { showError, showToast } from '@/lib/feedback/toast'
+import { type CaptureSource, useCaptureMedia } from '@/lib/media/useCaptureMedia'
+import { useSyncEngine } from '@/lib/sync/useSyncEngine'
+import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
+import type { Job } from '@domain/jobs/types'
+
+import { hasContent, type MessageDraft, MessageDraftStore } from './MessageDraftStore'
+import { postMessage } from './postMessage'
+
+interface Composer {
+  draft: MessageDraft
+  isTooLong: boolean
+  canSend: boolean
+  isBusy: boolean
+  /** Why `draft` was not sent; null once the draft changes. */
+  sendError: Error | null
+  setText(text: string): void
+  attachPhoto(source: CaptureSource): void
+  removePhoto(): void
+  sendDraft(): void
+}
+
+/** The caller must remount for a different job. */
+export function useComposer(job: Job): Composer {
+  const { t } = useTranslation('messages')
+  const engine = useSyncEngine()
+  const captureMedia = useCaptureMedia()
+  const [drafts] = useState(() => new MessageDraftStore(engine.storage, job.id))
+  const draft = useStore(drafts.store)
+
+  useEffect(() => {
+    drafts.loadDraft().catch(console.warn)
+  }, [drafts])
+
+  const sending = useMutation({
+    mutationFn: (sentDraft: MessageDraft) =>
+      postMessage(engine, job, { ...sentDraft, isForExperts: false }),
+    onSuccess: (_result, sentDraft) => drafts.removeSentContent(sentDraft)
+  })
+
+  const attaching = useMutation({
+    async mutationFn(source: CaptureSource) {
+      const capture = await captureMedia(source)
+      if (capture?.kind === 'video')
+        showToast({ type: 'warning', message: t('composer.photosOnly') })
+      if (capture?.kind !== 'photo') return
+      drafts.updateDraft({ mediaKey: await engine.mediaImporter.importCapture(capture, 'message') })
+    },
+    onError: showError
+  })
+
+  const isTooLong = draft.text.length > NOTE_MAX_LENGTH
+  return {
+    draft,
+    isTooLong,
+    canSend: hasContent(draft) && !isTooLong,
+    isBusy: sending.isPending || attaching.isPending,
+    sendError: sending.variables?.messageId === draft.messageId ? sending.error : null,
+    setText: (text) => drafts.updateDraft({ text }),
+    attachPhoto: (source) => attaching.mutate(source),
+    removePhoto: () => drafts.updateDraft({ mediaKey: null }),
+    sendDraft: () => sending.mutate(draft)
+  }
+}

@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange)
+  return () => subscription.remove()
+}
+
+/** Also true in iOS's `inactive` state, in which the app still handles its own notifications. */
+export function useIsForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background')
+}
