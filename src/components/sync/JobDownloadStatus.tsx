@@ -15,7 +15,7 @@ import { useJobDownload } from '@/lib/jobs/offline/useJobDownload'
 /** For one of the user's active jobs. It can contain a button, so keep it out of a pressable. */
 export function JobDownloadStatus({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation(['sync', 'common'])
-  const { status, fraction, error, retry } = useJobDownload(jobId)
+  const { status, fraction, error, isRetrying, retry } = useJobDownload(jobId)
   const label = t(`downloads.${status}`, { percent: Math.round(fraction * 100) })
 
   switch (status) {
@@ -39,7 +39,12 @@ export function JobDownloadStatus({ jobId }: { jobId: string }): ReactNode {
               {getErrorMessage(error)}
             </Text>
           </View>
-          <Button variant="secondary" label={t('common:retry')} onPress={retry} />
+          <Button
+            variant="secondary"
+            label={t('common:retry')}
+            disabled={isRetrying}
+            onPress={retry}
+          />
         </View>
       )
   }

@@ -1,9 +1,11 @@
+import CloudUploadIcon from '@hugeicons/core-free-icons/CloudUploadIcon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/core/Button'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
+import { Notice } from '@/components/core/Notice'
 import { ProgressBar } from '@/components/core/ProgressBar'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { hasUploadFailed } from '@/lib/media/UploadQueue'
@@ -20,34 +22,28 @@ function getFileKind(mediaKey: string): 'photo' | 'video' | 'map' {
 
 function UploadThumbnail({ mediaKey }: { mediaKey: string }): ReactNode {
   const imageKey = getFileKind(mediaKey) === 'map' ? null : mediaKey
-  return <Thumbnail mediaKey={imageKey} className="h-10 w-10" />
+  return <Thumbnail mediaKey={imageKey} className="h-12 w-12" />
 }
 
 export function FailedUploadsSection(): ReactNode {
-  const { t } = useTranslation(['media', 'common'])
+  const { t } = useTranslation(['media', 'common', 'sync'])
   const { uploadQueue } = useSyncEngine()
   const failedUploads = useSyncState(({ uploads }) => uploads.filter(hasUploadFailed))
   if (failedUploads.length === 0) return null
 
   return (
     <LabeledGroup label={t('notUploaded')}>
-      <ListGroup>
-        {groupItems(failedUploads, (upload) => upload.ownerId).map((uploads) => (
-          <SyncRow
-            key={uploads[0].ownerId}
-            title={uploads[0].title}
-            subtitle={t('notUploadedMessage', { count: uploads.length })}
-            leading={<UploadThumbnail mediaKey={uploads[0].mediaKey} />}
-            trailing={
-              <Button
-                variant="secondary"
-                label={t('common:retry')}
-                onPress={() => uploadQueue.retryUploads(uploads)}
-              />
-            }
-          />
-        ))}
-      </ListGroup>
+      {groupItems(failedUploads, (upload) => upload.ownerId).map((uploads) => (
+        <Notice
+          key={uploads[0].ownerId}
+          tone="caution"
+          icon={CloudUploadIcon}
+          title={uploads[0].title || t('sync:untitled')}
+          message={t('notUploadedMessage', { count: uploads.length })}
+          action={{ label: t('common:retry'), onPress: () => uploadQueue.retryUploads(uploads) }}
+          className="rounded-card px-4 py-3"
+        />
+      ))}
     </LabeledGroup>
   )
 }

@@ -36,7 +36,7 @@ function OutboxRow({ entries }: { entries: ItemGroup<OutboxEntry> }): ReactNode 
     <SyncRow
       title={title}
       subtitle={t(`waiting.${kind}`, { count: entries.length })}
-      leading={<IconTile icon={KIND_ICONS[kind]} />}
+      leading={<IconTile icon={KIND_ICONS[kind]} className="h-12 w-12" />}
     >
       {errorCode && isOnline && (
         <Text variant="caption" color="caution">
@@ -66,7 +66,7 @@ export function WaitingSection(): ReactNode {
             key={uploads[0].ownerId}
             title={uploads[0].title}
             subtitle={t('waiting.files', { count: uploads.length })}
-            leading={<IconTile icon={CloudUploadIcon} />}
+            leading={<IconTile icon={CloudUploadIcon} className="h-12 w-12" />}
           />
         ))}
       </ListGroup>

@@ -126,6 +126,11 @@ export class Outbox {
     return selectPayloads(this.store.getState().outboxEntries, channel, streamId)
   }
 
+  /** The title of the stream's latest entry; empty if it has none. */
+  getStreamTitle(streamId: string): string {
+    return this.getStreamEntries(streamId).at(-1)?.title ?? ''
+  }
+
   /** Resolves once the stream is empty, or rejects with the failure that stopped it. */
   async flushStream(streamId: string): Promise<void> {
     await this.writes.waitForTasks()

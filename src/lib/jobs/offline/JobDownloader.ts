@@ -42,13 +42,13 @@ export class JobDownloader {
     const { status, failureCount } = store.getState().downloads[jobId] ?? WAITING_DOWNLOAD
     if (!hasAllDocuments(documents) || status === 'downloading' || status === 'ready') return
 
-    this.updateDownload(jobId, { status: 'downloading', error: null })
+    this.updateDownload(jobId, { status: 'downloading' })
     try {
       await cache.saveJob(jobId)
       await mediaCache.pinMedia(jobId, await this.listMediaKeys(documents), (fraction) =>
-        this.updateDownload(jobId, { fraction })
+        this.updateDownload(jobId, { fraction, error: null })
       )
-      this.updateDownload(jobId, { status: 'ready', fraction: 1, failureCount: 0 })
+      this.updateDownload(jobId, { status: 'ready', fraction: 1, failureCount: 0, error: null })
     } catch (error) {
       this.updateDownload(jobId, { status: 'failed', failureCount: failureCount + 1, error })
     }

@@ -126,8 +126,7 @@ export class JobEventQueue {
     { state, outcomes }: SubmitJobEventsResponse
   ): NotAppliedWork[] {
     const { jobId } = state
-    const { job } = this.dependencies.cache.getJob(jobId)
-    const jobTitle = job ? getJobTitle(job) : ''
+    const jobTitle = this.dependencies.outbox.getStreamTitle(jobId)
     return events.flatMap((event, index) => {
       const outcome = outcomes[index]
       if (outcome?.status !== 'rejected' || !isNotAppliedWork({ ...outcome, event })) return []

@@ -23,7 +23,7 @@ export interface JobDownload {
   fraction: number
   /** Consecutive failed attempts. */
   failureCount: number
-  /** Null unless `status` is `failed`. */
+  /** The latest failure, until a retry makes progress; otherwise null. */
   error: unknown
 }
 

@@ -4,20 +4,26 @@ import { WAITING_DOWNLOAD } from './JobDownloader'
 import type { JobDownload } from './jobsStore'
 import { useJobsEngine, useJobsState } from './useJobsEngine'
 
-function getVisibleStatus({ status }: JobDownload, isOnline: boolean): JobDownload['status'] {
+function getVisibleStatus(
+  { status, error }: JobDownload,
+  isOnline: boolean
+): JobDownload['status'] {
   if (status === 'ready') return status
   if (!isOnline) return 'waiting'
-  return status === 'failed' ? status : 'downloading'
+  return error === null ? 'downloading' : 'failed'
 }
 
 /** For one of the user's active jobs. `waiting` means that it needs a connection. */
-export function useJobDownload(jobId: string): JobDownload & { retry(): void } {
+export function useJobDownload(
+  jobId: string
+): JobDownload & { isRetrying: boolean; retry(): void } {
   const { downloader } = useJobsEngine()
   const isOnline = useIsOnline()
   const download = useJobsState((state) => state.downloads[jobId] ?? WAITING_DOWNLOAD)
   return {
     ...download,
     status: getVisibleStatus(download, isOnline),
+    isRetrying: download.status === 'downloading' && download.error !== null,
     retry: () => void downloader.downloadJob(jobId)
   }
 }

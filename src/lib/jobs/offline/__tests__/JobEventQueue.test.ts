@@ -146,6 +146,17 @@ describe('rejected work', () => {
   })
 })
 
+it('names rejected work after the downloads were deleted', async () => {
+  await recordOffline(ADD_NOTE)
+  await app.syncEngine.storage.removeDownloads()
+  context.server.cancelJob()
+
+  app = await context.launchApp()
+  await reconnectDevice()
+
+  expect(app.store.getState().notAppliedWork[0].jobTitle).toContain('P-101')
+})
+
 describe('a shared device', () => {
   beforeEach(async () => {
     await recordOffline(ADD_NOTE, COMPLETE_FIRST_STEP, SKIP_SECOND_STEP)
