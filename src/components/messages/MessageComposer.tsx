@@ -14,22 +14,25 @@ import { TextBox } from '@/components/core/TextBox'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
-import { useComposer } from '@/lib/messages/useComposer'
+import { useCaptureMedia } from '@/lib/media/useCaptureMedia'
+import { type CapturePhoto, useComposer } from '@/lib/messages/useComposer'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useTheme } from '@/lib/theme/useTheme'
 import { useIsOnline } from '@/state/connectionStore'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import type { Job } from '@domain/jobs/types'
 
-const PHOTO_SOURCES = [
-  { source: 'takePhoto', icon: Camera01Icon },
-  { source: 'pickFromLibrary', icon: Image01Icon }
-] as const
+interface MessageComposerProps {
+  job: Job
+  /** Replaces the system camera call on a screen that must first release the camera. */
+  takePhoto?: CapturePhoto
+}
 
-export function MessageComposer({ job }: { job: Job }): ReactNode {
+export function MessageComposer({ job, takePhoto }: MessageComposerProps): ReactNode {
   const { t } = useTranslation(['messages', 'common'])
   const { colors } = useTheme()
   const isOnline = useIsOnline()
+  const captureMedia = useCaptureMedia()
   const composer = useComposer(job)
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false)
   const { text, mediaKey } = composer.draft
@@ -97,11 +100,18 @@ export function MessageComposer({ job }: { job: Job }): ReactNode {
       {isChoosingPhoto && (
         <ActionSheet
           title={t('composer.addPhoto')}
-          actions={PHOTO_SOURCES.map(({ source, icon }) => ({
-            icon,
-            label: t(`composer.${source}`),
-            onPress: () => composer.attachPhoto(source)
-          }))}
+          actions={[
+            {
+              label: t('composer.takePhoto'),
+              icon: Camera01Icon,
+              onPress: () => composer.attachPhoto(takePhoto ?? (() => captureMedia('takePhoto')))
+            },
+            {
+              label: t('composer.pickFromLibrary'),
+              icon: Image01Icon,
+              onPress: () => composer.attachPhoto(() => captureMedia('pickFromLibrary'))
+            }
+          ]}
           onClose={() => setIsChoosingPhoto(false)}
         />
       )}

@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
 import { showError, showToast } from '@/lib/feedback/toast'
-import { type CaptureSource, useCaptureMedia } from '@/lib/media/useCaptureMedia'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import type { Job } from '@domain/jobs/types'
+import type { CapturedMedia } from '@domain/media/types'
 
 import { hasContent, type MessageDraft, MessageDraftStore } from './MessageDraftStore'
 import { postMessage } from './postMessage'
+
+/** Resolves to null if the user cancels. */
+export type CapturePhoto = () => Promise<CapturedMedia | null>
 
 interface Composer {
   draft: MessageDraft
@@ -20,7 +23,7 @@ interface Composer {
   /** Why `draft` was not sent; null once the draft changes. */
   sendError: Error | null
   setText(text: string): void
-  attachPhoto(source: CaptureSource): void
+  attachPhoto(capturePhoto: CapturePhoto): void
   removePhoto(): void
   sendDraft(): void
 }
@@ -29,7 +32,6 @@ interface Composer {
 export function useComposer(job: Job): Composer {
   const { t } = useTranslation('messages')
   const engine = useSyncEngine()
-  const captureMedia = useCaptureMedia()
   const [drafts] = useState(() => new MessageDraftStore(engine.storage, job.id))
   const draft = useStore(drafts.store)
 
@@ -44,8 +46,8 @@ export function useComposer(job: Job): Composer {
   })
 
   const attaching = useMutation({
-    async mutationFn(source: CaptureSource) {
-      const capture = await captureMedia(source)
+    async mutationFn(capturePhoto: CapturePhoto) {
+      const capture = await capturePhoto()
       if (capture?.kind === 'video')
         showToast({ type: 'warning', message: t('composer.photosOnly') })
       if (capture?.kind !== 'photo') return
@@ -62,7 +64,7 @@ export function useComposer(job: Job): Composer {
     isBusy: sending.isPending || attaching.isPending,
     sendError: sending.variables?.messageId === draft.messageId ? sending.error : null,
     setText: (text) => drafts.updateDraft({ text }),
-    attachPhoto: (source) => attaching.mutate(source),
+    attachPhoto: attaching.mutate,
     removePhoto: () => drafts.updateDraft({ mediaKey: null }),
     sendDraft: () => sending.mutate(draft)
   }

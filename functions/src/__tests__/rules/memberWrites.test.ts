@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto'
 
 import { doc, getDoc, serverTimestamp, setDoc, Timestamp, updateDoc } from 'firebase/firestore'
 
-import { NAME_MAX_LENGTH, NOTE_MAX_LENGTH } from '@domain/common/schemas'
+import { NAME_MAX_LENGTH } from '@domain/common/schemas'
 import { LANGUAGES } from '@domain/team/types'
 
 import {
   clients,
   EXTERNAL_ORG_ID,
   isAllowed,
-  JOB_READERS,
   listAllowedActors,
   MEMBERS,
   ORG_ID,
@@ -97,5 +96,63 @@ describe('presence', () => {
     ['an unknown key', { unknownKey: true }]
   ])('denies %s', async (_name, changes) => {
     expect(await isAllowed(sendHeartbeat(clients.owner, USERS.owner.id, changes))).toBe(false)
+  })
+})
+
+describe('threads', () => {
+  const path = `threads/${randomUUID()}`
+  const readMarker = { unreadCount: 0, lastMessageId: 'message-2' }
+
+  beforeEach(() =>
+    seedDocuments({
+      [path]: { ...readMarker, orgId: ORG_ID, userId: USERS.owner.id, unreadCount: 2 }
+    })
+  )
+
+  it('lets only the owner read a thread', async () => {
+    expect(await listAllowedActors((firestore) => getDoc(doc(firestore, path)))).toEqual(['owner'])
+  })
+
+  it('lets only the owner mark a thread as read', async () => {
+    const actors = await listAllowedActors((firestore) =>
+      updateDoc(doc(firestore, path), readMarker)
+    )
+
+    expect(actors).toEqual(['owner'])
+  })
+
+  it.each([
+    ['a read marker for an older message', { lastMessageId: 'message-1' }],
+    ['an unreadCount other than 0', { unreadCount: 1 }],
+    ['a change of another field', { previewText: 'Edited' }]
+  ])('denies %s', async (_name, changes) => {
+    expect(
+      await isAllowed(updateDoc(doc(clients.owner, path), { ...readMarker, ...changes }))
+    ).toBe(false)
+  })
+})
+
+describe('notifications', () => {
+  function listReaders(userId) {
+    return listAllowedActors((firestore) => getDoc(doc(firestore, 'notifications', userId)))
+  }
+
+  beforeAll(() =>
+    seedDocuments({
+      [`notifications/${USERS.owner.id}`]: { orgId: ORG_ID },
+      [`notifications/${USERS.deactivated.id}`]: { orgId: ORG_ID }
+    })
+  )
+
+  it('lets only the recipient read a notification', async () => {
+    expect(await listReaders(USERS.owner.id)).toEqual(['owner'])
+  })
+
+  it('lets a member listen before their first notification', async () => {
+    expect(await listReaders(USERS.trainee.id)).toEqual(['trainee'])
+  })
+
+  it('denies a deactivated recipient', async () => {
+    expect(await listReaders(USERS.deactivated.id)).toEqual([])
   })
 })

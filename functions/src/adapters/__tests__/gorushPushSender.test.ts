@@ -7,7 +7,11 @@ import { server } from '@functions/__tests__/support/members'
 
 import { createGorushPushSender } from '../gorushPushSender'
 
-const MESSAGE = { title: 'Title', body: 'Body', data: { screen: 'job', jobId: 'job-1' } }
+const MESSAGE = {
+  title: 'Title',
+  body: 'Body',
+  data: { screen: 'job', jobId: 'job-1', recipientId: 'ana' }
+}
 
 let requests, responseStatus
 const gateway = createServer(async (request, response) => {
@@ -48,7 +52,7 @@ describe('the Gorush push sender', () => {
         platform: 2,
         android: {
           priority: 'high',
-          notification: { channel_id: `user-${MESSAGE.data.recipientId}` }
+          notification: { channel_id: 'user-ana' }
         }
       }
     ]

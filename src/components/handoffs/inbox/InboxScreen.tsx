@@ -22,6 +22,7 @@ import type { InboxSelection } from './InboxRow'
 import { OfferRow } from './OfferRow'
 
 const SEGMENTS = ['current', 'past'] as const
+type Segment = (typeof SEGMENTS)[number]
 
 function PastOfferList({ selection }: { selection: InboxSelection }): ReactNode {
   const { t } = useTranslation('handoffs')
@@ -43,7 +44,7 @@ function PastOfferList({ selection }: { selection: InboxSelection }): ReactNode 
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation(['handoffs', 'messages', 'common'])
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('current')
+  const [segment, setSegment] = useState<Segment>('current')
   const content = combineLoadables(useOpenOffers(), useThreads())
   const [offers, threads] = content.data ?? []
   const selection = useDetailSelection({
@@ -56,7 +57,7 @@ export function InboxScreen(): ReactNode {
   const toolbar = (
     <>
       <NotificationPrompt isShownWhenDenied />
-      <SegmentedControl
+      <SegmentedControl<Segment>
         label={title}
         options={SEGMENTS.map((value) => ({ value, label: t(`inbox.${value}`) }))}
         value={segment}

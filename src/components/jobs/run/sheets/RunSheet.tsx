@@ -51,7 +51,7 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
     case 'handOff':
       return <HandOffSheet state={run.work.state} onClose={closeDialog} />
     case 'messages':
-      return <ThreadSheet record={run.work} onClose={closeDialog} />
+      return <ThreadSheet run={run} />
     case 'holders':
       return <HoldersSheet run={run} />
     case 'tagMoved':
