@@ -25,13 +25,14 @@ export class JobRunPage {
     await expect(this.page.getByText(/^Aligned to /)).toBeVisible()
   }
 
-  async chooseMenuAction(name: string): Promise<void> {
+  async chooseMenuAction(namePattern: string): Promise<void> {
     await this.getButton('More actions').click()
-    await this.chooseSheetAction(name)
+    await this.chooseSheetAction(namePattern)
   }
 
+  /** A tablet always shows the list; there the saved map replaces the camera. */
   async switchToList(): Promise<void> {
-    await this.chooseMenuAction('Step list')
+    await this.chooseMenuAction('(Step list|Saved map)')
   }
 
   /** Requires the step list. */
@@ -71,7 +72,7 @@ export class JobRunPage {
 
   /** Resolves once the step is recorded as done. */
   async completeStep(): Promise<void> {
-    const position = await this.page.getByText(/^Step \d+ of \d+$/).textContent()
+    const position = await this.page.getByText(/^Step \d+ of \d+$/).innerText()
     await this.completeButton.click()
     await expect(this.page.getByText(position, { exact: true })).toBeHidden()
   }
@@ -88,10 +89,10 @@ export class JobRunPage {
     await this.getButton(buttonName).click()
   }
 
-  private async chooseSheetAction(name: string): Promise<void> {
+  private async chooseSheetAction(namePattern: string): Promise<void> {
     await this.page
       .getByRole('dialog')
-      .getByRole('button', { name: new RegExp(`^${name}`) })
+      .getByRole('button', { name: new RegExp(`^${namePattern}`) })
       .click()
   }
 }

@@ -1,43 +1,65 @@
-import type { ReactNode } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import ArrowDown01Icon from '@hugeicons/core-free-icons/ArrowDown01Icon'
+import ArrowUp01Icon from '@hugeicons/core-free-icons/ArrowUp01Icon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
+import { Icon } from '@/components/core/Icon'
+import { IconButton } from '@/components/core/IconButton'
+import { ListRow } from '@/components/core/ListRow'
+import { StepNumber } from '@/components/core/StepNumber'
 import { StepProgress } from '@/components/core/StepProgress'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { isDangerStep } from '@domain/jobs/selectors'
 
+import { PanelScrollView } from './PanelScrollView'
 import { StepActionRow } from './StepActionRow'
 import { StepBlockerNotice } from './StepBlockerNotice'
 import { StepContent } from './StepContent'
 import { StepControls } from './StepControls'
 
-/** Longer content scrolls, so that the equipment stays in view above the panel. */
-const MAX_CONTENT_HEIGHT_FRACTION = 0.3
-
+/** The shown step over the camera. It collapses for one step, to show a part that it covers. */
 export function ArStepPanel({ run }: { run: JobRun }): ReactNode {
-  const { height } = useWindowDimensions()
+  const { t } = useTranslation('jobRun')
+  const [collapsedStepId, setCollapsedStepId] = useState<string | null>(null)
+  const { step } = run
+  const panelClassName = mergeClasses(
+    'rounded-sheet border bg-panel',
+    isDangerStep(step) ? 'border-danger' : 'border-border'
+  )
+
+  if (collapsedStepId === step.id) {
+    return (
+      <ListRow
+        aria-label={t('panel.expand')}
+        title={step.title}
+        leading={<StepNumber order={step.order} variant="current" />}
+        trailing={<Icon icon={ArrowUp01Icon} />}
+        className={panelClassName}
+        onPress={() => setCollapsedStepId(null)}
+      />
+    )
+  }
+
   const variants = run.work.state.steps.map(({ order, status }) =>
-    order === run.order ? 'current' : status
+    order === step.order ? 'current' : status
+  )
+  const collapseButton = (
+    <IconButton
+      icon={ArrowDown01Icon}
+      label={t('panel.collapse')}
+      onPress={() => setCollapsedStepId(step.id)}
+    />
   )
   return (
-    <View
-      className={mergeClasses(
-        'shrink overflow-hidden rounded-sheet border bg-panel pb-3.5 pt-4',
-        isDangerStep(run.step) ? 'border-danger' : 'border-border'
-      )}
-    >
+    <View className={mergeClasses('shrink overflow-hidden pb-3.5 pt-4', panelClassName)}>
       <View className="px-3.5">
         <StepProgress variants={variants} />
       </View>
-      <ScrollView
-        key={run.step.id}
-        persistentScrollbar
-        alwaysBounceVertical={false}
-        style={{ maxHeight: height * MAX_CONTENT_HEIGHT_FRACTION }}
-        contentContainerClassName="gap-2.5 px-3.5"
-      >
-        <StepContent run={run} hasWarningBadge />
-      </ScrollView>
+      <PanelScrollView key={step.id}>
+        <StepContent run={run} hasWarningBadge headerAction={collapseButton} />
+      </PanelScrollView>
       <View className="gap-2.5 px-3.5 pt-2.5">
         <StepBlockerNotice run={run} />
         <StepActionRow run={run} />

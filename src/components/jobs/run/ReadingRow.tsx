@@ -1,5 +1,5 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon'
-import DashboardSpeed01Icon from '@hugeicons/core-free-icons/DashboardSpeed01Icon'
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon'
 import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -38,7 +38,7 @@ export function ReadingRow({
         containerClassName
       )}
     >
-      <Icon icon={isOutOfLimits ? Alert02Icon : DashboardSpeed01Icon} size={20} color={color} />
+      <Icon icon={isOutOfLimits ? Alert02Icon : CheckmarkCircle02Icon} size={20} color={color} />
       <View className="flex-1">
         <Text variant="heading" color={color}>
           {formatReading(readingValue, reading.unit)}

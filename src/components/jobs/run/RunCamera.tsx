@@ -1,4 +1,5 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon'
+import CubeIcon from '@hugeicons/core-free-icons/CubeIcon'
 import LeftToRightListNumberIcon from '@hugeicons/core-free-icons/LeftToRightListNumberIcon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -34,8 +35,8 @@ function CameraControls({ run, isPane }: RunCameraProps): ReactNode {
       <Button
         variant="secondary"
         size="large"
-        icon={LeftToRightListNumberIcon}
-        label={t('useList')}
+        icon={isPane ? CubeIcon : LeftToRightListNumberIcon}
+        label={t(isPane ? 'useMap' : 'useList')}
         onPress={() => run.setView('list')}
       />
     </ArStatusPanel>

@@ -1,5 +1,6 @@
 import AugmentedRealityArIcon from '@hugeicons/core-free-icons/AugmentedRealityArIcon'
 import CenterFocusIcon from '@hugeicons/core-free-icons/CenterFocusIcon'
+import CubeIcon from '@hugeicons/core-free-icons/CubeIcon'
 import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon'
 import LeftToRightListNumberIcon from '@hugeicons/core-free-icons/LeftToRightListNumberIcon'
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon'
@@ -15,17 +16,19 @@ import type { MenuAction } from '@/components/core/ActionSheet'
 import { showError } from '@/lib/feedback/toast'
 import { hasBriefing } from '@/lib/jobs/run/runSteps'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
+import { useLayout } from '@/lib/layout/useLayout'
 import { useIsOnline } from '@/state/connectionStore'
 
 export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }): ReactNode {
   const { t } = useTranslation(['jobRun', 'jobs', 'common'])
+  const { isTablet } = useLayout()
   const isOnline = useIsOnline()
   const { work, view, arSession, openDialog } = run
 
   const actions: MenuAction[] = [
     {
-      label: t('menu.list'),
-      icon: LeftToRightListNumberIcon,
+      label: t(isTablet ? 'menu.map' : 'menu.list'),
+      icon: isTablet ? CubeIcon : LeftToRightListNumberIcon,
       isHidden: view === 'list',
       onPress: () => run.setView('list')
     },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
@@ -12,10 +13,12 @@ import { StepInstructions } from './StepInstructions'
 interface StepContentProps {
   run: JobRun
   hasWarningBadge: boolean
+  /** Follows Skip on the first line. */
+  headerAction?: ReactNode
 }
 
 /** The shown step's instructions, reading and evidence: the same in the AR panel and in the list. */
-export function StepContent({ run, hasWarningBadge }: StepContentProps): ReactNode {
+export function StepContent({ run, hasWarningBadge, headerAction }: StepContentProps): ReactNode {
   const { t } = useTranslation('jobRun')
   const { step, openDialog } = run
 
@@ -23,7 +26,7 @@ export function StepContent({ run, hasWarningBadge }: StepContentProps): ReactNo
     <Button
       variant="plain"
       label={t('skip.action')}
-      className="-mr-3 px-3"
+      className="px-3"
       onPress={() => openDialog('skip')}
     />
   )
@@ -45,7 +48,12 @@ export function StepContent({ run, hasWarningBadge }: StepContentProps): ReactNo
         step={step}
         stepCount={run.work.job.stepCount}
         hasWarningBadge={hasWarningBadge}
-        action={skipButton}
+        action={
+          <View className="-mr-3 flex-row items-center">
+            {skipButton}
+            {headerAction}
+          </View>
+        }
       />
       <ReadingRow step={step} onChange={run.canWork ? () => openDialog('reading') : undefined} />
       <EvidenceList step={step} thumbnailClassName="h-12 w-12" action={addEvidenceButton} />

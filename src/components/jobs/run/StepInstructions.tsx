@@ -42,10 +42,13 @@ export function StepInstructions({
         {body ? <Text>{body}</Text> : null}
       </View>
       {mediaKeys.length > 0 && (
-        <View className="mt-2.5 flex-row flex-wrap gap-2">
+        <View className="mt-2.5 flex-row flex-wrap items-center gap-2">
           {mediaKeys.map((mediaKey) => (
-            <MediaButton key={mediaKey} mediaKey={mediaKey} title={title} className="h-14 w-20" />
+            <MediaButton key={mediaKey} mediaKey={mediaKey} title={title} className="h-12 w-16" />
           ))}
+          <Text variant="caption" color="foreground-muted">
+            {t('stepMedia')}
+          </Text>
         </View>
       )}
     </View>

@@ -1,6 +1,5 @@
 import AlertDiamondIcon from '@hugeicons/core-free-icons/AlertDiamondIcon'
 import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon'
-import DashboardSpeed01Icon from '@hugeicons/core-free-icons/DashboardSpeed01Icon'
 import NextIcon from '@hugeicons/core-free-icons/NextIcon'
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon'
 import UserIcon from '@hugeicons/core-free-icons/UserIcon'
@@ -110,7 +109,6 @@ export function useBlockerContent(run: JobRun): BlockerContent | null {
         message: step.reading && formatReadingLimits(step.reading),
         action: {
           label: t('reading.enter'),
-          icon: DashboardSpeed01Icon,
           onPress: () => openDialog('reading')
         }
       }

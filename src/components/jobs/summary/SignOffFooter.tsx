@@ -50,7 +50,7 @@ export function SignOffFooter({ work }: { work: JobWork }): ReactNode {
     return (
       <>
         <SignOffStatus work={work} />
-        <TapGuard>
+        <TapGuard key="goHome">
           <Button size="large" label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
         </TapGuard>
       </>
@@ -69,13 +69,15 @@ export function SignOffFooter({ work }: { work: JobWork }): ReactNode {
       {rejection && (
         <Notice tone="caution" title={t(`errors:jobs.${rejection}`)} action={remedies[rejection]} />
       )}
-      <Button
-        size="large"
-        icon={Tick02Icon}
-        label={t('summary.signOff')}
-        disabled={rejection !== null}
-        onPress={() => recordEvent({ type: 'jobSignedOff' }).then(playSuccessHaptic, showError)}
-      />
+      <TapGuard key="signOff">
+        <Button
+          size="large"
+          icon={Tick02Icon}
+          label={t('summary.signOff')}
+          disabled={rejection !== null}
+          onPress={() => recordEvent({ type: 'jobSignedOff' }).then(playSuccessHaptic, showError)}
+        />
+      </TapGuard>
     </>
   )
 }
