@@ -9,10 +9,11 @@ interface ActionMenuProps {
   title: string
   actions: MenuAction[]
   variant?: 'plain' | 'overlay'
+  badgeCount?: number
 }
 
 /** The "more" button of a header, with its sheet. */
-export function ActionMenu({ title, actions, variant }: ActionMenuProps): ReactNode {
+export function ActionMenu({ title, actions, variant, badgeCount }: ActionMenuProps): ReactNode {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   if (actions.every((action) => action.isHidden)) return null
@@ -23,6 +24,7 @@ export function ActionMenu({ title, actions, variant }: ActionMenuProps): ReactN
         icon={MoreHorizontalIcon}
         label={t('moreActions')}
         variant={variant}
+        badgeCount={badgeCount}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}

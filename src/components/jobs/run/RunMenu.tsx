@@ -3,6 +3,7 @@ import CenterFocusIcon from '@hugeicons/core-free-icons/CenterFocusIcon'
 import CubeIcon from '@hugeicons/core-free-icons/CubeIcon'
 import Flag02Icon from '@hugeicons/core-free-icons/Flag02Icon'
 import LeftToRightListNumberIcon from '@hugeicons/core-free-icons/LeftToRightListNumberIcon'
+import Message01Icon from '@hugeicons/core-free-icons/Message01Icon'
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon'
 import PlayIcon from '@hugeicons/core-free-icons/PlayIcon'
 import QrCodeIcon from '@hugeicons/core-free-icons/QrCodeIcon'
@@ -17,13 +18,15 @@ import { showError } from '@/lib/feedback/toast'
 import { hasBriefing } from '@/lib/jobs/run/runSteps'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { useLayout } from '@/lib/layout/useLayout'
+import { useJobThread } from '@/lib/messages/useThreads'
 import { useIsOnline } from '@/state/connectionStore'
 
 export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }): ReactNode {
-  const { t } = useTranslation(['jobRun', 'jobs', 'common'])
+  const { t } = useTranslation(['jobRun', 'jobs', 'messages', 'common'])
   const { isTablet } = useLayout()
   const isOnline = useIsOnline()
   const { work, view, arSession, openDialog } = run
+  const unreadCount = useJobThread(work.job.id)?.unreadCount
 
   const actions: MenuAction[] = [
     {
@@ -50,6 +53,12 @@ export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }):
       icon: Wrench01Icon,
       isHidden: !hasBriefing(work),
       onPress: () => openDialog('briefing')
+    },
+    {
+      label: t('messages:title'),
+      description: unreadCount ? t('messages:unread', { count: unreadCount }) : undefined,
+      icon: Message01Icon,
+      onPress: () => openDialog('messages')
     },
     {
       label: t('holders.title'),
@@ -86,5 +95,12 @@ export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }):
       onPress: () => openDialog('problem')
     }
   ]
-  return <ActionMenu title={t('menu.title')} actions={actions} variant={variant} />
+  return (
+    <ActionMenu
+      title={t('menu.title')}
+      actions={actions}
+      variant={variant}
+      badgeCount={unreadCount}
+    />
+  )
 }

@@ -19,6 +19,7 @@ import { createDraftFixture } from '@domain/procedures/__tests__/support/fixture
 
 jest.mock('@/components/spatial/EquipmentViewer', () => ({}))
 jest.mock('@/lib/jobs/offline/jobListeners', () => ({ listenToJob: () => () => undefined }))
+jest.mock('@/lib/messages/useThreads', () => ({ useJobThread: () => undefined }))
 
 const OPERATOR = { id: OPERATOR_ID, orgId: ORG_ID, roles: ['operator'] }
 
