@@ -6,7 +6,8 @@ import { assignJobCallable } from '@domain/jobs/callables'
 import { registerPushTokenCallable, unregisterPushTokenCallable } from '@domain/push/callables'
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
 import { getResultCode, readQuery, setUpOpenJob } from '@functions/__tests__/support/jobs'
-import { createMember, server } from '@functions/__tests__/support/members'
+import { createMember, readDocument, server } from '@functions/__tests__/support/members'
+import { createGorushPushSender } from '@functions/adapters/gorushPushSender'
 
 import { deliverPush, deliverPushOnce } from '../deliverPush'
 
@@ -121,6 +122,18 @@ describe('push delivery', () => {
 
     expect(logError).toHaveBeenCalledTimes(1)
     expect(pushSender.sentMessages).toHaveLength(1)
+  })
+
+  it('stores the in-app banner when no gateway is configured', async () => {
+    const { id } = await createMember({ orgId })
+    const disabledSender = createGorushPushSender(server.firestore, () => null)
+
+    await deliverPush({ ...server, pushSender: disabledSender }, createRequest())
+
+    expect(await readDocument(`notifications/${id}`)).toMatchObject({
+      orgId,
+      body: 'Ana reported a problem.'
+    })
   })
 
   it('sends once when the trigger fires twice', async () => {

@@ -60,6 +60,7 @@ export async function renderJobRun({
   const { services, engine, wrapper } = await startDevice()
   services.ar.isSupported.mockResolvedValue(false)
   services.mediaCapture = { takePhoto: async () => ({ kind: 'photo', uri: 'file:///photo.jpg' }) }
+  services.callFunction.mockImplementation(async () => ({ serverTimeMs: Date.now() }))
   services.fileStore.listFiles = async () => []
   const jobsEngine = await loadJobsEngine(services, engine, OPERATOR_ID)
 
