@@ -1,11 +1,11 @@
-import { getApps, initializeApp } from 'firebase-admin/app'
+import { initializeApp } from 'firebase-admin/app'
 import { getAuth } from 'firebase-admin/auth'
-import { getFirestore } from 'firebase-admin/firestore'
 
 import { LOOPBACK_HOST, MEDIA_BUCKET, PORTS, PROJECT_ID } from '@dev/environment'
 import { createS3ObjectStore } from '@functions/adapters/s3ObjectStore'
 import type { ServerDependencies } from '@functions/common/dependencies'
 
+import { EmulatorFirestore } from './EmulatorFirestore'
 import { createFakePushSender } from './fakePushSender'
 
 /** Points the Admin SDK at the emulators and keeps it from probing the cloud metadata address. */
@@ -17,15 +17,15 @@ function configureEmulatorEnvironment(): void {
   process.env.FIREBASE_AUTH_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.auth}`
 }
 
+configureEmulatorEnvironment()
+
+const app = initializeApp({
+  projectId: PROJECT_ID,
+  serviceAccountId: `emulator@${PROJECT_ID}.iam.gserviceaccount.com`
+})
+const firestore = new EmulatorFirestore({ projectId: PROJECT_ID })
+
 export function createDevDependencies(): ServerDependencies {
-  configureEmulatorEnvironment()
-  const app =
-    getApps().find(({ name }) => name === '[DEFAULT]') ??
-    initializeApp({
-      projectId: PROJECT_ID,
-      serviceAccountId: `emulator@${PROJECT_ID}.iam.gserviceaccount.com`
-    })
-  const firestore = getFirestore(app)
   return {
     auth: getAuth(app),
     firestore,
