@@ -4,7 +4,7 @@ import type { PushKind, PushNotification } from '@domain/push/types'
 
 import type { Message } from './types'
 
-const PREVIEW_MAX_LENGTH = 140
+export const PREVIEW_MAX_LENGTH = 140
 
 /** Returns `text` on one line, cut between code points so that the result is valid Unicode. */
 export function createPreviewText(text: string): string {

@@ -77,7 +77,7 @@ export function OfferFormSheet({
         placeholder={t('form.note')}
         value={form.note}
         isInvalid={form.note.length > NOTE_MAX_LENGTH}
-        inputClassName={mergeClasses('max-h-32 min-h-12', form.note === '' && 'h-12')}
+        inputClassName={mergeClasses('max-h-32 min-h-12 leading-6', form.note === '' && 'h-12')}
         onChangeText={form.setNote}
       />
     </Sheet>

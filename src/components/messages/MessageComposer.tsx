@@ -72,7 +72,7 @@ export function MessageComposer({ job, takePhoto }: MessageComposerProps): React
           readOnly={!isOnline}
           isInvalid={composer.isTooLong}
           className={mergeClasses('flex-1 items-end', !isOnline && 'bg-surface-muted')}
-          inputClassName={mergeClasses('max-h-32 min-h-12', text === '' && 'h-12')}
+          inputClassName={mergeClasses('max-h-32 min-h-12 leading-6', text === '' && 'h-12')}
           trailing={
             <IconButton
               icon={Camera01Icon}

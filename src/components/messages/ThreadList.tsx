@@ -33,10 +33,10 @@ function continuesGroup(message: Message, previousItem: ThreadItem | undefined):
 }
 
 function EventLine({ entry, record }: { entry: JobLogEntry; record: JobRecord }): ReactNode {
+  const { t } = useTranslation('messages')
   const occurredAt = entry.event?.occurredAt ?? entry.receivedAt
   // Offline work is listed under the day on which the server received it.
   const formatTime = isSameDay(occurredAt, entry.receivedAt) ? formatClockTime : formatDateTime
-  const { t } = useTranslation('messages')
   return (
     <Text variant="caption" color="foreground-muted" className="px-2 pb-0.5 pt-2.5 text-center">
       {t('withTime', { text: describeLogEntry(entry, record), time: formatTime(occurredAt) })}
@@ -80,6 +80,7 @@ function LoadedThread({
         hasNextPage ? <ActivityIndicator aria-label={t('loading')} className="py-4" /> : null
       }
       onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow justify-end px-4 pt-3"
     />

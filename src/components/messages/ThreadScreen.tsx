@@ -23,7 +23,10 @@ function PinnedOffers({ jobId }: { jobId: string }): ReactNode {
   if (offers.length === 0 || isKeyboardVisible) return null
 
   return (
-    <ScrollView className="max-h-[75%] shrink-0 grow-0" contentContainerClassName="gap-3 px-4 pb-1">
+    <ScrollView
+      className="max-h-[75%] shrink-0 grow-0 border-b border-border"
+      contentContainerClassName="gap-3 px-4 pb-3"
+    >
       {offers.map((offer) => (
         <OfferCard key={offer.id} offer={offer} onAccepted={openAcceptedJob} />
       ))}
