@@ -1,6 +1,6 @@
 import { createDevDependencies } from '@dev/functions/createDevDependencies'
 
-import { createOrganisation } from './builders/organisation'
+import { createOrganisation, inviteMember } from './builders/organisation'
 import { seedOrganisation } from './seedOrganisation'
 
 /** Seeds the emulators unless they already hold an account. */
@@ -9,5 +9,5 @@ export async function seedOnce(): Promise<void> {
   if (users.length > 0) return
 
   console.log('Creating the sample organisation…')
-  await seedOrganisation(await createOrganisation())
+  await seedOrganisation(await createOrganisation('example.com', inviteMember))
 }

@@ -14,6 +14,7 @@ import { PUMP_SERVICE } from '@dev/seed/procedures/pumpService'
 
 import { type DeviceName, VIEWPORTS } from './devices'
 import { createStorageState } from './storageState'
+import { trackFirestoreChannels } from './trackFirestoreChannels'
 
 /** The browser and the Firestore SDK log these for every refused or interrupted request. */
 const NETWORK_ERROR_PATTERN = /Failed to load resource|Could not reach Cloud Firestore backend/
@@ -53,7 +54,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   openApp: async ({ browser, defaultDevice }, provide) => {
-    const contexts = []
+    const devices = []
     const errorMessages = []
 
     await provide(async (account, options = {}) => {
@@ -64,7 +65,7 @@ export const test = baseTest.extend<Fixtures>({
         storageState: await createStorageState(account, devSettings),
         ...contextOptions
       })
-      contexts.push(context)
+      devices.push({ context, terminateChannels: trackFirestoreChannels(context) })
       const page = await context.newPage()
       page.on('pageerror', (error) => errorMessages.push(error.stack))
       page.on('console', (message) => {
@@ -75,7 +76,10 @@ export const test = baseTest.extend<Fixtures>({
       return page
     })
 
-    await Promise.all(contexts.map((context) => context.close()))
+    for (const { context, terminateChannels } of devices) {
+      await context.close()
+      await terminateChannels()
+    }
     expect([...new Set(errorMessages)]).toEqual([])
   }
 })

@@ -9,6 +9,8 @@ import {
   joinOrganisationCallable,
   setUserRolesCallable
 } from '@domain/team/callables'
+import { createUserDocument } from '@functions/team/createUserDocument'
+import { getUsersCollection } from '@functions/team/references'
 
 export interface SeedAccount extends TestLogin {
   id: string
@@ -34,8 +36,37 @@ export async function createAccount(
   return { ...login, id, callFunction: server.createClient({ id, email }) }
 }
 
+const ORGANISATION_NAME = 'Clearwell Water'
+
+interface Membership {
+  server: InProcessServer
+  admin: SeedAccount
+  orgId: string
+}
+
+export async function inviteMember(account: SeedAccount, { admin }: Membership): Promise<void> {
+  const { email, roles, displayName } = account
+  const inviteId = randomUUID()
+  const { code } = await admin.callFunction(createInviteCallable, { inviteId, email, roles })
+  await account.callFunction(joinOrganisationCallable, { code, displayName, language: 'en' })
+}
+
+/** For parallel tests: a join runs queries that make the emulator lock whole collections. */
+async function insertMember(account: SeedAccount, { server, orgId }: Membership): Promise<void> {
+  const { id, email, displayName, roles } = account
+  const user = createUserDocument(
+    { ...server, userId: id, email },
+    { displayName, language: 'en' },
+    { orgId, orgName: ORGANISATION_NAME, roles, isAwaitingRole: false }
+  )
+  await getUsersCollection(server.firestore).doc(id).create(user)
+}
+
 /** Creates an organisation with every test login. `emailDomain` keeps organisations apart. */
-export async function createOrganisation(emailDomain = 'example.com'): Promise<SeedOrganisation> {
+export async function createOrganisation(
+  emailDomain: string,
+  addMember = insertMember
+): Promise<SeedOrganisation> {
   const clock = { offsetMs: 0 }
   const server = createInProcessServer({ getNowMs: () => Date.now() + clock.offsetMs })
 
@@ -46,29 +77,26 @@ export async function createOrganisation(emailDomain = 'example.com'): Promise<S
 
   const admin = await createLoginAccount('admin')
   const { orgId } = await admin.callFunction(createOrganisationCallable, {
-    orgName: 'Clearwell Water',
+    orgName: ORGANISATION_NAME,
     displayName: admin.displayName,
     language: 'en'
   })
   await admin.callFunction(setUserRolesCallable, { userId: admin.id, roles: admin.roles })
 
-  async function inviteMember(name: TestLoginName): Promise<SeedAccount> {
+  async function createMember(name: TestLoginName): Promise<SeedAccount> {
     const account = await createLoginAccount(name)
-    const { email, roles, displayName } = account
-    const inviteId = randomUUID()
-    const { code } = await admin.callFunction(createInviteCallable, { inviteId, email, roles })
-    await account.callFunction(joinOrganisationCallable, { code, displayName, language: 'en' })
+    await addMember(account, { server, admin, orgId })
     return account
   }
 
   const members = {
     admin,
-    manager: await inviteMember('manager'),
-    expert: await inviteMember('expert'),
-    secondExpert: await inviteMember('secondExpert'),
-    operator: await inviteMember('operator'),
-    secondOperator: await inviteMember('secondOperator'),
-    trainee: await inviteMember('trainee')
+    manager: await createMember('manager'),
+    expert: await createMember('expert'),
+    secondExpert: await createMember('secondExpert'),
+    operator: await createMember('operator'),
+    secondOperator: await createMember('secondOperator'),
+    trainee: await createMember('trainee')
   }
   return { id: orgId, server, clock, members, uploads: new Map() }
 }
