@@ -74,6 +74,7 @@ export class EditorPage {
 
   async dragStep(fromOrder: number, toOrder: number): Promise<void> {
     const target = await this.page.getByLabel(`Reorder step ${toOrder}`).boundingBox()
+    if (!target) throw new Error(`The row of toOrder (${toOrder}) is not visible`)
     await this.page.getByLabel(`Reorder step ${fromOrder}`).hover()
     await this.page.mouse.down()
     await this.page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, {

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { showError, showToast } from '@/lib/feedback/toast'
 import { i18n } from '@/lib/i18n/i18n'
+import { reopenInterruptedEditor } from '@/lib/procedures/drafts/captureTarget'
 import { createCopyTitle } from '@/lib/procedures/drafts/createCopyTitle'
 import {
   DRAFT_SAVE_CHANNEL,
@@ -80,6 +81,10 @@ export function DraftsProvider({ children }: { children: ReactNode }): ReactNode
       repository.sendDraft(procedureId)
     )
   }, [isLoaded, outbox, repository])
+
+  useEffect(() => {
+    if (isLoaded && isExpert) reopenInterruptedEditor(storage, repository).catch(showError)
+  }, [isLoaded, isExpert, storage, repository])
 
   return (
     <DraftRepositoryContext value={repository}>

@@ -11,13 +11,13 @@ interface ArchivedNoticeProps {
 }
 
 export function ArchivedNotice({ session, className }: ArchivedNoticeProps): ReactNode {
-  const { t } = useTranslation('editor')
+  const { t } = useTranslation(['editor', 'procedures'])
   return (
     <Notice
       tone="caution"
       icon={Archive02Icon}
-      title={t('archive.noticeTitle')}
-      action={{ label: t('archive.restore'), onPress: () => session.setArchived(false) }}
+      title={t('archived')}
+      action={{ label: t('procedures:archive.restore'), onPress: () => session.setArchived(false) }}
       className={className}
     />
   )

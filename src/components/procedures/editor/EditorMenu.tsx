@@ -17,7 +17,7 @@ import { useIsOnline } from '@/state/connectionStore'
 import type { EditorPaneProps } from './editorProps'
 
 export function EditorMenu({ session, navigation: { openSheet } }: EditorPaneProps): ReactNode {
-  const { t } = useTranslation(['editor', 'jobs', 'common', 'errors'])
+  const { t } = useTranslation(['editor', 'procedures', 'jobs', 'common', 'errors'])
   const { isTablet } = useLayout()
   const isOnline = useIsOnline()
   const title = useEditorState(session.store, ({ draft }) => draft.title)
@@ -45,12 +45,13 @@ export function EditorMenu({ session, navigation: { openSheet } }: EditorPanePro
       onPress: session.arSession.realign
     },
     {
-      label: t('archive.action'),
+      label: t('procedures:archive.action'),
+      description: t('procedures:archive.description'),
       icon: Archive02Icon,
       isDestructive: true,
       isHidden: session.procedure?.status === 'archived',
       disabledReason: isOnline ? undefined : t('common:needsConnection'),
-      onPress: () => openSheet('archive')
+      onPress: () => session.setArchived(true)
     }
   ]
   return <ActionMenu title={title} actions={actions} />

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { useArchiveProcedure } from '@/lib/procedures/useArchiveProcedure'
 import type { Loadable } from '@/lib/query/loadable'
 import { type ArSession, useArSession } from '@/lib/spatial/useArSession'
 import { useEquipmentMap } from '@/lib/spatial/useSpatialMap'
@@ -8,7 +9,7 @@ import type { EditorCommand } from '@domain/procedures/editor/types'
 import type { Procedure } from '@domain/procedures/types'
 import type { SpatialMapFile } from '@domain/spatial/types'
 
-import type { EditorStore } from './editorStore'
+import { type EditorStore, useEditorState } from './editorStore'
 import { runAction } from './runAction'
 import { type AnchorActions, useAnchorActions } from './useAnchorActions'
 import { type MediaActions, useMediaActions } from './useMediaActions'
@@ -26,10 +27,11 @@ export interface EditorSession extends AnchorActions, MediaActions, PublishActio
   /** The data is null for equipment that has not been mapped. */
   map: Loadable<SpatialMapFile | null>
   arSession: ArSession
-  /** False without AR, and without a map, which fixes the frame that anchors are stored in. */
+  /** Requires AR, and a map, because the first map fixes the frame that anchors are stored in. */
   canUseCamera: boolean
   sceneSource: SceneSource
   setSceneSource(sceneSource: SceneSource): void
+  setArchived(isArchived: boolean): void
   /** Applies `command` synchronously. If it is refused, shows why and resolves to false. */
   dispatch(command: EditorCommand): Promise<boolean>
 }
@@ -41,6 +43,7 @@ export function useEditorSession(
 ): EditorSession {
   const arSession = useArSession(equipment)
   const map = useEquipmentMap(equipment)
+  const { setArchived } = useArchiveProcedure(useEditorState(store, (state) => state.procedureId))
   const [preferredSource, setSceneSource] = useState<SceneSource>('camera')
   const canUseCamera = !arSession.isUnavailable && map.data !== null
 
@@ -56,6 +59,7 @@ export function useEditorSession(
     canUseCamera,
     sceneSource: canUseCamera ? preferredSource : 'map',
     setSceneSource,
+    setArchived,
     dispatch: (command) => runAction(() => store.applyCommand(command))
   }
 }

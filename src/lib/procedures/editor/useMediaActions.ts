@@ -1,8 +1,10 @@
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 import { type CaptureSource, useCaptureMedia } from '@/lib/media/useCaptureMedia'
+import { openCaptureTargets } from '@/lib/procedures/drafts/captureTarget'
 import type { ArSession } from '@/lib/spatial/useArSession'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
+import { useServices } from '@/services/services'
 import type { CapturedMedia } from '@domain/media/types'
 import { locateStep } from '@domain/procedures/editor/editorState'
 import { assertWithinLimit } from '@domain/procedures/errors'
@@ -13,44 +15,68 @@ import { runAction } from './runAction'
 import { useEnqueueUpload } from './useEnqueueUpload'
 
 /** `liveView` photographs what the AR camera shows, which keeps the alignment. */
-export type MediaSource = CaptureSource | 'liveView'
+export type StepMediaSource = CaptureSource | 'liveView'
 
 export interface MediaActions {
   isAttachingMedia: boolean
   /** Resolves to whether a file was added to the selected step. */
-  attachMedia(source: MediaSource): Promise<boolean>
+  attachMedia(source: StepMediaSource): Promise<boolean>
 }
 
 export function useMediaActions(store: EditorStore, arSession: ArSession): MediaActions {
-  const { mediaImporter } = useSyncEngine()
+  const { mediaCapture } = useServices()
+  const { mediaImporter, storage } = useSyncEngine()
   const captureMedia = useCaptureMedia()
   const enqueueUpload = useEnqueueUpload(store)
   const [isAttachingMedia, setIsAttachingMedia] = useState(false)
+  const captureTargets = openCaptureTargets(storage)
 
-  function captureFromSource(source: MediaSource): Promise<CapturedMedia | null> {
+  async function captureForStep(
+    stepId: string,
+    source: StepMediaSource
+  ): Promise<CapturedMedia | null> {
     if (source === 'liveView') return arSession.capturePhoto()
-    if (source === 'pickFromLibrary') return captureMedia(source)
-    return arSession.runWithCameraReleased(() => captureMedia(source))
+    const { procedureId } = store.getState()
+    await captureTargets.write(procedureId, { procedureId, stepId })
+    try {
+      if (source === 'pickFromLibrary') return await captureMedia(source)
+      return await arSession.runWithCameraReleased(() => captureMedia(source))
+    } finally {
+      // A failure here must not discard the capture.
+      await captureTargets.remove([procedureId]).catch(console.warn)
+    }
   }
 
-  async function attachMedia(source: MediaSource): Promise<boolean> {
+  async function attachCapture(stepId: string, capture: CapturedMedia | null): Promise<boolean> {
+    if (!capture) return false
+    const mediaKey = await mediaImporter.importCapture(capture, 'step')
+    await enqueueUpload(mediaKey)
+    store.applyCommand({ type: 'addMedia', stepId, mediaKey })
+    return true
+  }
+
+  async function attachMedia(source: StepMediaSource): Promise<boolean> {
     setIsAttachingMedia(true)
     const isAttached = await runAction(async () => {
       const stepId = ensureSelectedStepId(store)
-      const { step } = locateStep(store.getState(), stepId)
-      assertWithinLimit('procedures.step_too_many_media', step.mediaKeys.length + 1, {
-        order: step.order
-      })
-      const capture = await captureFromSource(source)
-      if (!capture) return false
-      const mediaKey = await mediaImporter.importCapture(capture, 'step')
-      await enqueueUpload(mediaKey)
-      store.applyCommand({ type: 'addMedia', stepId, mediaKey })
-      return true
+      const { order, mediaKeys } = locateStep(store.getState(), stepId).step
+      assertWithinLimit('procedures.step_too_many_media', mediaKeys.length + 1, { order })
+      return attachCapture(stepId, await captureForStep(stepId, source))
     })
     setIsAttachingMedia(false)
     return isAttached
   }
+
+  const recoverInterruptedCapture = useEffectEvent(() =>
+    runAction(async () => {
+      const target = await captureTargets.read(store.getState().procedureId)
+      if (!target) return false
+      await captureTargets.remove([target.procedureId])
+      store.applyCommand({ type: 'selectStep', stepId: target.stepId })
+      return attachCapture(target.stepId, await mediaCapture.getPendingCapture())
+    })
+  )
+  useEffect(() => void recoverInterruptedCapture(), [])
 
   return { isAttachingMedia, attachMedia }
 }

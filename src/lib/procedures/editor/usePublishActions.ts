@@ -6,10 +6,7 @@ import { useDraftRepository } from '@/lib/procedures/drafts/useDrafts'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { useIsOnline } from '@/state/connectionStore'
 import { DomainError } from '@domain/common/errors'
-import {
-  publishProcedureCallable,
-  setProcedureArchivedCallable
-} from '@domain/procedures/callables'
+import { publishProcedureCallable } from '@domain/procedures/callables'
 
 import type { EditorStore } from './editorStore'
 import { runAction } from './runAction'
@@ -19,7 +16,6 @@ export interface PublishActions {
   saveDraft(): Promise<boolean>
   /** Call `store.validateDraft` first. Rejects on failure, so that the caller can keep the note. */
   publishDraft(changeNote: string): Promise<void>
-  setArchived(isArchived: boolean): Promise<boolean>
 }
 
 export function usePublishActions(store: EditorStore, equipmentId: string): PublishActions {
@@ -51,12 +47,6 @@ export function usePublishActions(store: EditorStore, equipmentId: string): Publ
       const { version } = await callFunction(publishProcedureCallable, request)
       playSuccessHaptic()
       showToast({ message: t('publish.done', { version }) })
-    },
-
-    setArchived: (isArchived) =>
-      runAction(async () => {
-        const procedureId = await syncDraft()
-        await callFunction(setProcedureArchivedCallable, { procedureId, isArchived })
-      })
+    }
   }
 }

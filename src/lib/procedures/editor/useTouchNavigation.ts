@@ -11,8 +11,7 @@ import type { EditorSession } from './useEditorSession'
 
 export const EDITOR_PANES = ['list', 'form', 'scene'] as const
 export type EditorPane = (typeof EDITOR_PANES)[number]
-export type EditorSheetName =
-  'rename' | 'prerequisites' | 'paste' | 'preview' | 'publish' | 'archive'
+export type EditorSheetName = 'rename' | 'prerequisites' | 'paste' | 'preview' | 'publish'
 
 /** The active pane, sheet and field of the touch view. */
 export interface TouchNavigation {

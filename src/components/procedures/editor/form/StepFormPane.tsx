@@ -1,14 +1,12 @@
-import PencilEdit02Icon from '@hugeicons/core-free-icons/PencilEdit02Icon'
 import { type ReactNode, useEffect, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
-import { EmptyState } from '@/components/core/EmptyState'
 import type { EditorPaneProps } from '@/components/procedures/editor/editorProps'
 import { useLayout } from '@/lib/layout/useLayout'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import { getSelectedStep } from '@domain/procedures/editor/editorState'
 
+import { AuthoringGuide } from './AuthoringGuide'
 import { StepAnchorField } from './StepAnchorField'
 import { StepMediaField } from './StepMediaField'
 import { StepRequirementFields } from './StepRequirementFields'
@@ -17,7 +15,6 @@ import { StepToolbar } from './StepToolbar'
 
 /** Stays mounted from step to step, so that the keyboard keeps its focus. */
 export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNode {
-  const { t } = useTranslation('editor')
   const { isTablet } = useLayout()
   const scrollViewRef = useRef<ScrollView>(null)
   const step = useEditorState(session.store, getSelectedStep)
@@ -49,11 +46,7 @@ export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNod
           <StepMediaField session={session} step={step} />
         </View>
       ) : (
-        <EmptyState
-          icon={PencilEdit02Icon}
-          title={t('form.emptyTitle')}
-          message={t('form.emptyMessage')}
-        />
+        <AuthoringGuide />
       )}
     </ScrollView>
   )

@@ -13,7 +13,7 @@ import { MediaButton } from '@/components/media/MediaButton'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import type { StepSectionProps } from '@/components/procedures/editor/editorProps'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
-import type { MediaSource } from '@/lib/procedures/editor/useMediaActions'
+import type { StepMediaSource } from '@/lib/procedures/editor/useMediaActions'
 import { useTheme } from '@/lib/theme/useTheme'
 import { STEP_MEDIA_MAX_COUNT } from '@domain/procedures/limits'
 
@@ -24,7 +24,7 @@ export function StepMediaField({ session, step }: StepSectionProps): ReactNode {
   const [isChoosingSource, setIsChoosingSource] = useState(false)
   const isFull = step.mediaKeys.length >= STEP_MEDIA_MAX_COUNT
 
-  function createSourceAction(source: MediaSource, icon: IconSource): MenuAction {
+  function createSourceAction(source: StepMediaSource, icon: IconSource): MenuAction {
     return { label: t(`media.${source}`), icon, onPress: () => session.attachMedia(source) }
   }
 

@@ -16,6 +16,7 @@ import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { useSelectedAnchor } from '@/lib/procedures/editor/useSelectedAnchor'
 
 import { AnchorControls } from './AnchorControls'
+import { ConfirmAnchorButton } from './ConfirmAnchorButton'
 import { SceneSourceControl } from './SceneSourceControl'
 
 export function CameraScene({ session }: { session: EditorSession }): ReactNode {
@@ -48,6 +49,7 @@ export function CameraScene({ session }: { session: EditorSession }): ReactNode 
       {arSession.isAligned && !anchor && (
         <StatusPill label={t('scene.aimToPlace', { order })} className="self-center" />
       )}
+      {arSession.isAligned && <ConfirmAnchorButton session={session} />}
       {arSession.isAligned && (
         <AnchorControls session={session} getViewPose={() => arSession.getCameraView()?.pose}>
           <Button

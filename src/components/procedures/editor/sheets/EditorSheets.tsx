@@ -1,7 +1,6 @@
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ConfirmSheet } from '@/components/core/ConfirmSheet'
 import { TextEntrySheet } from '@/components/core/TextEntrySheet'
 import type { EditorPaneProps, EditorSheetProps } from '@/components/procedures/editor/editorProps'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
@@ -32,38 +31,12 @@ function RenameSheet({ session: { store }, onClose }: EditorSheetProps): ReactNo
   )
 }
 
-function ArchiveSheet({ session, onClose }: EditorSheetProps): ReactNode {
-  const { t } = useTranslation('editor')
-  const [isLoading, setIsLoading] = useState(false)
-
-  async function archiveProcedure(): Promise<void> {
-    setIsLoading(true)
-    await session.setArchived(true)
-    onClose()
-  }
-
-  return (
-    <ConfirmSheet
-      title={t('archive.title')}
-      message={t('archive.message')}
-      confirm={{
-        label: t('archive.action'),
-        variant: 'danger',
-        isLoading,
-        onPress: archiveProcedure
-      }}
-      onClose={onClose}
-    />
-  )
-}
-
 const SHEETS: Record<EditorSheetName, (props: EditorSheetProps) => ReactNode> = {
   rename: RenameSheet,
   prerequisites: PrerequisitesSheet,
   paste: PasteStepsSheet,
   preview: PreviewSheet,
-  publish: PublishSheet,
-  archive: ArchiveSheet
+  publish: PublishSheet
 }
 
 export function EditorSheets({ session, navigation }: EditorPaneProps): ReactNode {

@@ -24,6 +24,11 @@ export function LeaveGuard({ store }: { store: EditorStore }): ReactNode {
   usePreventRemove(problem !== undefined, ({ data }) => setBlockedAction(data.action))
   if (!problem || !blockedAction) return null
 
+  function showInvalidStep(): void {
+    setBlockedAction(null)
+    if (step) store.applyCommand({ type: 'selectStep', stepId: step.id })
+  }
+
   return (
     <ConfirmSheet
       title={t('leave.title')}
@@ -34,7 +39,7 @@ export function LeaveGuard({ store }: { store: EditorStore }): ReactNode {
         onPress: () => navigation.dispatch(blockedAction)
       }}
       cancelLabel={t('common:discard.cancel')}
-      onClose={() => setBlockedAction(null)}
+      onClose={showInvalidStep}
     />
   )
 }

@@ -1,7 +1,4 @@
-import Camera01Icon from '@hugeicons/core-free-icons/Camera01Icon'
-import Note01Icon from '@hugeicons/core-free-icons/Note01Icon'
 import RulerIcon from '@hugeicons/core-free-icons/RulerIcon'
-import Video01Icon from '@hugeicons/core-free-icons/Video01Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
@@ -9,6 +6,7 @@ import { ScrollView, View } from 'react-native'
 import { Button } from '@/components/core/Button'
 import { Notice } from '@/components/core/Notice'
 import { Sheet } from '@/components/core/Sheet'
+import { EVIDENCE_ICONS } from '@/components/jobs/run/evidenceIcons'
 import { StepCardFrame } from '@/components/jobs/run/StepCardFrame'
 import { StepInstructions } from '@/components/jobs/run/StepInstructions'
 import type { EditorSheetProps, StepSectionProps } from '@/components/procedures/editor/editorProps'
@@ -18,8 +16,6 @@ import { formatReadingLimits } from '@/lib/jobs/run/formatReading'
 import { selectStepCount, useEditorState } from '@/lib/procedures/editor/editorStore'
 import { selectKeyframe } from '@/lib/spatial/selectKeyframe'
 import { getSelectedStep } from '@domain/procedures/editor/editorState'
-
-const EVIDENCE_ICONS = { photo: Camera01Icon, video: Video01Icon, note: Note01Icon }
 
 function StepPreview({ session: { store, map }, step }: StepSectionProps): ReactNode {
   const { t } = useTranslation(['editor', 'jobRun'])
@@ -43,7 +39,7 @@ function StepPreview({ session: { store, map }, step }: StepSectionProps): React
       {evidenceRequired !== 'none' && (
         <Notice
           icon={EVIDENCE_ICONS[evidenceRequired]}
-          title={t(`preview.evidence.${evidenceRequired}`)}
+          title={t(`jobRun:blocker.evidence.${evidenceRequired}`)}
         />
       )}
       {reading && (

@@ -7,6 +7,7 @@ import { createEditorStore } from '@/lib/procedures/editor/editorStore'
 import { Outbox } from '@/lib/sync/Outbox'
 import { UserStorage } from '@/lib/sync/UserStorage'
 import { createSyncStore } from '@/state/syncStore'
+import { createFakeKeyValueStorage } from '@dev/fakes/fakeKeyValueStorage'
 import { clients, USERS } from '@functions/__tests__/rules/rulesEnvironment'
 
 /**
@@ -17,9 +18,7 @@ export async function startDevice(storedItems = new Map()) {
   const faults = { isOffline: true, isDiskFull: false, afterCommit: async () => undefined }
   const storage = new UserStorage(
     {
-      getAllKeys: async () => [...storedItems.keys()],
-      getItem: async (key) => storedItems.get(key) ?? null,
-      multiRemove: async (keys) => keys.forEach((key) => storedItems.delete(key)),
+      ...createFakeKeyValueStorage(storedItems),
       async setItem(key, text) {
         if (faults.isDiskFull) throw new Error('The disk is full')
         storedItems.set(key, text)
