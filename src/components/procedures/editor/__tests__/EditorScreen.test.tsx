@@ -94,7 +94,7 @@ describe('the saved map, on a device without AR', () => {
 
     fireEvent(viewer, 'markerPress', 'step-2')
 
-    expect(screen.getByText('Step 2 of 2')).toBeVisible()
+    expect(screen.getByRole('button', { name: 'Step 2: Step 2' })).toBeSelected()
   })
 
   it('selects the next copied anchor after one is confirmed', async () => {
@@ -102,7 +102,7 @@ describe('the saved map, on a device without AR', () => {
 
     await pressButton('Confirm pin')
 
-    expect(screen.getByText('Step 3 of 3')).toBeVisible()
+    expect(screen.getByRole('button', { name: 'Step 3: Step 3' })).toBeSelected()
   })
 })
 
