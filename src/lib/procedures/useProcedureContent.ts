@@ -1,4 +1,3 @@
-import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import { useLocalDraft } from '@/lib/procedures/drafts/useDrafts'
 import { combineLoadables, type Loadable, mapLoadable } from '@/lib/query/loadable'
@@ -34,21 +33,22 @@ export function useProcedureVersion(
   })
 }
 
-/** The author's copy on this device if there is one, or else the server's. */
+/** This device's copy, unless there is none or the server has a later revision. */
 function useWorkingDraft(
-  { id, authorId }: ProcedureSummary,
+  { id, isUnsent }: ProcedureSummary,
   isEnabled: boolean
 ): Loadable<ProcedureDraft> {
   const localDraft = useLocalDraft(id)
-  const ownDraft = useCurrentUser().id === authorId ? localDraft?.draft : undefined
-  const readsServer = isEnabled && !ownDraft
-  const procedure = useLiveDocument<Procedure>('procedures', readsServer ? id : null)
+  const procedure = useLiveDocument<Procedure>('procedures', id)
+  const serverRevision = procedure.data?.draftRevision ?? 0
+  const isLocalDraftCurrent =
+    localDraft !== undefined && (isUnsent || localDraft.baseRevision >= serverRevision)
   const steps = useLiveQuery<StepDocument>(
     { collectionPath: `procedures/${id}/steps` },
-    { maxCount: STEP_MAX_COUNT, isEnabled: readsServer }
+    { maxCount: STEP_MAX_COUNT, isEnabled: isEnabled && !isLocalDraftCurrent }
   )
 
-  if (ownDraft) return { status: 'ready', data: ownDraft }
+  if (isLocalDraftCurrent) return { status: 'ready', data: localDraft.draft }
   return mapLoadable(combineLoadables(procedure, steps), (documents) =>
     createDraftFromDocuments(...documents)
   )
