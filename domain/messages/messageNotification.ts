@@ -10,7 +10,7 @@ export const PREVIEW_MAX_LENGTH = 140
 export function createPreviewText(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' '))
   const ellipsis = characters.length > PREVIEW_MAX_LENGTH ? '…' : ''
-  return characters.slice(0, PREVIEW_MAX_LENGTH).join('') + ellipsis
+  return characters.slice(0, PREVIEW_MAX_LENGTH).join('').trimEnd() + ellipsis
 }
 
 function getPushKind({ isForExperts, text }: Message): PushKind {

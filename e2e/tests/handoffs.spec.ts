@@ -127,6 +127,7 @@ test('push: a banner and a tap at launch open the thread, and sign-out removes t
   const jobId = await addStartedJob(organisation, pump)
   const page = await openApp(operator)
   const inbox = new InboxPage(page)
+  await expect(inbox.getText('Quarterly pump service').first()).toBeVisible()
   await expect.poll(countTokens).toBe(1)
 
   const message = { messageId: randomUUID(), jobId, text: 'The seal is here.' }

@@ -1,7 +1,7 @@
 import Message01Icon from '@hugeicons/core-free-icons/Message01Icon'
 import { millisecondsInMinute } from 'date-fns/constants'
 import { isSameDay } from 'date-fns/isSameDay'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, FlatList, ScrollView, View } from 'react-native'
 
@@ -9,6 +9,7 @@ import { Badge } from '@/components/core/Badge'
 import { EmptyState } from '@/components/core/EmptyState'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Text } from '@/components/core/Text'
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { describeLogEntry } from '@/lib/messages/describeLogEntry'
 import { formatDay } from '@/lib/messages/formatThreadTime'
 import { useThreadItems } from '@/lib/messages/useThreadItems'
@@ -53,10 +54,20 @@ function LoadedThread({
 }): ReactNode {
   const { t } = useTranslation()
   const { items, hasNextPage, loadNextPage } = thread
+  const { id: userId } = useCurrentUser()
+  const listRef = useRef<FlatList<ThreadItem>>(null)
   useVisibleThread(record.job.id)
+
+  const [newestItem] = items
+  const isOwnMessage = newestItem?.type === 'message' && newestItem.message.authorId === userId
+  const sentItemKey = isOwnMessage ? newestItem.key : null
+  useEffect(() => {
+    if (sentItemKey) listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [sentItemKey])
 
   return (
     <FlatList
+      ref={listRef}
       inverted
       data={items}
       renderItem={({ item, index }) => {

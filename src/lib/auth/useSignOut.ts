@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { showError } from '@/lib/feedback/toast'
-import { removePushToken } from '@/lib/push/removePushToken'
+import { useRemovePushToken } from '@/lib/push/useRemovePushToken'
 import { useServices } from '@/services/services'
 
 import { useUnsentCount } from './useUnsentCount'
@@ -14,11 +14,12 @@ interface SignOutAction {
 }
 
 export function useSignOut(): SignOutAction {
-  const services = useServices()
+  const { auth } = useServices()
+  const removePushToken = useRemovePushToken()
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      await removePushToken(services)
-      await services.auth.signOut()
+      await removePushToken()
+      await auth.signOut()
     },
     onError: showError
   })

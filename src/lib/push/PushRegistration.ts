@@ -34,6 +34,7 @@ export class PushRegistration {
   private readonly dependencies: PushRegistrationDependencies
   private readonly devices: RecordStore<PushDevice>
   private readonly queue = new SerialQueue()
+  private isDisabled = false
 
   constructor(dependencies: PushRegistrationDependencies) {
     this.dependencies = dependencies
@@ -49,6 +50,7 @@ export class PushRegistration {
     return this.queue.runTask(async () => {
       const storedDevice = await this.devices.read(DEVICE_RECORD_ID)
       if (storedDevice) await callFunction(registerPushTokenCallable, storedDevice)
+      if (this.isDisabled) return
       await this.replaceToken(
         await rejectAfterTimeout(pushReceiver.enablePush(userId), TOKEN_TIMEOUT_MS)
       )
@@ -64,6 +66,12 @@ export class PushRegistration {
       const storedDevice = await this.devices.read(DEVICE_RECORD_ID)
       if (storedDevice) await this.unregisterToken(storedDevice)
     })
+  }
+
+  /** Also keeps a running registration from enabling the pushes of `userId` again. */
+  disableDevice(userId: string): Promise<void> {
+    this.isDisabled = true
+    return this.dependencies.pushReceiver.disablePush(userId)
   }
 
   private async unregisterToken({ token }: PushDevice): Promise<void> {

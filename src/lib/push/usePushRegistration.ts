@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { useEffect, useState } from 'react'
+import { createContext, useEffect, useState } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
@@ -11,13 +11,15 @@ import { PushRegistration } from './PushRegistration'
 import { useIsForeground } from './useIsForeground'
 import { usePushPermission } from './usePushPermission'
 
+export const PushRegistrationContext = createContext<PushRegistration | null>(null)
+
 function isActiveUser(userId: string): boolean {
   const { session } = useSessionStore.getState()
   return session.status === 'active' && session.user.id === userId
 }
 
 /** A failed registration is retried on reconnection and on each return to the foreground. */
-export function usePushRegistration(): void {
+export function usePushRegistration(): PushRegistration {
   const { pushReceiver } = useServices()
   const { callFunction } = useSyncEngine()
   const { id: userId } = useCurrentUser()
@@ -45,8 +47,10 @@ export function usePushRegistration(): void {
   // Android also unmounts the app when it destroys the activity; the user is then still signed in.
   useEffect(
     () => () => {
-      if (!isActiveUser(userId)) pushReceiver.disablePush(userId).catch(console.warn)
+      if (!isActiveUser(userId)) registration.disableDevice(userId).catch(console.warn)
     },
-    [pushReceiver, userId]
+    [registration, userId]
   )
+
+  return registration
 }

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, render } from '@testing-library/react-native'
+import { act, renderHook } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
 import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
 import { visibleThreadStore } from '@/lib/messages/useVisibleThread'
-import { removePushToken } from '@/lib/push/removePushToken'
+import { useRemovePushToken } from '@/lib/push/useRemovePushToken'
 import { listenToDocument } from '@/lib/query/listeners'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { NotificationsProvider } from '@/providers/NotificationsProvider'
@@ -22,12 +22,13 @@ jest.useFakeTimers()
 
 const DATA = { kind: 'message_posted', screen: 'inbox', jobId: 'job-1', recipientId: 'ana' }
 
-let userIdsByToken, pushReceiver
+let responseDelay, userIdsByToken, pushReceiver
 
 beforeEach(async () => {
   jest.clearAllMocks()
   await AsyncStorage.clear()
   visibleThreadStore.setState({ jobId: null })
+  responseDelay = null
   userIdsByToken = {}
   pushReceiver = {
     getPermissionStatus: async () => 'granted',
@@ -44,6 +45,7 @@ function flushTasks() {
 
 async function signIn(userId) {
   async function callFunction({ name }, { token }) {
+    await responseDelay
     if (name === 'registerPushToken') userIdsByToken[token] = userId
     else if (userIdsByToken[token] === userId) delete userIdsByToken[token]
   }
@@ -52,23 +54,26 @@ async function signIn(userId) {
   const services = { pushReceiver, callFunction }
   useSessionStore.setState({ session: { status: 'active', user } })
   useConnectionStore.setState({ hasNetwork: true })
-  const { unmount } = render(
-    <ServicesContext value={services}>
-      <CurrentUserContext value={user}>
-        <SyncEngineContext value={{ callFunction }}>
-          <NotificationsProvider />
-        </SyncEngineContext>
-      </CurrentUserContext>
-    </ServicesContext>,
-    { wrapper: QueryProvider }
-  )
+  const { result, unmount } = renderHook(useRemovePushToken, {
+    wrapper: ({ children }) => (
+      <QueryProvider>
+        <ServicesContext value={services}>
+          <CurrentUserContext value={user}>
+            <SyncEngineContext value={{ callFunction }}>
+              <NotificationsProvider>{children}</NotificationsProvider>
+            </SyncEngineContext>
+          </CurrentUserContext>
+        </ServicesContext>
+      </QueryProvider>
+    )
+  })
   // The first flush reads the permission, and the second registers the device.
   await flushTasks()
   await flushTasks()
 
   async function signOut({ hasNetwork }) {
     act(() => useConnectionStore.setState({ hasNetwork }))
-    await removePushToken(services)
+    await result.current()
     useSessionStore.setState({ session: { status: 'signedOut' } })
     unmount()
   }
@@ -122,6 +127,19 @@ describe('the push token', () => {
     await signIn('ben')
 
     expect(ownerIdWhenEnabled).toBe('ben')
+  })
+
+  it('is not enabled by a registration that completes after sign-out', async () => {
+    const firstLaunch = await signIn('ana')
+    firstLaunch.unmount()
+    pushReceiver.enablePush.mockClear()
+    responseDelay = new Promise((resolve) => setTimeout(resolve, 1000))
+    const { signOut } = await signIn('ana')
+
+    await signOut({ hasNetwork: false })
+    await jest.advanceTimersByTimeAsync(1000)
+
+    expect(pushReceiver.enablePush).not.toHaveBeenCalled()
   })
 
   it('stays enabled when the app unmounts while signed in', async () => {
