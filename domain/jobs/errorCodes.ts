@@ -38,4 +38,6 @@ export type JobErrorCode = `jobs.${
   | ReadingError
   | 'procedure_not_published'
   | 'procedure_archived'
+  | 'export_too_large'
+  | 'report_too_large'
   | 'holder_not_eligible'}`

@@ -42,8 +42,9 @@ export const expoDocumentExporter: DocumentExporter = {
     }
   },
 
-  async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync(createPrintOptions(html))
+  async sharePdf({ html, fileName, marginPt = 0 }) {
+    const margins = { top: marginPt, right: marginPt, bottom: marginPt, left: marginPt }
+    const { uri } = await printToFileAsync({ ...createPrintOptions(html), margins })
     await shareFile(fileName, PDF_TYPE, (file) => new File(uri).move(file))
   },
 

@@ -10,21 +10,26 @@ import { type Role, ROLES, type User } from '@domain/team/types'
 interface MemberPickerSheetProps extends PickerProps<User> {
   /** Members without one of these roles are listed but disabled. */
   roles?: readonly Role[]
+  includesDeactivated?: boolean
 }
 
-export function MemberPickerSheet({ roles = ROLES, ...props }: MemberPickerSheetProps): ReactNode {
+export function MemberPickerSheet({
+  roles = ROLES,
+  includesDeactivated = false,
+  ...props
+}: MemberPickerSheetProps): ReactNode {
   const { t } = useTranslation('team')
   return (
     <PickerSheet<User>
       query={{
         collectionPath: 'users',
-        filters: [['active', '==', true]],
+        filters: includesDeactivated ? [] : [['active', '==', true]],
         order: [['sortName', 'asc']]
       }}
       emptyMessage={t('picker.empty')}
       describeItem={(member) => ({
         title: member.displayName,
-        subtitle: formatRoles(member.roles),
+        subtitle: member.active ? formatRoles(member.roles) : t('member.deactivated'),
         leading: <Avatar name={member.displayName} />,
         disabled: !hasAnyRole(member, roles)
       })}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ComponentType, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -9,14 +9,19 @@ import { JobDetailScreen } from './JobDetailScreen'
 
 interface JobSplitViewProps {
   jobId: string | undefined
+  DetailScreen?: ComponentType<{ jobId: string }>
   /** The list. */
   children: ReactNode
 }
 
-export function JobSplitView({ jobId, children }: JobSplitViewProps): ReactNode {
+export function JobSplitView({
+  jobId,
+  DetailScreen = JobDetailScreen,
+  children
+}: JobSplitViewProps): ReactNode {
   const { t } = useTranslation('jobBoard')
   const detail = jobId ? (
-    <JobDetailScreen key={jobId} jobId={jobId} />
+    <DetailScreen key={jobId} jobId={jobId} />
   ) : (
     <View className="flex-1 items-center justify-center p-6">
       <Text color="foreground-muted">{t('detail.noSelection')}</Text>

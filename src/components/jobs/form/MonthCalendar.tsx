@@ -14,8 +14,9 @@ import { formatTimestamp } from '@/lib/time/formatTime'
 /** Dates are `YYYY-MM-DD`. */
 interface MonthCalendarProps {
   selectedDate: string | null
-  /** Earlier dates are disabled. */
   today: string
+  /** The dates on this side of `today` cannot be selected. Defaults to `past`. */
+  disabledDates?: 'past' | 'future'
   onSelect(date: string): void
 }
 
@@ -27,20 +28,22 @@ function DayButton({
   date,
   selectedDate,
   today,
+  disabledDates = 'past',
   onSelect
 }: MonthCalendarProps & { date: string }): ReactNode {
   const isSelected = date === selectedDate
+  const isDisabled = disabledDates === 'past' ? date < today : date > today
   return (
     <Pressable
       role="radio"
       aria-label={formatDateId(date, 'PPPP')}
       aria-checked={isSelected}
-      disabled={date < today}
+      disabled={isDisabled}
       onPress={() => onSelect(date)}
       className={mergeClasses(
         'mx-px h-12 items-center justify-center rounded-control border active:opacity-70',
         date === today ? 'border-primary' : 'border-transparent',
-        date < today && 'opacity-40',
+        isDisabled && 'opacity-40',
         isSelected && 'bg-primary'
       )}
     >

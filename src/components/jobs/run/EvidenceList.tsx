@@ -5,6 +5,7 @@ import { Icon } from '@/components/core/Icon'
 import { Text } from '@/components/core/Text'
 import { MediaButton } from '@/components/media/MediaButton'
 import type { RunStep } from '@/lib/jobs/run/runSteps'
+import type { Evidence } from '@domain/jobs/types'
 
 import { EVIDENCE_ICONS } from './evidenceIcons'
 
@@ -13,29 +14,44 @@ interface EvidenceListProps {
   thumbnailClassName: string
   /** Follows the thumbnails on their line. */
   action?: ReactNode
+  /** The caption is shown below a note, and in the viewer of a photo or video. */
+  getCaption?(evidence: Evidence): string
 }
 
 /** The rows of a step's notes and thumbnails, for a parent that sets the gap between them. */
-export function EvidenceList({ step, thumbnailClassName, action }: EvidenceListProps): ReactNode {
+export function EvidenceList({
+  step,
+  thumbnailClassName,
+  action,
+  getCaption
+}: EvidenceListProps): ReactNode {
   const notes = step.evidence.filter(({ kind }) => kind === 'note')
-  const fileKeys = step.evidence.flatMap(({ fileKey }) => fileKey ?? [])
+  const files = step.evidence.flatMap((item) =>
+    item.fileKey === null ? [] : { fileKey: item.fileKey, caption: getCaption?.(item) }
+  )
   return (
     <>
-      {notes.map(({ id, text }) => (
-        <View key={id} className="flex-row gap-2 rounded-control bg-surface-muted px-3 py-2.5">
+      {notes.map((note) => (
+        <View key={note.id} className="flex-row gap-2 rounded-control bg-surface-muted px-3 py-2.5">
           <Icon icon={EVIDENCE_ICONS.note} size={20} color="foreground-muted" />
-          <Text variant="secondary" className="flex-1">
-            {text}
-          </Text>
+          <View className="flex-1">
+            <Text variant="secondary">{note.text}</Text>
+            {getCaption && (
+              <Text variant="caption" color="foreground-muted">
+                {getCaption(note)}
+              </Text>
+            )}
+          </View>
         </View>
       ))}
-      {fileKeys.length > 0 || action ? (
+      {files.length > 0 || action ? (
         <View className="flex-row flex-wrap gap-2">
-          {fileKeys.map((fileKey) => (
+          {files.map(({ fileKey, caption }) => (
             <MediaButton
               key={fileKey}
               mediaKey={fileKey}
               title={step.title}
+              subtitle={caption}
               className={thumbnailClassName}
             />
           ))}
