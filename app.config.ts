@@ -80,7 +80,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: BRAND_COLOR
     },
-    permissions: ['android.permission.CAMERA', 'android.permission.RECORD_AUDIO'],
+    permissions: [
+      'android.permission.CAMERA',
+      // Without it, expo-sensors samples head motion only five times a second on Android 12+.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      'android.permission.RECORD_AUDIO'
+    ],
     // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
     blockedPermissions: [
       'android.permission.ACCESS_COARSE_LOCATION',

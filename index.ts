@@ -3,18 +3,22 @@ import '@/polyfills'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
+import { manufacturer } from 'expo-device'
 import { getReactNativePersistence } from 'firebase/auth'
 import { createElement } from 'react'
 
 import { readBackendConfig } from '@/adapters/appConfig'
+import { detectHeadset } from '@/adapters/detectHeadset'
 import { expoDocumentExporter } from '@/adapters/expoDocumentExporter'
 import { expoFileStore } from '@/adapters/expoFileStore'
 import { expoMediaCapture } from '@/adapters/expoMediaCapture'
+import { expoMotionSensor } from '@/adapters/expoMotionSensor'
 import { expoPermissionService } from '@/adapters/expoPermissionService'
 import { createExpoPushReceiver } from '@/adapters/expoPushReceiver'
 import { ExpoTagScanner } from '@/adapters/ExpoTagScanner'
 import { createFirebaseBackend } from '@/adapters/firebaseBackend'
 import { createHttpMediaStore } from '@/adapters/httpMediaStore'
+import { createExpoSpeechRecognizer } from '@/adapters/speech/expoSpeechRecognizer'
 import { uploadNativeFile } from '@/adapters/uploadNativeFile'
 import { viroArService } from '@/adapters/viro/viroArService'
 import { Root } from '@/Root'
@@ -28,10 +32,13 @@ const services: Services = {
   TagScanner: ExpoTagScanner,
   documentExporter: expoDocumentExporter,
   fileStore: expoFileStore,
+  headset: detectHeadset(manufacturer),
   mediaCapture: expoMediaCapture,
   mediaStore: createHttpMediaStore(backend.callFunction, uploadNativeFile),
+  motionSensor: expoMotionSensor,
   permissions: expoPermissionService,
-  pushReceiver: createExpoPushReceiver()
+  pushReceiver: createExpoPushReceiver(),
+  speechRecognizer: createExpoSpeechRecognizer()
 }
 
 registerRootComponent(() => createElement(Root, { services }))

@@ -13,9 +13,11 @@ import { DEV_BACKEND_CONFIG } from './environment'
 import { fakeDocumentExporter } from './fakes/fakeDocumentExporter'
 import { fakeFileStore } from './fakes/fakeFileStore'
 import { fakeMediaCapture } from './fakes/fakeMediaCapture'
+import { fakeMotionSensor } from './fakes/fakeMotionSensor'
 import { installFakeNetwork } from './fakes/fakeNetwork'
 import { fakePermissionService } from './fakes/fakePermissionService'
 import { fakePushReceiver } from './fakes/fakePushReceiver'
+import { createFakeHeadset, fakeSpeechRecognizer } from './fakes/fakeSpeech'
 import { FakeTagScanner } from './fakes/FakeTagScanner'
 import { uploadBrowserFile } from './fakes/uploadBrowserFile'
 import { DevMenu } from './menu/DevMenu'
@@ -31,10 +33,13 @@ const services: Services = {
   TagScanner: FakeTagScanner,
   documentExporter: fakeDocumentExporter,
   fileStore: fakeFileStore,
+  headset: createFakeHeadset(),
   mediaCapture: fakeMediaCapture,
   mediaStore: createHttpMediaStore(backend.callFunction, uploadBrowserFile),
+  motionSensor: fakeMotionSensor,
   permissions: fakePermissionService,
-  pushReceiver: fakePushReceiver
+  pushReceiver: fakePushReceiver,
+  speechRecognizer: fakeSpeechRecognizer
 }
 
 registerRootComponent(() => (

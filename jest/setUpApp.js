@@ -10,5 +10,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 )
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: () => ({ play: jest.fn(), release: jest.fn() })
+}))
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
-jest.mock('expo-video', () => ({ useVideoPlayer: () => ({}), VideoView: 'VideoView' }))
+jest.mock('expo-video', () => ({
+  useVideoPlayer: () => ({ addListener: () => ({ remove: jest.fn() }) }),
+  VideoView: 'VideoView'
+}))

@@ -10,6 +10,7 @@ import { PANEL_STYLE } from './menuControls'
 import { NetworkSection } from './NetworkSection'
 import { PumpRoomSection } from './PumpRoomSection'
 import { PushSection } from './PushSection'
+import { VoiceSection } from './VoiceSection'
 
 const LAYER_STYLE: CSSProperties = { position: 'fixed', zIndex: 1000, border: 0, padding: 0 }
 
@@ -64,6 +65,7 @@ export function DevMenu({ services }: { services: Services }): ReactNode {
         <LoginSection auth={services.auth} onSignedIn={closeMenu} />
         <NetworkSection />
         <DeviceSection />
+        <VoiceSection />
         <PushSection backend={services} />
         <PumpRoomSection />
       </div>

@@ -8,6 +8,7 @@ export interface DevFlags {
   isOffline: boolean
   isCameraDenied: boolean
   isMicrophoneDenied: boolean
+  isRecognizerMissing: boolean
   isDiskFull: boolean
   isTagHidden: boolean
   isArUnsupported: boolean
@@ -17,6 +18,7 @@ export interface DevFlags {
 
 export interface DevSettings extends DevFlags {
   requestDelayMs: number
+  headsetModel: 'realwear' | 'vuzix' | null
   /** Makes the pump room's world origins and sensor noise repeatable. */
   noiseSeed: string | null
 }
@@ -25,12 +27,14 @@ const DEFAULT_SETTINGS: DevSettings = {
   isOffline: false,
   isCameraDenied: false,
   isMicrophoneDenied: false,
+  isRecognizerMissing: false,
   isDiskFull: false,
   isTagHidden: false,
   isArUnsupported: false,
   isTrackingPoor: false,
   isMenuHidden: false,
   requestDelayMs: 0,
+  headsetModel: null,
   noiseSeed: null
 }
 

@@ -3,7 +3,8 @@ import { type Language, LANGUAGES } from '@domain/team/types'
 import { ENGLISH_VOCABULARY } from '@domain/voice/vocabularies/english'
 import { SPANISH_VOCABULARY } from '@domain/voice/vocabularies/spanish'
 
-import { SIMPLE_COMMAND_TYPES, type Vocabulary, type VoiceCommand } from './types'
+import { capitalizeText } from './capitalizeText'
+import { type CommandCall, SIMPLE_COMMAND_TYPES, type Vocabulary, type VoiceCommand } from './types'
 
 const VOCABULARIES: Record<Language, Vocabulary> = {
   en: ENGLISH_VOCABULARY,
@@ -30,21 +31,34 @@ export function getVocabulary(language: string): Vocabulary {
   return VOCABULARIES[resolveVoiceLanguage(language)]
 }
 
-/** Lists the phrases that give `command`. The first is the one to show on its control. */
-export function listVoicePhrases(command: VoiceCommand, language: string): string[] {
-  const { phrases } = getVocabulary(language)
+export function toCommandCall(command: VoiceCommand): CommandCall {
   switch (command.type) {
     case 'goToStep':
-      return phrases.goToStep.map((phrase) => `${phrase} ${command.order}`)
+      return { name: command.type, argument: command.order }
     case 'selectItem':
-      return phrases.selectItem.map((phrase) => `${phrase} ${command.itemNumber}`)
+      return { name: command.type, argument: command.itemNumber }
     case 'setWarning':
-      return phrases[`setWarning.${command.warning}`]
+      return { name: `setWarning.${command.warning}` }
     case 'setEvidence':
-      return phrases[`setEvidence.${command.evidenceRequired}`]
+      return { name: `setEvidence.${command.evidenceRequired}` }
     default:
-      return phrases[command.type]
+      return { name: command.type }
   }
+}
+
+function appendArgument(phrase: string, argument: number | undefined): string {
+  return argument === undefined ? phrase : `${phrase} ${argument}`
+}
+
+/** Lists the phrases that give `command`. */
+export function listVoicePhrases(command: VoiceCommand, language: string): string[] {
+  const { name, argument } = toCommandCall(command)
+  return getVocabulary(language).phrases[name].map((phrase) => appendArgument(phrase, argument))
+}
+
+/** The label of a command's control, which is also a phrase that gives the command. */
+export function getCommandLabel({ name, argument }: CommandCall, language: string): string {
+  return capitalizeText(appendArgument(getVocabulary(language).phrases[name][0], argument))
 }
 
 /** Lists the recogniser's `contextualStrings`: one per command, as iOS advises at most 100. */

@@ -39,7 +39,25 @@ export const SIMPLE_COMMAND_TYPES = [
   'signOff',
   'reportProblem',
   'getExpert',
-  'endCall'
+  'endCall',
+  'confirmAnchor',
+  'showCamera',
+  'showSavedMap',
+  'startWork',
+  'showBriefing',
+  'showMedia',
+  'reopenStep',
+  'workAnyway',
+  'showMyJobs',
+  'showJobBoard',
+  'showMyProcedures',
+  'search',
+  'clearSearch',
+  'finishDictation',
+  'retry',
+  'close',
+  'startListening',
+  'openSettings'
 ] as const
 type SimpleCommandType = (typeof SIMPLE_COMMAND_TYPES)[number]
 
@@ -51,20 +69,30 @@ export type VoiceCommand =
   | { type: 'setWarning'; warning: WarningLevel }
   | { type: 'setEvidence'; evidenceRequired: EvidenceRequirement }
 
-export type PhraseKey =
+export type CommandName =
   | SimpleCommandType
   | 'goToStep'
   | 'selectItem'
   | `setWarning.${WarningLevel}`
   | `setEvidence.${EvidenceRequirement}`
 
+/** A command in the form that tables and controls use. */
+export interface CommandCall {
+  name: CommandName
+  /** The number that follows `goToStep` and `selectItem`. */
+  argument?: number
+}
+
 export interface Vocabulary {
   /** The first phrase is the label. A number follows those of `goToStep` and `selectItem`. */
-  phrases: Record<PhraseKey, [string, ...string[]]>
+  phrases: Record<CommandName, [string, ...string[]]>
   /** Maps a word that recognisers mishear to the word of a phrase. */
   phraseHomophones: ReadonlyMap<string, string>
   /** The values of number words and their homophones, without accents. */
   numberWords: ReadonlyMap<string, number>
   /** The word between the parts of a number, as in "one hundred and five". */
   numberConjunction: string
+  zeroWords: string[]
+  decimalWords: string[]
+  minusWords: string[]
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react'
 
 import { OverlayHost } from '@/components/core/Overlay'
 import { ToastHost } from '@/components/core/ToastHost'
+import { useHudToastAppearance } from '@/components/handsFree/hud/useHudToastAppearance'
 import { useStackOptions } from '@/lib/navigation/useStackOptions'
 import { useAppFonts } from '@/lib/theme/useAppFonts'
 import { useSessionStore } from '@/state/sessionStore'
@@ -14,6 +15,7 @@ void SplashScreen.preventAutoHideAsync()
 export default function RootLayout(): ReactNode {
   const status = useSessionStore(({ session }) => session.status)
   const stackOptions = useStackOptions()
+  const toastAppearance = useHudToastAppearance()
   const isReady = useAppFonts() && status !== 'restoring'
 
   useEffect(() => {
@@ -39,7 +41,7 @@ export default function RootLayout(): ReactNode {
           </Stack.Protected>
         </Stack>
       </OverlayHost>
-      <ToastHost />
+      <ToastHost appearance={toastAppearance} />
     </>
   )
 }

@@ -4,10 +4,13 @@ import type { ArService } from './arCamera'
 import type { Backend } from './backend'
 import type { DocumentExporter } from './documentExporter'
 import type { FileStore } from './fileStore'
+import type { Headset } from './headset'
 import type { MediaCapture } from './mediaCapture'
 import type { MediaStore } from './mediaStore'
+import type { MotionSensor } from './motionSensor'
 import type { PermissionService } from './permissionService'
 import type { PushReceiver } from './pushReceiver'
+import type { SpeechRecognizer } from './speechRecognizer'
 import type { TagScanner } from './tagScanner'
 
 /** The hardware and outside systems that an entry point passes to the app. */
@@ -16,10 +19,14 @@ export interface Services extends Backend {
   TagScanner: TagScanner
   documentExporter: DocumentExporter
   fileStore: FileStore
+  /** Null on a phone or a tablet. */
+  headset: Headset | null
   mediaCapture: MediaCapture
   mediaStore: MediaStore
+  motionSensor: MotionSensor
   permissions: PermissionService
   pushReceiver: PushReceiver
+  speechRecognizer: SpeechRecognizer
 }
 
 export const ServicesContext = createContext<Services | null>(null)

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, View, type ViewProps } from 'react-native'
 import FlashMessage, { hideMessage, type MessageOptions } from 'react-native-flash-message'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -7,7 +7,7 @@ import type { Tone } from '@/lib/theme/tokens'
 
 import { Notice } from './Notice'
 
-const MESSAGE_TONES: Record<string, Tone> = {
+export const MESSAGE_TONES: Record<string, Tone> = {
   success: 'success',
   warning: 'caution',
   danger: 'danger'
@@ -31,15 +31,22 @@ function ToastMessage({ message }: { message: MessageOptions }): ReactNode {
   )
 }
 
-/** Shows toasts below the header, so that they never cover its controls. */
-export function ToastHost(): ReactNode {
+export interface ToastAppearance {
+  /** Positions the toast in the window. */
+  style: ViewProps['style']
+  MessageComponent: typeof ToastMessage
+}
+
+/** By default, shows toasts below the header, so that they never cover its controls. */
+export function ToastHost({ appearance }: { appearance?: ToastAppearance }): ReactNode {
   const insets = useSafeAreaInsets()
+  const style = appearance?.style ?? { top: insets.top + 68, left: 16, right: 16 }
   return (
-    <View className="absolute inset-x-4 items-center" style={{ top: insets.top + 68 }}>
-      <View className="w-full max-w-md">
+    <View className="absolute items-center" style={style}>
+      <View className={appearance ? 'w-full' : 'w-full max-w-md'}>
         <FlashMessage
           position="top"
-          MessageComponent={ToastMessage}
+          MessageComponent={appearance?.MessageComponent ?? ToastMessage}
           transitionConfig={(opacity) => ({ opacity })}
         />
       </View>

@@ -6,6 +6,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Avatar } from '@/components/core/Avatar'
 import { IconButton } from '@/components/core/IconButton'
 import { Text } from '@/components/core/Text'
+import { HandsFreeButton } from '@/components/handsFree/HandsFreeButton'
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { getDayPeriod } from '@/lib/home/getDayPeriod'
 import { useLayout } from '@/lib/layout/useLayout'
@@ -51,6 +52,7 @@ export function HomeHeader(): ReactNode {
           {t(`greeting.${dayPeriod}`)}
         </Text>
       </View>
+      {isTablet && <HandsFreeButton />}
       {isTablet && <ScanTagButton className="shrink" />}
       {hasInbox && <InboxButton />}
       <Pressable

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { Notice } from '@/components/core/Notice'
 import { OfflineBanner } from '@/components/core/OfflineBanner'
+import { HandsFreeButton } from '@/components/handsFree/HandsFreeButton'
 import { NotificationPrompt } from '@/components/push/NotificationPrompt'
 import { SyncStatusNotice } from '@/components/sync/SyncStatusNotice'
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
@@ -40,7 +41,12 @@ export function HomeScreen(): ReactNode {
         {canReadJobs && <NotificationPrompt />}
         <TileGrid />
       </ScrollView>
-      {!isTablet && <ScanTagButton size="large" className="mx-4 my-3" />}
+      {!isTablet && (
+        <View className="mx-4 my-3 flex-row items-center gap-2">
+          <ScanTagButton size="large" className="flex-1" />
+          <HandsFreeButton />
+        </View>
+      )}
     </SafeAreaView>
   )
 }

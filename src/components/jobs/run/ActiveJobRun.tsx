@@ -2,7 +2,10 @@ import { useKeepAwake } from 'expo-keep-awake'
 import type { ReactNode } from 'react'
 
 import { SplitView } from '@/components/core/SplitView'
+import { HudJobRun } from '@/components/handsFree/jobRun/HudJobRun'
 import { RunSheet } from '@/components/jobs/run/sheets/RunSheet'
+import { RunVoice } from '@/components/voice/RunVoice'
+import { useIsHudView } from '@/lib/handsFree/useIsHudView'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { type JobRun, useJobRun } from '@/lib/jobs/run/useJobRun'
 import type { RunEntry } from '@/lib/jobs/run/useRunNavigation'
@@ -23,13 +26,15 @@ function TouchView({ run }: { run: JobRun }): ReactNode {
 
 export function ActiveJobRun({ work, entry }: { work: JobWork; entry: RunEntry }): ReactNode {
   const run = useJobRun(work, entry)
+  const isHudView = useIsHudView(run.arSession)
   // Deactivation rejects on Android once the activity is gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
+  if (isHudView) return <HudJobRun run={run} />
   return (
-    <>
+    <RunVoice run={run}>
       <TouchView run={run} />
       <RunSheet run={run} />
-    </>
+    </RunVoice>
   )
 }

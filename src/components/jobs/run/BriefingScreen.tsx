@@ -10,6 +10,8 @@ import { Screen } from '@/components/core/Screen'
 import { JobHeading } from '@/components/jobs/JobHeading'
 import { JobSizeText } from '@/components/jobs/JobSizeText'
 import { JobDownloadStatus } from '@/components/sync/JobDownloadStatus'
+import { MicrophoneButton } from '@/components/voice/MicrophoneButton'
+import { VoicePill } from '@/components/voice/VoicePill'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 
 import { BriefingContent } from './BriefingContent'
@@ -21,7 +23,13 @@ export function BriefingScreen({ run }: { run: JobRun }): ReactNode {
   return (
     <Screen
       title={t('jobs:prerequisites.title')}
-      footer={<Button size="large" label={t('briefing.start')} onPress={run.dismissBriefing} />}
+      actions={<MicrophoneButton />}
+      footer={
+        <>
+          <VoicePill screenName="briefing" />
+          <Button size="large" label={t('briefing.start')} onPress={run.dismissBriefing} />
+        </>
+      }
     >
       <Card className="gap-3">
         <JobHeading job={job} />

@@ -11,6 +11,8 @@ import { EmptyState } from '@/components/core/EmptyState'
 import type { IllustrationProps } from '@/components/core/Illustration'
 import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
+import { HudInactiveJob, type InactiveNotice } from '@/components/handsFree/jobRun/HudInactiveJob'
+import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 import { listDoneDangerSteps } from '@domain/jobs/selectors'
@@ -29,7 +31,32 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
   const cause = job.status === 'cancelled' || job.status === 'open' ? job.status : 'reassigned'
   const names = job.assigneeIds.map((userId) => getParticipantName(job, userId)).join(', ')
   const dangerStep = cause === 'cancelled' ? listDoneDangerSteps(state).at(-1) : undefined
+  const isHandsFree = useIsHandsFree()
+  const title = t(`inactive.${cause}.title`)
+  const advice = t(`inactive.${cause}.message`, { names })
 
+  const notices: InactiveNotice[] = []
+  if (dangerStep) {
+    notices.push({
+      tone: 'danger',
+      icon: AlertDiamondIcon,
+      title: t('inactive.isolationTitle'),
+      message: t('inactive.isolationMessage', { order: dangerStep.order, title: dangerStep.title })
+    })
+  }
+  if (job.cancelReason) {
+    const name = getParticipantName(job, job.cancelledBy)
+    notices.push({
+      tone: 'info',
+      title: t('inactive.cancelReason', { name }),
+      message: job.cancelReason
+    })
+  }
+
+  if (isHandsFree) {
+    const message = { ...ILLUSTRATIONS[cause], title, advice }
+    return <HudInactiveJob heading={job.procedureTitle} message={message} notices={notices} />
+  }
   return (
     <Screen
       isNarrow
@@ -39,28 +66,10 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
         <Button size="large" label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
       }
     >
-      <EmptyState
-        {...ILLUSTRATIONS[cause]}
-        title={t(`inactive.${cause}.title`)}
-        message={t(`inactive.${cause}.message`, { names })}
-      />
-      {job.cancelReason ? (
-        <Notice
-          title={t('inactive.cancelReason', { name: getParticipantName(job, job.cancelledBy) })}
-          message={job.cancelReason}
-        />
-      ) : null}
-      {dangerStep && (
-        <Notice
-          tone="danger"
-          icon={AlertDiamondIcon}
-          title={t('inactive.isolationTitle')}
-          message={t('inactive.isolationMessage', {
-            order: dangerStep.order,
-            title: dangerStep.title
-          })}
-        />
-      )}
+      <EmptyState {...ILLUSTRATIONS[cause]} title={title} message={advice} />
+      {notices.map((notice) => (
+        <Notice key={notice.title} {...notice} />
+      ))}
       <NotAppliedNotice jobId={job.id} />
     </Screen>
   )

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
+import { HudMessageScreen } from '@/components/handsFree/HudMessageScreen'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 import { useStoredRunPosition } from '@/lib/jobs/run/useStoredRunPosition'
 import { combineLoadables } from '@/lib/query/loadable'
@@ -23,7 +25,9 @@ export function JobRunScreen({ jobId, stepId }: JobRunScreenProps): ReactNode {
   const { t } = useTranslation('jobRun')
   const { id: userId } = useCurrentUser()
   const loadable = combineLoadables(useJobWork(jobId), useStoredRunPosition())
+  const isHandsFree = useIsHandsFree()
   if (loadable.status !== 'ready') {
+    if (isHandsFree) return <HudMessageScreen heading={t('title')} loadable={loadable} />
     return (
       <Screen title={t('title')} isNarrow>
         <LoadableView loadable={loadable} />

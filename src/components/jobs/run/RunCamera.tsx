@@ -13,6 +13,8 @@ import { ArStatusPanel } from '@/components/spatial/ArStatusPanel'
 import { ArStatusPill } from '@/components/spatial/ArStatusPill'
 import { ArView } from '@/components/spatial/ArView'
 import { CameraLayout } from '@/components/spatial/CameraLayout'
+import { MicrophoneButton } from '@/components/voice/MicrophoneButton'
+import { VoicePill } from '@/components/voice/VoicePill'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { navigateBack } from '@/lib/navigation/navigateBack'
 
@@ -46,6 +48,7 @@ function CameraControls({ run, isPane }: RunCameraProps): ReactNode {
     <>
       <OfflineBanner />
       <UploadNotice ownerId={run.work.job.id} isFailureOnly />
+      <VoicePill screenName="run" />
       {run.arSession.isAligned ? <ArStepPanel run={run} /> : statusPanel}
     </>
   )
@@ -56,6 +59,12 @@ export function RunCamera({ run, isPane = false }: RunCameraProps): ReactNode {
   const { arSession } = run
   const closeButton = (
     <IconButton variant="overlay" icon={Cancel01Icon} label={t('close')} onPress={navigateBack} />
+  )
+  const actions = (
+    <View className="flex-row gap-2">
+      <MicrophoneButton variant="overlay" />
+      <RunMenu run={run} variant="overlay" />
+    </View>
   )
   return (
     <CameraLayout
@@ -70,7 +79,7 @@ export function RunCamera({ run, isPane = false }: RunCameraProps): ReactNode {
       }
       leading={isPane ? <View className="w-12" /> : closeButton}
       status={<ArStatusPill session={arSession} />}
-      trailing={isPane ? null : <RunMenu run={run} variant="overlay" />}
+      trailing={isPane ? null : actions}
     >
       <CameraControls run={run} isPane={isPane} />
     </CameraLayout>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/core/Screen'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import { ArUnavailableNotice } from '@/components/spatial/ArUnavailableNotice'
+import { MicrophoneButton } from '@/components/voice/MicrophoneButton'
+import { VoicePill } from '@/components/voice/VoicePill'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 
 import { RunMenu } from './RunMenu'
@@ -18,11 +20,17 @@ export function RunList({ run }: { run: JobRun }): ReactNode {
     <Screen
       title={job.procedureTitle}
       subtitle={t('equipment', { name: job.equipmentName, tagCode: job.tagCode })}
-      actions={<RunMenu run={run} />}
+      actions={
+        <>
+          <MicrophoneButton />
+          <RunMenu run={run} />
+        </>
+      }
       toolbar={run.isFallbackView && <ArUnavailableNotice session={run.arSession} />}
       isScrollable={false}
       footer={
         <>
+          <VoicePill screenName="run" />
           <UploadNotice ownerId={job.id} isFailureOnly />
           <StepBlockerNotice run={run} />
           <StepControls run={run} />

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ActionMenu } from '@/components/core/ActionMenu'
 import type { MenuAction } from '@/components/core/ActionSheet'
+import { createHandsFreeAction } from '@/components/handsFree/createHandsFreeAction'
 import { showError } from '@/lib/feedback/toast'
 import { hasBriefing } from '@/lib/jobs/run/runSteps'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
@@ -41,6 +42,7 @@ export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }):
       isHidden: view === 'ar' || run.isFallbackView,
       onPress: () => run.setView('ar')
     },
+    createHandsFreeAction(),
     {
       label: t('menu.realign'),
       description: t('menu.realignDescription'),

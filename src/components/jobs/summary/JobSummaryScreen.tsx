@@ -5,9 +5,12 @@ import { View } from 'react-native'
 import { Card } from '@/components/core/Card'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
+import { HudMessageScreen } from '@/components/handsFree/HudMessageScreen'
+import { HudJobSummary } from '@/components/handsFree/jobRun/HudJobSummary'
 import { JobHeading } from '@/components/jobs/JobHeading'
 import { NotAppliedNotice } from '@/components/jobs/run/NotAppliedNotice'
 import { UploadNotice } from '@/components/media/UploadNotice'
+import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
@@ -20,7 +23,9 @@ export function JobSummaryScreen({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation('jobRun')
   const { isTablet } = useLayout()
   const loadable = useJobWork(jobId)
+  const isHandsFree = useIsHandsFree()
   if (loadable.status !== 'ready') {
+    if (isHandsFree) return <HudMessageScreen heading={t('summary.title')} loadable={loadable} />
     return (
       <Screen title={t('summary.title')}>
         <LoadableView loadable={loadable} />
@@ -29,6 +34,8 @@ export function JobSummaryScreen({ jobId }: { jobId: string }): ReactNode {
   }
 
   const work = loadable.data
+  if (isHandsFree) return <HudJobSummary work={work} />
+
   const { job } = work
   const sideClassName = mergeClasses('gap-3', isTablet && 'ml-auto w-[44%]')
   return (

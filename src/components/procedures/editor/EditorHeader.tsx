@@ -7,6 +7,8 @@ import { Badge } from '@/components/core/Badge'
 import { Button } from '@/components/core/Button'
 import { IconButton } from '@/components/core/IconButton'
 import { Text } from '@/components/core/Text'
+import { createHandsFreeAction } from '@/components/handsFree/createHandsFreeAction'
+import { MicrophoneButton } from '@/components/voice/MicrophoneButton'
 import { useLayout } from '@/lib/layout/useLayout'
 import { navigateBack } from '@/lib/navigation/navigateBack'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
@@ -80,10 +82,12 @@ export function EditorHeader({ session, navigation }: EditorPaneProps): ReactNod
       {isTablet && (
         <>
           <UndoRedoButtons session={session} />
+          {isWide && <Button variant="secondary" {...createHandsFreeAction()} />}
           <Button variant="secondary" label={t('saveDraft')} onPress={session.saveDraft} />
           <PublishButton session={session} navigation={navigation} />
         </>
       )}
+      {!isTablet && <MicrophoneButton />}
       <EditorMenu session={session} navigation={navigation} />
     </View>
   )

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ActionMenu } from '@/components/core/ActionMenu'
 import type { MenuAction } from '@/components/core/ActionSheet'
+import { createHandsFreeAction } from '@/components/handsFree/createHandsFreeAction'
 import { useLayout } from '@/lib/layout/useLayout'
 import { selectHasSteps, useEditorState } from '@/lib/procedures/editor/editorStore'
 import { useIsOnline } from '@/state/connectionStore'
@@ -18,13 +19,14 @@ import type { EditorPaneProps } from './editorProps'
 
 export function EditorMenu({ session, navigation: { openSheet } }: EditorPaneProps): ReactNode {
   const { t } = useTranslation(['editor', 'procedures', 'jobs', 'common', 'errors'])
-  const { isTablet } = useLayout()
+  const { isTablet, isWide } = useLayout()
   const isOnline = useIsOnline()
   const title = useEditorState(session.store, ({ draft }) => draft.title)
   const hasSteps = useEditorState(session.store, selectHasSteps)
 
   const actions: MenuAction[] = [
     { label: t('saveDraft'), icon: FloppyDiskIcon, isHidden: isTablet, onPress: session.saveDraft },
+    { ...createHandsFreeAction(), isHidden: isWide },
     {
       label: t('preview.action'),
       icon: ViewIcon,

@@ -6,8 +6,12 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/core/EmptyState'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
+import { HudEditor } from '@/components/handsFree/HudEditor'
+import { HudMessageScreen } from '@/components/handsFree/HudMessageScreen'
 import { LeaveGuard } from '@/components/procedures/editor/sheets/LeaveGuard'
 import { useEquipment } from '@/lib/equipment/useEquipment'
+import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
+import { useIsHudView } from '@/lib/handsFree/useIsHudView'
 import { useEditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { type OpenDraft, useOpenDraft } from '@/lib/procedures/editor/useOpenDraft'
 import { combineLoadables } from '@/lib/query/loadable'
@@ -23,9 +27,10 @@ interface LoadedEditorProps {
 /** Owns the session, so that it outlives the view. */
 function LoadedEditor({ openDraft, equipment }: LoadedEditorProps): ReactNode {
   const session = useEditorSession(openDraft, equipment)
+  const isHudView = useIsHudView(session.arSession)
   return (
     <>
-      <TouchEditor session={session} />
+      {isHudView ? <HudEditor session={session} /> : <TouchEditor session={session} />}
       <LeaveGuard store={session.store} />
     </>
   )
@@ -35,10 +40,17 @@ export function EditorScreen({ procedureId }: { procedureId: string }): ReactNod
   const { t } = useTranslation(['editor', 'errors'])
   const openDraft = useOpenDraft(procedureId)
   const equipment = useEquipment(openDraft.data?.equipmentId)
+  const isHandsFree = useIsHandsFree()
   if (openDraft.data && equipment.data) {
     return <LoadedEditor openDraft={openDraft.data} equipment={equipment.data} />
   }
 
+  const loadable = combineLoadables(openDraft, equipment)
+  if (isHandsFree) {
+    const message =
+      openDraft.data === null ? { icon: SquareLock02Icon, title: t('notAuthor') } : null
+    return <HudMessageScreen heading={t('screenTitle')} loadable={loadable} message={message} />
+  }
   return (
     <Screen title={t('screenTitle')}>
       {openDraft.data === null ? (
@@ -53,7 +65,7 @@ export function EditorScreen({ procedureId }: { procedureId: string }): ReactNod
           }}
         />
       ) : (
-        <LoadableView loadable={combineLoadables(openDraft, equipment)} />
+        <LoadableView loadable={loadable} />
       )}
     </Screen>
   )

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { StepFormPane } from '@/components/procedures/editor/form/StepFormPane'
 import { StepListPane } from '@/components/procedures/editor/list/StepListPane'
 import { ScenePane } from '@/components/procedures/editor/scene/ScenePane'
+import { VoicePill } from '@/components/voice/VoicePill'
 import { EDITOR_PANES } from '@/lib/procedures/editor/useTouchNavigation'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
@@ -65,6 +66,7 @@ export function PhoneEditorLayout(props: EditorPaneProps): ReactNode {
           </View>
         )}
       </View>
+      <VoicePill screenName="editor" className="px-3 py-1.5" />
       <View className="flex-row items-center gap-2 border-t border-border bg-surface p-3">
         {pane === 'list' ? (
           <>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { EditorSheets } from '@/components/procedures/editor/sheets/EditorSheets'
+import { EditorVoice } from '@/components/voice/EditorVoice'
 import { useLayout } from '@/lib/layout/useLayout'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { useTouchNavigation } from '@/lib/procedures/editor/useTouchNavigation'
@@ -29,8 +30,10 @@ export function TouchEditor({ session }: { session: EditorSession }): ReactNode 
         className={mergeClasses('flex-1', isTablet ? 'bg-surface' : 'bg-background')}
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <EditorHeader {...paneProps} />
-        {isTablet ? <TabletEditorLayout {...paneProps} /> : <PhoneEditorLayout {...paneProps} />}
+        <EditorVoice {...paneProps}>
+          <EditorHeader {...paneProps} />
+          {isTablet ? <TabletEditorLayout {...paneProps} /> : <PhoneEditorLayout {...paneProps} />}
+        </EditorVoice>
         <View className="bg-surface" style={{ height: insets.bottom }} />
       </View>
       <EditorSheets {...paneProps} />

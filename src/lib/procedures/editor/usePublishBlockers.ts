@@ -16,10 +16,12 @@ interface PublishBlockers {
   pendingFileCount: number
 }
 
-/** What stops a valid draft from being published now. */
-export function usePublishBlockers(session: EditorSession): PublishBlockers {
+/** What stops a valid draft from being published now. The steps are read only while `isEnabled`. */
+export function usePublishBlockers(session: EditorSession, isEnabled = true): PublishBlockers {
   const isOnline = useIsOnline()
-  const mediaKeys = useEditorState(session.store, ({ draft }) => listProcedureMediaKeys(draft))
+  const mediaKeys = useEditorState(session.store, ({ draft }) =>
+    isEnabled ? listProcedureMediaKeys(draft) : []
+  )
   const uploads = useSyncState((state) =>
     state.uploads.filter(
       ({ ownerId, mediaKey }) => ownerId === session.equipment.id || mediaKeys.includes(mediaKey)

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
 import { showToast } from '@/lib/feedback/toast'
-import { hasUnpublishedChanges } from '@/lib/procedures/drafts/localDraft'
 import { useDraftRepository } from '@/lib/procedures/drafts/useDrafts'
 
+import { reportUnchangedDraft } from './reportUnchangedDraft'
 import type { EditorSession } from './useEditorSession'
 
 export const EDITOR_PANES = ['list', 'form', 'scene'] as const
@@ -65,14 +65,7 @@ export function useTouchNavigation({ store, procedure, dispatch }: EditorSession
   }
 
   function requestPublish(): void {
-    repository.saveInBackground()
-    const localDraft = repository.requireLocalDraft(store.getState().procedureId)
-    if (procedure && !hasUnpublishedChanges(localDraft, procedure)) {
-      return showToast({
-        type: 'info',
-        message: t('publish.unchanged', { version: procedure.version })
-      })
-    }
+    if (reportUnchangedDraft({ store, procedure }, repository)) return
     const [problem] = store.validateDraft()
     if (!problem) return openSheet('publish')
     showPane('list')

@@ -10,6 +10,7 @@ import { ArStatusPanel } from '@/components/spatial/ArStatusPanel'
 import { ArStatusPill } from '@/components/spatial/ArStatusPill'
 import { ArView } from '@/components/spatial/ArView'
 import { CameraLayout } from '@/components/spatial/CameraLayout'
+import { SceneVoiceBar } from '@/components/voice/SceneVoiceBar'
 import { showToast } from '@/lib/feedback/toast'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
@@ -50,6 +51,7 @@ export function CameraScene({ session }: { session: EditorSession }): ReactNode 
         <StatusPill label={t('scene.aimToPlace', { order })} className="self-center" />
       )}
       {arSession.isAligned && <ConfirmAnchorButton session={session} />}
+      <SceneVoiceBar />
       {arSession.isAligned && (
         <AnchorControls session={session} getViewPose={() => arSession.getCameraView()?.pose}>
           <Button

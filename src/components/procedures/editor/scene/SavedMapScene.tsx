@@ -9,6 +9,7 @@ import { CameraLayout } from '@/components/spatial/CameraLayout'
 import { EquipmentViewer, type ViewerMode } from '@/components/spatial/EquipmentViewer'
 import { MapLoadableView } from '@/components/spatial/MapLoadableView'
 import { useUnavailableContent } from '@/components/spatial/useUnavailableContent'
+import { SceneVoiceBar } from '@/components/voice/SceneVoiceBar'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { useSelectedAnchor } from '@/lib/procedures/editor/useSelectedAnchor'
@@ -82,6 +83,9 @@ export function SavedMapScene({ session }: { session: EditorSession }): ReactNod
           </AnchorControls>
         </ThemeScope>
       )}
+      <ThemeScope scheme="dark" className="bg-background">
+        <SceneVoiceBar className="px-3 pb-3" />
+      </ThemeScope>
     </>
   )
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
 import { EmptyState } from '@/components/core/EmptyState'
+import { SceneVoiceBar } from '@/components/voice/SceneVoiceBar'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { ThemeScope } from '@/providers/ThemeScope'
 
@@ -29,6 +30,7 @@ export function ScenePane({ session }: { session: EditorSession }): ReactNode {
             }}
           />
         </ScrollView>
+        <SceneVoiceBar className="p-3" />
       </ThemeScope>
     )
   }

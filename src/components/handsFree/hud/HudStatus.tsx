@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Icon } from '@/components/core/Icon'
+import { describeVoiceStatus } from '@/components/voice/describeVoiceStatus'
+import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
+import { useVoice } from '@/lib/voice/voiceContext'
+import { useIsOnline } from '@/state/connectionStore'
+
+import { HudPanel } from './HudPanel'
+import { HudText } from './HudText'
+
+/** What was heard, or else the state of the microphone and of the connection. */
+export function HudStatus(): ReactNode {
+  const { t } = useTranslation()
+  const { fontSize, gap } = useHudMetrics()
+  const voice = useVoice()
+  const isOnline = useIsOnline()
+  const { icon, color, label } = describeVoiceStatus(voice)
+  return (
+    <View className="max-w-full flex-row" style={{ gap }}>
+      {!isOnline && !voice.heard && (
+        <HudPanel tone="caution" className="rounded-full">
+          <HudText text={t('offline.title')} variant="strong" color="caution" />
+        </HudPanel>
+      )}
+      <HudPanel role="status" className="shrink flex-row items-center rounded-full" style={{ gap }}>
+        <Icon icon={icon} size={fontSize + 2} color={color} />
+        <HudText text={label} numberOfLines={1} className="shrink" />
+      </HudPanel>
+    </View>
+  )
+}

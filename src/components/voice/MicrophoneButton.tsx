@@ -1,0 +1,25 @@
+import Mic02Icon from '@hugeicons/core-free-icons/Mic02Icon'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { IconButton } from '@/components/core/IconButton'
+import { useVoice } from '@/lib/voice/voiceContext'
+
+/** Absent where the system's own engine listens. */
+export function MicrophoneButton({ variant }: { variant?: 'overlay' }): ReactNode {
+  const { t } = useTranslation('voice')
+  const { status, pressCommand } = useVoice()
+  if (status === 'system') return null
+
+  const isOn = status !== 'off'
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isOn}
+      variant={isOn ? 'primary' : variant}
+      icon={Mic02Icon}
+      label={t('microphone')}
+      onPress={() => pressCommand({ name: isOn ? 'stopListening' : 'startListening' })}
+    />
+  )
+}

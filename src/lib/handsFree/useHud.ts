@@ -1,0 +1,87 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { listCommandCalls } from '@/lib/voice/commandGroups'
+import { useSystemVoice } from '@/lib/voice/useSystemVoice'
+import { useVoiceControl, type VoiceControl } from '@/lib/voice/useVoiceControl'
+import type { CommandTable, VoicePrompt, VoiceScope } from '@/lib/voice/voiceScope'
+import { useServices } from '@/services/services'
+import type { CommandName } from '@domain/voice/types'
+
+import { returnToHandsFreeStart, setHandsFree, useHandsFreeStore } from './handsFreeMode'
+import type { HudContent, HudTextContent } from './hudContent'
+import { type HudPager, useHudPager } from './useHudPager'
+
+export interface Hud {
+  voice: VoiceControl
+  pager: HudPager
+  /** The screen's own content, or the prompt or help that replaces it. */
+  content: HudContent
+  isHelpShown: boolean
+}
+
+function createPromptContent(prompt: VoicePrompt, dictatedText: string): HudTextContent {
+  const header = { key: `${prompt.type}/${prompt.title}`, heading: prompt.title }
+  if (prompt.type === 'question') {
+    const tone = prompt.isDanger ? 'danger' : undefined
+    return { ...header, type: 'page', tone, paragraphs: prompt.paragraphs }
+  }
+  return {
+    ...header,
+    type: 'card',
+    tone: 'info',
+    isLive: true,
+    paragraphs: [dictatedText ? { text: dictatedText, variant: 'strong' } : { text: prompt.hint }]
+  }
+}
+
+function createListeningCommands(isListening: boolean): CommandTable {
+  const toggle = { run: () => useHandsFreeStore.setState({ isListening: !isListening }) }
+  return isListening ? { stopListening: toggle } : { startListening: toggle }
+}
+
+/** Adds help, paging and the ways out to `scope`, and listens for its commands. */
+export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
+  const { t } = useTranslation('voice')
+  const { permissions } = useServices()
+  const systemVoice = useSystemVoice()
+  const isListening = useHandsFreeStore((state) => state.isListening)
+  const [isHelpOpen, setIsHelpOpen] = useState(false)
+  const { prompt } = scope
+  const isHelpShown = isHelpOpen && !prompt
+  const listeningCommands = systemVoice ? {} : createListeningCommands(isListening)
+
+  function getContent(dictatedText: string): HudContent {
+    if (prompt) return createPromptContent(prompt, dictatedText)
+    if (!isHelpShown) return screenContent
+    const calls = listCommandCalls({ ...scope.commands, ...listeningCommands, exit: undefined })
+    return { type: 'help', key: 'help', heading: t('help.title'), calls }
+  }
+
+  const pager = useHudPager(getContent(''))
+
+  function closeHelpUnlessPaging(name: CommandName): void {
+    if (name !== 'nextPage' && name !== 'previousPage') setIsHelpOpen(false)
+  }
+
+  const commands: CommandTable = {
+    goBack: { run: returnToHandsFreeStart },
+    exit: { run: () => setHandsFree(false) },
+    showHelp: { run: () => setIsHelpOpen(true) },
+    ...scope.commands,
+    ...(isHelpShown && { close: { run: () => setIsHelpOpen(false) } })
+  }
+  const voice = useVoiceControl(
+    { ...scope, commands },
+    {
+      isOn: isListening,
+      viewCommands: {
+        ...(prompt?.type !== 'dictation' && pager.commands),
+        ...listeningCommands,
+        ...(!systemVoice && { openSettings: { run: () => permissions.openSettings() } })
+      },
+      onCommand: closeHelpUnlessPaging
+    }
+  )
+  return { voice, pager, content: getContent(voice.dictatedText), isHelpShown }
+}

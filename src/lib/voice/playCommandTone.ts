@@ -1,0 +1,15 @@
+import { createAudioPlayer } from 'expo-audio'
+
+import acceptedTone from '@/assets/sounds/accepted.wav'
+import refusedTone from '@/assets/sounds/refused.wav'
+
+const PLAYER_LIFETIME_MS = 3000
+
+/** Rises for an accepted command, or else falls. It outlives a screen that the command closes. */
+export function playCommandTone(isAccepted: boolean): void {
+  // By default iOS deactivates the audio session after playback, which ends speech recognition.
+  const options = { keepAudioSessionActive: true }
+  const player = createAudioPlayer(isAccepted ? acceptedTone : refusedTone, options)
+  player.play()
+  setTimeout(() => player.release(), PLAYER_LIFETIME_MS)
+}

@@ -1,0 +1,70 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+
+import { showError } from '@/lib/feedback/toast'
+import { runAction } from '@/lib/procedures/editor/runAction'
+import { capitalizeText } from '@domain/voice/capitalizeText'
+
+import { playCommandTone } from './playCommandTone'
+import { useSystemVoice } from './useSystemVoice'
+import type { DictationPrompt } from './voiceScope'
+
+/** The silence after an utterance that ends a dictation. A shorter one only separates sentences. */
+export const DICTATION_TIMEOUT_MS = 2000
+
+const EMPTY_TRANSCRIPT = { finalText: '', interimText: '' }
+
+export interface Dictation {
+  text: string
+  addTranscript(text: string, isFinal: boolean): void
+  /** Submits the text, or cancels if there is none. Resolves to whether the prompt has ended. */
+  finishDictation(options: { isInterimIncluded: boolean }): Promise<boolean>
+}
+
+function joinText(start: string, end: string): string {
+  return capitalizeText(`${start} ${end}`.trim())
+}
+
+/** Collects speech for `prompt`. Text that the prompt refuses stays on screen. */
+export function useDictation(prompt: DictationPrompt | null): Dictation {
+  const systemVoice = useSystemVoice()
+  const [transcript, setTranscript] = useState(EMPTY_TRANSCRIPT)
+  const text = joinText(transcript.finalText, transcript.interimText)
+  const isOpen = prompt !== null
+  if (!isOpen && text !== '') setTranscript(EMPTY_TRANSCRIPT)
+
+  async function submitText(finalText: string): Promise<boolean> {
+    if (finalText === '') return runAction(() => prompt?.cancel())
+    setTranscript({ finalText, interimText: '' })
+    const isAccepted = await runAction(() => prompt?.submit(finalText))
+    playCommandTone(isAccepted)
+    return isAccepted
+  }
+
+  const submitFromEffect = useEffectEvent(submitText)
+
+  useEffect(() => {
+    if (text === '' || systemVoice) return
+    const timer = setTimeout(() => void submitFromEffect(text), DICTATION_TIMEOUT_MS)
+    return () => clearTimeout(timer)
+  }, [text, transcript.finalText, systemVoice])
+
+  useEffect(() => {
+    if (!isOpen || !systemVoice) return
+    void systemVoice
+      .dictateText()
+      .catch(showError)
+      .then((dictatedText) => submitFromEffect(joinText('', dictatedText ?? '')))
+  }, [isOpen, systemVoice])
+
+  return {
+    text,
+    addTranscript: (addedText, isFinal) =>
+      setTranscript(({ finalText }) =>
+        isFinal
+          ? { finalText: joinText(finalText, addedText), interimText: '' }
+          : { finalText, interimText: addedText }
+      ),
+    finishDictation: ({ isInterimIncluded }) =>
+      submitText(isInterimIncluded ? text : transcript.finalText)
+  }
+}
