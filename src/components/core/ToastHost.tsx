@@ -47,7 +47,8 @@ export function ToastHost({ appearance }: { appearance?: ToastAppearance }): Rea
         <FlashMessage
           position="top"
           MessageComponent={appearance?.MessageComponent ?? ToastMessage}
-          transitionConfig={(opacity) => ({ opacity })}
+          // The end of the hide animation would also remove a toast that was shown during it.
+          animated={false}
         />
       </View>
     </View>
