@@ -57,7 +57,7 @@ test('procedures: list and detail', async ({
   await procedures.getRow('Duplicate').click()
   await captureScreen(page, 'procedure-duplicate')
   await procedures.getButton('Close').click()
-  await procedures.getButton('Show version 2').click()
+  await procedures.getButton('Show latest').click()
 
   await procedures.chooseMenuAction('Transfer authorship')
   await procedures.chooseOption(admin.displayName)

@@ -35,7 +35,7 @@ export function CatalogCard({
     >
       <Thumbnail mediaKey={coverMediaKey} className="h-[72px] w-[72px]" />
       <View className="flex-1 gap-0.5">
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {title}
         </Text>
         {children}

@@ -11,6 +11,7 @@ import { Screen } from '@/components/core/Screen'
 import { SearchField } from '@/components/core/SearchField'
 import { SplitView } from '@/components/core/SplitView'
 import { EquipmentDetailScreen } from '@/components/equipment/detail/EquipmentDetailScreen'
+import { DetailPlaceholder } from '@/components/equipment/DetailPlaceholder'
 import { EquipmentFormSheet } from '@/components/equipment/forms/EquipmentFormSheet'
 import { SiteFormSheet } from '@/components/equipment/forms/SiteFormSheet'
 import { NoMatchesState } from '@/components/equipment/NoMatchesState'
@@ -125,7 +126,11 @@ export function EquipmentListScreen(): ReactNode {
       <SplitView
         list={listScreen}
         detail={
-          selectedId ? <EquipmentDetailScreen key={selectedId} equipmentId={selectedId} /> : null
+          selectedId ? (
+            <EquipmentDetailScreen key={selectedId} equipmentId={selectedId} />
+          ) : (
+            <DetailPlaceholder message={t('list.noSelection')} />
+          )
         }
       />
       {sheetName === 'addSite' && <SiteFormSheet onSaved={setSiteId} onClose={closeSheet} />}

@@ -24,7 +24,7 @@ type Section = (typeof SECTIONS)[number]
 
 /** In a shorter window the map scrolls with the steps, to leave them room. */
 const STICKY_MAP_MIN_WINDOW_HEIGHT = 740
-const MAP_HEIGHTS = { phone: 230, tablet: 280 }
+const MAP_HEIGHTS = { phone: 250, tablet: 320 }
 
 interface ProcedureBodyProps extends VersionHistoryProps {
   content: Loadable<ProcedureContent>

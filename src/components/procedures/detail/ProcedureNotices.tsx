@@ -33,7 +33,7 @@ export function ProcedureNotices({
               : t('versions.viewingVersion', { version: selection })
           }
           action={{
-            label: t('versions.showLatest', { version }),
+            label: t('versions.showLatest'),
             onPress: () => onSelect(version)
           }}
         />

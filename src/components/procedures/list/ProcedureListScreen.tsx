@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/core/EmptyState'
 import { PagedList } from '@/components/core/PagedList'
 import { Screen } from '@/components/core/Screen'
 import { SplitView } from '@/components/core/SplitView'
+import { DetailPlaceholder } from '@/components/equipment/DetailPlaceholder'
 import { NoMatchesState } from '@/components/equipment/NoMatchesState'
 import { ProcedureDetailScreen } from '@/components/procedures/detail/ProcedureDetailScreen'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
@@ -78,7 +79,11 @@ export function ProcedureListScreen({
     <SplitView
       list={listScreen}
       detail={
-        selectedId ? <ProcedureDetailScreen key={selectedId} procedureId={selectedId} /> : null
+        selectedId ? (
+          <ProcedureDetailScreen key={selectedId} procedureId={selectedId} />
+        ) : (
+          <DetailPlaceholder message={t('list.noSelection')} />
+        )
       }
     />
   )
