@@ -1,6 +1,6 @@
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import type { TouchNavigation } from '@/lib/procedures/editor/useTouchNavigation'
-import type { Step } from '@domain/procedures/types'
+import type { Step, StepText } from '@domain/procedures/types'
 
 export interface EditorPaneProps {
   session: EditorSession
@@ -12,7 +12,10 @@ export interface EditorSheetProps {
   onClose(): void
 }
 
+/** Excludes the text, so that typing it does not render the other sections of the form. */
+export type StepSettings = Omit<Step, keyof StepText>
+
 export interface StepSectionProps {
   session: EditorSession
-  step: Step
+  step: StepSettings
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
+import { getSelectedStep } from '@domain/procedures/editor/editorState'
 import { findFieldInput, getFieldText, type StepField } from '@domain/procedures/editor/fieldInput'
 import type { ProcedureErrorCode } from '@domain/procedures/errorCodes'
-import type { Step } from '@domain/procedures/types'
 
 import { type EditorStore, useEditorState } from './editorStore'
 
@@ -13,15 +13,19 @@ interface StepFieldProps {
   onChangeText(text: string): void
 }
 
-/** Binds a text input to `field` of `step`. */
-export function useStepField(store: EditorStore, step: Step, field: StepField): StepFieldProps {
+/** Binds a text input to `field` of the selected step, whose id is `stepId`. */
+export function useStepField(store: EditorStore, stepId: string, field: StepField): StepFieldProps {
   const { t, i18n } = useTranslation('errors')
   const fieldInputs = useEditorState(store, (state) => state.fieldInputs)
-  const inputError = findFieldInput(fieldInputs, step.id, field)?.error
+  const value = useEditorState(store, (state) => {
+    const step = getSelectedStep(state)
+    return step ? getFieldText(state.fieldInputs, step, field) : ''
+  })
+  const inputError = findFieldInput(fieldInputs, stepId, field)?.error
   return {
-    value: getFieldText(fieldInputs, step, field),
+    value,
     error: inputError && inputError !== 'too_long' ? t(`jobs.${inputError}`) : undefined,
-    onChangeText: (text) => store.setFieldText({ stepId: step.id, field, text }, i18n.language)
+    onChangeText: (text) => store.setFieldText({ stepId, field, text }, i18n.language)
   }
 }
 

@@ -26,9 +26,9 @@ export function ReadingFields({
   onRemove
 }: ReadingFieldsProps): ReactNode {
   const { t } = useTranslation('editor')
-  const unitField = useStepField(store, step, 'unit')
-  const minField = useStepField(store, step, 'min')
-  const maxField = useStepField(store, step, 'max')
+  const unitField = useStepField(store, step.id, 'unit')
+  const minField = useStepField(store, step.id, 'min')
+  const maxField = useStepField(store, step.id, 'max')
   const isUnitMissing = useStepProblemCodes(store, step.id).includes(
     'procedures.step_reading_unit_invalid'
   )

@@ -9,15 +9,14 @@ import { View } from 'react-native'
 import { Button } from '@/components/core/Button'
 import { IconText } from '@/components/core/IconText'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
-import type { StepSectionProps } from '@/components/procedures/editor/editorProps'
+import type { StepSectionProps, StepSettings } from '@/components/procedures/editor/editorProps'
 import { useStepProblemCodes } from '@/lib/procedures/editor/useStepField'
 import { isDeepEqual } from '@domain/procedures/isDeepEqual'
-import type { Step } from '@domain/procedures/types'
 import type { Pose } from '@domain/spatial/types'
 
 type AnchorStatus = 'missing' | 'unconfirmed' | 'atTag' | 'placed'
 
-function getAnchorStatus({ anchor, isAnchorConfirmed }: Step, tagPose: Pose): AnchorStatus {
+function getAnchorStatus({ anchor, isAnchorConfirmed }: StepSettings, tagPose: Pose): AnchorStatus {
   if (!anchor) return 'missing'
   if (!isAnchorConfirmed) return 'unconfirmed'
   return isDeepEqual(anchor, tagPose.position) ? 'atTag' : 'placed'

@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 
-import type { EditorPaneProps } from '@/components/procedures/editor/editorProps'
+import type { EditorPaneProps, StepSettings } from '@/components/procedures/editor/editorProps'
 import { useLayout } from '@/lib/layout/useLayout'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import { getSelectedStep } from '@domain/procedures/editor/editorState'
+import type { EditorSnapshot } from '@domain/procedures/editor/types'
 
 import { AuthoringGuide } from './AuthoringGuide'
 import { StepAnchorField } from './StepAnchorField'
@@ -13,11 +14,18 @@ import { StepRequirementFields } from './StepRequirementFields'
 import { StepTextFields } from './StepTextFields'
 import { StepToolbar } from './StepToolbar'
 
+function selectStepSettings(state: EditorSnapshot): StepSettings | null {
+  const step = getSelectedStep(state)
+  if (!step) return null
+  const { title, body, ...settings } = step
+  return settings
+}
+
 /** Stays mounted from step to step, so that the keyboard keeps its focus. */
 export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNode {
   const { isTablet } = useLayout()
   const scrollViewRef = useRef<ScrollView>(null)
-  const step = useEditorState(session.store, getSelectedStep)
+  const step = useEditorState(session.store, selectStepSettings)
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false })
@@ -35,7 +43,7 @@ export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNod
           <StepTextFields
             session={session}
             step={step}
-            isNewStep={step.id === navigation.newStepId && step.title === ''}
+            isNewStep={step.id === navigation.newStepId}
           />
           <StepAnchorField
             session={session}

@@ -18,15 +18,16 @@ export function StepTextFields({ session, step, isNewStep }: StepTextFieldsProps
   const { t } = useTranslation('editor')
   const titleRef = useRef<TextInput>(null)
   const bodyRef = useRef<TextInput>(null)
-  const titleField = useStepField(session.store, step, 'title')
-  const bodyField = useStepField(session.store, step, 'body')
+  const titleField = useStepField(session.store, step.id, 'title')
+  const bodyField = useStepField(session.store, step.id, 'body')
   const isTitleMissing = useStepProblemCodes(session.store, step.id).includes(
     'procedures.step_title_missing'
   )
+  const shouldFocusTitle = isNewStep && titleField.value === ''
 
   useEffect(() => {
-    if (isNewStep) titleRef.current?.focus()
-  }, [isNewStep, step.id])
+    if (shouldFocusTitle) titleRef.current?.focus()
+  }, [shouldFocusTitle, step.id])
 
   function changeBody(text: string): void {
     if (!isReturnOnEmptyLine(bodyField.value, text)) return bodyField.onChangeText(text)

@@ -15,9 +15,14 @@ import { KeyframePhoto } from '@/components/spatial/KeyframePhoto'
 import { formatReadingLimits } from '@/lib/jobs/run/formatReading'
 import { selectStepCount, useEditorState } from '@/lib/procedures/editor/editorStore'
 import { selectKeyframe } from '@/lib/spatial/selectKeyframe'
+import type { Step } from '@domain/procedures/types'
 import { getSelectedStep } from '@domain/procedures/editor/editorState'
 
-function StepPreview({ session: { store, map }, step }: StepSectionProps): ReactNode {
+interface StepPreviewProps extends StepSectionProps {
+  step: Step
+}
+
+function StepPreview({ session: { store, map }, step }: StepPreviewProps): ReactNode {
   const { t } = useTranslation(['editor', 'jobRun'])
   const stepCount = useEditorState(store, selectStepCount)
   const markers = useEditorState(store, (state) => state.markers.filter(({ id }) => id === step.id))
