@@ -3,13 +3,14 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { IconButton } from '@/components/core/IconButton'
+import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import { useVoice } from '@/lib/voice/voiceContext'
 
 /** Absent where the system's own engine listens. */
 export function MicrophoneButton({ variant }: { variant?: 'overlay' }): ReactNode {
   const { t } = useTranslation('voice')
   const { status, pressCommand } = useVoice()
-  if (status === 'system') return null
+  if (useSystemVoice()) return null
 
   const isOn = status !== 'off'
   return (

@@ -7,6 +7,7 @@ import { Notice } from '@/components/core/Notice'
 import { StatusPill } from '@/components/core/StatusPill'
 import { Text } from '@/components/core/Text'
 import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import type { VoiceControl } from '@/lib/voice/useVoiceControl'
 import { useVoice } from '@/lib/voice/voiceContext'
 import type { DictationPrompt } from '@/lib/voice/voiceScope'
@@ -89,7 +90,7 @@ interface VoicePillProps {
 export function VoicePill({ screenName, isShownWhenOff, className }: VoicePillProps): ReactNode {
   const { t } = useTranslation('voice')
   const voice = useVoice()
-  if (voice.status === 'system' || (voice.status === 'off' && !isShownWhenOff)) return null
+  if (useSystemVoice() || (voice.status === 'off' && !isShownWhenOff)) return null
   return (
     <View className={className} style={overlayStyles.touchChildrenOnly}>
       <VoiceState voice={voice} hint={t(`hint.${screenName}`)} />

@@ -74,7 +74,8 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   const voice = useVoiceControl(
     { ...scope, commands },
     {
-      isOn: isListening,
+      // Dictation also works after "stop listening", for places too noisy for commands.
+      isOn: isListening || prompt?.type === 'dictation',
       viewCommands: {
         ...(prompt?.type !== 'dictation' && pager.commands),
         ...listeningCommands,

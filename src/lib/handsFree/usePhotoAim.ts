@@ -44,7 +44,8 @@ export function usePhotoAim(map: SpatialMapFile | null, step: SceneStep): PhotoA
   const { stepId, anchor } = step
 
   if (map && (selection?.map !== map || selection.stepId !== stepId)) {
-    const isPhotoKept = selection?.map === map && !anchor
+    // An empty draft gets its first step by a placement on the current photo.
+    const isPhotoKept = selection?.map === map && (!anchor || selection.stepId === null)
     const keyframe = isPhotoKept ? selection.keyframe : selectKeyframe(map, anchor, step.keyframe)
     setSelection({ map, stepId, keyframe })
   }

@@ -43,10 +43,10 @@ export function useDictation(prompt: DictationPrompt | null): Dictation {
   const submitFromEffect = useEffectEvent(submitText)
 
   useEffect(() => {
-    if (text === '' || systemVoice) return
+    if (text === '' || transcript.interimText !== '' || systemVoice) return
     const timer = setTimeout(() => void submitFromEffect(text), DICTATION_TIMEOUT_MS)
     return () => clearTimeout(timer)
-  }, [text, transcript.finalText, systemVoice])
+  }, [text, transcript.interimText, systemVoice])
 
   useEffect(() => {
     if (!isOpen || !systemVoice) return

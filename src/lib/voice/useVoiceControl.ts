@@ -113,7 +113,7 @@ export function useVoiceControl(
 
   function pressCommand(call: CommandCall): void {
     // A system engine presses controls for speech, which may be the app's own.
-    if (systemVoice && status === 'paused') return
+    if (systemVoice && status === 'paused' && call.name !== 'readAloud') return
     if (systemVoice) showHeardCommand(call)
     void dispatchCommand(call, 'press')
   }

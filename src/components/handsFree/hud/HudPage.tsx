@@ -28,7 +28,7 @@ export function HudPage({
     >
       {icon && <Illustration icon={icon} tone={tone} />}
       <View className="flex-1 justify-center self-stretch" onLayout={onLayout}>
-        {size && <PagedText content={content} pager={pager} maxHeight={size.height} />}
+        <PagedText content={content} pager={pager} maxHeight={size?.height ?? 0} />
       </View>
     </HudPanel>
   )

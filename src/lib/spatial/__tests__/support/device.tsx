@@ -8,6 +8,7 @@ import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
 import { createQueryClient } from '@/lib/query/createQueryClient'
 import { loadSyncEngine } from '@/lib/sync/syncEngine'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
+import { createFakeSpeechRecognizer } from '@/lib/voice/__tests__/support/fakeSpeechRecognizer'
 import { ServicesContext } from '@/services/services'
 import { useConnectionStore } from '@/state/connectionStore'
 import { IDENTITY_POSE } from '@domain/spatial/types'
@@ -69,6 +70,9 @@ export async function startDevice(files = new Map()) {
     ar: { ArCamera: FakeArCamera, isSupported: jest.fn(async () => true) },
     permissions: { requestPermission: jest.fn(async () => 'granted'), openSettings: jest.fn() },
     auth: { authStateReady: async () => undefined, currentUser: { uid: USER.id } },
+    headset: null,
+    motionSensor: { subscribeToDirection: jest.fn(() => () => undefined) },
+    speechRecognizer: createFakeSpeechRecognizer(),
     fileStore: createFileStore(files),
     mediaStore: { put: jest.fn(async () => undefined) },
     callFunction: jest.fn(async () => ({}))

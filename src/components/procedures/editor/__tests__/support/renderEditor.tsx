@@ -12,7 +12,7 @@ import { createDraftFixture } from '@domain/procedures/__tests__/support/fixture
 jest.mock('expo-router', () => ({
   router: { navigate: jest.fn() },
   useIsFocused: () => true,
-  useNavigation: () => ({})
+  useNavigation: () => ({ setOptions: () => undefined })
 }))
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: () => undefined }))
 jest.mock('@/components/spatial/EquipmentViewer', () => ({ EquipmentViewer: 'EquipmentViewer' }))
@@ -24,7 +24,10 @@ jest.mock('@/lib/query/documents')
 jest.mock('@/lib/query/listeners', () => ({ listenToDocument: () => () => undefined }))
 jest.mock('@/lib/query/useLiveQuery', () => ({ useLiveQuery: () => ({ status: 'loading' }) }))
 jest.mock('@/lib/spatial/loadSpatialMap', () => ({
-  loadSpatialMap: async () => ({ map: {}, mediaKeys: [] })
+  loadSpatialMap: async () => ({
+    map: jest.requireActual('@dev/seed/assets/map.json'),
+    mediaKeys: []
+  })
 }))
 
 export const PROCEDURE_ID = 'procedure'
@@ -67,5 +70,5 @@ export async function renderEditor({ steps = 2, mediaCapture = {}, isArSupported
   )
   await screen.findByRole('button', { name: 'Publish' })
   await advanceTime(0)
-  return { readStoredSteps: async () => (await records.read(PROCEDURE_ID)).draft.steps }
+  return { services, readStoredSteps: async () => (await records.read(PROCEDURE_ID)).draft.steps }
 }

@@ -1,0 +1,99 @@
+import { act, screen } from '@testing-library/react-native'
+import { speak } from 'expo-speech'
+
+import { renderJobRun } from '@/components/jobs/run/__tests__/support/renderJobRun'
+
+import { usePreferencesStore } from '@/state/preferencesStore'
+import { createEvent, createStepEvent } from '@domain/jobs/__tests__/fixtures'
+
+jest.mock('expo-router', () => ({
+  router: { replace: jest.fn() },
+  useIsFocused: () => true,
+  useNavigation: () => ({ setOptions: () => undefined })
+}))
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }))
+
+const DANGER_STEPS = [{ warning: 'danger' }, {}]
+
+async function renderHudJobRun(options) {
+  usePreferencesStore.setState({ handsFreeMode: 'on', isDwellOn: true })
+  const { services, ...run } = await renderJobRun(options)
+  return { ...run, sayText: services.speechRecognizer.sayText }
+}
+
+describe('a danger step', () => {
+  it.each([
+    [['complete step'], 0],
+    [['complete step', 'complete step'], 0],
+    [['complete step', 'cancel', 'confirm'], 0],
+    [['complete step', 'confirm'], 1]
+  ])('after %j has %d completions', async (utterances, expectedCount) => {
+    const { sayText, listQueuedEvents } = await renderHudJobRun({ steps: DANGER_STEPS })
+
+    await sayText(...utterances)
+
+    expect(listQueuedEvents('stepCompleted')).toHaveLength(expectedCount)
+  })
+
+  it('is not confirmed by holding still', async () => {
+    const { sayText, listQueuedEvents } = await renderHudJobRun({ steps: DANGER_STEPS })
+    await sayText('complete step')
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000))
+
+    expect(listQueuedEvents('stepCompleted')).toEqual([])
+  })
+
+  it('cannot be confirmed once the job is paused', async () => {
+    const events = [createStepEvent('stepStarted', 1)]
+    const run = await renderHudJobRun({ steps: DANGER_STEPS, events })
+    await run.sayText('complete step')
+    await run.receiveEvent(createEvent('jobPaused'))
+
+    await run.sayText('confirm')
+
+    expect(run.listQueuedEvents('stepCompleted')).toEqual([])
+  })
+})
+
+it.each([
+  ['record note', 'evidenceAdded', { evidence: { kind: 'note', text: 'The seal is wet' } }],
+  ['skip step', 'stepSkipped', { reason: 'The seal is wet' }],
+  ['report a problem', 'problemReported', { text: 'The seal is wet' }]
+])('records the dictation after "%s" as %s', async (command, eventType, expectedFields) => {
+  const { sayText, listQueuedEvents } = await renderHudJobRun()
+
+  await sayText(command, 'the seal is wet', 'finish dictation', 'confirm')
+
+  expect(listQueuedEvents(eventType)).toMatchObject([expectedFields])
+})
+
+it('records only the reading that replaces a misheard one', async () => {
+  const steps = [{ reading: { unit: 'bar', min: 0, max: 2 } }]
+  const { sayText, listQueuedEvents } = await renderHudJobRun({ steps })
+  await sayText('record reading', 'one pint five', 'finish dictation', 'confirm')
+
+  await sayText('try again', 'one point five', 'finish dictation', 'confirm')
+
+  expect(listQueuedEvents('readingRecorded')).toMatchObject([{ value: 1.5 }])
+})
+
+it('hears commands only after it has finished reading aloud', async () => {
+  const { sayText } = await renderHudJobRun()
+  await sayText('read aloud', 'next step')
+
+  act(() => speak.mock.lastCall[1].onDone())
+  await sayText('next step')
+
+  expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen()
+})
+
+it('warns of isolated equipment when the job is cancelled', async () => {
+  const events = [createStepEvent('stepCompleted', 1)]
+  const { receiveEvent } = await renderHudJobRun({ steps: DANGER_STEPS, events })
+
+  await receiveEvent(createEvent('jobCancelled'))
+
+  expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen()
+  expect(screen.getByText('The equipment may still be isolated')).toBeOnTheScreen()
+})
