@@ -321,5 +321,47 @@ service cloud.firestore {
       allow get: if isCaller(userId)
         && (canGetMissingDocument() || isMemberOf(resource.data.orgId));
     }
+
+    // Calls
+
+    match /helpCalls/{callId} {
+      allow read: if isJobReader(resource.data.orgId);
+
+      match /signalingMessages/{messageId} {
+        function getCall() {
+          return get(/databases/$(database)/documents/helpCalls/$(callId)).data;
+        }
+
+        function isParticipant(call) {
+          return isJobReader(call.orgId) && request.auth.uid in call.participantIds;
+        }
+
+        // Peers accept media and annotations by this role, so a viewer must not claim another.
+        function hasCallRole(call, role) {
+          return (role == 'caller' && isCaller(call.callerId))
+            || (role == 'expert' && isCaller(call.expertId))
+            || (role == 'viewer' && request.auth.uid in call.viewerIds);
+        }
+
+        function isValidSignalingMessage(message, call) {
+          return hasExactKeys(message, [
+              'orgId', 'fromId', 'fromRole', 'toId', 'sequenceNumber', 'payload'
+            ])
+            && message.orgId == call.orgId
+            && isCaller(message.fromId)
+            && hasCallRole(call, message.fromRole)
+            && message.toId in call.participantIds
+            && message.sequenceNumber is int
+            && isText(message.payload, 65536);
+        }
+
+        allow read: if isParticipant(getCall())
+          && (isCaller(resource.data.toId) || isCaller(resource.data.fromId));
+        allow create: if isParticipant(getCall())
+          && getCall().status == 'active'
+          && isValidSignalingMessage(request.resource.data, getCall());
+        allow update: if isCaller(resource.data.fromId) && isReplay();
+      }
+    }
   }
 }

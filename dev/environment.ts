@@ -7,6 +7,7 @@ export const PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
+  tasks: 9499,
   hub: 4400,
   media: 9199,
   preview: 8081

@@ -3,10 +3,12 @@ import { getAuth } from 'firebase-admin/auth'
 
 import { LOOPBACK_HOST, MEDIA_BUCKET, PORTS, PROJECT_ID } from '@dev/environment'
 import { createS3ObjectStore } from '@functions/adapters/s3ObjectStore'
+import type { IceConfig } from '@functions/calls/iceServers'
 import type { ServerDependencies } from '@functions/common/dependencies'
 
 import { EmulatorFirestore } from './EmulatorFirestore'
 import { createFakePushSender } from './fakePushSender'
+import { createFakeTaskScheduler } from './fakeTaskScheduler'
 
 /** Points the Admin SDK at the emulators and keeps it from probing the cloud metadata address. */
 function configureEmulatorEnvironment(): void {
@@ -15,6 +17,13 @@ function configureEmulatorEnvironment(): void {
   process.env.GCLOUD_PROJECT = PROJECT_ID
   process.env.FIRESTORE_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.firestore}`
   process.env.FIREBASE_AUTH_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.auth}`
+  process.env.CLOUD_TASKS_EMULATOR_HOST ??= `${LOOPBACK_HOST}:${PORTS.tasks}`
+}
+
+/** Without these variables, calls connect directly on the local network. */
+function readIceEnvironment(): IceConfig {
+  const { TURN_URLS: urlList, TURN_SECRET: secret } = process.env
+  return { stunUrls: [], turn: urlList && secret ? { urls: urlList.split(','), secret } : null }
 }
 
 configureEmulatorEnvironment()
@@ -36,6 +45,8 @@ export function createDevDependencies(): ServerDependencies {
       secretAccessKey: 'dev'
     })),
     pushSender: createFakePushSender(firestore),
+    taskScheduler: createFakeTaskScheduler(),
+    getIceConfig: readIceEnvironment,
     getNowMs: Date.now
   }
 }

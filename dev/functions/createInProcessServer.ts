@@ -12,7 +12,14 @@ export interface Account {
   email: string
 }
 
+interface CloudFunction {
+  /** The deployment manifest entry, from which the Firebase CLI also reads the trigger. */
+  __endpoint?: { scheduleTrigger?: object }
+  run(event: object): unknown
+}
+
 export interface InProcessServer extends ServerDependencies {
+  scheduledFunctionNames: string[]
   /** Returns a client that calls as `account`, or signed out for null. */
   createClient(account: Account | null): CallFunction
   /** Runs a trigger or a scheduled function once. */
@@ -22,7 +29,10 @@ export interface InProcessServer extends ServerDependencies {
 /** Runs the functions in this process against the emulators, for the seed and for tests. */
 export function createInProcessServer(overrides?: Partial<ServerDependencies>): InProcessServer {
   const dependencies = { ...createDevDependencies(), ...overrides }
-  const functions: Record<string, { run(event: object): unknown }> = createFunctions(dependencies)
+  const functions: Record<string, CloudFunction> = createFunctions(dependencies)
+  const scheduledFunctionNames = Object.keys(functions).filter(
+    (name) => functions[name]?.__endpoint?.scheduleTrigger
+  )
 
   async function runFunction<Result>(name: string, event: object = {}): Promise<Result> {
     const cloudFunction = functions[name]
@@ -43,5 +53,5 @@ export function createInProcessServer(overrides?: Partial<ServerDependencies>): 
     }
   }
 
-  return { ...dependencies, createClient, runFunction }
+  return { ...dependencies, scheduledFunctionNames, createClient, runFunction }
 }

@@ -1,4 +1,5 @@
 import type { AuthErrorCode } from '@domain/auth/errorCodes'
+import type { CallErrorCode } from '@domain/calls/errorCodes'
 import type { EquipmentErrorCode } from '@domain/equipment/errorCodes'
 import type { HandoffErrorCode } from '@domain/handoffs/errorCodes'
 import type { JobErrorCode } from '@domain/jobs/errorCodes'
@@ -20,6 +21,7 @@ type CommonErrorCode =
 /** Each code is also the key of its user-facing text in the `errors` translation namespace. */
 export type ErrorCode =
   | AuthErrorCode
+  | CallErrorCode
   | CommonErrorCode
   | EquipmentErrorCode
   | HandoffErrorCode

@@ -26,7 +26,8 @@ export const ATTENTION_REASONS = [
   'reading_out_of_limits',
   'work_not_applied',
   'work_out_of_order',
-  'holder_deactivated'
+  'holder_deactivated',
+  'call_missed'
 ] as const
 export type AttentionReason = (typeof ATTENTION_REASONS)[number]
 

@@ -16,6 +16,8 @@ type FormatBody = (actorName: string, previewText?: string) => string
 /** The title names the job, and the body says what happened to it. */
 const BODY_TEXTS: Record<Language, Record<PushKind, FormatBody>> = {
   en: {
+    call_ringing: (name, stepTitle) => `${name} is calling for help with “${stepTitle}”.`,
+    call_missed: (name) => `You missed a call from ${name}.`,
     message_posted: (name, text) => `${name}: ${text}`,
     photo_posted: (name) => `${name} sent a photo.`,
     question_posted: (name) => `${name} has a question for an expert.`,
@@ -34,6 +36,8 @@ const BODY_TEXTS: Record<Language, Record<PushKind, FormatBody>> = {
     work_not_applied: (name) => `Work by ${name} was not applied. It is kept in the job history.`
   },
   es: {
+    call_ringing: (name, stepTitle) => `${name} llama para pedir ayuda con «${stepTitle}».`,
+    call_missed: (name) => `Tienes una llamada perdida de ${name}.`,
     message_posted: (name, text) => `${name}: ${text}`,
     photo_posted: (name) => `${name} ha enviado una foto.`,
     question_posted: (name) => `${name} tiene una pregunta para un experto.`,

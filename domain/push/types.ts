@@ -26,6 +26,8 @@ export type PushKind =
   | 'message_posted'
   | 'photo_posted'
   | 'question_posted'
+  | 'call_ringing'
+  | 'call_missed'
 
 export const PUSH_SCREENS = ['inbox', 'job', 'job_history'] as const
 
@@ -46,7 +48,7 @@ export interface PushData extends PushTarget {
 export interface PushParams {
   actorName: string
   jobLabel: string
-  /** Only for a message. */
+  /** The start of a message, or the step title of a call. */
   previewText?: string
 }
 

@@ -1,3 +1,4 @@
+import { createCallFunctions } from './calls/createCallFunctions'
 import type { ServerDependencies } from './common/dependencies'
 import type { FunctionGroup } from './common/functionGroup'
 import { createEquipmentFunctions } from './equipment/createEquipmentFunctions'
@@ -12,6 +13,7 @@ import { createTeamFunctions } from './team/createTeamFunctions'
 
 export function createFunctions(dependencies: ServerDependencies): FunctionGroup {
   return {
+    ...createCallFunctions(dependencies),
     ...createEquipmentFunctions(dependencies),
     ...createHandoffFunctions(dependencies),
     ...createJobFunctions(dependencies),

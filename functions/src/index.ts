@@ -1,12 +1,20 @@
 import { initializeApp } from 'firebase-admin/app'
 import { getAuth } from 'firebase-admin/auth'
 import { getFirestore } from 'firebase-admin/firestore'
+import { getFunctions } from 'firebase-admin/functions'
 import { setGlobalOptions } from 'firebase-functions/v2/options'
 
+import { createCloudTaskScheduler } from './adapters/cloudTaskScheduler'
 import { createGorushPushSender } from './adapters/gorushPushSender'
 import { createS3ObjectStore } from './adapters/s3ObjectStore'
 import { createFunctions } from './createFunctions'
-import { GLOBAL_OPTIONS, readGorushConfig, readS3Config } from './settings'
+import {
+  GLOBAL_OPTIONS,
+  readGorushConfig,
+  readIceConfig,
+  readRegion,
+  readS3Config
+} from './settings'
 
 setGlobalOptions(GLOBAL_OPTIONS)
 
@@ -18,5 +26,7 @@ module.exports = createFunctions({
   firestore,
   objectStore: createS3ObjectStore(readS3Config),
   pushSender: createGorushPushSender(firestore, readGorushConfig),
+  taskScheduler: createCloudTaskScheduler(getFunctions(app), readRegion),
+  getIceConfig: readIceConfig,
   getNowMs: Date.now
 })

@@ -4,6 +4,7 @@ import Joi from 'joi'
 
 import type { GorushConfig } from './adapters/gorushPushSender'
 import type { S3Config } from './adapters/s3ObjectStore'
+import type { IceConfig } from './calls/iceServers'
 
 const region = defineString('REGION', { default: 'us-central1' })
 const minInstances = defineInt('MIN_INSTANCES', {
@@ -28,18 +29,47 @@ const pushAuthorization = defineSecret('PUSH_GATEWAY_AUTHORIZATION', {
   description: 'Authorization header for the gateway; any value if PUSH_GATEWAY_URL is empty'
 })
 
+const stunUrls = defineString('STUN_URLS', {
+  default: '',
+  description: 'Comma-separated stun: addresses; may be empty'
+})
+const turnUrls = defineString('TURN_URLS', {
+  default: '',
+  description: 'Comma-separated turn: or turns: addresses; empty turns relaying off'
+})
+const turnSecret = defineSecret('TURN_SECRET', {
+  description: "coturn's static-auth-secret; any value if TURN_URLS is empty"
+})
+
 export const GLOBAL_OPTIONS: GlobalOptions = {
   region,
   minInstances,
-  secrets: [accessKeyId, secretAccessKey, pushAuthorization]
+  secrets: [accessKeyId, secretAccessKey, pushAuthorization, turnSecret]
 }
 
 const textSchema = Joi.string().trim()
 const urlSchema = textSchema.replace(/\/+$/, '').uri({ scheme: ['http', 'https'] })
 
+interface Setting {
+  name: string
+  value(): string
+}
+
 /** Throws an error that names `setting` if its value is missing or invalid. */
-function readSetting(setting: { name: string; value(): string }, schema = textSchema): string {
+function readSetting(setting: Setting, schema = textSchema): string {
   return Joi.attempt(setting.value(), schema.label(setting.name))
+}
+
+function readUrlList(setting: Setting, scheme: string[]): string[] {
+  const urls = setting
+    .value()
+    .split(/[\s,]+/)
+    .filter((url) => url !== '')
+  return urls.map((url) => Joi.attempt(url, Joi.string().uri({ scheme }).label(setting.name)))
+}
+
+export function readRegion(): string {
+  return readSetting(region)
 }
 
 export function readS3Config(): S3Config {
@@ -57,5 +87,13 @@ export function readGorushConfig(): GorushConfig | null {
     gatewayUrl: readSetting(pushGatewayUrl, urlSchema),
     authorization: readSetting(pushAuthorization),
     iosBundleId: readSetting(iosBundleId)
+  }
+}
+
+export function readIceConfig(): IceConfig {
+  const urls = readUrlList(turnUrls, ['turn', 'turns'])
+  return {
+    stunUrls: readUrlList(stunUrls, ['stun']),
+    turn: urls.length > 0 ? { urls, secret: readSetting(turnSecret) } : null
   }
 }

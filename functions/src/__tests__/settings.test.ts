@@ -1,4 +1,4 @@
-import { readGorushConfig, readS3Config } from '../settings'
+import { readGorushConfig, readIceConfig, readS3Config } from '../settings'
 
 const S3_SETTINGS = {
   S3_BUCKET_URL: ' https://media.example.com/stepmark/ ',
@@ -39,5 +39,29 @@ describe('readGorushConfig', () => {
     jest.replaceProperty(process, 'env', { PUSH_GATEWAY_URL: 'push.example.com' })
 
     expect(readGorushConfig).toThrow('PUSH_GATEWAY_URL')
+  })
+})
+
+describe('readIceConfig', () => {
+  it('has no servers by default', () => {
+    jest.replaceProperty(process, 'env', {})
+
+    expect(readIceConfig()).toEqual({ stunUrls: [], turn: null })
+  })
+
+  it('splits a list of addresses', () => {
+    const urls = ['turn:relay.example.com:3478', 'turns:relay.example.com:443?transport=tcp']
+    jest.replaceProperty(process, 'env', { TURN_URLS: urls.join(', '), TURN_SECRET: 'secret' })
+
+    expect(readIceConfig().turn).toEqual({ urls, secret: 'secret' })
+  })
+
+  it.each([
+    ['TURN_URLS', { TURN_URLS: 'relay.example.com' }],
+    ['TURN_SECRET', { TURN_URLS: 'turn:relay.example.com', TURN_SECRET: '' }]
+  ])('names an invalid %s', (name, settings) => {
+    jest.replaceProperty(process, 'env', settings)
+
+    expect(readIceConfig).toThrow(name)
   })
 })

@@ -1,8 +1,11 @@
 import type { Auth } from 'firebase-admin/auth'
 import type { Firestore } from 'firebase-admin/firestore'
 
+import type { IceConfig } from '@functions/calls/iceServers'
 import type { ObjectStore } from '@functions/media/objectStore'
 import type { PushSender } from '@functions/push/pushSender'
+
+import type { TaskScheduler } from './taskScheduler'
 
 /** What an entry point passes to the functions. */
 export interface ServerDependencies {
@@ -10,5 +13,7 @@ export interface ServerDependencies {
   firestore: Firestore
   objectStore: ObjectStore
   pushSender: PushSender
+  taskScheduler: TaskScheduler
+  getIceConfig(): IceConfig
   getNowMs(): number
 }

@@ -5,14 +5,9 @@ import type { Job } from '@domain/jobs/types'
 import type { Message } from '@domain/messages/types'
 import { requireDocument } from '@functions/common/documents'
 import { getJobStateReference } from '@functions/jobs/references'
-import { queryActiveMembers } from '@functions/team/references'
+import { listExpertIds } from '@functions/team/listExpertIds'
 
 import { getThreadsCollection } from './references'
-
-async function listExpertIds(firestore: Firestore, orgId: string): Promise<string[]> {
-  const experts = queryActiveMembers(firestore, orgId).where('roles', 'array-contains', 'expert')
-  return (await experts.select().get()).docs.map(({ id }) => id)
-}
 
 async function listAuthorIds(firestore: Firestore, jobId: string): Promise<string[]> {
   const threads = await getThreadsCollection(firestore).where('jobId', '==', jobId).get()

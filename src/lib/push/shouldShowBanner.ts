@@ -11,6 +11,7 @@ export function shouldShowBanner(
   { kind, screen, jobId }: PushData,
   { visibleJobId, isManager }: BannerContext
 ): boolean {
+  if (kind === 'call_ringing') return false
   // The author of the work gets a toast from their own event queue.
   if (kind === 'work_not_applied') return isManager
   return !(screen === 'inbox' && jobId === visibleJobId)

@@ -37,6 +37,7 @@ const COLLECTIONS = [
   { name: 'jobs/*/events', readers: JOB_READERS },
   { name: 'evidence', readers: JOB_READERS },
   { name: 'handoffs', readers: JOB_READERS },
+  { name: 'helpCalls', readers: JOB_READERS },
   { name: 'messages', readers: JOB_READERS }
 ].map(({ id = DOCUMENT_ID, ...entry }) => ({
   ...entry,

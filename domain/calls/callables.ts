@@ -1,0 +1,76 @@
+import Joi from 'joi'
+
+import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
+import { idSchema } from '@domain/common/schemas'
+import { JOB_READER_ROLES, STEP_HOLDER_ROLES } from '@domain/team/roles'
+
+import { annotationListSchema, stepOrderSchema } from './schemas'
+import type { Annotation, HelpCall, IceServer } from './types'
+
+export interface CallRequest {
+  callId: string
+}
+
+export interface StartHelpCallRequest extends CallRequest {
+  jobId: string
+  stepOrder: number
+}
+
+export interface AppendAnnotationsRequest extends CallRequest {
+  annotations: Annotation[]
+}
+
+export interface IceServersResponse {
+  /** The TURN credentials in it are short-lived, and only participants receive them. */
+  iceServers: IceServer[]
+}
+
+export interface JoinCallResponse extends IceServersResponse {
+  call: HelpCall
+}
+
+const callRequestSchema = Joi.object<CallRequest>({ callId: idSchema })
+
+export const startHelpCallCallable: CallableDefinition<StartHelpCallRequest, JoinCallResponse> = {
+  name: 'startHelpCall',
+  access: STEP_HOLDER_ROLES,
+  requestSchema: Joi.object({ callId: idSchema, jobId: idSchema, stepOrder: stepOrderSchema })
+}
+
+export const answerHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
+  name: 'answerHelpCall',
+  access: ['expert'],
+  requestSchema: callRequestSchema
+}
+
+export const declineHelpCallCallable: CallableDefinition<CallRequest, EmptyObject> = {
+  name: 'declineHelpCall',
+  access: ['expert'],
+  requestSchema: callRequestSchema
+}
+
+export const watchHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
+  name: 'watchHelpCall',
+  access: ['manager'],
+  requestSchema: callRequestSchema
+}
+
+/** A participant's heartbeat. */
+export const renewHelpCallCallable: CallableDefinition<CallRequest, IceServersResponse> = {
+  name: 'renewHelpCall',
+  access: JOB_READER_ROLES,
+  requestSchema: callRequestSchema
+}
+
+export const leaveHelpCallCallable: CallableDefinition<CallRequest, EmptyObject> = {
+  name: 'leaveHelpCall',
+  access: JOB_READER_ROLES,
+  requestSchema: callRequestSchema
+}
+
+export const appendAnnotationsCallable: CallableDefinition<AppendAnnotationsRequest, EmptyObject> =
+  {
+    name: 'appendAnnotations',
+    access: STEP_HOLDER_ROLES,
+    requestSchema: Joi.object({ callId: idSchema, annotations: annotationListSchema })
+  }

@@ -1,0 +1,8 @@
+export const RING_TIMEOUT_MS = 60_000
+export const CALL_HEARTBEAT_INTERVAL_MS = 30_000
+export const CALL_HEARTBEAT_TIMEOUT_MS = 120_000
+export const PRESENCE_MAX_AGE_MS = 90_000
+
+export const MAX_PARTICIPANT_COUNT = 4
+export const MAX_ANNOTATION_COUNT = 200
+export const MAX_STROKE_POINT_COUNT = 100

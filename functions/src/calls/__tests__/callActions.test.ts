@@ -1,0 +1,87 @@
+import {
+  answerHelpCallCallable,
+  appendAnnotationsCallable,
+  declineHelpCallCallable,
+  leaveHelpCallCallable,
+  renewHelpCallCallable,
+  watchHelpCallCallable
+} from '@domain/calls/callables'
+import { createStrokeFixture } from '@domain/calls/__tests__/fixtures'
+import { MAX_ANNOTATION_COUNT, MAX_STROKE_POINT_COUNT } from '@domain/calls/limits'
+import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
+import { getResultCode } from '@functions/__tests__/support/jobs'
+import { server } from '@functions/__tests__/support/members'
+
+import { getSignalingCollection } from '../references'
+import { addExpert, readCall, setUpActiveCall, setUpRingingCall } from './callSetup'
+
+const ACCESS_CASES = [
+  [answerHelpCallCallable, 'expert'],
+  [declineHelpCallCallable, 'expert'],
+  [watchHelpCallCallable, 'manager'],
+  [renewHelpCallCallable, 'operator'],
+  [leaveHelpCallCallable, 'operator'],
+  [appendAnnotationsCallable, 'expert', { annotations: [createStrokeFixture()] }]
+]
+
+for (const [definition, callerName, fields] of ACCESS_CASES) {
+  describeCallableAccess(definition, async () => {
+    const setup = await setUpActiveCall()
+    return { caller: setup[callerName], request: { callId: setup.callId, ...fields } }
+  })
+}
+
+describe('answerHelpCall', () => {
+  it('has one winner when two experts answer at once', async () => {
+    const setup = await setUpRingingCall()
+    const experts = [setup.expert, await addExpert(setup)]
+
+    const codes = await Promise.all(
+      experts.map((expert) =>
+        getResultCode(expert.callFunction(answerHelpCallCallable, { callId: setup.callId }))
+      )
+    )
+
+    expect([...codes].sort()).toEqual(['calls.already_answered', 'ok'])
+    expect((await readCall(setup)).expertId).toBe(experts[codes.indexOf('ok')].id)
+  })
+})
+
+describe('renewHelpCall', () => {
+  it('gives no ICE servers to a member who is not in the call', async () => {
+    const { teammate, callId } = await setUpActiveCall()
+
+    const response = teammate.callFunction(renewHelpCallCallable, { callId })
+
+    expect(await getResultCode(response)).toBe('common.permission_denied')
+  })
+})
+
+describe('leaveHelpCall', () => {
+  it('deletes the signaling messages', async () => {
+    const { expert, callId } = await setUpActiveCall()
+    const messages = getSignalingCollection(server.firestore, callId)
+    await messages.add({ payload: '{}' })
+
+    await expert.callFunction(leaveHelpCallCallable, { callId })
+
+    expect((await messages.get()).size).toBe(0)
+  })
+})
+
+describe('appendAnnotations', () => {
+  it('fits the largest permitted annotations in the call document', async () => {
+    const setup = await setUpActiveCall()
+    const coordinates = Array(2 * (MAX_STROKE_POINT_COUNT - 1)).fill(0.1234)
+    const annotations = Array.from({ length: MAX_ANNOTATION_COUNT }, (_, index) =>
+      createStrokeFixture({ id: `stroke-${index}`, coordinates })
+    )
+
+    await setup.expert.callFunction(appendAnnotationsCallable, {
+      callId: setup.callId,
+      annotations
+    })
+
+    expect((await readCall(setup)).annotations).toEqual(annotations)
+  })
+})

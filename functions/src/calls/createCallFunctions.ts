@@ -1,0 +1,104 @@
+import { onSchedule } from 'firebase-functions/v2/scheduler'
+import { onTaskDispatched } from 'firebase-functions/v2/tasks'
+
+import {
+  answerHelpCallCallable,
+  appendAnnotationsCallable,
+  type CallRequest,
+  declineHelpCallCallable,
+  type JoinCallResponse,
+  leaveHelpCallCallable,
+  renewHelpCallCallable,
+  startHelpCallCallable,
+  watchHelpCallCallable
+} from '@domain/calls/callables'
+import {
+  addViewer,
+  answerCall,
+  appendAnnotations,
+  type CallTransition,
+  declineCall,
+  leaveCall,
+  renewCall
+} from '@domain/calls/transitions'
+import type { HelpCall } from '@domain/calls/types'
+import { isCallOpen } from '@domain/calls/selectors'
+import { DomainError } from '@domain/common/errors'
+import { createCallable, type MemberContext } from '@functions/common/createCallable'
+import type { ServerDependencies } from '@functions/common/dependencies'
+import type { FunctionGroup } from '@functions/common/functionGroup'
+
+import { changeCall } from './changeCall'
+import { expireHelpCalls, timeOutHelpCall } from './expireHelpCalls'
+import { createIceServers } from './iceServers'
+import { startHelpCall } from './startHelpCall'
+
+/** Covers a task that is dispatched at once and waits for the whole ring timeout. */
+const TIMEOUT_TASK_OPTIONS = { timeoutSeconds: 120 }
+
+function applyTransition(
+  transition: CallTransition,
+  { callId }: CallRequest,
+  context: MemberContext
+): Promise<HelpCall> {
+  const { caller } = context
+  const key = { id: callId, orgId: caller.orgId }
+  return changeCall(context, key, (call, nowMs) => transition(call, caller, nowMs))
+}
+
+/** Reads the settings first, so that invalid ones fail before `joinCall` changes anything. */
+async function issueIceServers(
+  { caller, getIceConfig, getNowMs }: MemberContext,
+  joinCall: () => Promise<HelpCall>
+): Promise<JoinCallResponse> {
+  const config = getIceConfig()
+  const call = await joinCall()
+  if (!isCallOpen(call)) throw new DomainError('calls.ended', `Call ${call.id} is closed`)
+  return { call, iceServers: createIceServers(config, caller.id, getNowMs()) }
+}
+
+export function createCallFunctions(dependencies: ServerDependencies): FunctionGroup {
+  return {
+    startHelpCall: createCallable(dependencies, startHelpCallCallable, (request, context) =>
+      issueIceServers(context, () => startHelpCall(request, context))
+    ),
+    answerHelpCall: createCallable(dependencies, answerHelpCallCallable, (request, context) =>
+      issueIceServers(context, () => applyTransition(answerCall, request, context))
+    ),
+    watchHelpCall: createCallable(dependencies, watchHelpCallCallable, (request, context) =>
+      issueIceServers(context, () => applyTransition(addViewer, request, context))
+    ),
+    renewHelpCall: createCallable(dependencies, renewHelpCallCallable, async (request, context) => {
+      const { iceServers } = await issueIceServers(context, () =>
+        applyTransition(renewCall, request, context)
+      )
+      return { iceServers }
+    }),
+    declineHelpCall: createCallable(
+      dependencies,
+      declineHelpCallCallable,
+      async (request, context) => {
+        await applyTransition(declineCall, request, context)
+        return {}
+      }
+    ),
+    leaveHelpCall: createCallable(dependencies, leaveHelpCallCallable, async (request, context) => {
+      await applyTransition(leaveCall, request, context)
+      return {}
+    }),
+    appendAnnotations: createCallable(
+      dependencies,
+      appendAnnotationsCallable,
+      async (request, context) => {
+        const appendBatch: CallTransition = (call, author, nowMs) =>
+          appendAnnotations(call, { author, batch: request.annotations }, nowMs)
+        await applyTransition(appendBatch, request, context)
+        return {}
+      }
+    ),
+    timeOutHelpCall: onTaskDispatched<CallRequest>(TIMEOUT_TASK_OPTIONS, ({ data }) =>
+      timeOutHelpCall(dependencies, data)
+    ),
+    expireHelpCalls: onSchedule('every 1 minutes', () => expireHelpCalls(dependencies))
+  }
+}
