@@ -1,0 +1,33 @@
+import { type ReactNode, use } from 'react'
+import { View } from 'react-native'
+
+import type { JobWork } from '@/lib/jobs/offline/jobWork'
+import { PaneContext } from '@/lib/layout/paneContext'
+import { useLayout } from '@/lib/layout/useLayout'
+
+import { DetailsSection } from './DetailsSection'
+import { LogSections } from './LogSections'
+import { OverviewSection } from './OverviewSection'
+import { StepsSection } from './StepsSection'
+
+/** The steps get a column of their own when the record fills a tablet's screen. */
+export function RecordSections({ work }: { work: JobWork }): ReactNode {
+  const { isTablet } = useLayout()
+  const hasColumns = use(PaneContext) === 'single' && isTablet
+
+  return (
+    <View className="flex-row gap-4">
+      <View className="flex-1 gap-4">
+        <OverviewSection work={work} />
+        {!hasColumns && <StepsSection work={work} />}
+        <LogSections record={work} />
+        <DetailsSection work={work} />
+      </View>
+      {hasColumns && (
+        <View className="flex-1">
+          <StepsSection work={work} />
+        </View>
+      )}
+    </View>
+  )
+}

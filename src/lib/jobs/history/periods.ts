@@ -1,0 +1,66 @@
+import { parseISO } from 'date-fns/parseISO'
+
+import { i18n } from '@/lib/i18n/i18n'
+import { getSiteDate } from '@/lib/jobs/siteDate'
+import { formatTimestamp } from '@/lib/time/formatTime'
+
+import type { Period } from './historyFilters'
+
+interface PeriodPreset {
+  label: string
+  period: Period
+}
+
+const PRESET_DAY_COUNTS = [1, 7, 30, 90]
+
+const t = i18n.getFixedT(null, 'jobHistory')
+
+function subtractDays(date: string, dayCount: number): string {
+  return getSiteDate(Date.parse(date), 'UTC', -dayCount)
+}
+
+/** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
+export function formatDay(date: string, pattern = 'd MMM yyyy'): string {
+  return formatTimestamp(parseISO(date).getTime(), pattern)
+}
+
+export function formatDayHeading(date: string, today: string): string {
+  if (date === today) return t('list.today')
+  return date === subtractDays(today, 1) ? t('list.yesterday') : formatDay(date, 'PPPP')
+}
+
+export function listPeriodPresets(today: string): PeriodPreset[] {
+  return [
+    { label: t('period.allTime'), period: { from: undefined, to: undefined } },
+    ...PRESET_DAY_COUNTS.map((count) => ({
+      label: t('period.lastDays', { count }),
+      period: { from: subtractDays(today, count - 1), to: today }
+    }))
+  ]
+}
+
+export function findPeriodPreset({ from, to }: Period, today: string): PeriodPreset | undefined {
+  return listPeriodPresets(today).find(({ period }) => period.from === from && period.to === to)
+}
+
+/** For example "Last 7 days", "3 Jan 2027 – 5 Jan 2027" or "From 3 Jan 2027". */
+export function formatPeriod(period: Period, today: string): string {
+  const preset = findPeriodPreset(period, today)
+  if (preset) return preset.label
+
+  const from = period.from && formatDay(period.from)
+  const to = period.to && formatDay(period.to)
+  if (!from) return t('period.to', { date: to })
+  if (!to) return t('period.from', { date: from })
+  return from === to ? from : t('period.range', { from, to })
+}
+
+/** Moves the other bound too if the period would otherwise end before it starts. */
+export function setPeriodBound(
+  period: Required<Period>,
+  bound: keyof Period,
+  date: string
+): Required<Period> {
+  const nextPeriod = { ...period, [bound]: date }
+  return nextPeriod.from <= nextPeriod.to ? nextPeriod : { from: date, to: date }
+}
