@@ -20,9 +20,9 @@ function scrollToTop(locator) {
 }
 
 test('job history list and filters', async ({ organisation, pump, openApp }) => {
-  const { manager, operator, secondOperator } = organisation.members
+  const { expert, operator, secondOperator } = organisation.members
   const { procedureId, equipmentId } = pump
-  const page = await openApp(manager, { path: '/history' })
+  const page = await openApp(expert, { path: '/history' })
   const history = new JobHistoryPage(page)
   await expect(page.getByText('No finished jobs yet')).toBeVisible()
   await captureScreen(page, 'history-empty')

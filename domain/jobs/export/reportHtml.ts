@@ -88,6 +88,7 @@ export function createReportHtml(report: Report, images: ReportImages): string {
 <h1>${report.title}</h1>
 <p class="subtitle muted">${report.subtitle}</p>
 ${renderCallout(report.outcome)}
+<div class="badges">${report.badges.map(renderBadge)}</div>
 <dl>${report.facts.map(renderFact)}</dl>
 ${sections.map((section) => renderSection(section, images))}
 <footer>${report.closingNote}</footer>

@@ -29,6 +29,7 @@ dl div:not(:last-child) { flex-basis: 33.3% }
 .entry { padding: 2.5pt 0; font-size: 8.5pt }
 .entry time { width: 88pt; white-space: nowrap }
 .heading { display: flex; align-items: flex-start; justify-content: space-between; gap: 4pt }
+.badges { display: flex; flex-wrap: wrap; gap: 4pt; margin-top: 6pt }
 .badge { flex: none; padding: 1pt 5pt; border-radius: 3pt; font-size: 8pt; font-weight: 700 }
 .callout { margin-top: 5pt; padding: 4pt 8pt; border-radius: 3pt }
 .callout p { color: #0e141b }

@@ -9,6 +9,8 @@ export interface Report {
   title: string
   subtitle: string
   outcome: ReportCallout
+  /** Summarises the exceptions on the first page. */
+  badges: ReportBadge[]
   facts: ReportFact[]
   /** A section without items is omitted. */
   sections: ReportSection[]

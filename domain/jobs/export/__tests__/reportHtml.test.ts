@@ -25,6 +25,7 @@ function createReportFixture(text = 'Text') {
     title: text,
     subtitle: text,
     outcome: callout,
+    badges: [badge],
     facts: [{ label: text, value: text }],
     sections: [
       { type: 'steps', title: text, items: [step] },

@@ -2,18 +2,10 @@ import { i18n } from '@/lib/i18n/i18n'
 import { getSiteDate } from '@/lib/jobs/siteDate'
 import { groupItems } from '@/lib/sync/groupItems'
 import { formatDuration } from '@/lib/time/formatTime'
-import type { ReportBadge } from '@domain/jobs/export/types'
 import type { Job } from '@domain/jobs/types'
 
 import { getHistoryTimeMs } from './historyFilters'
 import { formatListTime } from './recordTime'
-
-const EXCEPTIONS = [
-  { name: 'skipped', countField: 'skippedStepCount', tone: 'caution' },
-  { name: 'problems', countField: 'problemCount', tone: 'caution' },
-  { name: 'notApplied', countField: 'notAppliedCount', tone: 'caution' },
-  { name: 'calls', countField: 'helpCallCount', tone: 'info' }
-] as const
 
 const t = i18n.getFixedT(null, 'jobHistory', 'list')
 
@@ -22,12 +14,6 @@ export function describeJobTime(job: Job): string {
   if (job.workingDurationSec === null) return t('created', { time })
   if (job.status === 'cancelled') return time
   return t('closed', { time, duration: formatDuration(job.workingDurationSec) })
-}
-
-export function listExceptionBadges(job: Job): ReportBadge[] {
-  return EXCEPTIONS.flatMap(({ name, countField, tone }) =>
-    job[countField] === 0 ? [] : { label: t(name, { count: job[countField] }), tone }
-  )
 }
 
 /** Maps the id of each day's first job to that day in `timeZone`, as `YYYY-MM-DD`. */

@@ -25,7 +25,7 @@ export function describeStepWork(job: Job, step: StepState): string {
   const end = formatStepTime(job, doneAt)
   if (step.status === 'skipped') return t('step.skipped', { name, end })
   const duration = formatDuration(millisecondsToSeconds(doneAt - startedAt))
-  return t('step.done', { name, start, end, duration })
+  return t('step.done', { name, time: start === end ? end : `${start}–${end}`, duration })
 }
 
 export function listStepBadges({ warning, lastReopening, isOutOfOrder }: StepState): ReportBadge[] {

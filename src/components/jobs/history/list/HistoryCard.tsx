@@ -10,7 +10,8 @@ import { BadgeRow } from '@/components/jobs/history/BadgeRow'
 import { JobCard } from '@/components/jobs/JobCard'
 import { JobStatusBadge } from '@/components/jobs/JobStatusBadge'
 import { formatAssigneeNames } from '@/lib/jobs/history/describeJob'
-import { describeJobTime, listExceptionBadges } from '@/lib/jobs/history/describeListItem'
+import { describeJobTime } from '@/lib/jobs/history/describeListItem'
+import { listJobBadges } from '@/lib/jobs/history/exceptionBadges'
 import { isJobClosed } from '@domain/jobs/selectors'
 import type { Job } from '@domain/jobs/types'
 
@@ -38,7 +39,7 @@ export function HistoryCard({ job, ...cardProps }: HistoryCardProps): ReactNode 
           </View>
         ))}
       </View>
-      <BadgeRow badges={listExceptionBadges(job)} />
+      <BadgeRow badges={listJobBadges(job)} />
     </View>
   )
   return (

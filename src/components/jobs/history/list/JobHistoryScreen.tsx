@@ -11,8 +11,9 @@ import { JobRecordScreen } from '@/components/jobs/history/record/JobRecordScree
 import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { MAX_CSV_JOB_COUNT, useCsvExport } from '@/lib/jobs/history/export/useCsvExport'
 import { describeHistory, hasFilters, type HistoryFilters } from '@/lib/jobs/history/historyFilters'
+import { useHistoryCount } from '@/lib/jobs/history/useHistoryCount'
 import { useHistoryFilters } from '@/lib/jobs/history/useHistoryFilters'
-import { formatCount, useCount } from '@/lib/query/useCount'
+import { formatCount } from '@/lib/query/useCount'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
 
 import { HistoryList } from './HistoryList'
@@ -32,9 +33,7 @@ export function JobHistoryScreen({
     isEnabled: !isTimeZoneLoading,
     isPersisted: !hasFilters(filters)
   })
-  const hasNextPage = list.data?.hasNextPage ?? false
-  const serverCount = useCount(query, { isEnabled: hasNextPage })
-  const count = (hasNextPage ? serverCount : list.data?.items.length) ?? 0
+  const count = useHistoryCount(query, list.data)
   const csvExport = useCsvExport(query, today)
 
   const filterKey = hashKey([query])
@@ -55,7 +54,7 @@ export function JobHistoryScreen({
         isScrollable={false}
         title={t('common:destinations.jobHistory')}
         subtitle={
-          count > 0 ? t('list.count', { count, formattedCount: formatCount(count) }) : undefined
+          count ? t('list.count', { count, formattedCount: formatCount(count) }) : undefined
         }
         offlineMessage={t('list.offline')}
         actions={exportButton}

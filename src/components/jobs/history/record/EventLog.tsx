@@ -1,22 +1,37 @@
 import WorkHistoryIcon from '@hugeicons/core-free-icons/WorkHistoryIcon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { EmptyState } from '@/components/core/EmptyState'
-import { ListGroup } from '@/components/core/ListGroup'
 import { PagedList } from '@/components/core/PagedList'
 import { Text } from '@/components/core/Text'
 import { describeEntry } from '@/lib/jobs/history/describeEntry'
 import { describeJobLog } from '@/lib/jobs/history/logQuery'
 import { getTimeZoneCity } from '@/lib/jobs/siteDate'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
+import type { ReportEntry } from '@domain/jobs/export/types'
 import type { JobRecord } from '@domain/jobs/jobDocument'
 
 import { EntryRow } from './EntryRow'
 
+/** The negative margin extends the line across the list's separator. */
+function TimelineRow({ entry, isLast }: { entry: ReportEntry; isLast: boolean }): ReactNode {
+  return (
+    <View className="max-w-2xl flex-row gap-3 pl-1">
+      <View className="items-center gap-1 pt-1.5">
+        <View className="h-2.5 w-2.5 rounded-full border-2 border-primary" />
+        {!isLast && <View className="-mb-3 w-0.5 flex-1 rounded-full bg-border" />}
+      </View>
+      <EntryRow entry={entry} className="flex-1 mb-1 p-0" />
+    </View>
+  )
+}
+
 export function EventLog({ record }: { record: JobRecord }): ReactNode {
   const { t } = useTranslation('jobHistory', { keyPrefix: 'log' })
   const list = usePagedQuery(describeJobLog(record.job.id))
+  const lastEntry = list.data?.items.at(-1)
 
   return (
     <PagedList
@@ -30,9 +45,7 @@ export function EventLog({ record }: { record: JobRecord }): ReactNode {
         <EmptyState icon={WorkHistoryIcon} title={t('empty.title')} message={t('empty.message')} />
       }
       renderItem={(entry) => (
-        <ListGroup>
-          <EntryRow entry={describeEntry(entry, record)} />
-        </ListGroup>
+        <TimelineRow entry={describeEntry(entry, record)} isLast={entry === lastEntry} />
       )}
     />
   )

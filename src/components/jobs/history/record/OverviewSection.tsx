@@ -12,7 +12,7 @@ import { JobSyncText } from '@/components/jobs/JobSyncText'
 import { SummaryFigures } from '@/components/jobs/summary/SummaryFigures'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import { describeOutcome } from '@/lib/jobs/history/describeJob'
-import { listExceptionBadges } from '@/lib/jobs/history/describeListItem'
+import { listRecordBadges } from '@/lib/jobs/history/exceptionBadges'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { isJobClosed } from '@domain/jobs/selectors'
 
@@ -24,7 +24,7 @@ export function OverviewSection({ work }: { work: JobWork }): ReactNode {
       <Card className="gap-3 p-3.5">
         <JobHeading job={job} badge={<JobStatusBadge status={job.status} />} />
         <Notice {...describeOutcome(work)} />
-        <BadgeRow badges={listExceptionBadges(job)} />
+        <BadgeRow badges={listRecordBadges(work)} />
         <JobSyncText work={work} />
         {!isJobClosed(job) && (
           <Button

@@ -22,11 +22,14 @@ function StepRecord({ job, step }: { job: Job; step: RunStep }): ReactNode {
   const { t } = useTranslation(['jobHistory', 'jobRun'])
   const { order, title, status, skipReason } = step
   const numberedTitle = t('step.title', { order, title })
+  const statusLabel = t(`step.status.${status}`)
+  const workText = describeStepWork(job, step)
+  const isPending = isStepPending(step)
 
   return (
     <View
       role="group"
-      aria-label={`${numberedTitle}, ${t(`step.status.${status}`)}`}
+      aria-label={`${numberedTitle}, ${statusLabel}`}
       className="flex-row gap-3 px-3.5 py-3"
     >
       <View className="pt-1">
@@ -34,16 +37,12 @@ function StepRecord({ job, step }: { job: Job; step: RunStep }): ReactNode {
       </View>
       <View className="flex-1 gap-2">
         <View>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Text variant="label" className="shrink grow">
-              {isStepPending(step) ? title : numberedTitle}
-            </Text>
-            <BadgeRow badges={listStepBadges(step)} />
-          </View>
-          <Text variant="caption" color="foreground-muted" className="pt-0.5">
-            {describeStepWork(job, step)}
+          <Text variant="label">{isPending ? title : numberedTitle}</Text>
+          <Text variant="caption" color="foreground-muted">
+            {isPending ? `${statusLabel} · ${workText}` : workText}
           </Text>
         </View>
+        <BadgeRow badges={listStepBadges(step)} />
         {skipReason !== null && (
           <Notice tone="caution" title={t('jobRun:summary.skipReason')} message={skipReason} />
         )}

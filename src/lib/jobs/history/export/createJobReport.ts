@@ -9,6 +9,7 @@ import {
   describeStepWork,
   listStepBadges
 } from '@/lib/jobs/history/describeStep'
+import { listRecordBadges } from '@/lib/jobs/history/exceptionBadges'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { getRunStep, type RunStep } from '@/lib/jobs/run/runSteps'
 import { formatDateTime, formatDuration } from '@/lib/time/formatTime'
@@ -135,6 +136,7 @@ export function createJobReport(source: ReportSource): Report {
     title: job.procedureTitle,
     subtitle: `${job.equipmentName} ${job.tagCode} · ${job.siteName}`,
     outcome: describeOutcome(work),
+    badges: listRecordBadges(work),
     facts: listJobFacts(work, listTotals(source)),
     sections: [
       createStepsSection(source),

@@ -71,6 +71,16 @@ it('flags a reading outside its limits', () => {
   ])
 })
 
+it('counts the exceptions for the first page', () => {
+  const report = createReport([
+    createStepEvent('stepCompleted', 1),
+    createStepEvent('stepReopened', 1),
+    createStepEvent('stepSkipped', 1)
+  ])
+
+  expect(report.badges.map(({ label }) => label)).toEqual(['1 skipped', '1 reopened'])
+})
+
 it('lists a rejected photo under "Not applied" and not under its step', () => {
   const evidence = createPhotoEvidence()
 
