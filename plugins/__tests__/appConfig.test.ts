@@ -48,6 +48,7 @@ describe('Android', () => {
 
     expect([...new Set(listNames(permissions))].sort()).toEqual([
       'android.permission.CAMERA',
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
       'android.permission.INTERNET',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
