@@ -1,5 +1,4 @@
 import '@expo/metro-runtime'
-import '@/polyfills'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
@@ -8,6 +7,7 @@ import { getReactNativePersistence } from 'firebase/auth'
 import { createElement } from 'react'
 
 import { readBackendConfig } from '@/adapters/appConfig'
+import { deleteStaleTemporaryFiles } from '@/adapters/deleteStaleTemporaryFiles'
 import { detectHeadset } from '@/adapters/detectHeadset'
 import { expoDocumentExporter } from '@/adapters/expoDocumentExporter'
 import { expoFileStore } from '@/adapters/expoFileStore'
@@ -40,5 +40,7 @@ const services: Services = {
   pushReceiver: createExpoPushReceiver(),
   speechRecognizer: createExpoSpeechRecognizer()
 }
+
+deleteStaleTemporaryFiles(Date.now()).catch(console.warn)
 
 registerRootComponent(() => createElement(Root, { services }))

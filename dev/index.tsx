@@ -1,5 +1,4 @@
 import '@expo/metro-runtime'
-import '@/polyfills'
 
 import { registerRootComponent } from 'expo'
 import { browserLocalPersistence } from 'firebase/auth'

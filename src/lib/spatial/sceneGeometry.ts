@@ -14,7 +14,7 @@ const GRID_HALF_CELL_COUNT = 12
 const FLOOR_BRIGHTNESS = 0.05
 const SURROUNDINGS_BRIGHTNESS = 0.06
 
-/** Consecutive triples for vertex buffers. Positions are in the tag frame. */
+/** Consecutive triples for vertex buffers. Positions are in the tag frame; colours are sRGB. */
 export interface SceneGeometry {
   pointPositions: Float32Array
   pointColors: Float32Array
@@ -62,7 +62,10 @@ export function createSceneGeometry(map: SpatialMapFile): SceneGeometry {
     const proximity = 1 - smoothstep(offset.length(), walkRadiusM * 0.6, walkRadiusM)
     const brightness =
       Math.max(height, FLOOR_BRIGHTNESS) * Math.max(proximity, SURROUNDINGS_BRIGHTNESS)
-    color.lerpColors(darkColor, brightColor, brightness).toArray(pointColors, index * 3)
+    color
+      .lerpColors(darkColor, brightColor, brightness)
+      .convertLinearToSRGB()
+      .toArray(pointColors, index * 3)
   })
 
   return {

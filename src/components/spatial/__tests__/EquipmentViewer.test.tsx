@@ -14,8 +14,8 @@ import {
 import { calculateDistance } from '@domain/spatial/pose'
 
 jest.mock('firebase/firestore', () => ({}))
-jest.mock('@react-three/fiber', () => ({
-  Canvas() {
+jest.mock('expo-gl', () => ({
+  GLView() {
     throw new Error('No OpenGL context')
   }
 }))
