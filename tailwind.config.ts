@@ -12,8 +12,11 @@ const config: Config = {
       transparent: 'transparent',
       ...Object.fromEntries(Object.keys(COLORS.light).map((token) => [token, `var(--${token})`]))
     },
-    fontFamily: FONT_FAMILIES,
-    extend: { borderRadius: { control: '12px', card: '16px', sheet: '26px' } }
+    extend: {
+      borderRadius: { control: '12px', card: '16px', sheet: '26px' },
+      // Outside `extend`, the native preset replaces `sans` and `mono` with system fonts.
+      fontFamily: FONT_FAMILIES
+    }
   }
 }
 

@@ -24,6 +24,14 @@ export const siteTimeSchema = Joi.string()
     return isValid ? siteTime : helpers.error('any.invalid')
   })
 
+/** Hermes uses the system's zone list, which on an older device has only the former name. */
+const FORMER_TIME_ZONE_NAMES: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury'
+}
+
 /** Creating a formatter costs far more than using one. */
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
@@ -31,7 +39,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-GB', {
-      timeZone,
+      timeZone: FORMER_TIME_ZONE_NAMES[timeZone] ?? timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

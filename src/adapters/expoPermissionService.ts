@@ -13,6 +13,10 @@ const PERMISSION_METHODS = {
 
 export const expoPermissionService: PermissionService = {
   getStatus: async (name) => (await PERMISSION_METHODS[name].get()).status,
-  requestPermission: async (name) => (await PERMISSION_METHODS[name].request()).status,
+  async requestPermission(name) {
+    // On Android every request pauses the activity, and with it a running AR session.
+    if ((await PERMISSION_METHODS[name].get()).granted) return 'granted'
+    return (await PERMISSION_METHODS[name].request()).status
+  },
   openSettings: () => Linking.openSettings()
 }

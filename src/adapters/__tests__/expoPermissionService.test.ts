@@ -1,8 +1,10 @@
+import { Camera } from 'expo-camera'
+
 import { expoPermissionService } from '@/adapters/expoPermissionService'
 
 jest.mock('expo-camera', () => ({
   Camera: {
-    getCameraPermissionsAsync: async () => ({ status: 'undetermined', canAskAgain: true }),
+    getCameraPermissionsAsync: jest.fn(async () => ({ status: 'undetermined', canAskAgain: true })),
     requestCameraPermissionsAsync: async () => ({ status: 'denied', canAskAgain: false }),
     getMicrophonePermissionsAsync: async () => ({ status: 'denied', canAskAgain: true }),
     requestMicrophonePermissionsAsync: async () => ({ status: 'granted', canAskAgain: true })
@@ -21,4 +23,10 @@ it.each([
   ['microphone', 'granted']
 ])('returns the answer to the %s prompt', async (name, expectedStatus) => {
   expect(await expoPermissionService.requestPermission(name)).toBe(expectedStatus)
+})
+
+it('skips the prompt for a granted permission', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValueOnce({ status: 'granted', granted: true })
+
+  expect(await expoPermissionService.requestPermission('camera')).toBe('granted')
 })

@@ -8,7 +8,7 @@ import {
   useLayoutEffect,
   useState
 } from 'react'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 type Overlays = Record<string, ReactNode>
 
@@ -45,6 +45,9 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
   const id = useId()
   const setOverlays = use(SetOverlaysContext)
   if (!setOverlays) throw new Error('Overlay requires an OverlayHost')
+
+  // Otherwise typing continues in a field that the overlay covers.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
 
   useLayoutEffect(() => {
     setOverlays((overlays) => ({ ...overlays, [id]: children }))

@@ -1,11 +1,13 @@
 import { type ReactNode, use } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { PaneContext } from '@/lib/layout/paneContext'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
+import { CollapsibleHeader } from './CollapsibleHeader'
+import { FormScrollView } from './FormScrollView'
 import { OfflineBanner } from './OfflineBanner'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
 
@@ -36,21 +38,25 @@ export function Screen({
   const widthClassName = isNarrow && 'w-full max-w-2xl self-center'
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={{ flex: 1 }}
+    >
       <View
         className="flex-1 bg-background"
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <ScreenHeader {...headerProps} />
+        <CollapsibleHeader>
+          <ScreenHeader {...headerProps} />
+        </CollapsibleHeader>
         {pane !== 'detail' && <OfflineBanner message={offlineMessage} className="px-4 pb-3" />}
         {toolbar ? <View className="gap-2 px-4 pb-3">{toolbar}</View> : null}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : insets.bottom }}
-          >
+          <FormScrollView>
             <View className={mergeClasses('grow gap-4 px-4 pb-4', widthClassName)}>{children}</View>
-          </ScrollView>
+            {!footer && <View style={{ height: insets.bottom }} />}
+          </FormScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

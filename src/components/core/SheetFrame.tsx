@@ -1,7 +1,7 @@
 import Cancel01Icon from '@hugeicons/core-free-icons/Cancel01Icon'
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -10,6 +10,8 @@ import { useLayout } from '@/lib/layout/useLayout'
 import { useBackButton } from '@/lib/navigation/useBackButton'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
+import { CollapsibleHeader } from './CollapsibleHeader'
+import { FormScrollView } from './FormScrollView'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -36,6 +38,7 @@ export function SheetFrame({
   const { t } = useTranslation()
   const { isTablet } = useLayout()
   const insets = useSafeAreaInsets()
+  const bottomInset = isTablet ? 0 : insets.bottom
   const offset = useSharedValue(ENTER_DISTANCE)
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }))
 
@@ -44,7 +47,11 @@ export function SheetFrame({
 
   return (
     <View className="flex-1 overflow-hidden bg-scrim">
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={{ flex: 1 }}
+      >
         <Animated.View style={[{ flex: 1, paddingTop: insets.top }, animatedStyle]}>
           <View
             className={mergeClasses(
@@ -58,26 +65,26 @@ export function SheetFrame({
               aria-modal
               aria-label={title}
               onAccessibilityEscape={onClose}
-              style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
+              style={{ paddingBottom: bottomInset }}
               className={mergeClasses(
                 'w-full max-w-xl shrink overflow-hidden border-border bg-background',
                 isTablet ? 'rounded-sheet border' : 'rounded-t-sheet border-t',
                 !isScrollable && 'h-[640px]'
               )}
             >
-              <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
-                <Text role="heading" variant="title" className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon={Cancel01Icon} label={t('close')} onPress={onClose} />
-              </View>
+              <CollapsibleHeader>
+                <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
+                  <Text role="heading" variant="title" className="flex-1">
+                    {title}
+                  </Text>
+                  <IconButton icon={Cancel01Icon} label={t('close')} onPress={onClose} />
+                </View>
+              </CollapsibleHeader>
               {isScrollable ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerClassName="gap-4 px-4 pb-4"
-                >
-                  {children}
-                </ScrollView>
+                // Yoga would stretch the sheet to the full height around a child that can grow.
+                <FormScrollView className="grow-0">
+                  <View className="gap-4 px-4 pb-4">{children}</View>
+                </FormScrollView>
               ) : (
                 <View className="flex-1">{children}</View>
               )}

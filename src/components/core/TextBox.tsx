@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react'
 import { TextInput, type TextInputProps, View } from 'react-native'
 
+import { useTypedText } from '@/lib/forms/useTypedText'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useTheme } from '@/lib/theme/useTheme'
 
@@ -28,6 +29,7 @@ export function TextBox({
 }: TextBoxProps): ReactNode {
   const { colors, scheme } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  const textProps = useTypedText(props)
   return (
     <View
       className={mergeClasses(
@@ -60,6 +62,7 @@ export function TextBox({
           onBlur?.(event)
         }}
         {...props}
+        {...textProps}
       />
       {trailing}
     </View>

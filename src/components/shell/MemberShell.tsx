@@ -1,6 +1,7 @@
 import { Stack, usePathname } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useIsHudShown } from '@/lib/handsFree/handsFreeMode'
 import { useLayout } from '@/lib/layout/useLayout'
@@ -16,12 +17,20 @@ export function MemberShell(): ReactNode {
   const isFullScreen = FULL_SCREEN_PATH_PATTERN.test(usePathname())
   const isHudShown = useIsHudShown()
   const stackOptions = useStackOptions()
+  const insets = useSafeAreaInsets()
+  const hasSidebar = isTablet && !isFullScreen && !isHudShown
 
   return (
     <View className="flex-1 flex-row bg-background">
-      {isTablet && !isFullScreen && !isHudShown && <Sidebar />}
+      {hasSidebar && (
+        <View className="flex-row bg-surface" style={{ paddingLeft: insets.left }}>
+          <Sidebar />
+        </View>
+      )}
       <View className="flex-1">
-        <Stack screenOptions={stackOptions} />
+        <SafeAreaInsetsContext value={hasSidebar ? { ...insets, left: 0 } : insets}>
+          <Stack screenOptions={stackOptions} />
+        </SafeAreaInsetsContext>
       </View>
     </View>
   )

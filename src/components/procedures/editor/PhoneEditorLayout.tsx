@@ -2,10 +2,12 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { CollapsibleHeader } from '@/components/core/CollapsibleHeader'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { StepFormPane } from '@/components/procedures/editor/form/StepFormPane'
 import { StepListPane } from '@/components/procedures/editor/list/StepListPane'
 import { ScenePane } from '@/components/procedures/editor/scene/ScenePane'
+import { overlayStyles } from '@/components/spatial/overlayStyles'
 import { VoicePill } from '@/components/voice/VoicePill'
 import { EDITOR_PANES } from '@/lib/procedures/editor/useTouchNavigation'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
@@ -21,7 +23,10 @@ interface RetainedPaneProps {
   children: ReactNode
 }
 
-/** Mounts when first shown and then stays, which keeps the alignment and the scroll position. */
+/**
+ * Mounts when first shown and then stays, which keeps the alignment and the scroll position. A
+ * change of `zIndex` would detach and reinsert the native view, which ends AR tracking on Android.
+ */
 function RetainedPane({ isActive, children }: RetainedPaneProps): ReactNode {
   const [isMounted, setIsMounted] = useState(isActive)
   if (isActive && !isMounted) setIsMounted(true)
@@ -29,7 +34,8 @@ function RetainedPane({ isActive, children }: RetainedPaneProps): ReactNode {
     <View
       collapsable={false}
       aria-hidden={!isActive}
-      className={mergeClasses('absolute inset-0 bg-background', isActive ? 'z-10' : 'z-0')}
+      className={mergeClasses('absolute inset-0 bg-background', !isActive && 'opacity-0')}
+      style={!isActive && overlayStyles.ignoreTouches}
     >
       {isMounted && children}
     </View>
@@ -43,16 +49,18 @@ export function PhoneEditorLayout(props: EditorPaneProps): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center gap-1 pb-2 pl-3 pr-1">
-        <SegmentedControl
-          label={t('panes.label')}
-          options={EDITOR_PANES.map((value) => ({ value, label: t(`panes.${value}`) }))}
-          value={pane}
-          className="flex-1"
-          onChange={navigation.showPane}
-        />
-        <UndoRedoButtons session={session} />
-      </View>
+      <CollapsibleHeader>
+        <View className="flex-row items-center gap-1 pb-2 pl-3 pr-1">
+          <SegmentedControl
+            label={t('panes.label')}
+            options={EDITOR_PANES.map((value) => ({ value, label: t(`panes.${value}`) }))}
+            value={pane}
+            className="flex-1"
+            onChange={navigation.showPane}
+          />
+          <UndoRedoButtons session={session} />
+        </View>
+      </CollapsibleHeader>
       <View className="flex-1">
         <RetainedPane isActive={pane === 'scene'}>
           <ScenePane session={session} />

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { CollapsibleHeader } from '@/components/core/CollapsibleHeader'
 import { EditorSheets } from '@/components/procedures/editor/sheets/EditorSheets'
 import { EditorVoice } from '@/components/voice/EditorVoice'
 import { useLayout } from '@/lib/layout/useLayout'
@@ -31,7 +32,9 @@ export function TouchEditor({ session }: { session: EditorSession }): ReactNode 
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >
         <EditorVoice {...paneProps}>
-          <EditorHeader {...paneProps} />
+          <CollapsibleHeader>
+            <EditorHeader {...paneProps} />
+          </CollapsibleHeader>
           {isTablet ? <TabletEditorLayout {...paneProps} /> : <PhoneEditorLayout {...paneProps} />}
         </EditorVoice>
         <View className="bg-surface" style={{ height: insets.bottom }} />

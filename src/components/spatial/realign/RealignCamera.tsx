@@ -16,6 +16,7 @@ import { KeyframePhoto } from '@/components/spatial/KeyframePhoto'
 import { PanelHeading } from '@/components/spatial/PanelHeading'
 import { showToast } from '@/lib/feedback/toast'
 import { navigateBack } from '@/lib/navigation/navigateBack'
+import { useBackButton } from '@/lib/navigation/useBackButton'
 import { useCallable } from '@/lib/query/useCallable'
 import {
   createRealignMarkers,
@@ -128,6 +129,8 @@ export function RealignCamera({
   const { t } = useTranslation('spatial')
   const session = useArSession(equipment, { isMovedTagAllowed: true })
   const { state, measurePoint, resetMeasurement } = useTagMeasurement(session, referencePair)
+  useBackButton(onBack)
+
   const isReviewing = state.step === 'review'
   const markers = isReviewing
     ? createRealignMarkers(referencePair, steps).map((marker) => ({

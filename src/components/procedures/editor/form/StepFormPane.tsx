@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 
+import { FormScrollView, type FormScrollViewHandle } from '@/components/core/FormScrollView'
 import type { EditorPaneProps, StepSettings } from '@/components/procedures/editor/editorProps'
 import { useLayout } from '@/lib/layout/useLayout'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
@@ -24,7 +25,7 @@ function selectStepSettings(state: EditorSnapshot): StepSettings | null {
 /** Stays mounted from step to step, so that the keyboard keeps its focus. */
 export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNode {
   const { isTablet } = useLayout()
-  const scrollViewRef = useRef<ScrollView>(null)
+  const scrollViewRef = useRef<FormScrollViewHandle>(null)
   const step = useEditorState(session.store, selectStepSettings)
 
   useEffect(() => {
@@ -32,11 +33,7 @@ export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNod
   }, [step?.id])
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow"
-    >
+    <FormScrollView ref={scrollViewRef}>
       {step ? (
         <View className="gap-3.5 px-4 pb-4 pt-1">
           <StepToolbar session={session} step={step} />
@@ -56,6 +53,6 @@ export function StepFormPane({ session, navigation }: EditorPaneProps): ReactNod
       ) : (
         <AuthoringGuide />
       )}
-    </ScrollView>
+    </FormScrollView>
   )
 }
