@@ -119,7 +119,7 @@ test('voice in the touch views', async ({ organisation, pump, openApp }) => {
   await new EditorPage(page).alignToTag()
   await speaker.room.showOverview()
   await microphone.click()
-  await speaker.getText('Microphone access is off').waitFor()
+  await speaker.getText('Microphone is off').waitFor()
   await captureScreen(page, 'voice-editor-denied')
   await speaker.getButton('Open settings').click()
   await microphone.click()

@@ -80,7 +80,7 @@ function VoiceState({ voice, hint }: { voice: VoiceControl; hint: string }): Rea
 }
 
 interface VoicePillProps {
-  screenName: 'editor' | 'run' | 'briefing'
+  screenName: 'editor' | 'phoneEditor' | 'run' | 'briefing'
   /** Invites the user to turn voice on. Otherwise the pill is absent while voice is off. */
   isShownWhenOff?: boolean
   className?: string

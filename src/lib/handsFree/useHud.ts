@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { listCommandCalls } from '@/lib/voice/commandGroups'
 import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import { useVoiceControl, type VoiceControl } from '@/lib/voice/useVoiceControl'
-import type { CommandTable, VoicePrompt, VoiceScope } from '@/lib/voice/voiceScope'
+import type { CommandTable, VoiceScope } from '@/lib/voice/voiceScope'
 import { useServices } from '@/services/services'
 import type { CommandName } from '@domain/voice/types'
 
+import { createPromptContent } from './createPromptContent'
 import { returnToHandsFreeStart, setHandsFree, useHandsFreeStore } from './handsFreeMode'
-import type { HudContent, HudTextContent } from './hudContent'
+import type { HudContent } from './hudContent'
 import { type HudPager, useHudPager } from './useHudPager'
 
 export interface Hud {
@@ -18,21 +19,6 @@ export interface Hud {
   /** The screen's own content, or the prompt or help that replaces it. */
   content: HudContent
   isHelpShown: boolean
-}
-
-function createPromptContent(prompt: VoicePrompt, dictatedText: string): HudTextContent {
-  const header = { key: `${prompt.type}/${prompt.title}`, heading: prompt.title }
-  if (prompt.type === 'question') {
-    const tone = prompt.isDanger ? 'danger' : undefined
-    return { ...header, type: 'page', tone, paragraphs: prompt.paragraphs }
-  }
-  return {
-    ...header,
-    type: 'card',
-    tone: 'info',
-    isLive: true,
-    paragraphs: [dictatedText ? { text: dictatedText, variant: 'strong' } : { text: prompt.hint }]
-  }
 }
 
 function createListeningCommands(isListening: boolean): CommandTable {
@@ -52,7 +38,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   const listeningCommands = systemVoice ? {} : createListeningCommands(isListening)
 
   function getContent(dictatedText: string): HudContent {
-    if (prompt) return createPromptContent(prompt, dictatedText)
+    if (prompt) return createPromptContent(prompt, dictatedText, screenContent.type === 'card')
     if (!isHelpShown) return screenContent
     const calls = listCommandCalls({ ...scope.commands, ...listeningCommands, exit: undefined })
     return { type: 'help', key: 'help', heading: t('help.title'), calls }

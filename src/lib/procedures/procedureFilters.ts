@@ -29,6 +29,14 @@ export function describeProcedures(
   }
 }
 
+export function describeAuthoredProcedures(authorId: string): QueryDescription<Procedure> {
+  return {
+    collectionPath: 'procedures',
+    filters: [['authorId', '==', authorId]],
+    order: [['updatedAt', 'desc']]
+  }
+}
+
 /** Each term may match the title or the equipment, so that "seal P-101" finds one procedure. */
 export function matchesProcedureSearch(
   title: string,

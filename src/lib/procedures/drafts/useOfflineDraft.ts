@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useEquipment } from '@/lib/equipment/useEquipment'
+import { describeAuthoredProcedures } from '@/lib/procedures/procedureFilters'
 import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { loadSpatialMap } from '@/lib/spatial/loadSpatialMap'
@@ -25,14 +26,9 @@ export function getDraftPinId(procedureId: string): string {
 /** The author's latest procedures on the server, and the latest drafts on this device. */
 export function useRecentDraftIds(): string[] {
   const { id: userId } = useCurrentUser()
-  const { data: procedures = [] } = useLiveQuery<Procedure>(
-    {
-      collectionPath: 'procedures',
-      filters: [['authorId', '==', userId]],
-      order: [['updatedAt', 'desc']]
-    },
-    { maxCount: RECENT_DRAFT_COUNT }
-  )
+  const { data: procedures = [] } = useLiveQuery(describeAuthoredProcedures(userId), {
+    maxCount: RECENT_DRAFT_COUNT
+  })
   const localIds = useDraftsState(({ localDraftsById }) =>
     sortByRecency(Object.values(localDraftsById))
       .slice(0, RECENT_DRAFT_COUNT)
