@@ -363,5 +363,19 @@ service cloud.firestore {
         allow update: if isCaller(resource.data.fromId) && isReplay();
       }
     }
+
+    // Metrics
+
+    match /dailyMetrics/{metricsId} {
+      allow read: if hasAnyRole(resource.data.orgId, ['manager']);
+    }
+
+    match /stepMetrics/{metricsId} {
+      allow read: if hasAnyRole(resource.data.orgId, ['manager']);
+    }
+
+    match /siteMetrics/{siteId} {
+      allow read: if hasAnyRole(resource.data.orgId, ['manager']);
+    }
   }
 }

@@ -9,6 +9,7 @@ import { type HelpCall, OPEN_CALL_STATUSES } from '@domain/calls/types'
 import { DomainError } from '@domain/common/errors'
 import type { MemberContext } from '@functions/common/createCallable'
 import { changeExistingJob } from '@functions/jobs/commitJobChange'
+import { writeCallMetrics } from '@functions/metrics/writeMetrics'
 import { enqueuePush } from '@functions/push/enqueuePush'
 
 import { changeCall } from './changeCall'
@@ -44,6 +45,7 @@ async function storeCall(
     const startedAt = scope.nowMs
     const call = createHelpCall(current, { id, caller, stepOrder, onlineExpertIds, startedAt })
     scope.transaction.create(reference, call)
+    writeCallMetrics(scope, current, call)
     enqueuePush(scope, orgId, createCallNotification(call))
     const job = { ...current.job, helpCallCount: current.job.helpCallCount + 1 }
     return { ...current, job, call }

@@ -10,6 +10,7 @@ import { listJobNotifications } from '@domain/push/jobNotifications'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import { requireDocument } from '@functions/common/documents'
 import { writeHandoffs } from '@functions/handoffs/writeHandoffs'
+import { writeJobMetrics } from '@functions/metrics/writeMetrics'
 import { enqueuePush } from '@functions/push/enqueuePush'
 
 import type { JobTransaction } from './jobTransaction'
@@ -60,6 +61,7 @@ function writeJobChange(scope: JobTransaction, change: JobChange): void {
     }
   }
   writeHandoffs(scope, change)
+  writeJobMetrics(scope, change)
   for (const notification of listJobNotifications(change)) {
     enqueuePush(scope, job.orgId, notification)
   }

@@ -11,7 +11,7 @@ import { showError } from '@/lib/feedback/toast'
 import type { NotAppliedWork } from '@/lib/jobs/offline/jobsStore'
 import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import { useNotAppliedWork } from '@/lib/jobs/offline/useNotAppliedWork'
-import { groupItems, type ItemGroup } from '@/lib/sync/groupItems'
+import { groupItems, type ItemGroup } from '@domain/common/groupItems'
 
 import { NotAppliedRow } from './NotAppliedRow'
 

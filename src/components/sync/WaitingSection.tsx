@@ -12,10 +12,10 @@ import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
 import { Text } from '@/components/core/Text'
 import { hasUploadFailed } from '@/lib/media/UploadQueue'
-import { groupItems, type ItemGroup } from '@/lib/sync/groupItems'
 import { useSyncState } from '@/lib/sync/useSyncEngine'
 import { useIsOnline } from '@/state/connectionStore'
 import type { OutboxEntry, OutboxKind } from '@/state/syncStore'
+import { groupItems, type ItemGroup } from '@domain/common/groupItems'
 
 import { SyncRow } from './SyncRow'
 

@@ -1,8 +1,4 @@
-import { addDays } from 'date-fns/addDays'
-import { formatISO } from 'date-fns/formatISO'
-import { parseISO } from 'date-fns/parseISO'
-
-import { formatSiteTime } from '@domain/jobs/siteTime'
+import { getDateInZone, shiftDate } from '@domain/metrics/dateRange'
 
 /** Splits `YYYY-MM-DDTHH:mm` into `YYYY-MM-DD` and `HH:mm`. */
 export function splitSiteTime(siteTime: string): { date: string; clockTime: string } {
@@ -12,8 +8,7 @@ export function splitSiteTime(siteTime: string): { date: string; clockTime: stri
 
 /** Returns the date in `timeZone` that is `dayOffset` days after `timeMs`, as `YYYY-MM-DD`. */
 export function getSiteDate(timeMs: number, timeZone: string, dayOffset = 0): string {
-  const { date } = splitSiteTime(formatSiteTime(timeMs, timeZone))
-  return formatISO(addDays(parseISO(date), dayOffset), { representation: 'date' })
+  return shiftDate(getDateInZone(timeMs, timeZone), dayOffset)
 }
 
 /** For example "Los Angeles" for `America/Los_Angeles`. */

@@ -9,6 +9,8 @@ const LIGHT_COLORS = {
   border: '#d6dde6',
   primary: '#17335c',
   'on-primary': '#ffffff',
+  /** The second series of a chart. */
+  'primary-muted': '#9db7dc',
   accent: '#22d3f5',
   'on-accent': '#0c121a',
   success: '#0a7350',
@@ -39,6 +41,7 @@ const DARK_COLORS: Colors = {
   border: '#2a3442',
   primary: '#a9d9ff',
   'on-primary': '#0c121a',
+  'primary-muted': '#486c96',
   accent: '#22d3f5',
   'on-accent': '#0c121a',
   success: '#5fdca8',

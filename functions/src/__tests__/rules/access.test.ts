@@ -38,6 +38,9 @@ const COLLECTIONS = [
   { name: 'evidence', readers: JOB_READERS },
   { name: 'handoffs', readers: JOB_READERS },
   { name: 'helpCalls', readers: JOB_READERS },
+  { name: 'dailyMetrics', readers: ['admin', 'manager'] },
+  { name: 'stepMetrics', readers: ['admin', 'manager'] },
+  { name: 'siteMetrics', readers: ['admin', 'manager'] },
   { name: 'messages', readers: JOB_READERS }
 ].map(({ id = DOCUMENT_ID, ...entry }) => ({
   ...entry,

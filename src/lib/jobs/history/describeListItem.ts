@@ -1,7 +1,7 @@
 import { i18n } from '@/lib/i18n/i18n'
 import { getSiteDate } from '@/lib/jobs/siteDate'
-import { groupItems } from '@/lib/sync/groupItems'
 import { formatDuration } from '@/lib/time/formatTime'
+import { groupItems } from '@domain/common/groupItems'
 import type { Job } from '@domain/jobs/types'
 
 import { getHistoryTimeMs } from './historyFilters'

@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO'
 
 import { i18n } from '@/lib/i18n/i18n'
-import { getSiteDate } from '@/lib/jobs/siteDate'
 import { formatTimestamp } from '@/lib/time/formatTime'
+import { shiftDate } from '@domain/metrics/dateRange'
 
 import type { Period } from './historyFilters'
 
@@ -15,10 +15,6 @@ const PRESET_DAY_COUNTS = [1, 7, 30, 90]
 
 const t = i18n.getFixedT(null, 'jobHistory')
 
-function subtractDays(date: string, dayCount: number): string {
-  return getSiteDate(Date.parse(date), 'UTC', -dayCount)
-}
-
 /** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
 export function formatDay(date: string, pattern = 'd MMM yyyy'): string {
   return formatTimestamp(parseISO(date).getTime(), pattern)
@@ -26,7 +22,7 @@ export function formatDay(date: string, pattern = 'd MMM yyyy'): string {
 
 export function formatDayHeading(date: string, today: string): string {
   if (date === today) return t('list.today')
-  return date === subtractDays(today, 1) ? t('list.yesterday') : formatDay(date, 'PPPP')
+  return date === shiftDate(today, -1) ? t('list.yesterday') : formatDay(date, 'PPPP')
 }
 
 export function listPeriodPresets(today: string): PeriodPreset[] {
@@ -34,7 +30,7 @@ export function listPeriodPresets(today: string): PeriodPreset[] {
     { label: t('period.allTime'), period: { from: undefined, to: undefined } },
     ...PRESET_DAY_COUNTS.map((count) => ({
       label: t('period.lastDays', { count }),
-      period: { from: subtractDays(today, count - 1), to: today }
+      period: { from: shiftDate(today, 1 - count), to: today }
     }))
   ]
 }

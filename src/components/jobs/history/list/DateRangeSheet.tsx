@@ -7,6 +7,7 @@ import { Sheet } from '@/components/core/Sheet'
 import { MonthCalendar } from '@/components/jobs/form/MonthCalendar'
 import type { Period } from '@/lib/jobs/history/historyFilters'
 import { formatDay, setPeriodBound } from '@/lib/jobs/history/periods'
+import { countDays, type DateRange } from '@domain/metrics/dateRange'
 
 const BOUNDS = ['from', 'to'] as const
 
@@ -17,7 +18,20 @@ export interface PeriodSheetProps {
   onClose(): void
 }
 
-export function DateRangeSheet({ period, today, onSelect, onClose }: PeriodSheetProps): ReactNode {
+interface DateRangeSheetProps extends Omit<PeriodSheetProps, 'onSelect'> {
+  applyLabel?: string
+  maxDayCount?: number
+  onSelect(range: DateRange): void
+}
+
+export function DateRangeSheet({
+  period,
+  today,
+  applyLabel,
+  maxDayCount,
+  onSelect,
+  onClose
+}: DateRangeSheetProps): ReactNode {
   const { t } = useTranslation('jobHistory')
   const { to = today, from = to } = period
   const [range, setRange] = useState({ from, to })
@@ -28,12 +42,28 @@ export function DateRangeSheet({ period, today, onSelect, onClose }: PeriodSheet
     setEditedBound('to')
   }
 
+  const isTooLong = countDays(range) > (maxDayCount ?? Infinity)
+  const footer = (
+    <>
+      {maxDayCount !== undefined && (
+        <Text
+          variant="caption"
+          color={isTooLong ? 'danger' : 'foreground-muted'}
+          className="text-center"
+        >
+          {t('period.limit', { count: countDays(range), limit: maxDayCount })}
+        </Text>
+      )}
+      <Button
+        size="large"
+        label={applyLabel ?? t('period.apply')}
+        disabled={isTooLong}
+        onPress={() => onSelect(range)}
+      />
+    </>
+  )
   return (
-    <Sheet
-      title={t('period.custom')}
-      footer={<Button size="large" label={t('period.apply')} onPress={() => onSelect(range)} />}
-      onClose={onClose}
-    >
+    <Sheet title={t('period.custom')} footer={footer} onClose={onClose}>
       <SegmentedControl<keyof Period>
         label={t('period.boundLabel')}
         options={BOUNDS.map((bound) => ({

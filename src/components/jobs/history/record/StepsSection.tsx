@@ -18,7 +18,7 @@ import type { Job } from '@domain/jobs/types'
 
 import { RecordSection } from './RecordSection'
 
-function StepRecord({ job, step }: { job: Job; step: RunStep }): ReactNode {
+export function StepRecord({ job, step }: { job: Job; step: RunStep }): ReactNode {
   const { t } = useTranslation(['jobHistory', 'jobRun'])
   const { order, title, status, skipReason } = step
   const numberedTitle = t('step.title', { order, title })

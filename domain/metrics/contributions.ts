@@ -1,0 +1,87 @@
+import type { HelpCall } from '@domain/calls/types'
+import { getParticipantName, type JobRecord } from '@domain/jobs/jobDocument'
+import { ACTIVE_JOB_STATUSES, type Job, type StepState } from '@domain/jobs/types'
+
+import { getDateInZone } from './dateRange'
+import type { CounterName, Totals } from './totals'
+import type { SiteCounts } from './types'
+
+/** What one step run, done job, help call or training assignment adds to the aggregates. */
+export interface Contribution {
+  siteId: string
+  date: string
+  userId: string
+  userName: string
+  step: Pick<StepState, 'stepId' | 'title'> | null
+  totals: Partial<Totals>
+}
+
+/** The fields of a training assignment that the metrics depend on. */
+export interface AssignmentFacts {
+  siteId: string
+  siteTimeZone: string
+  userId: string
+  userName: string
+  assignedAt: number
+  isPassed: boolean
+}
+
+type Attribution = Omit<Contribution, 'step' | 'totals'>
+
+function createAttribution(job: Job, userId: string, timeMs: number): Attribution {
+  const date = getDateInZone(timeMs, job.siteTimeZone)
+  return { siteId: job.siteId, date, userId, userName: getParticipantName(job, userId) ?? '' }
+}
+
+function getOutcomeCounterName({ skippedStepCount, helpCallCount }: Job): CounterName {
+  if (skippedStepCount > 0) return helpCallCount > 0 ? 'skipAndCallJobCount' : 'skipOnlyJobCount'
+  return helpCallCount > 0 ? 'callOnlyJobCount' : 'firstTimeRightJobCount'
+}
+
+function findStepContribution(job: Job, step: StepState): Contribution | null {
+  const { startedAt, doneAt, doneBy, status } = step
+  if (startedAt === null || doneAt === null || doneBy === null) return null
+  const totals = {
+    finishedStepCount: 1,
+    skippedStepCount: Number(status === 'skipped'),
+    stepDurationMs: doneAt - startedAt
+  }
+  return { ...createAttribution(job, doneBy, doneAt), step, totals }
+}
+
+function findOutcomeContribution(job: Job): Contribution | null {
+  if (job.doneAt === null || job.signedOffBy === null) return null
+  const totals = { [getOutcomeCounterName(job)]: 1 }
+  return { ...createAttribution(job, job.signedOffBy, job.doneAt), step: null, totals }
+}
+
+export function listJobContributions({ job, state }: JobRecord): Contribution[] {
+  const stepContributions = state.steps.map((step) => findStepContribution(job, step))
+  return [...stepContributions, findOutcomeContribution(job)].filter((item) => item !== null)
+}
+
+export function createCallContribution(
+  { job, state }: JobRecord,
+  call: Pick<HelpCall, 'callerId' | 'startedAt' | 'stepOrder'>
+): Contribution {
+  return {
+    ...createAttribution(job, call.callerId, call.startedAt),
+    step: state.steps[call.stepOrder - 1] ?? null,
+    totals: { helpCallCount: 1 }
+  }
+}
+
+/** A pass counts on the day of the assignment, so that no period's completion exceeds 100%. */
+export function createAssignmentContribution(assignment: AssignmentFacts): Contribution {
+  const { siteId, siteTimeZone, userId, userName, assignedAt, isPassed } = assignment
+  const date = getDateInZone(assignedAt, siteTimeZone)
+  const totals = isPassed ? { passedAssignmentCount: 1 } : { pendingAssignmentCount: 1 }
+  return { siteId, date, userId, userName, step: null, totals }
+}
+
+export function getSiteCounts(job: Job | null): SiteCounts {
+  return {
+    activeJobCount: Number(job !== null && ACTIVE_JOB_STATUSES.includes(job.status)),
+    flaggedJobCount: Number(job !== null && job.attentionAt !== null)
+  }
+}

@@ -1,0 +1,137 @@
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore'
+
+import type { HelpCall } from '@domain/calls/types'
+import type { JobChange } from '@domain/jobs/jobChange'
+import type { JobRecord } from '@domain/jobs/jobDocument'
+import { isJobClosed } from '@domain/jobs/selectors'
+import type { Job } from '@domain/jobs/types'
+import {
+  type AssignmentFacts,
+  createAssignmentContribution,
+  createCallContribution,
+  listJobContributions
+} from '@domain/metrics/contributions'
+import {
+  calculateSiteIncrements,
+  type ContributionChange,
+  listDailyIncrements,
+  listStepIncrements
+} from '@domain/metrics/increments'
+
+import {
+  getDailyMetricsCollection,
+  getSiteMetricsCollection,
+  getStepMetricsCollection
+} from './references'
+
+/** The transaction that writes the counted record. Aggregates are never read in it. */
+interface TransactionScope {
+  firestore: Firestore
+  transaction: Transaction
+}
+
+function toIncrementFields(increments: object): Record<string, FieldValue> {
+  return Object.fromEntries(
+    Object.entries(increments).map(([name, amount]) => [name, FieldValue.increment(amount)])
+  )
+}
+
+function writeDailyMetrics(
+  { firestore, transaction }: TransactionScope,
+  orgId: string,
+  change: ContributionChange
+): void {
+  for (const { siteId, date, userId, userName, totals } of listDailyIncrements(change)) {
+    const fields = {
+      orgId,
+      date,
+      totals: { [siteId]: { [userId]: toIncrementFields(totals) } },
+      userNames: { [userId]: userName }
+    }
+    const documents = [
+      { ...fields, id: `${orgId}:${date}`, siteId: null },
+      { ...fields, id: `${orgId}:${date}:${siteId}`, siteId }
+    ]
+    for (const document of documents) {
+      const reference = getDailyMetricsCollection(firestore).doc(document.id)
+      transaction.set(reference, document, { merge: true })
+    }
+  }
+}
+
+function writeStepMetrics(
+  { firestore, transaction }: TransactionScope,
+  { orgId, siteId, procedureId, procedureTitle, tagCode }: Job,
+  change: ContributionChange,
+  updatedAt: number
+): void {
+  const increments = listStepIncrements(change)
+  if (increments.length === 0) return
+
+  const id = `${procedureId}:${siteId}`
+  const steps = Object.fromEntries(
+    increments.map(({ stepId, title, totals }) => {
+      return [stepId, { title, totals: toIncrementFields(totals) }]
+    })
+  )
+  transaction.set(
+    getStepMetricsCollection(firestore).doc(id),
+    { id, orgId, siteId, procedureId, procedureTitle, tagCode, updatedAt, steps },
+    { merge: true }
+  )
+}
+
+function getPendingDueAt(job: Job | null): number | null {
+  return job === null || isJobClosed(job) ? null : job.dueAt
+}
+
+function writeSiteMetrics(
+  { firestore, transaction }: TransactionScope,
+  jobBefore: Job | null,
+  job: Job
+): void {
+  const increments = calculateSiteIncrements(jobBefore, job)
+  const dueAt = getPendingDueAt(job)
+  const hasCountChanged = Object.values(increments).some((amount) => amount !== 0)
+  if (!hasCountChanged && dueAt === getPendingDueAt(jobBefore)) return
+
+  const { orgId, siteId } = job
+  const dueTimes = { [job.id]: dueAt ?? FieldValue.delete() }
+  transaction.set(
+    getSiteMetricsCollection(firestore).doc(siteId),
+    { orgId, siteId, dueTimes, ...toIncrementFields(increments) },
+    { merge: true }
+  )
+}
+
+export function writeJobMetrics(
+  scope: TransactionScope,
+  { before, after, committedAt }: JobChange
+): void {
+  const change = {
+    before: before ? listJobContributions(before) : [],
+    after: listJobContributions(after)
+  }
+  writeDailyMetrics(scope, after.job.orgId, change)
+  writeStepMetrics(scope, after.job, change, committedAt)
+  writeSiteMetrics(scope, before?.job ?? null, after.job)
+}
+
+/** Call it only in the transaction that creates `call`. */
+export function writeCallMetrics(scope: TransactionScope, record: JobRecord, call: HelpCall): void {
+  const change = { before: [], after: [createCallContribution(record, call)] }
+  writeDailyMetrics(scope, call.orgId, change)
+  writeStepMetrics(scope, record.job, change, call.startedAt)
+}
+
+/** A created assignment is only in `after`, and a deleted one only in `before`. */
+export function writeTrainingMetrics(
+  scope: TransactionScope,
+  orgId: string,
+  { before, after }: Record<'before' | 'after', AssignmentFacts[]>
+): void {
+  writeDailyMetrics(scope, orgId, {
+    before: before.map(createAssignmentContribution),
+    after: after.map(createAssignmentContribution)
+  })
+}
