@@ -1,6 +1,6 @@
 import type { Site } from '@domain/equipment/types'
 
-import { type DateRange, getDateInZone, shiftDate } from './dateRange'
+import { countDays, type DateRange, getDateInZone, shiftDate } from './dateRange'
 
 /** The dashboard reads one document a day for this period and for the previous one. */
 export const MAX_PERIOD_DAY_COUNT = 92
