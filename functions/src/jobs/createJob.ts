@@ -2,14 +2,14 @@ import type { Firestore } from 'firebase-admin/firestore'
 
 import { DomainError } from '@domain/common/errors'
 import type { CreateJobRequest, JobResponse } from '@domain/jobs/callables'
-import { createJobRecord, type NewJob } from '@domain/jobs/jobDocument'
+import { createJobRecord } from '@domain/jobs/jobDocument'
 import type { MemberContext } from '@functions/common/createCallable'
 import { requireDocument } from '@functions/common/documents'
-import { getEquipmentCollection, getSitesCollection } from '@functions/equipment/references'
 import {
-  getProcedureReference,
-  getProcedureVersionReference
-} from '@functions/procedures/references'
+  type PublishedSources,
+  readPublishedSources
+} from '@functions/procedures/readPublishedSources'
+import { getProcedureReference } from '@functions/procedures/references'
 
 import { commitJobChange } from './commitJobChange'
 import { applyAction, requireStepHolder } from './jobActions'
@@ -37,7 +37,7 @@ async function readJobSources(
   { firestore, transaction }: JobTransaction,
   orgId: string,
   procedureId: string
-): Promise<Pick<NewJob, 'version' | 'equipment' | 'site'>> {
+): Promise<PublishedSources> {
   const procedureReference = getProcedureReference(firestore, procedureId)
   const procedure = requireDocument(await transaction.get(procedureReference), orgId)
   if (procedure.status !== 'published') {
@@ -46,17 +46,7 @@ async function readJobSources(
       `Procedure ${procedureId} has status ${procedure.status}`
     )
   }
-  const [versionSnapshot, equipmentSnapshot] = await Promise.all([
-    transaction.get(getProcedureVersionReference(firestore, procedureId, procedure.version)),
-    transaction.get(getEquipmentCollection(firestore).doc(procedure.equipmentId))
-  ])
-  const equipment = requireDocument(equipmentSnapshot, orgId)
-  const siteSnapshot = await transaction.get(getSitesCollection(firestore).doc(equipment.siteId))
-  return {
-    version: requireDocument(versionSnapshot, orgId),
-    equipment,
-    site: requireDocument(siteSnapshot, orgId)
-  }
+  return readPublishedSources({ firestore, transaction }, procedure)
 }
 
 export async function createJob(

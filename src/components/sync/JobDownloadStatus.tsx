@@ -1,51 +1,10 @@
-import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon'
-import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon'
-import CloudDownloadIcon from '@hugeicons/core-free-icons/CloudDownloadIcon'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '@/components/core/Button'
-import { IconText } from '@/components/core/IconText'
-import { ProgressBar } from '@/components/core/ProgressBar'
-import { Text } from '@/components/core/Text'
-import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
 import { useJobDownload } from '@/lib/jobs/offline/useJobDownload'
+
+import { DownloadStatus } from './DownloadStatus'
 
 /** For one of the user's active jobs. It can contain a button, so keep it out of a pressable. */
 export function JobDownloadStatus({ jobId }: { jobId: string }): ReactNode {
-  const { t } = useTranslation(['sync', 'common'])
-  const { status, fraction, error, isRetrying, retry } = useJobDownload(jobId)
-  const label = t(`downloads.${status}`, { percent: Math.round(fraction * 100) })
-
-  switch (status) {
-    case 'ready':
-      return <IconText icon={CheckmarkCircle02Icon} color="success" text={label} />
-    case 'waiting':
-      return <IconText icon={CloudDownloadIcon} color="caution" text={label} />
-    case 'downloading':
-      return (
-        <View className="gap-1.5">
-          <IconText icon={CloudDownloadIcon} text={label} />
-          <ProgressBar label={label} fraction={fraction} />
-        </View>
-      )
-    case 'failed':
-      return (
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-          <View className="min-w-40 flex-1 gap-0.5">
-            <IconText icon={Alert02Icon} color="caution" text={label} />
-            <Text variant="caption" color="foreground-muted">
-              {getErrorMessage(error)}
-            </Text>
-          </View>
-          <Button
-            variant="secondary"
-            label={t('common:retry')}
-            disabled={isRetrying}
-            onPress={retry}
-          />
-        </View>
-      )
-  }
+  return <DownloadStatus download={useJobDownload(jobId)} />
 }

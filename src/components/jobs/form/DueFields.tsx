@@ -1,7 +1,6 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon'
 import Globe02Icon from '@hugeicons/core-free-icons/Globe02Icon'
-import { parseISO } from 'date-fns/parseISO'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,17 +8,14 @@ import { View } from 'react-native'
 import { Chip } from '@/components/core/Chip'
 import { ChipRow } from '@/components/core/ChipRow'
 import { IconText } from '@/components/core/IconText'
-import { PickerField } from '@/components/core/PickerField'
-import { Sheet } from '@/components/core/Sheet'
 import { TextField } from '@/components/core/TextField'
 import type { JobFormValues } from '@/lib/jobs/jobForm'
 import { parseClockTime } from '@/lib/jobs/parseClockTime'
 import { getSiteDate, getTimeZoneCity, splitSiteTime } from '@/lib/jobs/siteDate'
-import { formatTimestamp } from '@/lib/time/formatTime'
 import { useNowMs } from '@/lib/time/useNowMs'
 import { formatSiteTime } from '@domain/jobs/siteTime'
 
-import { MonthCalendar } from './MonthCalendar'
+import { DateField } from './DateField'
 
 interface DueFieldsProps {
   control: Control<JobFormValues>
@@ -33,7 +29,6 @@ export function DueFields({ control, timeZone }: DueFieldsProps): ReactNode {
   const { value: dueDate, onChange: setDueDate } = useController({ control, name: 'dueDate' }).field
   const { field: timeField, fieldState: timeState } = useController({ control, name: 'dueTime' })
   const { value: dueTime, onChange: setDueTime } = timeField
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false)
 
   const siteNow = formatSiteTime(nowMs, timeZone)
   const { date: today, clockTime: time } = splitSiteTime(siteNow)
@@ -49,12 +44,12 @@ export function DueFields({ control, timeZone }: DueFieldsProps): ReactNode {
   return (
     <View className="gap-1">
       <View className="flex-row gap-2">
-        <PickerField
+        <DateField
           label={t('date')}
-          value={dueDate && formatTimestamp(parseISO(dueDate).getTime(), 'EEE d MMM yyyy')}
-          placeholder={t('chooseDate')}
+          date={dueDate}
+          today={today}
           className="flex-[2]"
-          onPress={() => setIsCalendarOpen(true)}
+          onChange={setDueDate}
         />
         {dueDate !== null && (
           <TextField
@@ -85,18 +80,6 @@ export function DueFields({ control, timeZone }: DueFieldsProps): ReactNode {
         text={t('siteTime', { city: getTimeZoneCity(timeZone), time })}
       />
       {isPast && <IconText icon={Alert02Icon} text={t('pastDue')} color="caution" />}
-      {isCalendarOpen && (
-        <Sheet title={t('date')} onClose={() => setIsCalendarOpen(false)}>
-          <MonthCalendar
-            selectedDate={dueDate}
-            today={today}
-            onSelect={(date) => {
-              setDueDate(date)
-              setIsCalendarOpen(false)
-            }}
-          />
-        </Sheet>
-      )}
     </View>
   )
 }

@@ -10,7 +10,7 @@ import { formatDuration } from '@/lib/time/formatTime'
 import { calculateWorkingMs } from '@domain/jobs/selectors'
 import type { JobState } from '@domain/jobs/types'
 
-function Figure({ value, label }: { value: string; label: string }): ReactNode {
+export function Figure({ value, label }: { value: string; label: string }): ReactNode {
   return (
     <View accessible className="grow items-center">
       <Text variant="title">{value}</Text>

@@ -1,24 +1,16 @@
 import type { MediaCache } from '@/lib/media/MediaCache'
+import { listVersionMediaKeys, type MapKeyLoader } from '@/lib/procedures/listVersionMediaKeys'
+import { type Download, runDownload, WAITING_DOWNLOAD } from '@/lib/sync/download'
 import type { SyncStore } from '@/state/syncStore'
-import { listProcedureMediaKeys } from '@domain/procedures/draft'
 
 import type { JobCache } from './JobCache'
-import { hasAllDocuments, type JobDocuments, type JobDownload, type JobsStore } from './jobsStore'
+import { hasAllDocuments, type JobsStore } from './jobsStore'
 
-export const WAITING_DOWNLOAD: JobDownload = {
-  status: 'waiting',
-  fraction: 0,
-  failureCount: 0,
-  error: null
-}
-
-interface JobDownloaderDependencies {
+interface JobDownloaderDependencies extends MapKeyLoader {
   store: JobsStore
   syncStore: SyncStore
   cache: JobCache
   mediaCache: MediaCache
-  /** Stores the map on the device, and resolves to the media keys of its file and keyframes. */
-  loadMapMediaKeys(spatialMapId: string): Promise<string[]>
 }
 
 /** Owns the pin on the files that the user captured for `jobId`. */
@@ -39,19 +31,17 @@ export class JobDownloader {
   async downloadJob(jobId: string): Promise<void> {
     const { store, cache, mediaCache } = this.dependencies
     const documents = cache.getJob(jobId)
-    const { status, failureCount } = store.getState().downloads[jobId] ?? WAITING_DOWNLOAD
-    if (!hasAllDocuments(documents) || status === 'downloading' || status === 'ready') return
+    if (!hasAllDocuments(documents)) return
 
-    this.updateDownload(jobId, { status: 'downloading' })
-    try {
-      await cache.saveJob(jobId)
-      await mediaCache.pinMedia(jobId, await this.listMediaKeys(documents), (fraction) =>
-        this.updateDownload(jobId, { fraction, error: null })
-      )
-      this.updateDownload(jobId, { status: 'ready', fraction: 1, failureCount: 0, error: null })
-    } catch (error) {
-      this.updateDownload(jobId, { status: 'failed', failureCount: failureCount + 1, error })
-    }
+    await runDownload(
+      store.getState().downloads[jobId] ?? WAITING_DOWNLOAD,
+      (changes) => this.updateDownload(jobId, changes),
+      async (onProgress) => {
+        await cache.saveJob(jobId)
+        const mediaKeys = await listVersionMediaKeys(this.dependencies, documents.version)
+        await mediaCache.pinMedia(jobId, mediaKeys, onProgress)
+      }
+    )
     if (!this.isCached(jobId)) await mediaCache.unpinMedia(jobId)
   }
 
@@ -91,12 +81,7 @@ export class JobDownloader {
     )
   }
 
-  private async listMediaKeys({ version }: JobDocuments): Promise<string[]> {
-    const mapMediaKeys = await this.dependencies.loadMapMediaKeys(version.spatialMapId)
-    return [...new Set([...listProcedureMediaKeys(version), ...mapMediaKeys])]
-  }
-
-  private updateDownload(jobId: string, changes: Partial<JobDownload>): void {
+  private updateDownload(jobId: string, changes: Partial<Download>): void {
     if (!this.isCached(jobId)) return
     this.dependencies.store.setState(({ downloads }) => ({
       downloads: { ...downloads, [jobId]: { ...WAITING_DOWNLOAD, ...downloads[jobId], ...changes } }

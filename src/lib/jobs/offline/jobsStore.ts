@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand'
 
+import type { Download } from '@/lib/sync/download'
 import type { Equipment } from '@domain/equipment/types'
 import type { RejectionReason } from '@domain/jobs/errorCodes'
 import type { WorkEvent } from '@domain/jobs/events'
@@ -18,15 +19,6 @@ export interface JobDocuments {
 /** Each document arrives from its own listener. */
 export type CachedJob = Partial<JobDocuments>
 
-export interface JobDownload {
-  status: 'waiting' | 'downloading' | 'ready' | 'failed'
-  fraction: number
-  /** Consecutive failed attempts. */
-  failureCount: number
-  /** The latest failure, until a retry makes progress; otherwise null. */
-  error: unknown
-}
-
 /** An event that the server rejected. */
 export interface NotAppliedWork {
   jobId: string
@@ -40,7 +32,7 @@ export interface JobsState {
   cachedJobs: Record<string, CachedJob>
   /** The user's active jobs; null until the server has listed them once on this device. */
   activeJobIds: string[] | null
-  downloads: Record<string, JobDownload>
+  downloads: Record<string, Download>
   /** Oldest first. */
   notAppliedWork: NotAppliedWork[]
 }

@@ -1,29 +1,11 @@
-import { useIsOnline } from '@/state/connectionStore'
+import { type DownloadView, WAITING_DOWNLOAD } from '@/lib/sync/download'
+import { useDownloadView } from '@/lib/sync/useDownload'
 
-import { WAITING_DOWNLOAD } from './JobDownloader'
-import type { JobDownload } from './jobsStore'
 import { useJobsEngine, useJobsState } from './useJobsEngine'
 
-function getVisibleStatus(
-  { status, error }: JobDownload,
-  isOnline: boolean
-): JobDownload['status'] {
-  if (status === 'ready') return status
-  if (!isOnline) return 'waiting'
-  return error === null ? 'downloading' : 'failed'
-}
-
-/** For one of the user's active jobs. `waiting` means that it needs a connection. */
-export function useJobDownload(
-  jobId: string
-): JobDownload & { isRetrying: boolean; retry(): void } {
+/** For one of the user's active jobs. */
+export function useJobDownload(jobId: string): DownloadView {
   const { downloader } = useJobsEngine()
-  const isOnline = useIsOnline()
   const download = useJobsState((state) => state.downloads[jobId] ?? WAITING_DOWNLOAD)
-  return {
-    ...download,
-    status: getVisibleStatus(download, isOnline),
-    isRetrying: download.status === 'downloading' && download.error !== null,
-    retry: () => void downloader.downloadJob(jobId)
-  }
+  return useDownloadView(download, () => void downloader.downloadJob(jobId))
 }

@@ -1,0 +1,46 @@
+import { parseISO } from 'date-fns/parseISO'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { PickerField } from '@/components/core/PickerField'
+import { Sheet } from '@/components/core/Sheet'
+import { formatTimestamp } from '@/lib/time/formatTime'
+
+import { MonthCalendar } from './MonthCalendar'
+
+/** Dates are `YYYY-MM-DD`. */
+interface DateFieldProps {
+  label: string
+  date: string | null
+  today: string
+  error?: string
+  className?: string
+  onChange(date: string): void
+}
+
+export function DateField({ date, today, onChange, ...fieldProps }: DateFieldProps): ReactNode {
+  const { t } = useTranslation('jobBoard')
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false)
+  return (
+    <>
+      <PickerField
+        value={date && formatTimestamp(parseISO(date).getTime(), 'EEE d MMM yyyy')}
+        placeholder={t('form.chooseDate')}
+        onPress={() => setIsCalendarOpen(true)}
+        {...fieldProps}
+      />
+      {isCalendarOpen && (
+        <Sheet title={fieldProps.label} onClose={() => setIsCalendarOpen(false)}>
+          <MonthCalendar
+            selectedDate={date}
+            today={today}
+            onSelect={(selectedDate) => {
+              onChange(selectedDate)
+              setIsCalendarOpen(false)
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  )
+}
