@@ -4,6 +4,7 @@ import type { SeedOrganisation } from './builders/organisation'
 import { seedCurrentJobs } from './seedCurrentJobs'
 import { HISTORY_DAY_COUNT, seedHistory } from './seedHistory'
 import { seedPlant } from './seedPlant'
+import { seedTraining } from './seedTraining'
 
 /** Fills an empty organisation with the sample data. */
 export async function seedOrganisation(organisation: SeedOrganisation): Promise<void> {
@@ -11,4 +12,5 @@ export async function seedOrganisation(organisation: SeedOrganisation): Promise<
   const procedureIds = await seedPlant(organisation)
   await seedHistory(organisation, procedureIds)
   await seedCurrentJobs(organisation, procedureIds)
+  await seedTraining(organisation, procedureIds)
 }

@@ -7,6 +7,7 @@ import type { MediaErrorCode } from '@domain/media/errorCodes'
 import type { ProcedureErrorCode } from '@domain/procedures/errorCodes'
 import type { SpatialErrorCode } from '@domain/spatial/errorCodes'
 import type { TeamErrorCode } from '@domain/team/errorCodes'
+import type { TrainingErrorCode } from '@domain/training/errorCodes'
 
 type CommonErrorCode =
   | 'common.unauthenticated'
@@ -30,6 +31,7 @@ export type ErrorCode =
   | ProcedureErrorCode
   | SpatialErrorCode
   | TeamErrorCode
+  | TrainingErrorCode
 
 /** Values interpolated into the user-facing text of an error. */
 export type ErrorParams = Record<string, string | number>

@@ -10,6 +10,7 @@ import { createProcedureFunctions } from './procedures/createProcedureFunctions'
 import { createPushFunctions } from './push/createPushFunctions'
 import { createSpatialFunctions } from './spatial/createSpatialFunctions'
 import { createTeamFunctions } from './team/createTeamFunctions'
+import { createTrainingFunctions } from './training/createTrainingFunctions'
 
 export function createFunctions(dependencies: ServerDependencies): FunctionGroup {
   return {
@@ -22,6 +23,7 @@ export function createFunctions(dependencies: ServerDependencies): FunctionGroup
     ...createProcedureFunctions(dependencies),
     ...createPushFunctions(dependencies),
     ...createSpatialFunctions(dependencies),
-    ...createTeamFunctions(dependencies)
+    ...createTeamFunctions(dependencies),
+    ...createTrainingFunctions(dependencies)
   }
 }

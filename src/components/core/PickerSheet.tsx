@@ -7,6 +7,7 @@ import type { QueryDescription } from '@/lib/query/organisationQuery'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
 import { useDebouncedValue } from '@/lib/time/useDebouncedValue'
 
+import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 import { ListGroup } from './ListGroup'
 import type { ListRowProps } from './ListRow'
@@ -18,6 +19,8 @@ import { Sheet } from './Sheet'
 export interface PickerProps<Item> {
   title: string
   selectedId?: string | null
+  /** Allows several choices: `onSelect` toggles one, and the sheet stays open. */
+  selectedIds?: string[]
   /** A first row that clears the choice, such as "All sites". */
   clearOption?: { label: string; onPress(): void }
   onSelect(item: Item): void
@@ -42,6 +45,7 @@ export function PickerSheet<Item extends { id: string; searchPrefixes?: string[]
   toolbar,
   emptyMessage,
   selectedId,
+  selectedIds,
   clearOption,
   describeItem,
   onSelect,
@@ -66,8 +70,10 @@ export function PickerSheet<Item extends { id: string; searchPrefixes?: string[]
     </ListGroup>
   )
 
+  const footer = selectedIds && <Button size="large" label={t('done')} onPress={onClose} />
+
   return (
-    <Sheet title={title} isScrollable={false} onClose={onClose}>
+    <Sheet title={title} footer={footer} isScrollable={false} onClose={onClose}>
       {isSearchable && (
         <SearchField
           label={t('search')}
@@ -90,10 +96,10 @@ export function PickerSheet<Item extends { id: string; searchPrefixes?: string[]
         renderItem={(item) => (
           <ListGroup>
             <OptionRow
-              role="radio"
-              isChecked={item.id === selectedId}
+              role={selectedIds ? 'checkbox' : 'radio'}
+              isChecked={selectedIds?.includes(item.id) ?? item.id === selectedId}
               onPress={() => {
-                onClose()
+                if (!selectedIds) onClose()
                 onSelect(item)
               }}
               {...describeItem(item)}

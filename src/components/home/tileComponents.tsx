@@ -8,9 +8,11 @@ import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
 import { useBadgeCounts } from '@/lib/navigation/useBadgeCounts'
 import { formatCount, useCount } from '@/lib/query/useCount'
 import { useNowMs } from '@/lib/time/useNowMs'
+import { useMyAssignments } from '@/lib/training/useAssignments'
 import { ACTIVE_JOB_STATUSES, type Job } from '@domain/jobs/types'
 import type { Procedure } from '@domain/procedures/types'
 import type { User } from '@domain/team/types'
+import { getAssignmentState } from '@domain/training/assignment'
 
 import { HomeTile, type TileName } from './HomeTile'
 
@@ -56,6 +58,17 @@ function ProceduresTile(): ReactNode {
   return <HomeTile name="procedures" subtitle={subtitle} />
 }
 
+function TrainingTile(): ReactNode {
+  const nowMs = useNowMs()
+  const assignments = useMyAssignments().data ?? []
+  const states = assignments.map((assignment) => getAssignmentState(assignment, nowMs))
+  const toDoCount = states.filter((state) => state !== 'passed').length
+  const overdueCount = states.filter((state) => state === 'overdue').length
+  const subtitle = useCountText('tiles.toDo', toDoCount || undefined)
+  const badgeLabel = useBadgeLabel('tiles.overdue', overdueCount)
+  return <HomeTile name="training" subtitle={subtitle} badgeLabel={badgeLabel} />
+}
+
 function DashboardTile(): ReactNode {
   const activeCount = useCount<Job>({
     collectionPath: 'jobs',
@@ -77,7 +90,7 @@ export const TILE_COMPONENTS: Record<TileName, ComponentType<{ name: TileName }>
   jobBoard: JobBoardTile,
   myJobs: MyJobsTile,
   procedures: ProceduresTile,
-  training: HomeTile,
+  training: TrainingTile,
   dashboard: DashboardTile,
   team: TeamTile,
   equipment: HomeTile,

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { PickerField } from '@/components/core/PickerField'
-import { MemberPickerSheet } from '@/components/team/MemberPickerSheet'
-import { STEP_HOLDER_ROLES } from '@domain/team/roles'
+import { AssigneePickerSheet } from '@/components/training/AssigneePickerSheet'
 import type { User } from '@domain/team/types'
 
 interface StepHolderFieldProps {
+  procedureId: string
   label: string
   placeholder: string
   /** Offers `placeholder` as a choice that clears the field. */
@@ -16,6 +16,7 @@ interface StepHolderFieldProps {
 
 /** Chooses an operator or an expert. It starts empty. */
 export function StepHolderField({
+  procedureId,
   isOptional = false,
   onChange,
   ...fieldProps
@@ -38,9 +39,9 @@ export function StepHolderField({
         {...fieldProps}
       />
       {isChoosing && (
-        <MemberPickerSheet
+        <AssigneePickerSheet
           title={t('manage.assignTitle')}
-          roles={STEP_HOLDER_ROLES}
+          procedureId={procedureId}
           selectedId={member?.id}
           clearOption={isOptional ? clearOption : undefined}
           onSelect={selectMember}

@@ -39,13 +39,13 @@ function DownloadList({ myJobs }: { myJobs: MyJob[] }): ReactNode {
   )
 }
 
-export function DownloadsSection({ className }: { className?: string }): ReactNode {
+export function DownloadsSection(): ReactNode {
   const { t } = useTranslation('sync')
   const myJobs = useMyJobs()
   const hint = myJobs.data?.length ? t('downloads.hint') : undefined
 
   return (
-    <LabeledGroup label={t('downloads.title')} hint={hint} className={className}>
+    <LabeledGroup label={t('downloads.title')} hint={hint}>
       <LoadableView loadable={myJobs}>{(data) => <DownloadList myJobs={data} />}</LoadableView>
     </LabeledGroup>
   )

@@ -8,6 +8,7 @@ import { Button } from '@/components/core/Button'
 import { Card } from '@/components/core/Card'
 import { EmptyState } from '@/components/core/EmptyState'
 import { Screen } from '@/components/core/Screen'
+import { TrainingDownloadsSection } from '@/components/training/TrainingDownloadsSection'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { useNotAppliedWork } from '@/lib/jobs/offline/useNotAppliedWork'
 import { useLayout } from '@/lib/layout/useLayout'
@@ -65,9 +66,10 @@ export function SyncScreen(): ReactNode {
           <RunningUploadsSection />
           <WaitingSection />
         </View>
-        {canHoldSteps && (
-          <DownloadsSection className={isTablet ? 'min-w-80 flex-[2]' : undefined} />
-        )}
+        <View className={mergeClasses('gap-5', isTablet && 'min-w-80 flex-[2]')}>
+          {canHoldSteps && <DownloadsSection />}
+          <TrainingDownloadsSection />
+        </View>
       </View>
     </Screen>
   )

@@ -11,11 +11,14 @@ interface MemberPickerSheetProps extends PickerProps<User> {
   /** Members without one of these roles are listed but disabled. */
   roles?: readonly Role[]
   includesDeactivated?: boolean
+  /** Renders text that follows the member's roles. */
+  renderDetail?(member: User): ReactNode
 }
 
 export function MemberPickerSheet({
   roles = ROLES,
   includesDeactivated = false,
+  renderDetail,
   ...props
 }: MemberPickerSheetProps): ReactNode {
   const { t } = useTranslation('team')
@@ -29,7 +32,12 @@ export function MemberPickerSheet({
       emptyMessage={t('picker.empty')}
       describeItem={(member) => ({
         title: member.displayName,
-        subtitle: member.active ? formatRoles(member.roles) : t('member.deactivated'),
+        subtitle: (
+          <>
+            {member.active ? formatRoles(member.roles) : t('member.deactivated')}
+            {renderDetail?.(member)}
+          </>
+        ),
         leading: <Avatar name={member.displayName} />,
         disabled: !hasAnyRole(member, roles)
       })}

@@ -38,7 +38,7 @@ export function BoardList({
   const isOnline = useIsOnline()
   const isOperator = useHasRole('operator')
   const { acceptJob, pendingJobId } = useAcceptJob()
-  const [assignedJobId, setAssignedJobId] = useState<string | null>(null)
+  const [assignedJob, setAssignedJob] = useState<Job | null>(null)
   const { rows, refreshCount, isPressBlocked } = stableRows
 
   function renderAction({ id, job, isOpen }: BoardRow): ReactNode {
@@ -52,7 +52,7 @@ export function BoardList({
         isLoading={id === pendingJobId}
         disabled={id !== pendingJobId && !(isOnline && isOpen)}
         className="min-w-28 grow"
-        onPress={() => (isOperator ? acceptJob(id) : setAssignedJobId(id))}
+        onPress={() => (isOperator ? acceptJob(id) : setAssignedJob(job))}
       />
     )
   }
@@ -75,9 +75,7 @@ export function BoardList({
         )}
       />
       {isPressBlocked && <View collapsable={false} className="absolute inset-0" />}
-      {assignedJobId && (
-        <AssignJobSheet jobId={assignedJobId} onClose={() => setAssignedJobId(null)} />
-      )}
+      {assignedJob && <AssignJobSheet job={assignedJob} onClose={() => setAssignedJob(null)} />}
     </>
   )
 }

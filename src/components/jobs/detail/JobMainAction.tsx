@@ -32,7 +32,7 @@ export function JobMainAction({ job }: { job: Job }): ReactNode {
     return (
       <>
         <OnlineButton label={t('detail.assignJob')} onPress={() => setIsAssigning(true)} />
-        {isAssigning && <AssignJobSheet jobId={job.id} onClose={() => setIsAssigning(false)} />}
+        {isAssigning && <AssignJobSheet job={job} onClose={() => setIsAssigning(false)} />}
       </>
     )
   }

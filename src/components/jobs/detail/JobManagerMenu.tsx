@@ -77,7 +77,7 @@ export function JobManagerMenu({ job, state }: JobRecord): ReactNode {
   return (
     <>
       <ActionMenu title={t('manage.title')} actions={actions} />
-      {sheetName === 'assign' && <AssignJobSheet jobId={job.id} onClose={closeSheet} />}
+      {sheetName === 'assign' && <AssignJobSheet job={job} onClose={closeSheet} />}
       {sheetName === 'reassign' && (
         <ReassignStepsSheet job={job} state={state} onClose={closeSheet} />
       )}

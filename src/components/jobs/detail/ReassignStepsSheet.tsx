@@ -55,6 +55,7 @@ export function ReassignStepsSheet({ job, state, onClose }: ReassignStepsSheetPr
   return (
     <Sheet title={t('manage.reassign')} footer={footer} onClose={onClose}>
       <StepHolderField
+        procedureId={job.procedureId}
         label={t('manage.newHolder')}
         placeholder={t('manage.choosePerson')}
         onChange={setAssigneeId}

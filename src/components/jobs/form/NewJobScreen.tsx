@@ -26,7 +26,8 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
     jobFormSchema,
     initialValues
   )
-  const subject = useJobSubject(useWatch({ control, name: 'procedureId' }))
+  const selectedProcedureId = useWatch({ control, name: 'procedureId' })
+  const subject = useJobSubject(selectedProcedureId)
   const { mutate, isPending, isSuccess } = useCallable(createJobCallable, {
     onSuccess: () => showToast({ message: t('form.created') })
   })
@@ -52,6 +53,7 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
       <JobDetailsFields control={control} timeZone={subject.data?.siteTimeZone} />
       <StepHolderField
         isOptional
+        procedureId={selectedProcedureId}
         label={t('form.assignee')}
         placeholder={t('form.noAssignee')}
         onChange={(userId) => setValue('assigneeId', userId, { shouldDirty: true })}

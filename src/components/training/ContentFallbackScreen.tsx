@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { EmptyState } from '@/components/core/EmptyState'
+import { LoadableView } from '@/components/core/LoadableView'
+import { Screen } from '@/components/core/Screen'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
+import type { Loadable } from '@/lib/query/loadable'
+
+/** The loading, offline, error and unavailable states of a procedure's training screens. */
+export function ContentFallbackScreen({ content }: { content: Loadable<unknown> }): ReactNode {
+  const { t } = useTranslation('training')
+  return (
+    <Screen title={t('title')} offlineMessage={t('offlineMessage')}>
+      <LoadableView loadable={content}>
+        {() => (
+          <EmptyState
+            icon={DESTINATIONS.training.icon}
+            tone="caution"
+            title={t('unavailable.title')}
+            message={t('unavailable.message')}
+          />
+        )}
+      </LoadableView>
+    </Screen>
+  )
+}

@@ -1,0 +1,34 @@
+import { secondsInMinute } from 'date-fns/constants'
+import { isSameYear } from 'date-fns/isSameYear'
+import { parseISO } from 'date-fns/parseISO'
+
+import { i18n } from '@/lib/i18n/i18n'
+import { getSiteDate } from '@/lib/jobs/siteDate'
+import { formatTimestamp } from '@/lib/time/formatTime'
+import { getAssignmentState } from '@domain/training/assignment'
+import type { TrainingAssignment } from '@domain/training/types'
+
+/** For example "02:36". Minutes are not carried into hours. */
+export function formatTimer(durationSec: number): string {
+  const parts = [Math.floor(durationSec / secondsInMinute), durationSec % secondsInMinute]
+  return parts.map((part) => String(part).padStart(2, '0')).join(':')
+}
+
+/** The day on which `assignment` was passed, or else is due, at its site. */
+export function formatAssignmentDate(assignment: TrainingAssignment, nowMs: number): string {
+  const { passedAt, dueDate, siteTimeZone } = assignment
+  const day = parseISO(passedAt === null ? dueDate : getSiteDate(passedAt, siteTimeZone))
+  return formatTimestamp(day.getTime(), isSameYear(day, nowMs) ? 'd MMM' : 'd MMM yyyy')
+}
+
+/** For example "Due tomorrow" or "Passed 3 Jan". */
+export function formatAssignmentStatus(assignment: TrainingAssignment, nowMs: number): string {
+  const { dueDate, siteTimeZone } = assignment
+  const state = getAssignmentState(assignment, nowMs)
+  if (state === 'due') {
+    if (dueDate === getSiteDate(nowMs, siteTimeZone)) return i18n.t('training:status.dueToday')
+    if (dueDate === getSiteDate(nowMs, siteTimeZone, 1))
+      return i18n.t('training:status.dueTomorrow')
+  }
+  return i18n.t(`training:status.${state}`, { date: formatAssignmentDate(assignment, nowMs) })
+}
