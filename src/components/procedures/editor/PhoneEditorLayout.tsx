@@ -74,7 +74,7 @@ export function PhoneEditorLayout(props: EditorPaneProps): ReactNode {
           </View>
         )}
       </View>
-      <VoicePill screenName="editor" className="px-3 py-1.5" />
+      <VoicePill screenName="phoneEditor" className="px-3 py-1.5" />
       <View className="flex-row items-center gap-2 border-t border-border bg-surface p-3">
         {pane === 'list' ? (
           <>
