@@ -18,6 +18,53 @@ const ALLOWED_IMPORTS = {
   domain: []
 }
 
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'structuredClone',
+  'window'
+]
+
+const UNSUPPORTED_SELECTORS = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Promise"][property.name="try"]',
+  'MemberExpression[object.name="RegExp"][property.name="escape"]',
+  'CallExpression[callee.property.name=/^(toSorted|formatRange|formatToParts|throwIfAborted)$/]',
+  // Set methods.
+  'CallExpression[callee.property.name=/^(union|intersection|(symmetricD|d)ifference|is(Sub|Super)setOf|isDisjointFrom)$/]',
+  // Iterator helpers.
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+  'MemberExpression[object.callee.property.name="matchAll"]',
+  // Options that Intl.NumberFormat ignores on iOS.
+  'Property[key.name=/^(notation|compactDisplay|signDisplay)$/]',
+  'Literal[regex.flags=/v/]'
+]
+
+/** Forbids what works in the browser preview and in Jest, but not in Hermes on every platform. */
+function createHermesConfig() {
+  const message = 'Hermes does not support this on both iOS and Android.'
+  return {
+    files: ['index.ts', 'src/**', 'domain/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...UNSUPPORTED_GLOBALS.map((name) => ({ name, message }))],
+      'no-restricted-syntax': [
+        'error',
+        ...UNSUPPORTED_SELECTORS.map((selector) => ({ selector, message }))
+      ]
+    }
+  }
+}
+
 function getImportPatterns(layer) {
   const alias = layer.startsWith('src/') ? layer.replace('src/', '@/') : `@${layer.split('/')[0]}`
   return [`${alias}/**`, `../**/${layer.replace('src/', '')}/**`]
@@ -37,7 +84,13 @@ function createLayerConfig([layer, allowedLayers]) {
       message: 'domain has no framework imports.'
     })
   }
-  const paths = [{ name: '@hugeicons/core-free-icons', message: 'Import each icon by its path.' }]
+  const paths = ['@hugeicons/core-free-icons', 'date-fns', 'date-fns/locale', 'three'].map(
+    (name) => ({
+      name,
+      allowTypeImports: true,
+      message: 'Import by path, because Metro bundles everything that this module exports.'
+    })
+  )
   return {
     files: [`${layer}/**`],
     ignores: TEST_FILES,

@@ -1,4 +1,3 @@
-import { geoEquirectangular, geoPath } from 'd3-geo'
 import { feature } from 'topojson-client'
 import landTopology from 'world-atlas/land-110m.json'
 
@@ -7,18 +6,31 @@ import type { NormalizedPoint } from '@domain/spatial/types'
 
 const NORTH_EDGE_DEG = 84
 const SOUTH_EDGE_DEG = -58
-const DEGREES_PER_RADIAN = 180 / Math.PI
+/** Afro-Eurasia, the widest, spans 58% of the map. */
+const MAX_LANDMASS_WIDTH_FRACTION = 0.75
 
 /** An equirectangular map without the polar regions, in units of one degree. */
 export const WORLD_SIZE = { width: 2 * MAX_LONGITUDE_DEG, height: NORTH_EDGE_DEG - SOUTH_EDGE_DEG }
 
+/** A ring that crosses the antimeridian continues past the map's right edge. */
+function createRingPath(ring: number[][]): string {
+  const points = ring.map(([lng = 0, lat = 0]) => projectCoordinates({ lat, lng }))
+  const maxX = Math.max(...points.map(({ x }) => x))
+  const vertices = points.map(({ x, y }) => {
+    const unwrappedX = maxX - x > MAX_LANDMASS_WIDTH_FRACTION ? x + 1 : x
+    return `${(unwrappedX * WORLD_SIZE.width).toFixed(1)},${(y * WORLD_SIZE.height).toFixed(1)}`
+  })
+  return `M${vertices.join('L')}Z`
+}
+
 /** Returns the SVG path of all land, in the units of `WORLD_SIZE`. */
 export function createLandPath(): string {
-  const projection = geoEquirectangular()
-    .scale(DEGREES_PER_RADIAN)
-    .translate([MAX_LONGITUDE_DEG, NORTH_EDGE_DEG])
-    .precision(0)
-  return geoPath(projection).digits(1)(feature(landTopology, landTopology.objects.land)) ?? ''
+  return feature(landTopology, landTopology.objects.land)
+    .features.flatMap(({ geometry }) =>
+      geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : []
+    )
+    .map(createRingPath)
+    .join('')
 }
 
 /** A polar latitude is clamped to the map's edge. */
