@@ -11,6 +11,8 @@ interface SegmentedControlProps<Value extends string> {
   label: string
   options: readonly { value: Value; label: string; icon?: IconSource }[]
   value: Value
+  /** Sizes the control to its labels. Otherwise Yoga stretches it across its row. */
+  isCompact?: boolean
   className?: string
   onChange(value: Value): void
 }
@@ -19,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
+  isCompact = false,
   className,
   onChange
 }: SegmentedControlProps<Value>): ReactNode {
@@ -41,24 +44,26 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-12 min-w-12 shrink grow p-[3px] active:opacity-70"
+            className={mergeClasses(
+              'min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 px-[13px] py-[3px] active:opacity-70',
+              !isCompact && 'grow'
+            )}
           >
             <View
               className={mergeClasses(
-                'grow flex-row items-center justify-center gap-1.5 rounded-[9px] px-2.5',
+                'absolute inset-[3px] rounded-[9px]',
                 isSelected ? 'bg-primary' : 'bg-surface'
               )}
+            />
+            {option.icon && <Icon icon={option.icon} size={18} color={color} />}
+            <Text
+              variant={isSelected ? 'heading' : 'label'}
+              color={color}
+              maxFontSizeMultiplier={1.4}
+              className="shrink text-center text-[14px] leading-[18px]"
             >
-              {option.icon && <Icon icon={option.icon} size={18} color={color} />}
-              <Text
-                variant={isSelected ? 'heading' : 'label'}
-                color={color}
-                maxFontSizeMultiplier={1.4}
-                className="shrink text-center text-[14px] leading-[18px]"
-              >
-                {option.label}
-              </Text>
-            </View>
+              {option.label}
+            </Text>
           </Pressable>
         )
       })}

@@ -11,6 +11,7 @@ export function SceneSourceControl({ session }: { session: EditorSession }): Rea
   if (!session.canUseCamera) return null
   return (
     <SegmentedControl
+      isCompact
       label={t('scene.label')}
       options={SCENE_SOURCES.map((value) => ({ value, label: t(`scene.${value}`) }))}
       value={session.sceneSource}
