@@ -322,6 +322,68 @@ service cloud.firestore {
         && (canGetMissingDocument() || isMemberOf(resource.data.orgId));
     }
 
+    // Training
+
+    function isOwnRecord(record) {
+      return isCaller(record.userId) && isMemberOf(record.orgId);
+    }
+
+    function canReadTraining(record) {
+      return hasAnyRole(record.orgId, ['manager']) || isOwnRecord(record);
+    }
+
+    match /trainingAssignments/{assignmentId} {
+      allow read: if canReadTraining(resource.data);
+    }
+
+    match /trainingRuns/{runId} {
+      function isCount(value) {
+        return value is int && value >= 0;
+      }
+
+      function isId(value) {
+        return value is string && value.matches('[A-Za-z0-9][\\w-]{0,127}');
+      }
+
+      function hasValidScore(run) {
+        let points = 100 - 10 * run.wrongTapCount - 5 * run.hintCount;
+        return isCount(run.wrongTapCount)
+          && isCount(run.hintCount)
+          && run.score == (points > 0 ? points : 0);
+      }
+
+      function matchesVersion(run) {
+        let version = get(/databases/$(database)/documents/procedures/$(run.procedureId)/versions/$(string(run.procedureVersion))).data;
+        return version.orgId == run.orgId
+          && run.completedStepCount <= version.steps.size()
+          && run.isFinished == (run.completedStepCount == version.steps.size());
+      }
+
+      // `completedAt` is not compared with the server's time, because a device with a wrong clock
+      // could then never send its run.
+      function isValidRun(run) {
+        return hasExactKeys(run, [
+            'id', 'orgId', 'userId', 'procedureId', 'procedureVersion', 'assignmentId', 'score',
+            'wrongTapCount', 'hintCount', 'completedStepCount', 'isFinished', 'durationSec',
+            'completedAt'
+          ])
+          && run.id == runId
+          && isId(run.procedureId)
+          && (run.assignmentId == null || isId(run.assignmentId))
+          && isCount(run.procedureVersion)
+          && isCount(run.completedStepCount)
+          && isCount(run.durationSec)
+          && isCount(run.completedAt)
+          && run.completedAt <= timestamp.date(2200, 1, 1).toMillis()
+          && hasValidScore(run)
+          && matchesVersion(run);
+      }
+
+      allow read: if canReadTraining(resource.data);
+      allow create: if isOwnRecord(request.resource.data) && isValidRun(request.resource.data);
+      allow update: if isOwnRecord(resource.data) && isReplay();
+    }
+
     // Calls
 
     match /helpCalls/{callId} {

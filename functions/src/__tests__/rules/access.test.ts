@@ -37,6 +37,8 @@ const COLLECTIONS = [
   { name: 'jobs/*/events', readers: JOB_READERS },
   { name: 'evidence', readers: JOB_READERS },
   { name: 'handoffs', readers: JOB_READERS },
+  { name: 'trainingAssignments', readers: ['admin', 'manager'] },
+  { name: 'trainingRuns', readers: ['admin', 'manager'] },
   { name: 'helpCalls', readers: JOB_READERS },
   { name: 'dailyMetrics', readers: ['admin', 'manager'] },
   { name: 'stepMetrics', readers: ['admin', 'manager'] },
