@@ -36,7 +36,7 @@ function toIncrementFields(increments: object): Record<string, FieldValue> {
   )
 }
 
-function writeDailyMetrics(
+export function writeDailyMetrics(
   { firestore, transaction }: TransactionScope,
   orgId: string,
   change: ContributionChange

@@ -1,0 +1,36 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { EmptyState } from '@/components/core/EmptyState'
+import { LoadableView } from '@/components/core/LoadableView'
+import { Screen } from '@/components/core/Screen'
+import { Overview } from '@/components/metrics/overview/Overview'
+import { SITES_QUERY } from '@/lib/equipment/equipmentQueries'
+import { MAX_SITE_COUNT } from '@/lib/metrics/siteStatus'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
+import { useLiveQuery } from '@/lib/query/useLiveQuery'
+
+export function AllSitesScreen(): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const sites = useLiveQuery(SITES_QUERY, { maxCount: MAX_SITE_COUNT })
+  if (sites.data?.length) return <Overview sites={sites.data} />
+
+  return (
+    <Screen isDestination title={t('allSites')}>
+      <LoadableView loadable={sites}>
+        {() => (
+          <EmptyState
+            icon={DESTINATIONS.dashboard.icon}
+            title={t('noSites.title')}
+            message={t('noSites.message')}
+            action={{
+              label: t('noSites.action'),
+              onPress: () => router.push(DESTINATIONS.equipment.path)
+            }}
+          />
+        )}
+      </LoadableView>
+    </Screen>
+  )
+}

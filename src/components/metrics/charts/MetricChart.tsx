@@ -1,0 +1,118 @@
+import Analytics01Icon from '@hugeicons/core-free-icons/Analytics01Icon'
+import { type ReactNode, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+
+import { IconTile } from '@/components/core/IconTile'
+import { Text } from '@/components/core/Text'
+import { PanelFootnote } from '@/components/metrics/Panel'
+import { createChartModel, getSampleCount, listSeriesCounts } from '@/lib/metrics/chartModel'
+import { formatDateRange, formatMetric } from '@/lib/metrics/formatMetric'
+import { useViewSize } from '@/lib/spatial/useViewSize'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+import type { MetricName } from '@domain/metrics/formulas'
+import type { Bucket, MetricsReport } from '@domain/metrics/report'
+
+import { BarPlot, getAxisWidth, PLOT_TOP_INSET } from './BarPlot'
+import { ChartLegend } from './ChartLegend'
+import { DateAxis } from './DateAxis'
+
+const DEFAULT_PLOT_HEIGHT = 132
+
+export interface MetricChartProps {
+  name: MetricName
+  report: MetricsReport
+  plotHeight?: number
+}
+
+function getBucketKey({ range }: Bucket): string {
+  return `${range.from}/${range.to}`
+}
+
+function NoDataMessage({ name }: { name: MetricName }): ReactNode {
+  const { t } = useTranslation('dashboard')
+  return (
+    <View className="grow items-center justify-center px-6 pb-8 pt-5">
+      <IconTile icon={Analytics01Icon} className="mb-2" />
+      <Text variant="heading">{t('noData')}</Text>
+      <Text variant="caption" color="foreground-muted" className="text-center">
+        {t(`metrics.${name}.empty`)}
+      </Text>
+    </View>
+  )
+}
+
+/** A bar's whole column takes the tap, so that a low or an empty bar can be selected too. */
+function SelectableChart({
+  name,
+  report,
+  plotHeight = DEFAULT_PLOT_HEIGHT
+}: MetricChartProps): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const { size, onLayout } = useViewSize()
+  const [selectedKey, setSelectedKey] = useState<string | null>(null)
+  const model = useMemo(() => createChartModel(name, report), [name, report])
+  const selectedBucket = report.buckets.find((bucket) => getBucketKey(bucket) === selectedKey)
+  const { totals } = selectedBucket ?? report
+  const plotWidth = size && size.width - getAxisWidth(model)
+
+  function renderColumn(bucket: Bucket): ReactNode {
+    const isSelected = bucket === selectedBucket
+    return (
+      <Pressable
+        key={getBucketKey(bucket)}
+        role="button"
+        aria-label={t('chart.valueLabel', {
+          name: formatDateRange(bucket.range),
+          value: formatMetric(name, bucket.totals)
+        })}
+        className={mergeClasses('flex-1 rounded-t active:bg-border', isSelected && 'bg-border')}
+        onPress={() => setSelectedKey(isSelected ? null : getBucketKey(bucket))}
+      />
+    )
+  }
+
+  return (
+    <View className="gap-2 px-4 pb-3">
+      <View role="status" className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text variant="title">{formatMetric(name, totals)}</Text>
+        <Text variant="caption" color={selectedBucket ? 'foreground' : 'foreground-muted'}>
+          {formatDateRange((selectedBucket ?? report.period).range)}
+        </Text>
+      </View>
+      <View>
+        <View style={{ height: plotHeight + PLOT_TOP_INSET }} onLayout={onLayout}>
+          <View className="flex-1 flex-row" style={{ marginLeft: getAxisWidth(model) }}>
+            {report.buckets.map(renderColumn)}
+          </View>
+          {plotWidth !== null && (
+            <BarPlot model={model} plotWidth={plotWidth} plotHeight={plotHeight} />
+          )}
+        </View>
+        <View className="h-6">
+          {plotWidth !== null && <DateAxis buckets={report.buckets} width={plotWidth} />}
+        </View>
+      </View>
+      <ChartLegend
+        series={listSeriesCounts(name, totals)}
+        hasPreviousLine={model.previousValue !== null}
+      />
+    </View>
+  )
+}
+
+/** The chart of one metric and its definition, for a card without padding. */
+export function MetricChart(props: MetricChartProps): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const { name, report } = props
+  return (
+    <>
+      {getSampleCount(name, report.totals) > 0 ? (
+        <SelectableChart {...props} />
+      ) : (
+        <NoDataMessage name={name} />
+      )}
+      <PanelFootnote text={t(`metrics.${name}.definition`)} />
+    </>
+  )
+}

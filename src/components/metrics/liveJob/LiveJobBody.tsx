@@ -1,0 +1,123 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button } from '@/components/core/Button'
+import { Card } from '@/components/core/Card'
+import { Sheet } from '@/components/core/Sheet'
+import { JobAttentionList } from '@/components/jobs/detail/JobAttentionList'
+import { StepRecord } from '@/components/jobs/history/record/StepsSection'
+import { DIVIDER_CLASSES, Panel, PanelFootnote } from '@/components/metrics/Panel'
+import { formatStartDate } from '@/lib/jobs/history/recordTime'
+import type { JobWork } from '@/lib/jobs/offline/jobWork'
+import { getRunStep } from '@/lib/jobs/run/runSteps'
+import { getTimeZoneCity } from '@/lib/jobs/siteDate'
+import { useLayout } from '@/lib/layout/useLayout'
+import { findStep } from '@domain/jobs/selectors'
+import type { StepState } from '@domain/jobs/types'
+
+import { CallCards } from './CallCards'
+import { EvidencePanel } from './EvidencePanel'
+import { LiveStepsPanel } from './LiveStepsPanel'
+import { StatusViewer } from './StatusViewer'
+
+interface LayoutProps {
+  work: JobWork
+  selectedStep: StepState | null
+  onSelectStep(stepId: string | null): void
+}
+
+/** Who worked on the step, when, and with what evidence. */
+function StepDetail({ work, order }: { work: JobWork; order: number }): ReactNode {
+  const { t } = useTranslation('jobHistory')
+  const { job } = work
+  const city = getTimeZoneCity(job.siteTimeZone)
+  return (
+    <>
+      <StepRecord job={job} step={getRunStep(work, order)} />
+      <PanelFootnote text={t('record.dateAndTimeZone', { date: formatStartDate(job), city })} />
+    </>
+  )
+}
+
+function PhoneLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const selectionProps = { selectedStepId: selectedStep?.stepId ?? null, onSelectStep }
+  return (
+    <>
+      <StatusViewer work={work} className="mx-4 mb-3 h-2/5" {...selectionProps} />
+      <ScrollView className="flex-1" contentContainerClassName="gap-3 px-4 pb-4">
+        <CallCards jobId={work.job.id} />
+        <JobAttentionList job={work.job} />
+        <LiveStepsPanel record={work} {...selectionProps} />
+        <EvidencePanel work={work} onSelectStep={onSelectStep} />
+      </ScrollView>
+      {selectedStep && (
+        <Sheet
+          title={t('job.stepTitle', { order: selectedStep.order })}
+          onClose={() => onSelectStep(null)}
+        >
+          <Card className="p-0">
+            <StepDetail work={work} order={selectedStep.order} />
+          </Card>
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+function TabletLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const selectionProps = { selectedStepId: selectedStep?.stepId ?? null, onSelectStep }
+  const closeButton = (
+    <Button
+      variant="plain"
+      label={t('job.allEvidence')}
+      className="-mr-4"
+      onPress={() => onSelectStep(null)}
+    />
+  )
+  return (
+    <View className="flex-1 flex-row gap-3 px-4 pb-4">
+      <View className="flex-[5] gap-3">
+        <StatusViewer work={work} className="h-[54%]" {...selectionProps} />
+        <ScrollView className="flex-1" contentContainerClassName="grow gap-3">
+          <CallCards jobId={work.job.id} />
+          {selectedStep ? (
+            <Panel
+              title={t('job.stepTitle', { order: selectedStep.order })}
+              accessory={closeButton}
+            >
+              <View className={`grow ${DIVIDER_CLASSES}`}>
+                <StepDetail work={work} order={selectedStep.order} />
+              </View>
+            </Panel>
+          ) : (
+            <EvidencePanel work={work} onSelectStep={onSelectStep} />
+          )}
+        </ScrollView>
+      </View>
+      <View className="flex-[3]">
+        <ScrollView contentContainerClassName="grow gap-3">
+          <JobAttentionList job={work.job} />
+          <LiveStepsPanel record={work} {...selectionProps} />
+        </ScrollView>
+      </View>
+    </View>
+  )
+}
+
+/** The viewer stays outside the scroll views, which would otherwise take its drags. */
+export function LiveJobBody({ work }: { work: JobWork }): ReactNode {
+  const { isTablet } = useLayout()
+  const insets = useSafeAreaInsets()
+  const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
+  const selectedStep = selectedStepId === null ? null : findStep(work.state, selectedStepId)
+  const Layout = isTablet ? TabletLayout : PhoneLayout
+  return (
+    <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+      <Layout work={work} selectedStep={selectedStep} onSelectStep={setSelectedStepId} />
+    </View>
+  )
+}

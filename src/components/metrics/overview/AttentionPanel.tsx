@@ -1,0 +1,83 @@
+import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02Icon'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Badge } from '@/components/core/Badge'
+import {
+  DIVIDER_CLASSES,
+  Panel,
+  PanelButton,
+  PanelLoadState,
+  PanelMessage
+} from '@/components/metrics/Panel'
+import { openLiveJob } from '@/lib/metrics/dashboardRoutes'
+import { type SiteStatus, sumJobCounts } from '@/lib/metrics/siteStatus'
+import { useAttentionEntries } from '@/lib/metrics/useAttentionEntries'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
+
+import { AttentionRow } from './AttentionRow'
+import { AttentionSheet } from './AttentionSheet'
+
+interface AttentionPanelProps {
+  siteId: string | undefined
+  siteStatuses: SiteStatus[]
+  nowMs: number
+  hasTwoColumns?: boolean
+}
+
+export function AttentionPanel({
+  siteId,
+  siteStatuses,
+  nowMs,
+  hasTwoColumns = false
+}: AttentionPanelProps): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+  const loadable = useAttentionEntries(siteId, nowMs)
+  const entries = loadable.data ?? []
+  const isEmpty = loadable.data?.length === 0
+  const flaggedCount = sumJobCounts(siteStatuses, 'flaggedJobCount')
+  const overdueCount = sumJobCounts(siteStatuses, 'overdueJobCount')
+
+  const badges = (
+    <View className="flex-row gap-1.5">
+      {isEmpty && (
+        <Badge tone="success" icon={CheckmarkCircle02Icon} label={t('attention.allClear')} />
+      )}
+      {flaggedCount > 0 && (
+        <Badge tone="danger" label={t('sites.flagged', { count: flaggedCount })} />
+      )}
+      {overdueCount > 0 && (
+        <Badge tone="caution" label={t('sites.overdue', { count: overdueCount })} />
+      )}
+    </View>
+  )
+  return (
+    <Panel title={t('attention.title')} accessory={badges}>
+      <PanelLoadState loadable={loadable} />
+      {isEmpty && <PanelMessage text={t('attention.empty')} />}
+      <View className="flex-row flex-wrap">
+        {entries.map((entry) => (
+          <AttentionRow
+            key={`${entry.kind}/${entry.job.id}`}
+            {...entry}
+            nowMs={nowMs}
+            className={mergeClasses(hasTwoColumns ? 'w-1/2 grow' : 'w-full', DIVIDER_CLASSES)}
+            onOpenJob={openLiveJob}
+          />
+        ))}
+      </View>
+      {loadable.data && flaggedCount + overdueCount > entries.length && (
+        <PanelButton label={t('showAll')} onPress={() => setIsSheetOpen(true)} />
+      )}
+      {isSheetOpen && (
+        <AttentionSheet
+          siteId={siteId}
+          initialKind={flaggedCount > 0 ? 'flagged' : 'overdue'}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Panel>
+  )
+}
