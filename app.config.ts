@@ -115,6 +115,7 @@ const config: ExpoConfig = {
       { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR }
     ],
     [require.resolve('./plugins/withAsyncStorageSize'), { sizeMb: 200 }],
+    require.resolve('./plugins/withCalls'),
     // Viro overwrites the manifest's <queries>. Mods run in reverse order, so it must stay last.
     ['@reactvision/react-viro', { provider: 'none', android: { xRMode: ['AR'] } }]
   ]

@@ -21,6 +21,7 @@ import { createHttpMediaStore } from '@/adapters/httpMediaStore'
 import { createExpoSpeechRecognizer } from '@/adapters/speech/expoSpeechRecognizer'
 import { uploadNativeFile } from '@/adapters/uploadNativeFile'
 import { viroArService } from '@/adapters/viro/viroArService'
+import { createNativeCallService } from '@/adapters/webrtc/nativeCallService'
 import { Root } from '@/Root'
 import type { Services } from '@/services/services'
 
@@ -30,6 +31,7 @@ const services: Services = {
   ...backend,
   ar: viroArService,
   TagScanner: ExpoTagScanner,
+  calls: createNativeCallService(backend.firestore),
   documentExporter: expoDocumentExporter,
   fileStore: expoFileStore,
   headset: detectHeadset(manufacturer),

@@ -8,6 +8,7 @@ import { createHttpMediaStore } from '@/adapters/httpMediaStore'
 import { Root } from '@/Root'
 import type { Services } from '@/services/services'
 
+import { createBrowserCallService } from './calls/browserCallService'
 import { DEV_BACKEND_CONFIG } from './environment'
 import { fakeDocumentExporter } from './fakes/fakeDocumentExporter'
 import { fakeFileStore } from './fakes/fakeFileStore'
@@ -30,6 +31,7 @@ const services: Services = {
   ...backend,
   ar: fakeArService,
   TagScanner: FakeTagScanner,
+  calls: createBrowserCallService(backend.firestore),
   documentExporter: fakeDocumentExporter,
   fileStore: fakeFileStore,
   headset: createFakeHeadset(),

@@ -41,3 +41,7 @@ export function isExpertReachable(presence: ExpertPresence, nowMs: number): bool
   const hasRecentHeartbeat = lastSeenAt !== null && nowMs - lastSeenAt < PRESENCE_MAX_AGE_MS
   return isAvailableForCalls && (hasRecentHeartbeat || hasPushToken)
 }
+
+export function sortCallsByStart(calls: HelpCall[]): HelpCall[] {
+  return [...calls].sort((first, second) => first.startedAt - second.startedAt)
+}

@@ -29,8 +29,12 @@ describe('iOS', () => {
     expect(ios.infoPlist[key]).toMatch(/^Stepmark .+\.$/)
   })
 
-  it('declares no location permission or background mode', () => {
-    expect(Object.keys(ios.infoPlist).filter((key) => /Location|Background/.test(key))).toEqual([])
+  it('declares no location permission', () => {
+    expect(Object.keys(ios.infoPlist).filter((key) => key.includes('Location'))).toEqual([])
+  })
+
+  it("runs in the background only for a call's audio", () => {
+    expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio'])
   })
 
   it('has the push entitlement', () => {
@@ -47,12 +51,19 @@ describe('Android', () => {
     const permissions = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove')
 
     expect([...new Set(listNames(permissions))].sort()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.BLUETOOTH',
+      'android.permission.BLUETOOTH_CONNECT',
       'android.permission.CAMERA',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION',
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
       'android.permission.INTERNET',
+      'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
       'android.permission.WRITE_EXTERNAL_STORAGE'
     ])
   })

@@ -2,6 +2,7 @@ import { createContext, use } from 'react'
 
 import type { ArService } from './arCamera'
 import type { Backend } from './backend'
+import type { CallService } from './callService'
 import type { DocumentExporter } from './documentExporter'
 import type { FileStore } from './fileStore'
 import type { Headset } from './headset'
@@ -17,6 +18,7 @@ import type { TagScanner } from './tagScanner'
 export interface Services extends Backend {
   ar: ArService
   TagScanner: TagScanner
+  calls: CallService
   documentExporter: DocumentExporter
   fileStore: FileStore
   /** Null on a phone or a tablet. */

@@ -33,14 +33,14 @@ import {
 
 export interface RoomRenderer {
   canvas: HTMLCanvasElement
-  /** The canvas can be read until the calling task ends. */
   renderFrame(camera: RoomCamera, pixelRatio: number): void
   setTagVisible(isVisible: boolean): void
   dispose(): void
 }
 
 export function createRoomRenderer(model: RoomModel, equipmentId: string): RoomRenderer {
-  const renderer = new WebGLRenderer({ antialias: true })
+  // The simulated screen capture reads the canvas between frames.
+  const renderer = new WebGLRenderer({ antialias: true, preserveDrawingBuffer: true })
   // Nothing in the room moves, so the shadow map is rendered once.
   Object.assign(renderer.shadowMap, { enabled: true, autoUpdate: false, needsUpdate: true })
   const canvas = renderer.domElement

@@ -2,10 +2,10 @@ import { randomUUID } from 'expo-crypto'
 import { File, Paths } from 'expo-file-system'
 
 import { rejectAfterTimeout } from '@/lib/time/rejectAfterTimeout'
+import { waitForDuration } from '@/lib/time/waitForDuration'
 import type { ArPhoto } from '@/services/arCamera'
 
 import { getCameraView, toPixelSize, type ArSession, type ArSessionState } from './arSession'
-import { waitForDuration } from './waitForDuration'
 
 type ScreenshotResult = { success: true; url: string } | { success: false; errorCode: number }
 

@@ -1,6 +1,6 @@
 import { isARSupportedOnDevice } from '@reactvision/react-viro'
 
-import { waitForDuration } from './waitForDuration'
+import { waitForDuration } from '@/lib/time/waitForDuration'
 
 const MAX_ATTEMPT_COUNT = 10
 const RETRY_DELAY_MS = 200

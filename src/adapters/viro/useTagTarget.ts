@@ -3,10 +3,9 @@ import { File, Paths } from 'expo-file-system'
 import { useEffect, useState } from 'react'
 
 import { writeFileAtomically } from '@/adapters/writeFileAtomically'
+import { waitForDuration } from '@/lib/time/waitForDuration'
 import { TAG_FORMAT_VERSION, TAG_SIZE_MM } from '@domain/equipment/tag/tagImage'
 import { renderTagPng } from '@domain/equipment/tag/tagPng'
-
-import { waitForDuration } from './waitForDuration'
 
 /** iOS registers on a background queue without a callback, and a marker looks its target up once. */
 const REGISTRATION_DELAY_MS = 200

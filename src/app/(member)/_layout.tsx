@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 
+import { CallHost } from '@/components/calls/CallHost'
 import { OverlayHost } from '@/components/core/Overlay'
 import { MemberShell } from '@/components/shell/MemberShell'
 import { CallsProvider } from '@/providers/CallsProvider'
@@ -23,7 +24,9 @@ export default function MemberLayout(): ReactNode {
               <NotificationsProvider>
                 <CallsProvider>
                   <OverlayHost>
-                    <MemberShell />
+                    <CallHost>
+                      <MemberShell />
+                    </CallHost>
                   </OverlayHost>
                 </CallsProvider>
               </NotificationsProvider>

@@ -47,3 +47,9 @@ export function formatDuration(durationSec: number): string {
   if (hours >= 24) return i18n.t('duration.days', { count: Math.round(hours / 24) })
   return i18n.t(minutes === 0 ? 'duration.hours' : 'duration.hoursAndMinutes', { hours, minutes })
 }
+
+/** For example "02:14". `durationSec` is an integer. */
+export function formatTimer(durationSec: number): string {
+  const parts = [Math.floor(durationSec / 60), durationSec % 60]
+  return parts.map((part) => String(part).padStart(2, '0')).join(':')
+}

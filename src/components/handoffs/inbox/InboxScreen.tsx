@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { MissedCallList } from '@/components/calls/MissedCallList'
 import { EmptyState } from '@/components/core/EmptyState'
 import { PagedList } from '@/components/core/PagedList'
 import { Screen } from '@/components/core/Screen'
@@ -11,6 +12,7 @@ import { SplitView } from '@/components/core/SplitView'
 import { Text } from '@/components/core/Text'
 import { ThreadScreen } from '@/components/messages/ThreadScreen'
 import { NotificationPrompt } from '@/components/push/NotificationPrompt'
+import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { useOpenOffers, usePastOffers } from '@/lib/handoffs/useOffers'
 import { useThreads } from '@/lib/messages/useThreads'
@@ -22,7 +24,7 @@ import type { InboxSelection } from './InboxRow'
 import { OfferRow } from './OfferRow'
 
 const SEGMENTS = ['current', 'past'] as const
-type Segment = (typeof SEGMENTS)[number]
+type Segment = (typeof SEGMENTS)[number] | 'missedCalls'
 
 function PastOfferList({ selection }: { selection: InboxSelection }): ReactNode {
   const { t } = useTranslation('handoffs')
@@ -43,7 +45,8 @@ function PastOfferList({ selection }: { selection: InboxSelection }): ReactNode 
 }
 
 export function InboxScreen(): ReactNode {
-  const { t } = useTranslation(['handoffs', 'messages', 'common'])
+  const { t } = useTranslation(['handoffs', 'messages', 'calls', 'common'])
+  const isExpert = useHasRole('expert')
   const [segment, setSegment] = useState<Segment>('current')
   const content = combineLoadables(useOpenOffers(), useThreads())
   const [offers, threads] = content.data ?? []
@@ -53,13 +56,18 @@ export function InboxScreen(): ReactNode {
     filterKey: segment
   })
   const title = t('common:destinations.inbox')
+  const options = SEGMENTS.map((value) => ({ value, label: t(`inbox.${value}`) }))
 
   const toolbar = (
     <>
       <NotificationPrompt isShownWhenDenied />
       <SegmentedControl<Segment>
         label={title}
-        options={SEGMENTS.map((value) => ({ value, label: t(`inbox.${value}`) }))}
+        options={
+          isExpert
+            ? [...options, { value: 'missedCalls', label: t('calls:inbox.segment') }]
+            : options
+        }
         value={segment}
         onChange={setSegment}
       />
@@ -73,11 +81,9 @@ export function InboxScreen(): ReactNode {
       toolbar={toolbar}
       offlineMessage={t('messages:offline')}
     >
-      {segment === 'current' ? (
-        <CurrentList content={content} selection={selection} />
-      ) : (
-        <PastOfferList selection={selection} />
-      )}
+      {segment === 'current' && <CurrentList content={content} selection={selection} />}
+      {segment === 'past' && <PastOfferList selection={selection} />}
+      {segment === 'missedCalls' && <MissedCallList selection={selection} />}
     </Screen>
   )
   const detail = selection.selectedId ? (

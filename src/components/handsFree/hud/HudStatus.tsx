@@ -2,8 +2,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { HudCallStatus } from '@/components/calls/caller/HudCallStatus'
 import { Icon } from '@/components/core/Icon'
 import { describeVoiceStatus } from '@/components/voice/describeVoiceStatus'
+import { useCallsState } from '@/lib/calls/useCalls'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import { useVoice } from '@/lib/voice/voiceContext'
 import { useIsOnline } from '@/state/connectionStore'
@@ -18,6 +20,8 @@ export function HudStatus(): ReactNode {
   const voice = useVoice()
   const isOnline = useIsOnline()
   const { icon, color, label } = describeVoiceStatus(voice)
+  const { session } = useCallsState()
+  if (session && !voice.heard) return <HudCallStatus session={session} />
   return (
     <View className="max-w-full flex-row" style={{ gap }}>
       {!isOnline && !voice.heard && (

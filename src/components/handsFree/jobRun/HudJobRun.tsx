@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { HudCallSurface } from '@/components/calls/caller/HudCallSurface'
 import { HudScreen } from '@/components/handsFree/hud/HudScreen'
 import { PannedPhoto } from '@/components/handsFree/scene/PannedPhoto'
 import { useBlockerContent } from '@/components/jobs/run/useBlockerContent'
@@ -90,6 +91,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
             isTrackingHead={isActive && photo.zoom > 1}
           />
         )}
+        <HudCallSurface call={run.call} />
         {overlay?.mediaKey && <StepMedia mediaKey={overlay.mediaKey} />}
       </>
     )
@@ -117,6 +119,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
     )
   }
 
+  const sceneCommandName = isLive && !arSession.isAligned ? 'showSavedMap' : 'showMedia'
   const commands: CommandTable = {
     ...scope.commands,
     ...openCommands,
@@ -131,7 +134,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
       content={createStepCard(step, work.job.stepCount)}
       primaryName={getPrimaryName(run)}
       barNames={['previousStep', 'nextStep', 'readAloud']}
-      sideNames={[isLive && !arSession.isAligned ? 'showSavedMap' : 'showMedia', 'retry']}
+      sideNames={run.call.session ? ['endCall'] : [sceneCommandName, 'retry']}
       notice={getNotice()}
       renderScene={renderScene}
     />

@@ -1,6 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake'
 import type { ReactNode } from 'react'
 
+import { CallerSurface } from '@/components/calls/caller/CallerSurface'
+import { MissedCallSheet } from '@/components/calls/caller/MissedCallSheet'
 import { SplitView } from '@/components/core/SplitView'
 import { HudJobRun } from '@/components/handsFree/jobRun/HudJobRun'
 import { RunSheet } from '@/components/jobs/run/sheets/RunSheet'
@@ -18,10 +20,11 @@ import { RunList } from './RunList'
 
 function TouchView({ run }: { run: JobRun }): ReactNode {
   const { isTablet } = useLayout()
-  if (!isTablet && run.view === 'ar' && !run.isBriefingShown) return <RunCamera run={run} />
-
   const list = run.isBriefingShown ? <BriefingScreen run={run} /> : <RunList run={run} />
-  return <SplitView list={list} detail={<EquipmentPane run={run} />} />
+  if (isTablet) return <SplitView list={list} detail={<EquipmentPane run={run} />} />
+
+  const isLive = run.view === 'ar' && !run.isBriefingShown
+  return <CallerSurface run={run}>{isLive ? <RunCamera run={run} /> : list}</CallerSurface>
 }
 
 export function ActiveJobRun({ work, entry }: { work: JobWork; entry: RunEntry }): ReactNode {
@@ -30,11 +33,17 @@ export function ActiveJobRun({ work, entry }: { work: JobWork; entry: RunEntry }
   // Deactivation rejects on Android once the activity is gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
-  if (isHudView) return <HudJobRun run={run} />
   return (
-    <RunVoice run={run}>
-      <TouchView run={run} />
-      <RunSheet run={run} />
-    </RunVoice>
+    <>
+      {isHudView ? (
+        <HudJobRun run={run} />
+      ) : (
+        <RunVoice run={run}>
+          <TouchView run={run} />
+          <RunSheet run={run} />
+        </RunVoice>
+      )}
+      {run.call.status === 'missed' && <MissedCallSheet run={run} />}
+    </>
   )
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/core/IconButton'
 import { ListRow } from '@/components/core/ListRow'
 import { StepNumber } from '@/components/core/StepNumber'
 import { StepProgress } from '@/components/core/StepProgress'
+import type { CallSession } from '@/lib/calls/CallSession'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { isDangerStep } from '@domain/jobs/selectors'
@@ -19,17 +20,34 @@ import { StepBlockerNotice } from './StepBlockerNotice'
 import { StepContent } from './StepContent'
 import { StepControls } from './StepControls'
 
-/** The shown step over the camera. It collapses for one step, to show a part that it covers. */
+/** The panel collapses for one step, to show a part that it covers. In a call it starts collapsed. */
+function useCollapsedState({ step, call }: JobRun): [boolean, (isCollapsed: boolean) => void] {
+  const [collapsedStepId, setCollapsedStepId] = useState<string | null>(null)
+  const [expandedSession, setExpandedSession] = useState<CallSession | null>(null)
+  const { session } = call
+
+  return session
+    ? [
+        expandedSession !== session,
+        (isCollapsed) => setExpandedSession(isCollapsed ? null : session)
+      ]
+    : [
+        collapsedStepId === step.id,
+        (isCollapsed) => setCollapsedStepId(isCollapsed ? step.id : null)
+      ]
+}
+
+/** The shown step over the camera. */
 export function ArStepPanel({ run }: { run: JobRun }): ReactNode {
   const { t } = useTranslation('jobRun')
-  const [collapsedStepId, setCollapsedStepId] = useState<string | null>(null)
+  const [isCollapsed, setIsCollapsed] = useCollapsedState(run)
   const { step } = run
   const panelClassName = mergeClasses(
     'rounded-sheet border bg-panel',
     isDangerStep(step) ? 'border-danger' : 'border-border'
   )
 
-  if (collapsedStepId === step.id) {
+  if (isCollapsed) {
     return (
       <ListRow
         aria-label={t('panel.expand')}
@@ -37,7 +55,7 @@ export function ArStepPanel({ run }: { run: JobRun }): ReactNode {
         leading={<StepNumber order={step.order} variant="current" />}
         trailing={<Icon icon={ArrowUp01Icon} />}
         className={panelClassName}
-        onPress={() => setCollapsedStepId(null)}
+        onPress={() => setIsCollapsed(false)}
       />
     )
   }
@@ -49,7 +67,7 @@ export function ArStepPanel({ run }: { run: JobRun }): ReactNode {
     <IconButton
       icon={ArrowDown01Icon}
       label={t('panel.collapse')}
-      onPress={() => setCollapsedStepId(step.id)}
+      onPress={() => setIsCollapsed(true)}
     />
   )
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { CallerSurface } from '@/components/calls/caller/CallerSurface'
 import { Button } from '@/components/core/Button'
 import { EquipmentViewer } from '@/components/spatial/EquipmentViewer'
 import { MapLoadableView } from '@/components/spatial/MapLoadableView'
@@ -55,7 +56,9 @@ export function EquipmentPane({ run }: { run: JobRun }): ReactNode {
       style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom }}
     >
       <View className="m-3 flex-1 overflow-hidden rounded-card">
-        {isLive ? <RunCamera run={run} isPane /> : <SavedMap run={run} />}
+        <CallerSurface run={run} isPane>
+          {isLive ? <RunCamera run={run} isPane /> : <SavedMap run={run} />}
+        </CallerSurface>
       </View>
     </View>
   )

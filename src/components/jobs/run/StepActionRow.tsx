@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { GetExpertTile } from '@/components/calls/caller/GetExpertTile'
 import { Text } from '@/components/core/Text'
 import { HandOffTile } from '@/components/handoffs/HandOffTile'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
@@ -26,6 +27,7 @@ export function StepActionRow({ run }: { run: JobRun }): ReactNode {
           onPress={isSpeaking ? stopSpeaking : run.readAloud}
         />
         <HandOffTile state={run.work.state} onPress={() => run.openDialog('handOff')} />
+        <GetExpertTile call={run.call} />
       </View>
       {!isOnline && (
         <Text variant="caption" color="foreground-muted" className="text-center">

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { type JobCall, useJobCall } from '@/lib/calls/useJobCall'
 import { showError } from '@/lib/feedback/toast'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
@@ -35,6 +36,7 @@ export type RunDialog =
 export interface JobRun extends RunNavigation, RunActions, EvidenceCapture {
   work: JobWork
   arSession: ArSession
+  call: JobCall
   /** The shown step, to which every step action applies. */
   step: RunStep
   markers: Marker[]
@@ -75,7 +77,12 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
 
   const { order, goToStep } = navigation
   const step = useMemo(() => getRunStep(work, order), [work, order])
-  const markers = useMemo(() => createStepMarkers(work, step), [work, step])
+  const isArShown = navigation.view === 'ar'
+  const call = useJobCall({ work, step, arSession, isArShown })
+  const markers = useMemo(
+    () => [...createStepMarkers(work, step), ...call.markers],
+    [work, step, call.markers]
+  )
   const offer = isOnline ? null : findUnansweredOffer(state, order)
   const unconfirmedOffer = offer && !dismissedOfferIds.includes(offer.id) ? offer : null
   const blocker = findStepBlocker(step, { state, userId, unconfirmedOffer })
@@ -87,7 +94,7 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
     jobId: state.jobId,
     stepId: step.id,
     arSession,
-    isArShown: navigation.view === 'ar',
+    isArShown,
     onSaved: () => actions.showConfirmation('saved')
   })
   if (dialog === 'shutter' && !capture.isArRunning) setDialog(null)
@@ -106,6 +113,7 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
     ...capture,
     work,
     arSession,
+    call,
     step,
     markers,
     blocker,

@@ -5,6 +5,7 @@ import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { listNearbyOrders } from '@/lib/voice/commandGroups'
 import { stopSpeaking, useIsSpeaking } from '@/lib/voice/speechOutput'
 import type { ActionResult, CommandAction, CommandTable, VoiceScope } from '@/lib/voice/voiceScope'
+import { useIsOnline } from '@/state/connectionStore'
 import { DomainError } from '@domain/common/errors'
 import { isDangerStep, isStepPending } from '@domain/jobs/selectors'
 
@@ -15,10 +16,11 @@ import { useRunPrompt } from './useRunPrompt'
  * why the shown step cannot be completed.
  */
 export function useRunVoiceScope(run: JobRun, blockerText: string | undefined): VoiceScope {
-  const { t } = useTranslation(['voice', 'errors'])
+  const { t } = useTranslation(['voice', 'errors', 'common'])
+  const isOnline = useIsOnline()
   const isSpeaking = useIsSpeaking()
   const { prompt, openPrompt } = useRunPrompt(run, blockerText)
-  const { step, order, blocker, arSession } = run
+  const { step, order, blocker, arSession, call } = run
   const { jobId, steps, status } = run.work.state
   if (run.isBriefingShown) return { commands: { startWork: { run: run.dismissBriefing } } }
 
@@ -68,6 +70,13 @@ export function useRunVoiceScope(run: JobRun, blockerText: string | undefined): 
     pauseJob: status === 'in_progress' ? { run: run.pauseJob } : undefined,
     resumeJob: status === 'paused' ? { run: run.resumeJob } : undefined,
     reportProblem: { run: () => openPrompt('problem') },
+    getExpert: call.session
+      ? undefined
+      : {
+          run: call.requestExpert,
+          disabledReason: isOnline ? undefined : t('common:needsConnection')
+        },
+    endCall: call.session ? { run: call.endCall } : undefined,
     signOff: {
       run: () => openJobSummary(jobId),
       disabledReason: steps.some(isStepPending) ? t('errors:jobs.steps_pending') : undefined

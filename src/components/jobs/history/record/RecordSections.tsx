@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react'
 import { View } from 'react-native'
 
+import { CallLogSection } from '@/components/calls/CallLogSection'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { PaneContext } from '@/lib/layout/paneContext'
 import { useLayout } from '@/lib/layout/useLayout'
@@ -21,6 +22,7 @@ export function RecordSections({ work }: { work: JobWork }): ReactNode {
         <OverviewSection work={work} />
         {!hasColumns && <StepsSection work={work} />}
         <LogSections record={work} />
+        <CallLogSection job={work.job} />
         <DetailsSection work={work} />
       </View>
       {hasColumns && (

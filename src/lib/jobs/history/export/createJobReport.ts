@@ -1,5 +1,6 @@
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds'
 
+import { describeCallLog } from '@/lib/calls/describeCallLog'
 import { i18n } from '@/lib/i18n/i18n'
 import { describeEntry } from '@/lib/jobs/history/describeEntry'
 import { describeOutcome, listJobFacts } from '@/lib/jobs/history/describeJob'
@@ -13,6 +14,7 @@ import { listRecordBadges } from '@/lib/jobs/history/exceptionBadges'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { getRunStep, type RunStep } from '@/lib/jobs/run/runSteps'
 import { formatDateTime, formatDuration } from '@/lib/time/formatTime'
+import type { HelpCall } from '@domain/calls/types'
 import { createEvidence } from '@domain/jobs/documents'
 import type { JobLogEntry } from '@domain/jobs/events'
 import { getJobReference } from '@domain/jobs/export/jobReference'
@@ -34,6 +36,7 @@ interface ReportSource {
   work: JobWork
   /** Every entry up to `work.state`, oldest first. */
   log: JobLogEntry[]
+  calls: HelpCall[]
   author: Pick<User, 'displayName' | 'orgName'>
   nowMs: number
 }
@@ -44,7 +47,7 @@ const STATUS_TONES: Record<StepStatus, ReportTone> = {
   pending: 'neutral'
 }
 
-const t = i18n.getFixedT(null, ['jobHistory', 'jobRun'])
+const t = i18n.getFixedT(null, ['jobHistory', 'jobRun', 'calls'])
 
 function listStepCallouts(job: Job, step: RunStep): ReportCallout[] {
   const reading = describeReading(step)
@@ -141,6 +144,7 @@ export function createJobReport(source: ReportSource): Report {
     sections: [
       createStepsSection(source),
       ...createLogSections(source),
+      { type: 'entries', title: t('calls:log.title'), items: describeCallLog(source.calls, job) },
       createEventLogSection(source)
     ],
     closingNote: t('report.closingNote', {

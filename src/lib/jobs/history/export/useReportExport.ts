@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { describeJobCalls } from '@/lib/calls/callQueries'
 import { describeJobLog } from '@/lib/jobs/history/logQuery'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
@@ -31,7 +32,9 @@ export function useReportExport(work: JobWork): ExportControl {
       const logDescription = describeJobLog(job.id, state.log.entryCount)
       const logQuery = createOrganisationQuery(firestore, job.orgId, logDescription)
       const log = (await fetchSnapshots(logQuery)).map(getSnapshotData)
-      const report = createJobReport({ work, log, author, nowMs: clock.getNowMs() })
+      const callsQuery = createOrganisationQuery(firestore, job.orgId, describeJobCalls(job.id))
+      const calls = (await fetchSnapshots(callsQuery)).map(getSnapshotData)
+      const report = createJobReport({ work, log, calls, author, nowMs: clock.getNowMs() })
       const mediaKeys = listReportMediaKeys(report)
       const dataUrisByMediaKey = await loadReportImages(mediaCache, mediaKeys, reportProgress)
       return createReportHtml(report, { dataUrisByMediaKey, missingLabel: t('media:pendingTitle') })

@@ -5,12 +5,15 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useImperativeHandle } from 'react'
 
 import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
+import { CallManager } from '@/lib/calls/CallManager'
+import { CallsContext } from '@/lib/calls/useCalls'
 import { createQueryClient } from '@/lib/query/createQueryClient'
 import { loadSyncEngine } from '@/lib/sync/syncEngine'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { createFakeSpeechRecognizer } from '@/lib/voice/__tests__/support/fakeSpeechRecognizer'
 import { ServicesContext } from '@/services/services'
 import { useConnectionStore } from '@/state/connectionStore'
+import { createFakeCallService } from '@dev/calls/fakeCallService'
 import { IDENTITY_POSE } from '@domain/spatial/types'
 
 jest.mock('firebase/firestore', () => ({}))
@@ -70,6 +73,7 @@ export async function startDevice(files = new Map()) {
     ar: { ArCamera: FakeArCamera, isSupported: jest.fn(async () => true) },
     permissions: { requestPermission: jest.fn(async () => 'granted'), openSettings: jest.fn() },
     auth: { authStateReady: async () => undefined, currentUser: { uid: USER.id } },
+    calls: createFakeCallService(),
     headset: null,
     motionSensor: { subscribeToDirection: jest.fn(() => () => undefined) },
     speechRecognizer: createFakeSpeechRecognizer(),
@@ -79,13 +83,16 @@ export async function startDevice(files = new Map()) {
   }
   const queryClient = createQueryClient()
   const engine = await loadSyncEngine(services, queryClient, USER)
+  const callManager = new CallManager({ services, userId: USER.id, flushJob: jest.fn() })
 
   function Providers({ children }) {
     return (
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
           <CurrentUserContext value={USER}>
-            <SyncEngineContext value={engine}>{children}</SyncEngineContext>
+            <SyncEngineContext value={engine}>
+              <CallsContext value={callManager}>{children}</CallsContext>
+            </SyncEngineContext>
           </CurrentUserContext>
         </QueryClientProvider>
       </ServicesContext>

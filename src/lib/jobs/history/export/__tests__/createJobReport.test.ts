@@ -1,5 +1,7 @@
 import { createJobReport } from '@/lib/jobs/history/export/createJobReport'
 import { createJobWork } from '@/lib/jobs/offline/jobWork'
+import { CALLER, createActiveCall } from '@domain/calls/__tests__/fixtures'
+import { leaveCall } from '@domain/calls/transitions'
 import {
   CREATED_AT,
   createEvent,
@@ -12,7 +14,7 @@ import { logEvent } from '@domain/jobs/jobLog'
 import { createDraftFixture } from '@domain/procedures/__tests__/support/fixtures'
 
 /** The site is in Los Angeles, where `CREATED_AT` is midnight on 4 January. */
-function createReport(events, steps = [{}]) {
+function createReport(events, steps = [{}], calls = []) {
   const record = createJobRecordFixture({ steps })
   let { state } = record
   const log = events.map((event) => {
@@ -23,7 +25,7 @@ function createReport(events, steps = [{}]) {
   const version = { ...createDraftFixture({ steps }), version: 1, publishedAt: CREATED_AT }
   const work = createJobWork({ job: record.job, state, version, evidence: [] }, [])
   const author = { displayName: 'Mara', orgName: 'Clearwell' }
-  return createJobReport({ work, log, author, nowMs: CREATED_AT })
+  return createJobReport({ work, log, calls, author, nowMs: CREATED_AT })
 }
 
 function getItems(report, sectionTitle) {
@@ -93,4 +95,15 @@ it('lists a rejected photo under "Not applied" and not under its step', () => {
   expect(getItems(report, 'Not applied')).toMatchObject([
     { details: ['Reason: This job has been cancelled.'], media: { mediaKey: evidence.fileKey } }
   ])
+})
+
+it('lists a help call with its expert and its duration', () => {
+  const call = leaveCall(createActiveCall(), CALLER, CREATED_AT + 4 * MINUTE_MS)
+
+  const [entry] = getItems(createReport([], [{}], [call]), 'Calls')
+
+  expect(entry).toMatchObject({
+    text: 'Ana called Eva',
+    details: expect.arrayContaining(['4 min'])
+  })
 })

@@ -1,0 +1,85 @@
+import type { CallService } from '@/services/callService'
+import type { CallTransport, JoinOptions, MediaTrack } from '@/services/callTransport'
+import type { VideoSource } from '@domain/calls/channelMessages'
+
+export const CANNED_VIDEO_TRACK: MediaTrack = { kind: 'video', enabled: true }
+export const CANNED_FRAME_URI = 'data:image/jpeg;base64,/9j/2Q=='
+
+export interface FakeCallService extends CallService {
+  /** What the device holds now. It is empty once everything is released. */
+  openResources: Set<VideoSource | 'ringtone' | 'audioSession' | 'microphone' | 'transport'>
+}
+
+function connectPeer({ listener }: JoinOptions, { localPeer: peer }: JoinOptions): void {
+  if (peer.role === 'caller') listener.onVideoTrack(CANNED_VIDEO_TRACK)
+  listener.onPeerState(peer, 'connected')
+  listener.onChannelOpen(peer)
+}
+
+function createFakeTransport(
+  room: Set<JoinOptions>,
+  openResources: FakeCallService['openResources']
+): CallTransport {
+  let member: JoinOptions | null = null
+
+  return {
+    join(_roomName, options) {
+      const earlierMembers = [...room]
+      member = options
+      room.add(options)
+      openResources.add('transport')
+      for (const earlierMember of earlierMembers) {
+        connectPeer(options, earlierMember)
+        connectPeer(earlierMember, options)
+      }
+    },
+    // Every peer receives `CANNED_VIDEO_TRACK` instead.
+    publish: () => undefined,
+    sendMessage(text, toUserId) {
+      for (const { localPeer, listener } of room) {
+        if (!member || localPeer === member.localPeer) continue
+        if (!toUserId || toUserId === localPeer.userId) listener.onMessage(member.localPeer, text)
+      }
+    },
+    leave() {
+      if (member) room.delete(member)
+      member = null
+      openResources.delete('transport')
+    }
+  }
+}
+
+/** A call service with a canned stream, for screen tests. Devices that share `room` are connected. */
+export function createFakeCallService(room = new Set<JoinOptions>()): FakeCallService {
+  const openResources: FakeCallService['openResources'] = new Set()
+
+  return {
+    openResources,
+    VideoView: () => null,
+    createTransport: () => createFakeTransport(room, openResources),
+    startRingtone() {
+      openResources.add('ringtone')
+      return () => void openResources.delete('ringtone')
+    },
+    async openMedia({ hasMicrophone }) {
+      openResources.add('audioSession')
+      if (hasMicrophone) openResources.add('microphone')
+      return {
+        microphone: hasMicrophone ? { kind: 'audio', enabled: true } : null,
+        async captureVideo(source) {
+          openResources.add(source)
+          return {
+            track: CANNED_VIDEO_TRACK,
+            captureFrame: async () => CANNED_FRAME_URI,
+            stop: () => void openResources.delete(source)
+          }
+        },
+        setSpeakerOn: () => undefined,
+        close() {
+          openResources.delete('microphone')
+          openResources.delete('audioSession')
+        }
+      }
+    }
+  }
+}

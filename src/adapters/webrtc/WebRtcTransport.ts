@@ -1,0 +1,106 @@
+import { randomUUID } from 'expo-crypto'
+import type { Firestore } from 'firebase/firestore'
+
+import type {
+  CallPeer,
+  CallTransport,
+  JoinOptions,
+  MediaTrack,
+  TrackKind
+} from '@/services/callTransport'
+
+import type { PeerConfiguration, PeerConnection } from './peerConnection'
+import { type LocalTracks, PeerLink } from './PeerLink'
+import { openSignaling, type SignalBatch, type Signaling } from './signaling'
+
+interface TransportDependencies {
+  firestore: Firestore
+  RTCPeerConnection: new (configuration: PeerConfiguration) => PeerConnection
+}
+
+interface LinkIdentity {
+  peer: CallPeer
+  connectionId: string
+  isInitiator: boolean
+}
+
+function hasOffer({ signals }: SignalBatch): boolean {
+  return signals.some((signal) => 'description' in signal && signal.description.type === 'offer')
+}
+
+/** A full mesh of peer connections, signalled through Firestore. */
+export class WebRtcTransport implements CallTransport {
+  private readonly dependencies: TransportDependencies
+  private readonly linksByUserId = new Map<string, { connectionId: string; link: PeerLink }>()
+  private readonly tracks: LocalTracks = { audio: null, video: null }
+  private signaling: Signaling | null = null
+
+  constructor(dependencies: TransportDependencies) {
+    this.dependencies = dependencies
+  }
+
+  join(roomName: string, options: JoinOptions): void {
+    const { orgId, localPeer, remotePeers } = options
+    this.signaling = openSignaling(this.dependencies.firestore, {
+      roomName,
+      orgId,
+      localPeer,
+      onBatch: (peer, batch) => this.receiveBatch(peer, batch, options)
+    })
+    for (const peer of remotePeers) {
+      this.openLink({ peer, connectionId: randomUUID(), isInitiator: true }, options)
+    }
+  }
+
+  publish(kind: TrackKind, track: MediaTrack | null): void {
+    this.tracks[kind] = track
+    for (const { link } of this.linksByUserId.values()) link.updateTracks()
+  }
+
+  sendMessage(text: string, toUserId?: string): void {
+    for (const [userId, { link }] of this.linksByUserId) {
+      if (toUserId === undefined || toUserId === userId) link.sendMessage(text)
+    }
+  }
+
+  leave(): void {
+    this.signaling?.close()
+    this.signaling = null
+    for (const { link } of this.linksByUserId.values()) link.close()
+    this.linksByUserId.clear()
+  }
+
+  /** An offer for a new connection replaces the peer's link. Other unknown batches are stale. */
+  private receiveBatch(peer: CallPeer, batch: SignalBatch, options: JoinOptions): void {
+    const { connectionId, signals } = batch
+    const entry = this.linksByUserId.get(peer.userId)
+    if (entry?.connectionId === connectionId) {
+      entry.link.receiveSignals(signals)
+    } else if (hasOffer(batch)) {
+      this.openLink({ peer, connectionId, isInitiator: false }, options).receiveSignals(signals)
+    }
+  }
+
+  private openLink(
+    { peer, connectionId, isInitiator }: LinkIdentity,
+    { localPeer, listener, getIceServers }: JoinOptions
+  ): PeerLink {
+    function getConfiguration(): PeerConfiguration {
+      return { iceServers: getIceServers(), bundlePolicy: 'max-bundle' }
+    }
+
+    this.linksByUserId.get(peer.userId)?.link.close()
+    const link = new PeerLink({
+      connection: new this.dependencies.RTCPeerConnection(getConfiguration()),
+      localRole: localPeer.role,
+      peer,
+      isInitiator,
+      listener,
+      getConfiguration,
+      getTracks: () => this.tracks,
+      sendSignals: (signals) => this.signaling?.sendBatch(peer.userId, { connectionId, signals })
+    })
+    this.linksByUserId.set(peer.userId, { connectionId, link })
+    return link
+  }
+}

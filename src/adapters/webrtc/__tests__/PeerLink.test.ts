@@ -1,0 +1,131 @@
+import { MAX_MESSAGE_LENGTH } from '../chunks'
+import { ICE_RESTART_INTERVAL_MS, PeerLink } from '../PeerLink'
+import { CONNECT_TIMEOUT_MS, RECONNECT_TIMEOUT_MS } from '../PeerStateMonitor'
+
+const ANSWER = { description: { type: 'answer', sdp: 'answer' } }
+
+/** Its data channel echoes, and it gathers one candidate before each local description is set. */
+function createFakeConnection() {
+  const channel = {
+    readyState: 'open',
+    send: (data) => channel.onmessage({ data }),
+    close: jest.fn()
+  }
+  const connection = {
+    connectionState: 'new',
+    addTransceiver: jest.fn(),
+    getTransceivers: () => [],
+    createDataChannel: () => channel,
+    createOffer: async ({ iceRestart }) => ({ sdp: iceRestart ? 'restart' : 'initial' }),
+    getStats: async () => new Map(),
+    setConfiguration: jest.fn(),
+    close: jest.fn(),
+    async setLocalDescription() {
+      connection.signalingState = 'have-local-offer'
+      connection.onicecandidate({ candidate: { candidate: 'host', sdpMid: '0', sdpMLineIndex: 0 } })
+    },
+    async setRemoteDescription() {
+      connection.signalingState = 'stable'
+    }
+  }
+  return connection
+}
+
+async function openLink(localRole = 'expert') {
+  const connection = createFakeConnection()
+  const listener = { onPeerState: jest.fn(), onMessage: jest.fn() }
+  const batches = []
+  const link = new PeerLink({
+    connection,
+    localRole,
+    peer: { userId: 'caller', role: 'caller' },
+    isInitiator: true,
+    listener,
+    getConfiguration: () => ({}),
+    getTracks: () => ({}),
+    sendSignals: (signals) => batches.push(signals)
+  })
+  await jest.advanceTimersByTimeAsync(100)
+
+  return {
+    link,
+    connection,
+    listener,
+    batches,
+    listOffers: () => batches.flat().flatMap(({ description }) => description?.sdp ?? []),
+    listStates: () => listener.onPeerState.mock.calls.map(([, state]) => state),
+    setStates(...states) {
+      for (const state of states) {
+        connection.connectionState = state
+        connection.onconnectionstatechange()
+      }
+    }
+  }
+}
+
+beforeEach(() => jest.useFakeTimers())
+
+it('sends the offer before its candidates, in one batch', async () => {
+  const { batches } = await openLink()
+
+  expect(batches.map((signals) => signals.flatMap(Object.keys))).toEqual([
+    ['description', 'candidate']
+  ])
+})
+
+it('offers only to receive for a viewer', async () => {
+  const { connection } = await openLink('viewer')
+
+  expect(connection.addTransceiver.mock.calls).toEqual([
+    ['audio', { direction: 'recvonly' }],
+    ['video', { direction: 'recvonly' }]
+  ])
+})
+
+it('reports a connection that never opens as unreachable', async () => {
+  const { listStates } = await openLink()
+
+  await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS)
+
+  expect(listStates()).toEqual(['unreachable'])
+})
+
+it('reports a dropped connection as reconnecting, and later as lost', async () => {
+  const { setStates, listStates } = await openLink()
+
+  setStates('connected', 'disconnected')
+  await jest.advanceTimersByTimeAsync(RECONNECT_TIMEOUT_MS + 2000)
+
+  expect(listStates()).toEqual(['connected', 'reconnecting', 'lost'])
+})
+
+it('sends one ICE restart until the peer answers it', async () => {
+  const { link, setStates, listOffers } = await openLink()
+  link.receiveSignals([ANSWER])
+
+  setStates('connected', 'failed')
+  await jest.advanceTimersByTimeAsync(5 * ICE_RESTART_INTERVAL_MS)
+
+  expect(listOffers()).toEqual(['initial', 'restart'])
+})
+
+it('reassembles a long message, and discards one past the limit', async () => {
+  const { link, listener } = await openLink()
+  const longText = '0123456789'.repeat(10_000)
+
+  link.sendMessage('x'.repeat(MAX_MESSAGE_LENGTH + 1))
+  link.sendMessage(longText)
+
+  expect(listener.onMessage.mock.calls.map(([, text]) => text)).toEqual([longText])
+})
+
+it('reports nothing after it is closed', async () => {
+  const { link, setStates, listStates } = await openLink()
+  setStates('connected')
+
+  link.close()
+  setStates('closed')
+  await jest.advanceTimersByTimeAsync(2 * RECONNECT_TIMEOUT_MS)
+
+  expect(listStates()).toEqual(['connected'])
+})

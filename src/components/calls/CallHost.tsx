@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { ConfirmSheet } from '@/components/core/ConfirmSheet'
+import { useHasRole } from '@/lib/auth/useCurrentUser'
+import { useCalls, useCallsState } from '@/lib/calls/useCalls'
+import { useIsHudShown } from '@/lib/handsFree/handsFreeMode'
+import { useServices } from '@/services/services'
+
+import { CallerBar } from './caller/CallerBar'
+import { ScreenSharing } from './caller/ScreenSharing'
+import { IncomingCallHost } from './incoming/IncomingCallHost'
+import { CallScreen } from './screen/CallScreen'
+
+function MicrophonePrompt(): ReactNode {
+  const { t } = useTranslation(['calls', 'common'])
+  const { permissions } = useServices()
+  const manager = useCalls()
+
+  function openSettings(): void {
+    manager.dismissMicrophonePrompt()
+    void permissions.openSettings()
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('microphone.title')}
+      message={t('microphone.message')}
+      confirm={{ label: t('common:openSettings'), onPress: openSettings }}
+      onClose={() => manager.dismissMicrophonePrompt()}
+    />
+  )
+}
+
+/** Shows calls over `children`, which fill the window. They are overlays, so AR keeps tracking. */
+export function CallHost({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets()
+  const isExpert = useHasRole('expert')
+  const isHudShown = useIsHudShown()
+  const { session, isMicrophonePromptShown } = useCallsState()
+  const isCaller = session?.role === 'caller'
+  const hasBar = isCaller && !isHudShown
+
+  return (
+    <View className="flex-1">
+      {hasBar && <CallerBar session={session} />}
+      <SafeAreaInsetsContext value={hasBar ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {isCaller && <ScreenSharing session={session} />}
+      {session && !isCaller && <CallScreen session={session} />}
+      {isExpert && <IncomingCallHost />}
+      {isMicrophonePromptShown && <MicrophonePrompt />}
+    </View>
+  )
+}

@@ -1,0 +1,123 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+
+import {
+  connectCall,
+  createFakeCallServer,
+  waitForCapture
+} from '@/lib/calls/__tests__/support/fakeCallServer'
+
+import { CallHost } from '@/components/calls/CallHost'
+import { OverlayHost } from '@/components/core/Overlay'
+import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
+import { useRingingCalls } from '@/lib/calls/callQueries'
+import { CallsContext } from '@/lib/calls/useCalls'
+import { useCallAvailability } from '@/lib/settings/useCallAvailability'
+import { ServicesContext } from '@/services/services'
+import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
+
+jest.mock('expo-router', () => ({}))
+jest.mock('@/components/spatial/EquipmentViewer', () => ({}))
+jest.mock('@/lib/calls/callQueries', () => ({ useRingingCalls: jest.fn() }))
+jest.mock('@/lib/handoffs/useServerNowMs', () => ({ useServerNowMs: () => 0 }))
+jest.mock('@/lib/jobs/offline/useJobWork', () => ({ useJobWork: () => ({ status: 'loading' }) }))
+jest.mock('@/lib/settings/useCallAvailability', () => ({ useCallAvailability: jest.fn() }))
+
+async function renderCallHost({ services, manager }, user) {
+  render(
+    <ServicesContext value={services}>
+      <CurrentUserContext value={{ roles: [], ...user }}>
+        <CallsContext value={manager}>
+          <OverlayHost>
+            <CallHost />
+          </OverlayHost>
+        </CallsContext>
+      </CurrentUserContext>
+    </ServicesContext>
+  )
+  await act(waitForCapture)
+}
+
+async function renderRingingExpert({ isAvailable = true } = {}) {
+  const server = createFakeCallServer()
+  const expert = server.createDevice(EXPERT)
+  useRingingCalls.mockReturnValue({ status: 'ready', data: [server.call] })
+  useCallAvailability.mockReturnValue({ isAvailable, isLoading: false })
+  await renderCallHost(expert, { ...EXPERT, roles: ['expert'] })
+  return expert
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }))
+  await act(waitForCapture)
+}
+
+describe('an incoming call', () => {
+  it('rings and shows the caller, the equipment and the step', async () => {
+    const expert = await renderRingingExpert()
+
+    expect(expert.listOpenResources()).toEqual(['ringtone'])
+    expect(screen.getByLabelText('Incoming help call')).toHaveTextContent(/Ana.*P-101.*Step 1/)
+  })
+
+  it('does not ring for an expert who is not available', async () => {
+    const expert = await renderRingingExpert({ isAvailable: false })
+
+    expect(expert.listOpenResources()).toEqual([])
+  })
+
+  it('stops ringing when it is declined', async () => {
+    const expert = await renderRingingExpert()
+    expert.services.callFunction.mockResolvedValue({})
+
+    await pressButton('Decline')
+
+    expect(expert.listOpenResources()).toEqual([])
+  })
+
+  it('offers the settings when it is answered without microphone access', async () => {
+    const { permissions } = (await renderRingingExpert()).services
+    permissions.requestPermission.mockResolvedValue('denied')
+
+    await pressButton('Answer')
+    await pressButton('Open settings')
+
+    expect(permissions.openSettings).toHaveBeenCalled()
+  })
+})
+
+it('tells the caller at once that no expert is online', async () => {
+  const server = createFakeCallServer()
+  server.call.onlineExpertIds = []
+  const caller = server.createDevice(CALLER)
+  await caller.manager.requestExpert(server.call.jobId, 1)
+
+  await renderCallHost(caller, CALLER)
+
+  expect(screen.getByText('No expert is free right now')).toBeOnTheScreen()
+})
+
+it.each([
+  ['weak', 'Weak connection'],
+  ['reconnecting', 'Reconnecting'],
+  ['unreachable', 'The call cannot get through'],
+  ['lost', 'Connection lost']
+])('describes the peer state %s', async (peerState, expectedText) => {
+  const { caller } = await connectCall()
+  caller.getSession().store.setState({ peerState })
+
+  await renderCallHost(caller, CALLER)
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+it('gives a viewer no microphone and no annotation tools', async () => {
+  const { server } = await connectCall()
+  const viewer = server.createDevice(VIEWER)
+  await viewer.manager.joinAsViewer(server.call.id)
+
+  await renderCallHost(viewer, VIEWER)
+
+  expect(viewer.listOpenResources()).not.toContain('microphone')
+  expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen()
+  expect(screen.queryByLabelText(/^(Mute|Draw|Undo)$/)).toBeNull()
+})

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { SharedSurface } from '@/components/calls/surface/SharedSurface'
+import { overlayStyles } from '@/components/spatial/overlayStyles'
+import type { JobCall } from '@/lib/calls/useJobCall'
+
+/** The call's picture in the head-mounted view, to the right of the step card. */
+export function HudCallSurface({
+  call: { session, surfaceVisibility }
+}: {
+  call: JobCall
+}): ReactNode {
+  if (!session || surfaceVisibility === 'none') return null
+
+  return (
+    <View className="absolute inset-0 bg-background" style={overlayStyles.ignoreTouches}>
+      <View className="absolute bottom-[16%] left-[43%] right-0 top-[12%]">
+        <SharedSurface session={session} />
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,125 @@
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+
+import { CallDialog } from '@/components/calls/CallDialog'
+import { SharedSurface } from '@/components/calls/surface/SharedSurface'
+import { LoadableView } from '@/components/core/LoadableView'
+import { Sheet } from '@/components/core/Sheet'
+import { overlayStyles } from '@/components/spatial/overlayStyles'
+import type { CallSession } from '@/lib/calls/CallSession'
+import { selectStepOrder } from '@/lib/calls/callStore'
+import { useJobWork } from '@/lib/jobs/offline/useJobWork'
+import { useLayout } from '@/lib/layout/useLayout'
+import { useViewSize } from '@/lib/spatial/useViewSize'
+
+import { CallControls } from './CallControls'
+import { CallHeader } from './CallHeader'
+import { StepDetails } from './StepDetails'
+import { SurfaceHints } from './SurfaceHints'
+
+interface LayoutProps {
+  session: CallSession
+  stepDetails: ReactNode
+}
+
+function PortraitLayout({
+  session,
+  stepDetails,
+  stepLabel
+}: LayoutProps & { stepLabel: string }): ReactNode {
+  const { t } = useTranslation('calls')
+  const { bottom, ...insets } = useSafeAreaInsets()
+  const { size: controlsSize, onLayout } = useViewSize()
+  const [isStepShown, setIsStepShown] = useState(false)
+
+  return (
+    <>
+      <SharedSurface session={session} coveredHeight={controlsSize?.height} />
+      <View
+        className="absolute bottom-0 justify-between px-3 pt-3"
+        style={[overlayStyles.touchChildrenOnly, insets]}
+      >
+        <CallHeader
+          session={session}
+          stepAction={{ label: stepLabel, onPress: () => setIsStepShown(true) }}
+        />
+        <View
+          className="w-full max-w-[480px] gap-2 self-center pt-2"
+          style={[overlayStyles.touchChildrenOnly, { paddingBottom: bottom + 12 }]}
+          onLayout={onLayout}
+        >
+          <SurfaceHints session={session} />
+          <View className="rounded-sheet border border-border bg-panel">
+            <CallControls session={session} />
+          </View>
+        </View>
+      </View>
+      {isStepShown && (
+        <Sheet title={t('context.title')} onClose={() => setIsStepShown(false)}>
+          {stepDetails}
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+function LandscapeLayout({ session, stepDetails }: LayoutProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  const { size: hintsSize, onLayout } = useViewSize()
+
+  return (
+    <View className="absolute flex-row" style={insets}>
+      <View className="flex-1">
+        <SharedSurface session={session} coveredHeight={hintsSize?.height} />
+        <View
+          className="absolute inset-0 justify-between px-3 pt-4"
+          style={overlayStyles.touchChildrenOnly}
+        >
+          <CallHeader session={session} />
+          <View className="py-3" style={overlayStyles.touchChildrenOnly} onLayout={onLayout}>
+            <SurfaceHints session={session} />
+          </View>
+        </View>
+      </View>
+      <View className="w-[42%] min-w-[300px] max-w-[380px] border-l border-border">
+        <ScrollView contentContainerClassName="gap-4 p-4">{stepDetails}</ScrollView>
+        <View className="border-t border-border">
+          <CallControls session={session} />
+        </View>
+      </View>
+    </View>
+  )
+}
+
+/** The call as the expert and the viewers see it. */
+export function CallScreen({ session }: { session: CallSession }): ReactNode {
+  const { t } = useTranslation('calls')
+  const { isLandscape } = useLayout()
+  const work = useJobWork(session.jobId)
+  const order = useStore(session.store, selectStepOrder)
+  const initialTitle = useStore(session.store, ({ call }) => call.stepTitle)
+  const title = work.data?.state.steps[order - 1]?.title ?? initialTitle
+
+  const stepDetails = (
+    <LoadableView loadable={work} skeletonRowCount={2}>
+      {(data) => <StepDetails work={data} stepOrder={order} />}
+    </LoadableView>
+  )
+
+  return (
+    <CallDialog label={t('title')}>
+      {isLandscape ? (
+        <LandscapeLayout session={session} stepDetails={stepDetails} />
+      ) : (
+        <PortraitLayout
+          session={session}
+          stepDetails={stepDetails}
+          stepLabel={t('step', { order, title })}
+        />
+      )}
+    </CallDialog>
+  )
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+
+import type { Annotator } from '@/lib/calls/Annotator'
+import type { ViewPoint } from '@/lib/spatial/layOutMarkers'
+import { useViewSize } from '@/lib/spatial/useViewSize'
+import { calculateContainedSize } from '@domain/calls/strokes'
+import type { NormalizedPoint, Size } from '@domain/spatial/types'
+
+interface DrawingAreaProps {
+  label: string
+  frameSize: Size
+  /** Null turns drawing off. */
+  annotator: Annotator | null
+  children(size: Size): ReactNode
+}
+
+function createDrawingGesture(
+  annotator: Annotator | null,
+  size: Size
+): ReturnType<typeof Gesture.Pan> {
+  function normalizePoint({ x, y }: ViewPoint): NormalizedPoint {
+    return { x: x / size.width, y: y / size.height }
+  }
+
+  return Gesture.Pan()
+    .enabled(annotator !== null)
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .onBegin((event) => annotator?.beginStroke(normalizePoint(event)))
+    .onUpdate((event) => annotator?.extendStroke(normalizePoint(event)))
+    .onFinalize(() => annotator?.endStroke())
+}
+
+/** Letterboxes a whole frame, so that normalised points mean the same on every screen. */
+export function DrawingArea({
+  label,
+  frameSize,
+  annotator,
+  children
+}: DrawingAreaProps): ReactNode {
+  const { size: viewSize, onLayout } = useViewSize()
+  const size = viewSize && calculateContainedSize(frameSize, viewSize)
+
+  return (
+    <View className="absolute inset-0 items-center justify-center" onLayout={onLayout}>
+      {size && (
+        <GestureDetector gesture={createDrawingGesture(annotator, size)}>
+          <View accessible role="img" aria-label={label} collapsable={false} style={size}>
+            {children(size)}
+          </View>
+        </GestureDetector>
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,177 @@
+import { randomUUID } from 'expo-crypto'
+import { createStore } from 'zustand'
+
+import { showToast } from '@/lib/feedback/toast'
+import { i18n } from '@/lib/i18n/i18n'
+import type { CallMedia } from '@/services/callService'
+import {
+  answerHelpCallCallable,
+  type JoinCallResponse,
+  leaveHelpCallCallable,
+  startHelpCallCallable,
+  watchHelpCallCallable
+} from '@domain/calls/callables'
+import type { CallRole, HelpCall } from '@domain/calls/types'
+import { DomainError, hasErrorCode } from '@domain/common/errors'
+
+import { type CallServices, CallSession } from './CallSession'
+import { retryWhileUnreachable } from './retryWhileUnreachable'
+
+export interface CallsState {
+  session: CallSession | null
+  /** True from a request to start, answer or watch a call until its response. */
+  isJoining: boolean
+  /** The user's latest call if nobody answered it, until they dismiss it. */
+  missedCall: HelpCall | null
+  isMicrophonePromptShown: boolean
+}
+
+interface CallManagerOptions {
+  services: CallServices
+  userId: string
+  /** Sends the user's queued work on a job, so that the expert sees its current state. */
+  flushJob(jobId: string): Promise<void>
+}
+
+interface JoinAttempt {
+  callId: string
+  role: CallRole
+  sendRequest(): Promise<JoinCallResponse>
+}
+
+/** Runs at most one call at a time. Its asynchronous methods reject with a `DomainError`. */
+export class CallManager {
+  readonly store = createStore<CallsState>()(() => ({
+    session: null,
+    isJoining: false,
+    missedCall: null,
+    isMicrophonePromptShown: false
+  }))
+  private readonly options: CallManagerOptions
+  private isJoinCancelled = false
+
+  constructor(options: CallManagerOptions) {
+    this.options = options
+  }
+
+  requestExpert(jobId: string, stepOrder: number): Promise<void> {
+    const { services, flushJob } = this.options
+    const callId = randomUUID()
+    return this.joinCall({
+      callId,
+      role: 'caller',
+      async sendRequest() {
+        await flushJob(jobId)
+        return services.callFunction(startHelpCallCallable, { callId, jobId, stepOrder })
+      }
+    })
+  }
+
+  answerCall(callId: string): Promise<void> {
+    const { callFunction } = this.options.services
+    return this.joinCall({
+      callId,
+      role: 'expert',
+      sendRequest: () => callFunction(answerHelpCallCallable, { callId })
+    })
+  }
+
+  joinAsViewer(callId: string): Promise<void> {
+    const { callFunction } = this.options.services
+    return this.joinCall({
+      callId,
+      role: 'viewer',
+      sendRequest: () => callFunction(watchHelpCallCallable, { callId })
+    })
+  }
+
+  /** Leaves at once, also offline or while joining, and tells the server in the background. */
+  leaveCall(): void {
+    this.isJoinCancelled = true
+    const { session } = this.store.getState()
+    if (!session) return
+    this.closeSession()
+    this.sendLeaveRequest(session.store.getState().call.id)
+  }
+
+  dismissMissedCall(): void {
+    this.store.setState({ missedCall: null })
+  }
+
+  dismissMicrophonePrompt(): void {
+    this.store.setState({ isMicrophonePromptShown: false })
+  }
+
+  private async joinCall(attempt: JoinAttempt): Promise<void> {
+    const { session, isJoining } = this.store.getState()
+    if (isJoining) return
+    if (session) throw new DomainError('calls.already_in_call', 'This device is in a call')
+
+    this.isJoinCancelled = false
+    this.store.setState({ isJoining: true, missedCall: null })
+    try {
+      const media = await this.openMedia(attempt.role)
+      if (media) await this.startSession(attempt, media)
+      else this.store.setState({ isMicrophonePromptShown: true })
+    } finally {
+      this.store.setState({ isJoining: false })
+    }
+  }
+
+  /** Resolves to null if `role` speaks and the microphone permission is denied. */
+  private async openMedia(role: CallRole): Promise<CallMedia | null> {
+    const { calls, permissions } = this.options.services
+    const hasMicrophone = role !== 'viewer'
+    if (hasMicrophone && (await permissions.requestPermission('microphone')) !== 'granted')
+      return null
+    return calls.openMedia({ hasMicrophone }).catch((error: unknown) => {
+      throw new DomainError('calls.audio_failed', `openMedia failed: ${error}`)
+    })
+  }
+
+  private async startSession(
+    { callId, role, sendRequest }: JoinAttempt,
+    media: CallMedia
+  ): Promise<void> {
+    const { services, userId } = this.options
+    const response = await sendRequest().catch((error: unknown) => {
+      media.close()
+      // The server may have committed the request, and others would then wait for this device.
+      if (hasErrorCode(error, 'common.unreachable')) this.sendLeaveRequest(callId)
+      throw error
+    })
+    if (this.isJoinCancelled) {
+      media.close()
+      return this.sendLeaveRequest(callId)
+    }
+
+    const session = new CallSession({
+      ...response,
+      services,
+      media,
+      localPeer: { userId, role },
+      onRemoteClose: (call) => this.handleRemoteClose(call)
+    })
+    this.store.setState({ session })
+    session.start()
+  }
+
+  private handleRemoteClose(call: HelpCall): void {
+    const isJobRunShown = Boolean(this.store.getState().session?.store.getState().jobRun)
+    this.closeSession()
+    if (call.status !== 'missed') return showToast({ type: 'info', message: i18n.t('calls:ended') })
+
+    this.store.setState({ missedCall: call })
+    if (!isJobRunShown) showToast({ type: 'warning', message: i18n.t('calls:missed.title') })
+  }
+
+  private closeSession(): void {
+    this.store.getState().session?.close()
+    this.store.setState({ session: null })
+  }
+
+  private sendLeaveRequest(callId: string): void {
+    const { callFunction } = this.options.services
+    void retryWhileUnreachable(() => callFunction(leaveHelpCallCallable, { callId }))
+  }
+}

@@ -1,0 +1,181 @@
+import { AppState } from 'react-native'
+
+import {
+  connectCall,
+  createFakeCallServer,
+  drawStroke,
+  waitForCapture
+} from './support/fakeCallServer'
+
+import { showError } from '@/lib/feedback/toast'
+import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
+import { CALLER, VIEWER } from '@domain/calls/__tests__/fixtures'
+import { DomainError } from '@domain/common/errors'
+
+const UNREACHABLE_ERROR = new DomainError('common.unreachable', 'The response was lost')
+
+function setAppState(appState) {
+  AppState.currentState = appState
+  for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState)
+}
+
+async function selectTool(device, tool) {
+  device.getSession().annotator.selectTool(tool)
+  await waitForCapture()
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active'
+})
+
+describe('leaving', () => {
+  it('releases every track, listener and timer on both devices', async () => {
+    const { server, caller, expert } = await connectCall()
+
+    expert.manager.leaveCall()
+    await waitForCapture()
+
+    expect([...caller.listOpenResources(), ...expert.listOpenResources()]).toEqual([])
+    expect([server.observers.size, jest.getTimerCount()]).toEqual([0, 0])
+  })
+
+  it('records the annotations of the last batch', async () => {
+    const { server, caller, expert } = await connectCall()
+    drawStroke(expert)
+
+    caller.manager.leaveCall()
+    await waitForCapture()
+
+    expect(server.call.annotations).toMatchObject([{ x: 0.25, coordinates: [0.75, 0.5] }])
+  })
+
+  it('reaches the server once the connection returns', async () => {
+    const { server, caller } = await connectCall()
+    caller.services.callFunction.mockRejectedValueOnce(UNREACHABLE_ERROR)
+
+    caller.manager.leaveCall()
+    await jest.advanceTimersByTimeAsync(1000)
+
+    expect(server.call.status).toBe('ended')
+  })
+
+  it('cancels a call that is still starting', async () => {
+    const server = createFakeCallServer()
+    const caller = server.createDevice(CALLER)
+
+    const request = caller.manager.requestExpert(server.call.jobId, 1)
+    caller.manager.leaveCall()
+    await request
+
+    expect([server.call.endCause, caller.listOpenResources()]).toEqual(['cancelled', []])
+  })
+})
+
+describe('joining', () => {
+  it('releases the microphone of an expert who answers second', async () => {
+    const { server } = await connectCall()
+    const lateExpert = server.createDevice({ id: 'late', displayName: 'Lars' })
+
+    await expect(lateExpert.manager.answerCall(server.call.id)).rejects.toMatchObject({
+      code: 'calls.already_answered'
+    })
+
+    expect(lateExpert.listOpenResources()).toEqual([])
+  })
+
+  it('cancels a call whose start response was lost', async () => {
+    const server = createFakeCallServer()
+    const caller = server.createDevice(CALLER)
+    caller.services.callFunction.mockRejectedValueOnce(UNREACHABLE_ERROR)
+
+    await expect(caller.manager.requestExpert(server.call.jobId, 1)).rejects.toBe(UNREACHABLE_ERROR)
+
+    expect(server.call.endCause).toBe('cancelled')
+  })
+
+  it('gives a viewer the frozen frame and its strokes', async () => {
+    const { server, expert } = await connectCall()
+    await selectTool(expert, 'freeze')
+    drawStroke(expert)
+    const viewer = server.createDevice(VIEWER)
+
+    await viewer.manager.joinAsViewer(server.call.id)
+
+    expect(viewer.getShared()).toMatchObject({
+      surface: { frame: { uri: CANNED_FRAME_URI } },
+      annotations: [{ type: 'stroke' }]
+    })
+  })
+})
+
+describe("the caller's video", () => {
+  it('stops synchronously when the app leaves the foreground', async () => {
+    const { caller, expert } = await connectCall()
+
+    setAppState('background')
+
+    expect(caller.listOpenResources()).not.toContain('camera')
+    expect(expert.getShared().callerStatus.video).toBe('paused')
+  })
+
+  it('resumes when the app returns', async () => {
+    const { caller } = await connectCall()
+    setAppState('background')
+
+    setAppState('active')
+    await waitForCapture()
+
+    expect(caller.listOpenResources()).toContain('camera')
+  })
+
+  it('captures the screen only after the caller accepts', async () => {
+    const { caller } = await connectCall({ videoSource: 'screen' })
+    expect(caller.listOpenResources()).not.toContain('screen')
+
+    caller.getSession().store.setState({ isScreenCaptureAccepted: true })
+    await waitForCapture()
+
+    expect(caller.listOpenResources()).toContain('screen')
+  })
+
+  it('cannot be frozen while the caller withholds it', async () => {
+    const captureArFrame = jest.fn()
+    const { expert } = await connectCall({ videoSource: 'screen', captureArFrame })
+
+    await selectTool(expert, 'freeze')
+
+    expect(captureArFrame).not.toHaveBeenCalled()
+    expect(showError).toHaveBeenCalledWith(expect.objectContaining({ code: 'calls.no_video' }))
+  })
+})
+
+describe('annotating', () => {
+  it("undoes the participant's own latest stroke on both devices", async () => {
+    const { caller, expert } = await connectCall()
+    await selectTool(expert, 'freeze')
+    drawStroke(expert)
+    drawStroke(caller)
+
+    expert.getSession().annotator.undoAnnotation()
+
+    expect(caller.getShared().annotations).toMatchObject([{ authorRole: 'caller' }])
+    expect(expert.getShared()).toEqual(caller.getShared())
+  })
+
+  it('uses the saved map for markers when the caller has no AR', async () => {
+    const { expert } = await connectCall()
+
+    await selectTool(expert, 'marker')
+
+    expect(expert.getShared().surface.type).toBe('map')
+  })
+
+  it("saves the expert's snapshot on the caller's step", async () => {
+    const { expert, jobRun } = await connectCall()
+
+    expert.getSession().annotator.requestSnapshot()
+    await waitForCapture()
+
+    expect(jobRun.saveSnapshot).toHaveBeenCalledWith(CANNED_FRAME_URI)
+  })
+})

@@ -1,0 +1,81 @@
+import { createStore, type StoreApi } from 'zustand'
+
+import type { MediaTrack, PeerState } from '@/services/callTransport'
+import type { FrozenFrame, SharedState, VideoSource } from '@domain/calls/channelMessages'
+import { INITIAL_SHARED_STATE } from '@domain/calls/sharedState'
+import type { HelpCall } from '@domain/calls/types'
+import type { NormalizedPoint, Point3 } from '@domain/spatial/types'
+
+/** `uri` is a temporary file. */
+export interface CapturedFrame extends Omit<FrozenFrame, 'id'> {
+  /** Returns the tag-frame position that the frame shows at `point`. Requires an AR alignment. */
+  findSurfacePoint?(point: NormalizedPoint): Promise<Point3 | null>
+}
+
+/** What the caller's Job run offers to the call. */
+export interface JobRunBinding {
+  videoSource: VideoSource
+  stepOrder: number
+  isAligned: boolean
+  captureArFrame(): Promise<CapturedFrame>
+  /** Adds an image to the shown step's evidence. */
+  saveSnapshot(uri: string): Promise<void>
+}
+
+/** Only the caller's device changes these. */
+interface CallerState {
+  /** Null while the job's run is not the focused screen. */
+  jobRun: JobRunBinding | null
+  isCameraDenied: boolean
+  /** The caller has read why the system will ask for screen capture, and has continued. */
+  isScreenCaptureAccepted: boolean
+  /** Video was refused, was stopped from the system or failed. It stays off until it is shared again. */
+  isVideoDeclined: boolean
+  /** The caller has closed the call's picture to see the step list. */
+  isSurfaceHidden: boolean
+}
+
+export interface CallState extends CallerState {
+  call: HelpCall
+  shared: SharedState
+  /** Of the caller's connection to the expert, or of anyone else's to the caller. */
+  peerState: PeerState
+  /** The caller's video: local on their device, and remote on the others. */
+  videoTrack: MediaTrack | null
+  isSpeakerOn: boolean
+}
+
+export type CallStore = StoreApi<CallState>
+
+export function createCallStore(call: HelpCall): CallStore {
+  return createStore<CallState>()(() => ({
+    call,
+    shared: INITIAL_SHARED_STATE,
+    peerState: 'connecting',
+    videoTrack: null,
+    isSpeakerOn: true,
+    jobRun: null,
+    isCameraDenied: false,
+    isScreenCaptureAccepted: false,
+    isVideoDeclined: false,
+    isSurfaceHidden: false
+  }))
+}
+
+export function selectVideoSource({ shared }: CallState): VideoSource | null {
+  const video = shared.callerStatus?.video
+  return video === 'screen' || video === 'camera' ? video : null
+}
+
+export function selectStepOrder({ shared, call }: CallState): number {
+  return shared.callerStatus?.stepOrder ?? call.stepOrder
+}
+
+export type SurfaceVisibility = 'none' | 'shown' | 'hidden'
+
+/** Of the picture that the caller needs besides Job run: their camera, a frozen frame or the map. */
+export function selectSurfaceVisibility(state: CallState): SurfaceVisibility {
+  const { type, tool } = state.shared.surface
+  if (type !== 'map' && tool !== 'freeze' && selectVideoSource(state) !== 'camera') return 'none'
+  return state.isSurfaceHidden ? 'hidden' : 'shown'
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react'
+
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { showError, showToast } from '@/lib/feedback/toast'
+import { i18n } from '@/lib/i18n/i18n'
+import { useServices } from '@/services/services'
+import { useIsOnline } from '@/state/connectionStore'
+import { declineHelpCallCallable } from '@domain/calls/callables'
+import { isRingingFor, sortCallsByStart } from '@domain/calls/selectors'
+import type { HelpCall } from '@domain/calls/types'
+import { hasErrorCode } from '@domain/common/errors'
+
+import { useRingingCalls } from './callQueries'
+import { retryWhileUnreachable } from './retryWhileUnreachable'
+import { useCalls, useCallsState } from './useCalls'
+
+export interface IncomingCall {
+  call: HelpCall
+  isAnswering: boolean
+  answerCall(): Promise<void>
+  declineCall(): void
+}
+
+export function showAnsweredByColleague(): void {
+  showToast({ type: 'info', message: i18n.t('errors:calls.already_answered') })
+}
+
+/** The longest-waiting call that rings for the current expert, unless they are in another. */
+export function useIncomingCall(): IncomingCall | null {
+  const { callFunction } = useServices()
+  const { id: userId } = useCurrentUser()
+  const manager = useCalls()
+  const { session, isJoining } = useCallsState()
+  const isOnline = useIsOnline()
+  const ringingCalls = useRingingCalls().data ?? []
+  const [declinedIds, setDeclinedIds] = useState<string[]>([])
+  // The call leaves `ringingCalls` before the response to the answer arrives.
+  const [answeredCall, setAnsweredCall] = useState<HelpCall | null>(null)
+
+  const nextCall = sortCallsByStart(ringingCalls).find(
+    (ringingCall) => isRingingFor(ringingCall, userId) && !declinedIds.includes(ringingCall.id)
+  )
+  const call = isJoining ? answeredCall : nextCall
+  if (!call || session || !isOnline) return null
+
+  return {
+    call,
+    isAnswering: isJoining,
+    async answerCall() {
+      setAnsweredCall(call)
+      await manager.answerCall(call.id).catch((error: unknown) => {
+        if (hasErrorCode(error, 'calls.already_answered')) showAnsweredByColleague()
+        else showError(error)
+      })
+      setAnsweredCall(null)
+    },
+    declineCall() {
+      setDeclinedIds([...declinedIds, call.id])
+      void retryWhileUnreachable(() => callFunction(declineHelpCallCallable, { callId: call.id }))
+    }
+  }
+}
