@@ -8,7 +8,7 @@ const moduleNameMapper = {
 }
 
 /** Name prefixes of packages that ship only ES modules. */
-const ES_MODULE_PACKAGES = ['three', 'd3-', 'internmap']
+const ES_MODULE_PACKAGES = ['three']
 const NATIVE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -37,6 +37,18 @@ const nodeConfig = {
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`]
 }
 
+const nativeConfig = {
+  ...sharedConfig,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/jest/setUpApp.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${[...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/'
+  ]
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -46,18 +58,16 @@ module.exports = {
       testMatch: ['<rootDir>/{domain,dev,plugins}/**/*.test.ts']
     },
     {
-      ...sharedConfig,
+      ...nativeConfig,
       displayName: 'app',
       preset: 'jest-expo/ios',
-      resolver: 'react-native-worklets/jest/resolver.js',
-      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '!**/*.emulator.test.ts'],
-      setupFilesAfterEnv: ['<rootDir>/jest/setUpApp.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${[...ES_MODULE_PACKAGES, ...NATIVE_PACKAGES].join('|')})`,
-        '/node_modules/react-native-reanimated/plugin/',
-        '/node_modules/@react-native/babel-preset/'
-      ]
+      testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '!**/*.emulator.test.ts']
+    },
+    {
+      ...nativeConfig,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/src/__tests__/routes.test.tsx']
     },
     {
       ...nodeConfig,

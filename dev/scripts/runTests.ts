@@ -25,7 +25,7 @@ const BACKEND_SUITES: Record<string, () => Promise<void>> = {
 
 runScript(async () => {
   const suiteNames = suiteList.split(',')
-  if (suiteNames.includes('unit')) await runJest('domain', 'app')
+  if (suiteNames.includes('unit')) await runJest('domain', 'app', 'android')
 
   const backendSuites = suiteNames.flatMap((name) => BACKEND_SUITES[name] ?? [])
   if (backendSuites.length === 0) return

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { PixelRatio } from 'react-native'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { renderTagPng } from '@domain/equipment/tag/tagPng'
 import { VIEW_CENTER } from '@domain/spatial/projection'
 
@@ -13,13 +14,7 @@ import {
   ViroARTrackingTargets,
   ViroNode
 } from './support/fakeViro'
-import {
-  advanceTime,
-  emitFrames,
-  getSceneProps,
-  renderArCamera,
-  resizeView
-} from './support/renderArCamera'
+import { emitFrames, getSceneProps, renderArCamera, resizeView } from './support/renderArCamera'
 
 jest.mock('@reactvision/react-viro', () => jest.requireActual('./support/fakeViro'))
 jest.useFakeTimers()

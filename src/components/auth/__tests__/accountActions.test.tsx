@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import { pressControl } from '@/__tests__/support/interactions'
 import { DeactivatedScreen } from '@/components/auth/DeactivatedScreen'
 import { DeleteAccountSheet } from '@/components/auth/DeleteAccountSheet'
 import { SignOutSheet } from '@/components/auth/SignOutSheet'
@@ -7,7 +8,7 @@ import { showError } from '@/lib/feedback/toast'
 import { createSyncStore } from '@/state/syncStore'
 import { DomainError } from '@domain/common/errors'
 
-import { pressControl, renderWithServices } from './support/renderWithServices'
+import { renderWithServices } from './support/renderWithServices'
 
 jest.mock('@/lib/feedback/toast')
 

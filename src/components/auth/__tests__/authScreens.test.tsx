@@ -6,17 +6,13 @@ import {
   signInWithEmailAndPassword
 } from 'firebase/auth'
 
+import { advanceTime, pressControl, typeText } from '@/__tests__/support/interactions'
 import { MembershipForm } from '@/components/auth/MembershipForm'
 import { ResetPasswordScreen } from '@/components/auth/ResetPasswordScreen'
 import { SignInScreen } from '@/components/auth/SignInScreen'
 import { SignUpScreen } from '@/components/auth/SignUpScreen'
 
-import {
-  flushUpdates,
-  pressControl,
-  renderWithServices,
-  typeText
-} from './support/renderWithServices'
+import { renderWithServices } from './support/renderWithServices'
 
 jest.mock('firebase/auth', () => ({
   createUserWithEmailAndPassword: jest.fn(async () => undefined),
@@ -48,7 +44,7 @@ describe('SignInScreen', () => {
     await renderFilledForm()
 
     fireEvent(screen.getByLabelText('Password'), 'submitEditing')
-    await flushUpdates()
+    await advanceTime()
 
     expect(signInWithEmailAndPassword).toHaveBeenCalledTimes(1)
   })

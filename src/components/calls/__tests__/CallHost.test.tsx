@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 
+import { pressButton } from '@/__tests__/support/interactions'
 import {
   connectCall,
   createFakeCallServer,
@@ -44,11 +45,6 @@ async function renderRingingExpert({ isAvailable = true } = {}) {
   useCallAvailability.mockReturnValue({ isAvailable, isLoading: false })
   await renderCallHost(expert, { ...EXPERT, roles: ['expert'] })
   return expert
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await act(waitForCapture)
 }
 
 describe('an incoming call', () => {

@@ -1,11 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
-import {
-  advanceTime,
-  pressButton,
-  renderEditor
-} from '@/components/procedures/editor/__tests__/support/renderEditor'
+import { advanceTime, pressButton } from '@/__tests__/support/interactions'
+import { renderEditor } from '@/components/procedures/editor/__tests__/support/renderEditor'
 
 import { DWELL_DURATION_MS } from '@/lib/handsFree/DwellDetector'
 import { setHandsFree } from '@/lib/handsFree/handsFreeMode'

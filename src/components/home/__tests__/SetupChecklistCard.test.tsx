@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
-import {
-  createUserFixture,
-  pressControl,
-  renderWithServices
-} from '@/components/auth/__tests__/support/renderWithServices'
+import { pressControl } from '@/__tests__/support/interactions'
+import { createUserFixture } from '@/__tests__/support/organisationFixture'
+import { renderWithServices } from '@/components/auth/__tests__/support/renderWithServices'
 import { SetupChecklistCard } from '@/components/home/SetupChecklistCard'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { UserStorage } from '@/lib/sync/UserStorage'

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { useIsFocused } from 'expo-router'
 import { Profiler, useEffect } from 'react'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { ArStatusPanel } from '@/components/spatial/ArStatusPanel'
 import { ArStatusPill } from '@/components/spatial/ArStatusPill'
 import { ArView } from '@/components/spatial/ArView'
@@ -23,10 +24,6 @@ jest.mock('firebase/firestore', () => ({}))
 
 const TAG_WORLD_POSE = createPose(createPoint(1, 1, 0))
 const WORLD_VIEW = createView(createPoint(1, 1, 2), TAG_WORLD_POSE.position)
-
-function advanceTime(durationMs = 10) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs))
-}
 
 function expectPointNear(point, { x, y, z }) {
   expect(point).toEqual({ x: expect.closeTo(x), y: expect.closeTo(y), z: expect.closeTo(z) })
@@ -134,9 +131,9 @@ it('returns a keyframe whose pose is in the tag frame', async () => {
 it('aligns with the gravity of an unsent map after an offline restart', async () => {
   useConnectionStore.setState({ hasNetwork: false })
   const map = createMapFixture({ gravity: createPoint(0, -0.8, -0.6) })
-  const { engine, files } = await startDevice()
+  const { engine } = await startDevice()
   await saveMap(engine, EQUIPMENT, { map, coverage: 70 })
-  const restartedDevice = await startDevice(files)
+  const restartedDevice = await startDevice()
   const result = await renderSession(restartedDevice)
 
   showTag(restartedDevice)

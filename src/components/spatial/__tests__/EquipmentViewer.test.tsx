@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { EquipmentViewer } from '@/components/spatial/EquipmentViewer'
 import { GestureSurface } from '@/components/spatial/GestureSurface'
 import { getMediaPath } from '@/lib/media/mediaPaths'
@@ -32,17 +33,15 @@ const MARKERS = [
   { id: 'back', label: '2', variant: 'pending', position: createPoint(0, 0, -0.5) }
 ]
 
-function flushQueries() {
-  return act(() => jest.advanceTimersByTimeAsync(10))
-}
-
 async function renderViewer(props) {
-  const files = new Map(MAP.keyframes.map(({ mediaKey }) => [getMediaPath('user', mediaKey), '']))
-  const { wrapper } = await startDevice(files)
+  const { services, wrapper } = await startDevice()
+  for (const { mediaKey } of MAP.keyframes) {
+    await services.fileStore.writeText(getMediaPath('user', mediaKey), 'JPEG')
+  }
   render(<EquipmentViewer map={MAP} markers={MARKERS} {...props} />, { wrapper })
   const layout = { width: 400, height: 300 }
   fireEvent(screen.getByTestId('viewer-frame'), 'layout', { nativeEvent: { layout } })
-  await flushQueries()
+  await advanceTime()
 }
 
 function tapSurface(point) {
@@ -53,7 +52,7 @@ it('turns to the best photo of a newly focused marker', async () => {
   await renderViewer({ focusedMarkerId: 'front' })
 
   screen.rerender(<EquipmentViewer map={MAP} markers={MARKERS} focusedMarkerId="back" />)
-  await flushQueries()
+  await advanceTime()
 
   expect(screen.getByLabelText('Photo 2 of 2 of the equipment')).toBeOnTheScreen()
 })
@@ -62,7 +61,7 @@ it('wraps from the first photo to the last', async () => {
   await renderViewer()
 
   fireEvent.press(screen.getByRole('button', { name: 'Previous photo' }))
-  await flushQueries()
+  await advanceTime()
 
   expect(screen.getByLabelText('Photo 2 of 2 of the equipment')).toBeOnTheScreen()
 })

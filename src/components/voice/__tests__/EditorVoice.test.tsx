@@ -1,10 +1,7 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native'
 
-import {
-  advanceTime,
-  pressButton,
-  renderEditor
-} from '@/components/procedures/editor/__tests__/support/renderEditor'
+import { advanceTime, pressButton } from '@/__tests__/support/interactions'
+import { renderEditor } from '@/components/procedures/editor/__tests__/support/renderEditor'
 
 import { playCommandTone } from '@/lib/voice/playCommandTone'
 import { DICTATION_TIMEOUT_MS } from '@/lib/voice/useDictation'

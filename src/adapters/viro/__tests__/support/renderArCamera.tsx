@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
 import { PixelRatio } from 'react-native'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { viroArService } from '@/adapters/viro/viroArService'
 import type { ArCameraHandle, ArCameraProps } from '@/services/arCamera'
 import { IDENTITY_POSE } from '@domain/spatial/types'
@@ -10,10 +11,6 @@ import { nativeCalls, ViroARScene } from './fakeViro'
 
 /** In points. A view that is 800 points high has a vertical field of view of 90°. */
 const FOCAL_LENGTH = 400
-
-export function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs))
-}
 
 export function getSceneProps() {
   return screen.UNSAFE_getByType(ViroARScene).props

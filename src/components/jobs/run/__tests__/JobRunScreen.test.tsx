@@ -2,16 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { speak } from 'expo-speech'
 
+import { getButton, pressButton } from '@/__tests__/support/interactions'
 import { usePreferencesStore } from '@/state/preferencesStore'
 import { createEvent, createStepEvent } from '@domain/jobs/__tests__/fixtures'
 
-import {
-  getButton,
-  pressButton,
-  renderJobRun,
-  submitText,
-  waitForConfirmationEnd
-} from './support/renderJobRun'
+import { renderJobRun, submitText, waitForConfirmationEnd } from './support/renderJobRun'
 
 jest.mock('expo-router', () => ({ router: { replace: jest.fn() }, useIsFocused: () => true }))
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }))

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import { getButton, pressButton } from '@/__tests__/support/interactions'
 import { useConnectionStore } from '@/state/connectionStore'
 import {
   createEvent,
@@ -9,13 +10,7 @@ import {
   createStepEvent
 } from '@domain/jobs/__tests__/fixtures'
 
-import {
-  getButton,
-  pressButton,
-  renderJobRun,
-  submitText,
-  waitForConfirmationEnd
-} from './support/renderJobRun'
+import { renderJobRun, submitText, waitForConfirmationEnd } from './support/renderJobRun'
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }))
 

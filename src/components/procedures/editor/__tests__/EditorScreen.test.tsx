@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
-import { advanceTime, pressButton, PROCEDURE_ID, renderEditor } from './support/renderEditor'
+import { advanceTime, pressButton } from '@/__tests__/support/interactions'
+import { PROCEDURE_ID, renderEditor } from './support/renderEditor'
 
 import { showToast } from '@/lib/feedback/toast'
 import { AUTOSAVE_DELAY_MS } from '@/lib/procedures/drafts/DraftRepository'

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { act, renderHook } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
 import { listenToActiveJobs, listenToJob } from '@/lib/jobs/offline/jobListeners'
@@ -26,10 +27,6 @@ jest.mock('@/lib/spatial/loadSpatialMap', () => ({
 }))
 
 let context
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs))
-}
 
 function serveAssignedJob() {
   const documents = createJobDocuments()

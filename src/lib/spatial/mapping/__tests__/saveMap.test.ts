@@ -1,5 +1,6 @@
-import { act, renderHook } from '@testing-library/react-native'
+import { renderHook } from '@testing-library/react-native'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { getDocumentQueryKey } from '@/lib/query/useLiveDocument'
 import { EQUIPMENT, startDevice } from '@/lib/spatial/__tests__/support/device'
 import { saveMap } from '@/lib/spatial/mapping/saveMap'
@@ -30,27 +31,29 @@ async function finishUploads({ engine }) {
   await jest.advanceTimersByTimeAsync(0)
 }
 
-async function loadMapAfterOfflineRestart(files) {
+async function loadMapAfterOfflineRestart() {
   useConnectionStore.setState({ hasNetwork: false })
-  const { wrapper } = await startDevice(files)
+  const { wrapper } = await startDevice()
   const { result } = renderHook(() => useEquipmentMap(EQUIPMENT), { wrapper })
-  await act(() => jest.advanceTimersByTimeAsync(10))
+  await advanceTime()
   return result.current
 }
 
 it('serves the unsent map after an offline restart', async () => {
-  const { files } = await startDeviceWithSavedMap()
+  await startDeviceWithSavedMap()
 
-  const map = await loadMapAfterOfflineRestart(files)
+  const map = await loadMapAfterOfflineRestart()
 
   expect(map.data.points).toEqual(MAP.points)
 })
 
 it('reports a corrupt map file as corrupt, also offline', async () => {
-  const { files } = await startDeviceWithSavedMap()
-  for (const path of files.keys()) files.set(path, '{"formatVersion":')
+  const { fileStore } = (await startDeviceWithSavedMap()).services
+  for (const { path } of await fileStore.listFiles('users')) {
+    await fileStore.writeText(path, '{"formatVersion":')
+  }
 
-  const map = await loadMapAfterOfflineRestart(files)
+  const map = await loadMapAfterOfflineRestart()
 
   expect(map.error.code).toBe('spatial.corrupt_map')
 })

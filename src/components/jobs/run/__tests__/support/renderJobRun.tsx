@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 
+import { advanceTime, pressButton, typeText } from '@/__tests__/support/interactions'
 import { EQUIPMENT, startDevice } from '@/lib/spatial/__tests__/support/device'
 
 import { OverlayHost } from '@/components/core/Overlay'
@@ -25,25 +26,12 @@ const OPERATOR = { id: OPERATOR_ID, orgId: ORG_ID, roles: ['operator'] }
 
 beforeEach(() => jest.clearAllMocks())
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs))
-}
-
 export function waitForConfirmationEnd() {
   return advanceTime(CONFIRMATION_DURATION_MS)
 }
 
-export function getButton(name) {
-  return screen.getByRole('button', { name })
-}
-
-export async function pressButton(name) {
-  fireEvent.press(getButton(name))
-  await advanceTime(0)
-}
-
 export async function submitText(fieldLabel, text, buttonName) {
-  fireEvent.changeText(screen.getByLabelText(fieldLabel), text)
+  await typeText(fieldLabel, text)
   await pressButton(buttonName)
 }
 
@@ -59,9 +47,6 @@ export async function renderJobRun({
 } = {}) {
   const { services, engine, wrapper } = await startDevice()
   services.ar.isSupported.mockResolvedValue(false)
-  services.mediaCapture = { takePhoto: async () => ({ kind: 'photo', uri: 'file:///photo.jpg' }) }
-  services.callFunction.mockImplementation(async () => ({ serverTimeMs: Date.now() }))
-  services.fileStore.listFiles = async () => []
   const jobsEngine = await loadJobsEngine(services, engine, OPERATOR_ID)
 
   function storeServerState(serverEvents) {

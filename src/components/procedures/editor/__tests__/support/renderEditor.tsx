@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 
+import { advanceTime } from '@/__tests__/support/interactions'
 import { EQUIPMENT, startDevice } from '@/lib/spatial/__tests__/support/device'
 
 import { OverlayHost } from '@/components/core/Overlay'
@@ -33,15 +34,6 @@ jest.mock('@/lib/spatial/loadSpatialMap', () => ({
 export const PROCEDURE_ID = 'procedure'
 
 beforeEach(() => jest.clearAllMocks())
-
-export function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs))
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await advanceTime(0)
-}
 
 /** Opens a stored draft. A second call in one test is a restart of the same device. */
 export async function renderEditor({ steps = 2, mediaCapture = {}, isArSupported = true } = {}) {
