@@ -39,6 +39,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView
+      automaticOffset
       behavior="padding"
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={{ flex: 1 }}

@@ -23,6 +23,7 @@ export function TouchEditor({ session }: { session: EditorSession }): ReactNode 
 
   return (
     <KeyboardAvoidingView
+      automaticOffset
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={{ flex: 1 }}
