@@ -133,5 +133,6 @@ module.exports = defineConfig([
     }
   },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  createHermesConfig(),
   ...Object.entries(ALLOWED_IMPORTS).map(createLayerConfig)
 ])

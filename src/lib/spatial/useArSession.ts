@@ -12,6 +12,7 @@ import type { TrackingState } from '@domain/spatial/types'
 
 import { type ArActions, createArActions } from './arActions'
 import { ArController, selectAlignment } from './ArController'
+import { useBackgroundInterruption } from './useBackgroundInterruption'
 import { type CameraRelease, useCameraRelease } from './useCameraRelease'
 import { useEquipmentMap, useUnsentMap } from './useSpatialMap'
 
@@ -55,6 +56,7 @@ function useArController(equipment: Equipment): ArController {
   useEffect(() => controller.setMap(map), [controller, map])
   useEffect(() => controller.setTagFrame({ gravity, tagPose }), [controller, gravity, tagPose])
   useEffect(() => controller.resetAlignment(), [controller, tagPoseJson])
+  useBackgroundInterruption(() => controller.resetAlignment())
 
   return controller
 }
