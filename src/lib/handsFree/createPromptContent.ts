@@ -31,6 +31,10 @@ export function createPromptContent(
     icon: Mic02Icon,
     tone: 'info',
     isLive: true,
-    paragraphs: [dictatedText ? { text: dictatedText, variant: 'strong' } : { text: prompt.hint }]
+    paragraphs: [
+      dictatedText
+        ? { text: dictatedText, variant: 'strong' }
+        : { text: prompt.hint, variant: hasScene ? 'body' : 'title' }
+    ]
   }
 }

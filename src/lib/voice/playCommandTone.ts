@@ -1,9 +1,11 @@
-import { createAudioPlayer } from 'expo-audio'
+import { createAudioPlayer, preload } from 'expo-audio'
 
 import acceptedTone from '@/assets/sounds/accepted.wav'
 import refusedTone from '@/assets/sounds/refused.wav'
 
 const PLAYER_LIFETIME_MS = 3000
+
+Promise.all([preload(acceptedTone), preload(refusedTone)]).catch(console.warn)
 
 /** Rises for an accepted command, or else falls. It outlives a screen that the command closes. */
 export function playCommandTone(isAccepted: boolean): void {

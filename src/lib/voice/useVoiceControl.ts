@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { hideMessage } from 'react-native-flash-message'
 
 import { showToast } from '@/lib/feedback/toast'
 import { runAction } from '@/lib/procedures/editor/runAction'
@@ -68,6 +69,8 @@ export function useVoiceControl(
     if (action.disabledReason) return refuseCommand(action.disabledReason)
     if (runningNames.has(name)) return
 
+    // The previous command's toast cannot be tapped away hands-free.
+    hideMessage()
     runningNames.add(name)
     const isAccepted = await runAction(() => action.run(argument))
     runningNames.delete(name)

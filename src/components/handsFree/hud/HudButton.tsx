@@ -28,7 +28,7 @@ interface HudButtonProps {
 
 export function HudButton({ call, isPrimary = false, className }: HudButtonProps): ReactNode {
   const { i18n } = useTranslation()
-  const { controlHeight, gap } = useHudMetrics()
+  const { controlHeight, padding } = useHudMetrics()
   const { commands } = useVoice()
 
   function getAppearance(): Appearance {
@@ -42,7 +42,7 @@ export function HudButton({ call, isPrimary = false, className }: HudButtonProps
     <HudControl
       call={call}
       className={mergeClasses('justify-center border', appearance.className, className)}
-      style={{ minHeight: controlHeight, paddingHorizontal: gap }}
+      style={{ minHeight: controlHeight, paddingHorizontal: padding }}
     >
       <HudText
         text={getCommandLabel(call, i18n.language)}

@@ -5,23 +5,18 @@ import { useTranslation } from 'react-i18next'
 import { useOwnProcedures } from '@/lib/handsFree/useOwnProcedures'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { mapLoadable } from '@/lib/query/loadable'
-import { formatRelativeTime } from '@/lib/time/formatTime'
-import { useNowMs } from '@/lib/time/useNowMs'
+import { formatDateTime } from '@/lib/time/formatTime'
 
 import { type SectionProps, SectionScreen } from './SectionScreen'
 
 export function MyProceduresSection(props: SectionProps): ReactNode {
   const { t } = useTranslation(['handsFree', 'jobs'])
-  const nowMs = useNowMs()
   const list = mapLoadable(useOwnProcedures(), ({ summaries, loadNextPage }) => ({
     loadNextPage,
     items: summaries.map(({ id, title, stepCount, updatedAt }) => ({
       id,
       title,
-      detail: [
-        t('jobs:stepCount', { count: stepCount }),
-        formatRelativeTime(updatedAt, nowMs)
-      ].join(' · '),
+      detail: [t('jobs:stepCount', { count: stepCount }), formatDateTime(updatedAt)].join(' · '),
       select: () => router.push(`/procedures/${id}/editor`)
     }))
   }))
