@@ -15,13 +15,13 @@ import type { JobRecord } from '@domain/jobs/jobDocument'
 
 import { EntryRow } from './EntryRow'
 
-/** The negative margin extends the line across the list's separator. */
+/** The negative offset extends the line across the list's separator. */
 function TimelineRow({ entry, isLast }: { entry: ReportEntry; isLast: boolean }): ReactNode {
   return (
     <View className="max-w-2xl flex-row gap-3 pl-1">
-      <View className="items-center gap-1 pt-1.5">
-        <View className="h-2.5 w-2.5 rounded-full border-2 border-primary" />
-        {!isLast && <View className="-mb-3 w-0.5 flex-1 rounded-full bg-border" />}
+      <View>
+        <View className="mt-1.5 h-2.5 w-2.5 rounded-full border-2 border-primary" />
+        {!isLast && <View className="absolute -bottom-3.5 left-1 top-5 w-0.5 bg-border" />}
       </View>
       <EntryRow entry={entry} className="flex-1 mb-1 p-0" />
     </View>
