@@ -65,7 +65,7 @@ export const test = baseTest.extend<Fixtures>({
         storageState: await createStorageState(account, devSettings),
         ...contextOptions
       })
-      devices.push({ context, terminateChannels: trackFirestoreChannels(context) })
+      devices.push({ context, removeListeners: trackFirestoreChannels(context) })
       const page = await context.newPage()
       page.on('pageerror', (error) => errorMessages.push(error.stack))
       page.on('console', (message) => {
@@ -76,9 +76,9 @@ export const test = baseTest.extend<Fixtures>({
       return page
     })
 
-    for (const { context, terminateChannels } of devices) {
+    for (const { context, removeListeners } of devices) {
       await context.close()
-      await terminateChannels()
+      await removeListeners()
     }
     expect([...new Set(errorMessages)]).toEqual([])
   }

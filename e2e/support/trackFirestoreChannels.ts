@@ -1,21 +1,49 @@
-import type { BrowserContext } from '@playwright/test'
+import type { BrowserContext, Request } from '@playwright/test'
+
+interface ListenChannel {
+  lastUrl: URL
+  messageCount: number
+  targetIds: Set<number>
+}
+
+/** Applies the messages of one WebChannel request to the state of its channel. */
+function recordRequest(channels: Map<string, ListenChannel>, request: Request): void {
+  const lastUrl = new URL(request.url())
+  const sessionId = lastUrl.searchParams.get('SID')
+  const body = new URLSearchParams(request.postData() ?? '')
+  if (!sessionId || !lastUrl.pathname.endsWith('/Listen/channel') || !body.has('ofs')) return
+
+  const targetIds = channels.get(sessionId)?.targetIds ?? new Set()
+  for (const [name, value] of body) {
+    if (!name.endsWith('__data__')) continue
+    const { addTarget, removeTarget } = JSON.parse(value)
+    if (addTarget) targetIds.add(addTarget.targetId)
+    else targetIds.delete(removeTarget)
+  }
+  const messageCount = Number(body.get('ofs')) + Number(body.get('count'))
+  channels.set(sessionId, { lastUrl, messageCount, targetIds })
+}
+
+async function removeTargets({ lastUrl, messageCount, targetIds }: ListenChannel): Promise<void> {
+  const url = new URL(lastUrl)
+  const database = url.searchParams.get('database')
+  url.searchParams.set('RID', String(Number(url.searchParams.get('RID')) + 1))
+  const body = new URLSearchParams({ count: String(targetIds.size), ofs: String(messageCount) })
+  for (const [index, removeTarget] of [...targetIds].entries()) {
+    body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget }))
+  }
+  await fetch(url, { method: 'POST', body })
+}
 
 /**
- * Returns a function that terminates the Firestore channels that `context` opened. The emulator
- * keeps serving the listeners of a closed browser, and each one slows every later write.
+ * Returns a function that removes the Firestore listeners that `context` left open. The emulator
+ * keeps the listeners of a closed or reloaded page, and runs each query again on every write.
  */
 export function trackFirestoreChannels(context: BrowserContext): () => Promise<void> {
-  const terminateUrls = new Set<string>()
-
-  context.on('request', (request) => {
-    const { origin, pathname, searchParams } = new URL(request.url())
-    const sessionId = searchParams.get('SID')
-    if (!sessionId || !pathname.endsWith('/channel')) return
-    const query = new URLSearchParams({ VER: '8', SID: sessionId, RID: '0', TYPE: 'terminate' })
-    terminateUrls.add(`${origin}${pathname}?${query}`)
-  })
+  const channels = new Map<string, ListenChannel>()
+  context.on('response', (response) => recordRequest(channels, response.request()))
 
   return async () => {
-    await Promise.all([...terminateUrls].map((url) => fetch(url, { method: 'POST' })))
+    await Promise.all([...channels.values()].map(removeTargets))
   }
 }
