@@ -91,7 +91,7 @@ export function scanRoom({ camera, sensors, alignment }: AlignedDevice): RoomSca
 
     if ((frameIndex * FRAME_INTERVAL_MS) % HIT_TEST_INTERVAL_MS === 0) {
       const viewPoints = session.createHitTestPoints()
-      session.addPoints(viewPoints.flatMap((point) => measureSurface(sensors, point) ?? []))
+      session.addHitTestResults(viewPoints.map((point) => sensors.performHitTest(point)))
     }
 
     const sectorIndex = session.getPendingKeyframeSector()

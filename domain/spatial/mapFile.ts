@@ -8,21 +8,29 @@ import type { Keyframe, Point3, SpatialMapFile } from './types'
 
 export const MAP_FORMAT_VERSION = 1
 export const MAX_MAP_POINTS = 20_000
+export const MAX_MAP_DEPTH_RAYS = 10_000
+export const DEPTH_RAY_STRIDE = 6
 export const MAX_MAP_PLANES = 64
 export const MAX_PLANE_VERTICES = 32
 export const MAX_MAP_KEYFRAMES = 20
 export const MAX_MAP_FILE_LENGTH = 2_000_000
 
 /** One pass over the array, because a joi schema per item is too slow for 60,000 numbers. */
-function validateCoordinates(values: unknown[]): unknown[] {
-  if (values.length % 3 !== 0) {
-    throw new RangeError(`its length (${values.length}) must be a multiple of 3`)
+function validateCoordinates(values: unknown[], stride: number): unknown[] {
+  if (values.length % stride !== 0) {
+    throw new RangeError(`its length (${values.length}) must be a multiple of ${stride}`)
   }
   const invalidIndex = values.findIndex(
     (value) => typeof value !== 'number' || Math.abs(value) > MAX_COORDINATE_M
   )
   if (invalidIndex >= 0) throw new RangeError(`item ${invalidIndex} is not a coordinate`)
   return values
+}
+
+function createCoordinatesSchema(stride: number, maxItemCount: number): Joi.ArraySchema {
+  return Joi.array()
+    .max(stride * maxItemCount)
+    .custom((values: unknown[]) => validateCoordinates(values, stride))
 }
 
 const planeSchema = Joi.object({
@@ -36,9 +44,8 @@ const mapFileSchema = Joi.object<SpatialMapFile>({
   center: point3Schema,
   gravity: unitVectorSchema,
   planes: Joi.array().items(planeSchema).max(MAX_MAP_PLANES),
-  points: Joi.array()
-    .max(3 * MAX_MAP_POINTS)
-    .custom(validateCoordinates),
+  points: createCoordinatesSchema(3, MAX_MAP_POINTS),
+  depthRays: createCoordinatesSchema(DEPTH_RAY_STRIDE, MAX_MAP_DEPTH_RAYS).optional().default([]),
   keyframes: Joi.array().items(keyframeSchema).min(1).max(MAX_MAP_KEYFRAMES)
 })
 
@@ -69,12 +76,13 @@ function parseMapJson(text: string): unknown {
   }
 }
 
-/** Rounds points and plane vertices to 1 mm. */
+/** Rounds points, depth rays and plane vertices to 1 mm. */
 export function serializeMapFile(map: SpatialMapFile): string {
   return JSON.stringify({
     ...map,
     planes: map.planes.map(({ id, vertices }) => ({ id, vertices: vertices.map(roundPoint) })),
-    points: map.points.map(roundToMillimeter)
+    points: map.points.map(roundToMillimeter),
+    depthRays: map.depthRays.map(roundToMillimeter)
   })
 }
 

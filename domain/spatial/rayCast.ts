@@ -1,3 +1,4 @@
+import { createOccupancyProfile, findSurfaceDistance, isDistanceObserved } from './occupancyProfile'
 import { intersectPlane, type PlaneHit } from './planes'
 import { intersectPointCloud } from './pointCloudIntersection'
 import { toPoint3, toVector3 } from './pose'
@@ -6,7 +7,17 @@ import type { Point3, Ray, SpatialMapFile } from './types'
 /** Points this near to a plane are noisy samples of it, and the plane is the better estimate. */
 const PLANE_TOLERANCE_M = 0.025
 
-export type MapSurfaces = Pick<SpatialMapFile, 'points' | 'planes'>
+export type MapSurfaces = Pick<SpatialMapFile, 'points' | 'depthRays' | 'planes'>
+
+/** Depth rays decide wherever they reach. Points cover what the phone measured no depth for. */
+function intersectMeasurements(ray: Ray, map: MapSurfaces): number | null {
+  const profile = createOccupancyProfile(ray, map.depthRays)
+  const depthDistanceM = findSurfaceDistance(profile)
+  const pointDistanceM = intersectPointCloud(ray, map.points)
+  if (depthDistanceM === null) return pointDistanceM
+  if (pointDistanceM === null || isDistanceObserved(profile, pointDistanceM)) return depthDistanceM
+  return Math.min(depthDistanceM, pointDistanceM)
+}
 
 function selectHitDistance(
   planeHit: PlaneHit | null,
@@ -23,7 +34,7 @@ export function castRayAtMap(ray: Ray, map: MapSurfaces): Point3 | null {
   const [planeHit = null] = map.planes
     .flatMap((plane) => intersectPlane(ray, plane) ?? [])
     .sort((first, second) => first.distanceM - second.distanceM)
-  const distanceM = selectHitDistance(planeHit, intersectPointCloud(ray, map.points))
+  const distanceM = selectHitDistance(planeHit, intersectMeasurements(ray, map))
   if (distanceM === null) return null
   return toPoint3(toVector3(ray.direction).multiplyScalar(distanceM).add(ray.origin))
 }

@@ -8,31 +8,27 @@ import type { VoxelFilter } from './voxelFilter'
 export const HIT_TEST_INTERVAL_MS = 100
 
 const HIT_TESTS_PER_PASS = 16
-const GRID_SIZE = 2
-const TARGET_JITTER_M = 0.08
-
-/** Returns one random point in each cell of a coarse grid. */
-function createGridPoints(random: RandomSource): NormalizedPoint[] {
-  return Array.from({ length: GRID_SIZE ** 2 }, (_, index) => ({
-    x: ((index % GRID_SIZE) + random()) / GRID_SIZE,
-    y: (Math.floor(index / GRID_SIZE) + random()) / GRID_SIZE
-  }))
-}
+const TARGET_JITTER_M = 0.06
+/** How many known points are tried, to find one that is in view. */
+const MAX_TARGET_ATTEMPTS = 4
 
 function createTargetedPoint(
   view: CameraView,
   voxelFilter: VoxelFilter,
   random: RandomSource
 ): NormalizedPoint | null {
-  const sample = voxelFilter.sampleDetailPoint(random)
-  if (!sample) return null
   const addJitter = (valueM: number): number => valueM + (2 * random() - 1) * TARGET_JITTER_M
-  const target = { x: addJitter(sample.x), y: addJitter(sample.y), z: addJitter(sample.z) }
-  return isInView(view, target) ? projectPoint(view, target) : null
+  for (let attempt = 0; attempt < MAX_TARGET_ATTEMPTS; attempt++) {
+    const sample = voxelFilter.sampleDetailPoint(random)
+    if (!sample) return null
+    const target = { x: addJitter(sample.x), y: addJitter(sample.y), z: addJitter(sample.z) }
+    if (isInView(view, target)) return projectPoint(view, target)
+  }
+  return null
 }
 
 /**
- * Returns the view points of one pass. A coarse grid finds new surfaces. The rest aim near known
+ * Returns the view points of one pass. One random point finds new surfaces. The rest aim near known
  * points of the equipment, because most of the view shows floor and walls.
  */
 export function createHitTestPass(
@@ -40,10 +36,10 @@ export function createHitTestPass(
   voxelFilter: VoxelFilter,
   random: RandomSource
 ): NormalizedPoint[] {
-  const gridPoints = createGridPoints(random)
+  const createRandomPoint = (): NormalizedPoint => ({ x: random(), y: random() })
   const targetedPoints = Array.from(
-    { length: HIT_TESTS_PER_PASS - gridPoints.length },
-    () => createTargetedPoint(view, voxelFilter, random) ?? { x: random(), y: random() }
+    { length: HIT_TESTS_PER_PASS - 1 },
+    () => createTargetedPoint(view, voxelFilter, random) ?? createRandomPoint()
   )
-  return [...gridPoints, ...targetedPoints]
+  return [createRandomPoint(), ...targetedPoints]
 }

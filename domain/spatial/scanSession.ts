@@ -6,18 +6,19 @@ import {
   calculateCoverage,
   findSectorIndex,
   MIN_SAVE_COVERAGE,
-  SECTOR_COUNT,
-  type SectorLayout,
-  VOXELS_PER_SECTOR
+  type SectorLayout
 } from './coverage'
-import { isInHitRange } from './hitTest'
+import { createDepthRay, smoothDepthRays } from './depthRays'
+import { isInHitRange, selectBestHit } from './hitTest'
 import { MAP_FORMAT_VERSION, MAX_MAP_POINTS, packPoints } from './mapFile'
 import { calculatePlaneHeight, selectMapPlanes } from './planes'
 import { calculateDistance, invertPose, transformPoint, transformViewToTag } from './pose'
 import { findCameraProblem, getWalkGuidance, type ScanGuidance } from './scanGuidance'
 import { createHitTestPass } from './scanHitTests'
+import { createSectors, isSectorCovered, type Sector } from './scanSectors'
 import type {
   CameraView,
+  HitTestResult,
   Keyframe,
   NormalizedPoint,
   Point3,
@@ -63,7 +64,9 @@ export interface ScanSession {
   startScan(options: ScanOptions): void
   /** Returns new view points to hit-test. Call it every `HIT_TEST_INTERVAL_MS`. */
   createHitTestPoints(): NormalizedPoint[]
-  /** Takes feature points and hit-test positions. */
+  /** Takes the hits of each hit test of one pass. */
+  addHitTestResults(results: HitTestResult[][]): void
+  /** Takes feature points. */
   addPoints(points: Point3[]): void
   /** Returns the index of the sector to photograph now, on every call until it has a keyframe. */
   getPendingKeyframeSector(): number | null
@@ -72,31 +75,14 @@ export interface ScanSession {
   buildMapFile(): SpatialMapFile
 }
 
-interface Sector {
-  index: number
-  voxelKeys: Set<number>
-  keyframe: Keyframe | null
-}
-
 interface Scan extends ScanOptions, SectorLayout {
   voxelFilter: VoxelFilter
-}
-
-function createSectors(): Sector[] {
-  return Array.from({ length: SECTOR_COUNT }, (_, index) => ({
-    index,
-    voxelKeys: new Set(),
-    keyframe: null
-  }))
-}
-
-function isSectorCovered(sector: Sector): boolean {
-  return sector.voxelKeys.size >= VOXELS_PER_SECTOR
 }
 
 function createMapFile(scan: Scan, planes: SurfacePlane[], sectors: Sector[]): SpatialMapFile {
   const worldPose = invertPose(scan.alignment.originPose)
   const transformToTag = (point: Point3): Point3 => transformPoint(point, worldPose)
+  const rays = smoothDepthRays(sectors.flatMap(({ depthRays }) => depthRays.getRays()))
   return {
     formatVersion: MAP_FORMAT_VERSION,
     scanMode: scan.scanMode,
@@ -107,6 +93,7 @@ function createMapFile(scan: Scan, planes: SurfacePlane[], sectors: Sector[]): S
       vertices: vertices.map(transformToTag)
     })),
     points: packPoints(scan.voxelFilter.getPoints().map(transformToTag)),
+    depthRays: packPoints(rays.flatMap(({ origin, end }) => [origin, end]).map(transformToTag)),
     keyframes: sectors.flatMap(({ keyframe }) => keyframe ?? [])
   }
 }
@@ -125,11 +112,26 @@ export function createScanSession(): ScanSession {
     return findSectorIndex(scan.scanMode, calculateAzimuthDeg(scan, view.pose.position))
   }
 
+  function getCurrentSector(): Sector | null {
+    const sectorIndex = getCurrentSectorIndex()
+    return sectors.find(({ index }) => index === sectorIndex) ?? null
+  }
+
   /** Returns the sector that the current camera frame counts towards. */
   function getObservingSector(): Sector | null {
     if (!scan || !view || findCameraProblem(view, tracking, scan.center)) return null
-    const sectorIndex = getCurrentSectorIndex()
-    return sectors.find(({ index }) => index === sectorIndex) ?? null
+    return getCurrentSector()
+  }
+
+  function addPoints(points: Point3[]): void {
+    if (!scan || !view || tracking !== 'normal') return
+    scan.voxelFilter.setFloorHeight(Math.min(...horizontalPlaneHeightsM.values()))
+    const sector = getObservingSector()
+    for (const point of points) {
+      if (!isInHitRange(point, view.pose.position)) continue
+      const voxelKey = scan.voxelFilter.addPoint(point)
+      if (voxelKey !== null && sector && !isSectorCovered(sector)) sector.voxelKeys.add(voxelKey)
+    }
   }
 
   function getGuidance(): ScanGuidance {
@@ -181,16 +183,17 @@ export function createScanSession(): ScanSession {
       return createHitTestPass(view, scan.voxelFilter, random)
     },
 
-    addPoints(points) {
-      if (!scan || !view || tracking !== 'normal') return
-      scan.voxelFilter.setFloorHeight(Math.min(...horizontalPlaneHeightsM.values()))
-      const sector = getObservingSector()
-      for (const point of points) {
-        if (!isInHitRange(point, view.pose.position)) continue
-        const voxelKey = scan.voxelFilter.addPoint(point)
-        if (voxelKey !== null && sector && !isSectorCovered(sector)) sector.voxelKeys.add(voxelKey)
+    addHitTestResults(results) {
+      if (!view || tracking !== 'normal') return
+      const origin = view.pose.position
+      const sector = getCurrentSector()
+      addPoints(results.flatMap((hits) => selectBestHit(hits, origin) ?? []))
+      for (const ray of results.flatMap((hits) => createDepthRay(hits, origin) ?? [])) {
+        sector?.depthRays.addRay(ray)
       }
     },
+
+    addPoints,
 
     getPendingKeyframeSector() {
       const sector = getObservingSector()

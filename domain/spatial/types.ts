@@ -72,6 +72,8 @@ export interface SpatialMapFile {
   planes: SurfacePlane[]
   /** Consecutive x, y, z triples. */
   points: number[]
+  /** Consecutive pairs of triples: a camera position, then the surface point that it measured. */
+  depthRays: number[]
   /** Ordered by azimuth around `center`. */
   keyframes: Keyframe[]
 }

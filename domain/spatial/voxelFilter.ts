@@ -7,6 +7,9 @@ const MAX_SCAN_RADIUS_M = 12
 const DETAIL_VOXEL_SIZE_M = 0.025
 const BACKGROUND_VOXEL_SIZE_M = 0.1
 const FLOOR_TOLERANCE_M = 0.03
+/** Clears the depth noise of distant floor points, which would otherwise attract hit tests. */
+const TARGET_FLOOR_CLEARANCE_M = 0.1
+const TARGET_CELL_SIZE_VOXELS = 4
 const BLOCK_SIZE_VOXELS = 8
 /** Cells per axis. It spans twice `MAX_SCAN_RADIUS_M` and keeps each key a small integer. */
 const GRID_SIZE = 1024
@@ -19,9 +22,12 @@ const MAX_AVERAGED_OBSERVATIONS = 16
 const NOISE_OBSERVATION_RATIO = 2
 
 const AXIS_STEPS = [-1, 0, 1]
-const NEIGHBOR_KEY_OFFSETS = AXIS_STEPS.flatMap((x) =>
-  AXIS_STEPS.flatMap((y) => AXIS_STEPS.map((z) => (x * GRID_SIZE + y) * GRID_SIZE + z))
+
+/** The offsets from a grid cell to itself and its 26 neighbours. */
+export const CELL_OFFSETS: readonly Point3[] = AXIS_STEPS.flatMap((x) =>
+  AXIS_STEPS.flatMap((y) => AXIS_STEPS.map((z) => ({ x, y, z })))
 )
+const NEIGHBOR_KEY_OFFSETS = CELL_OFFSETS.map(({ x, y, z }) => (x * GRID_SIZE + y) * GRID_SIZE + z)
 
 export interface VoxelFilterOptions {
   center: Point3
@@ -35,7 +41,7 @@ export interface VoxelFilter {
   addPoint(point: Point3): number | null
   /** Voxels on the floor are also coarser, because a plane describes it. Infinity is no floor. */
   setFloorHeight(heightM: number): void
-  /** Returns a point of a random fine block, so sparse and dense regions are equally likely. */
+  /** Returns a random fine voxel off the floor. Sparse and dense regions are equally likely. */
   sampleDetailPoint(random: RandomSource): Point3 | null
   getPointCount(): number
   /** Returns the mean position of each voxel, without the scatter around well-observed points. */
@@ -63,7 +69,8 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
   const { center, detailRadiusM, maxVoxelCount } = options
   const voxels = new Map<number, Voxel>()
   const blocks = new Map<number, Voxel[]>()
-  const detailBlocks: Voxel[][] = []
+  const targetCellKeys = new Set<number>()
+  const targets: Point3[] = []
   const blocksBySize: Set<Voxel[]>[] = []
   let maxBlockSize = 0
   let floorHeightM = Infinity
@@ -96,6 +103,14 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     reindexBlock(block, block.length + 1)
   }
 
+  function addTarget(point: Point3): void {
+    if (Math.abs(point.y - floorHeightM) < TARGET_FLOOR_CLEARANCE_M) return
+    const cellKey = getCellKey(point, true, TARGET_CELL_SIZE_VOXELS)
+    if (targetCellKeys.has(cellKey)) return
+    targetCellKeys.add(cellKey)
+    targets.push(point)
+  }
+
   function insertVoxel(point: Point3, key: number, isDetail: boolean): void {
     const blockKey = getCellKey(point, isDetail, BLOCK_SIZE_VOXELS)
     const block = blocks.get(blockKey) ?? []
@@ -106,7 +121,7 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     const voxel = { x: point.x, y: point.y, z: point.z, key, observationCount: 1 }
     voxels.set(key, voxel)
     blocks.set(blockKey, block)
-    if (isDetail && block.length === 0) detailBlocks.push(block)
+    if (isDetail) addTarget(voxel)
     block.push(voxel)
     reindexBlock(block, block.length - 1)
   }
@@ -133,10 +148,7 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     setFloorHeight(heightM) {
       floorHeightM = heightM
     },
-    sampleDetailPoint(random) {
-      const block = detailBlocks[Math.floor(random() * detailBlocks.length)]
-      return block?.[Math.floor(random() * block.length)] ?? null
-    },
+    sampleDetailPoint: (random) => targets[Math.floor(random() * targets.length)] ?? null,
     getPointCount: () => voxels.size,
     getPoints: () => [...voxels.values()].filter((voxel) => !isNoise(voxel)).map(toPoint3)
   }

@@ -27,7 +27,7 @@ describe('resolveAnchor', () => {
     point: VIEW_CENTER,
     view: createView(createPoint(0, 1, 1)),
     originPose: createPose(createPoint(1, 0, 0)),
-    map: { points: [], planes: [createFloorPlane(3)] }
+    map: { points: [], depthRays: [], planes: [createFloorPlane(3)] }
   }
 
   it('prefers a live hit to the saved map', () => {

@@ -1,5 +1,6 @@
 import {
   getCoverKeyframe,
+  MAX_MAP_DEPTH_RAYS,
   MAX_MAP_FILE_LENGTH,
   MAX_MAP_POINTS,
   parseMapFile,
@@ -33,6 +34,19 @@ it('opens a file at the point limit', () => {
   expect(parseMapFile(createMapText({ points })).points).toHaveLength(points.length)
 })
 
+it('opens a file at the limits of both points and depth rays', () => {
+  const points = Array(3 * MAX_MAP_POINTS).fill(-11.11111)
+  const depthRays = Array(6 * MAX_MAP_DEPTH_RAYS).fill(-11.11111)
+
+  const text = serializeMapFile(createMapFixture({ points, depthRays }))
+
+  expect(parseMapFile(text).depthRays).toHaveLength(depthRays.length)
+})
+
+it('opens a file without depth rays', () => {
+  expect(parseMapFile(createMapText({ depthRays: undefined })).depthRays).toEqual([])
+})
+
 it('reports a newer format whatever its content', () => {
   expect(() => parseMapFile('{"formatVersion":2,"mesh":[]}')).toThrow(
     expect.objectContaining({ code: 'spatial.unsupported_map_version' })
@@ -48,6 +62,8 @@ it.each([
   ['an incomplete point', createMapText({ points: [1, 2] })],
   ['a null coordinate', createMapText({ points: [1, 2, null] })],
   ['too many points', createMapText({ points: Array(3 * MAX_MAP_POINTS + 3).fill(0) })],
+  ['an incomplete depth ray', createMapText({ depthRays: [1, 2, 3] })],
+  ['too many depth rays', createMapText({ depthRays: Array(6 * MAX_MAP_DEPTH_RAYS + 6).fill(0) })],
   ['zero gravity', createMapText({ gravity: ORIGIN })],
   ['no keyframes', createMapText({ keyframes: [] })]
 ])('reports %s as corrupt', (_name, text) => {

@@ -13,9 +13,13 @@ function createSurface(heightM, centerX = 0) {
   return offsetsM.flatMap((x) => offsetsM.map((z) => createPoint(centerX + x, heightM, z)))
 }
 
-function castRayDown({ points = [], planes = [], x = 0 }) {
+function createDepthRays(ends, origin = createPoint(0, 2, 0)) {
+  return packPoints(ends.flatMap((end) => [origin, end]))
+}
+
+function castRayDown({ points = [], depthRays = [], planes = [], x = 0 }) {
   const ray = { origin: createPoint(x, 2, 0), direction: createPoint(0, -1, 0) }
-  return castRayAtMap(ray, { points: packPoints(points), planes })
+  return castRayAtMap(ray, { points: packPoints(points), depthRays, planes })
 }
 
 describe('planes', () => {
@@ -70,6 +74,50 @@ describe('points', () => {
 
   it('returns null beside the mapped surface', () => {
     expect(castRayDown({ points: createSurface(0), x: 0.25 })).toBeNull()
+  })
+})
+
+describe('depth rays', () => {
+  const SIDE_CAMERA = createPoint(1.5, 2, 0)
+
+  function expectHeightNear(hit, expectedHeightM) {
+    expect(Math.abs(hit.y - expectedHeightM)).toBeLessThan(0.025)
+  }
+
+  it('hits a surface that was measured from another direction', () => {
+    expectHeightNear(castRayDown({ depthRays: createDepthRays(createSurface(0), SIDE_CAMERA) }), 0)
+  })
+
+  it('hits the end of a depth ray that coincides with the cast ray', () => {
+    expectHeightNear(castRayDown({ depthRays: createDepthRays([ORIGIN]) }), 0)
+  })
+
+  it('hits the nearer of two surfaces', () => {
+    const depthRays = createDepthRays([...createSurface(-1), ...createSurface(0)], SIDE_CAMERA)
+
+    expectHeightNear(castRayDown({ depthRays }), 0)
+  })
+
+  it('passes stray points in space that was measured as empty', () => {
+    const depthRays = createDepthRays(createSurface(0))
+
+    expectHeightNear(castRayDown({ depthRays, points: createSurface(0.5) }), 0)
+  })
+
+  it('hits the points of a nearer part that has no depth measurement', () => {
+    const depthRays = createDepthRays(createSurface(0), SIDE_CAMERA)
+
+    expectHeightNear(castRayDown({ depthRays, points: createSurface(1) }), 1)
+  })
+
+  it('returns null in space that depth rays only pass through', () => {
+    expect(
+      castRayDown({ depthRays: createDepthRays(createSurface(0), SIDE_CAMERA), x: 0.7 })
+    ).toBeNull()
+  })
+
+  it('ignores a depth ray of zero length', () => {
+    expect(castRayDown({ depthRays: createDepthRays([ORIGIN], ORIGIN) })).toBeNull()
   })
 })
 

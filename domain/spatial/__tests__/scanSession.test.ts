@@ -1,4 +1,10 @@
-import { parseMapFile, serializeMapFile } from '@domain/spatial/mapFile'
+import { SECTOR_COUNT } from '@domain/spatial/coverage'
+import {
+  MAX_MAP_DEPTH_RAYS,
+  parseMapFile,
+  serializeMapFile,
+  unpackPoints
+} from '@domain/spatial/mapFile'
 import { WORLD_GRAVITY } from '@domain/spatial/pose'
 import { createScanSession } from '@domain/spatial/scanSession'
 
@@ -120,6 +126,46 @@ describe('createHitTestPoints', () => {
     const session = startPumpScan()
 
     expect(session.createHitTestPoints()).not.toEqual(session.createHitTestPoints())
+  })
+})
+
+describe('addHitTestResults', () => {
+  const DEPTH_HITS = [{ source: 'depth', position: PUMP_CENTER }]
+
+  it('stores a depth hit as a ray from the camera', () => {
+    const session = startPumpScan()
+
+    session.addHitTestResults([DEPTH_HITS])
+
+    expect(unpackPoints(session.buildMapFile().depthRays)).toEqual([
+      createWalkView(0).pose.position,
+      PUMP_CENTER
+    ])
+  })
+
+  it.each(['plane', 'feature_point'])('stores a %s hit only as a point', (source) => {
+    const session = startPumpScan()
+
+    session.addHitTestResults([[{ source, position: PUMP_CENTER }]])
+
+    expect(session.buildMapFile()).toMatchObject({ points: [0, 0.5, 0], depthRays: [] })
+  })
+
+  it('stores no ray while tracking is limited', () => {
+    const session = startPumpScan()
+    session.setTrackingState('excessive_motion')
+
+    session.addHitTestResults([DEPTH_HITS])
+
+    expect(session.buildMapFile().depthRays).toEqual([])
+  })
+
+  it('limits one sector to its share of the depth rays', () => {
+    const session = startPumpScan()
+
+    session.addHitTestResults(Array(2000).fill(DEPTH_HITS))
+
+    expect(session.buildMapFile().depthRays).toHaveLength((6 * MAX_MAP_DEPTH_RAYS) / SECTOR_COUNT)
   })
 })
 

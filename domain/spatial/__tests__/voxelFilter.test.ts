@@ -37,6 +37,15 @@ it('omits scatter beside a well-observed point', () => {
   expect(filterPoints([ORIGIN, ORIGIN, ORIGIN, createPoint(0, 0, 0.03)])).toEqual([ORIGIN])
 })
 
+it('does not sample the depth noise above the floor', () => {
+  const filter = createVoxelFilter({ center: ORIGIN, detailRadiusM: 2, maxVoxelCount: 100 })
+  filter.setFloorHeight(-1)
+
+  filter.addPoint(createPoint(0, -0.94, 0))
+
+  expect(filter.sampleDetailPoint(() => 0)).toBeNull()
+})
+
 it('admits a new surface at the limit', () => {
   const newPoint = createPoint(1, 1, 1)
 

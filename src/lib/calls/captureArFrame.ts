@@ -47,7 +47,9 @@ export async function captureArFrame(
         .map((position) => transformWorldToTag(position, originPose))
         .flatMap(({ x, y, z }) => [x, y, z])
       const points = liveCoordinates.concat(map?.points ?? [])
-      return castRayAtMap(createRay(view, point), { points, planes: map?.planes ?? [] })
+      // The map's depth rays would override the live points, which are more recent.
+      const surfaces = { points, depthRays: [], planes: map?.planes ?? [] }
+      return castRayAtMap(createRay(view, point), surfaces)
     }
   }
 }

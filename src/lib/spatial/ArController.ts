@@ -13,6 +13,7 @@ import { transformViewToTag } from '@domain/spatial/pose'
 import type { MapSurfaces } from '@domain/spatial/rayCast'
 import type {
   CameraView,
+  HitTestResult,
   NormalizedPoint,
   Point3,
   Pose,
@@ -120,6 +121,11 @@ export class ArController {
   getTagView(): CameraView | null {
     const alignment = this.getAlignment()
     return alignment && this.worldView && transformViewToTag(this.worldView, alignment.originPose)
+  }
+
+  /** Returns every live hit at `point`, in world coordinates. */
+  async performHitTest(point: NormalizedPoint): Promise<HitTestResult[]> {
+    return this.camera ? this.camera.performHitTest(point) : []
   }
 
   /** Returns the world position of the best live hit at `point`. */

@@ -42,6 +42,7 @@ export function createMapFixture(overrides: Partial<SpatialMapFile> = {}): Spati
     gravity: WORLD_GRAVITY,
     planes: [createFloorPlane(2, -1)],
     points: [0.1, 0.2, 0.3],
+    depthRays: [],
     keyframes: [{ ...createView(createPoint(0, 0, 2)), mediaKey: 'org/user/keyframe/front.jpg' }],
     ...overrides
   }

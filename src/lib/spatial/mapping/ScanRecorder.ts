@@ -4,7 +4,14 @@ import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import { composePoses, invertPose, transformPoint } from '@domain/spatial/pose'
 import { HIT_TEST_INTERVAL_MS } from '@domain/spatial/scanHitTests'
 import { createScanSession, type ScanOptions, type ScanStatus } from '@domain/spatial/scanSession'
-import type { CameraView, Point3, Pose, SpatialMapFile, SurfacePlane } from '@domain/spatial/types'
+import type {
+  CameraView,
+  HitTestResult,
+  Point3,
+  Pose,
+  SpatialMapFile,
+  SurfacePlane
+} from '@domain/spatial/types'
 
 export const KEYFRAME_RETRY_DELAY_MS = 2000
 
@@ -107,14 +114,25 @@ export class ScanRecorder {
     this.startPendingCapture(pose)
   }
 
+  private addHitTestResults(results: HitTestResult[][]): void {
+    const pose = this.getWorldToScanPose()
+    if (!pose) return
+    const transformHit = ({ source, position }: HitTestResult): HitTestResult => ({
+      source,
+      position: transformPoint(position, pose)
+    })
+    this.scan.addHitTestResults(results.map((hits) => hits.map(transformHit)))
+    this.startPendingCapture(pose)
+  }
+
   private async runHitTests(): Promise<void> {
     if (this.isHitTestRunning || !this.controller.getAlignment()) return
     this.isHitTestRunning = true
-    const hits = await Promise.all(
-      this.scan.createHitTestPoints().map((point) => this.controller.findWorldPoint(point))
+    const results = await Promise.all(
+      this.scan.createHitTestPoints().map((point) => this.controller.performHitTest(point))
     )
     this.isHitTestRunning = false
-    this.addPoints(hits.filter((hit) => hit !== null))
+    this.addHitTestResults(results)
   }
 
   private startPendingCapture(worldToScanPose: Pose): void {
