@@ -1,6 +1,16 @@
-import type { CollectionReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore'
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Firestore,
+  Transaction
+} from 'firebase-admin/firestore'
 
 import { DomainError } from '@domain/common/errors'
+
+export interface TransactionScope {
+  firestore: Firestore
+  transaction: Transaction
+}
 
 /** Stored documents are validated when they are written, so their type is trusted here. */
 export function getCollection<Data>(firestore: Firestore, path: string): CollectionReference<Data> {

@@ -1,4 +1,4 @@
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore'
+import { FieldValue } from 'firebase-admin/firestore'
 
 import type { HelpCall } from '@domain/calls/types'
 import type { JobChange } from '@domain/jobs/jobChange'
@@ -17,18 +17,13 @@ import {
   listDailyIncrements,
   listStepIncrements
 } from '@domain/metrics/increments'
+import type { TransactionScope } from '@functions/common/documents'
 
 import {
   getDailyMetricsCollection,
   getSiteMetricsCollection,
   getStepMetricsCollection
 } from './references'
-
-/** The transaction that writes the counted record. Aggregates are never read in it. */
-interface TransactionScope {
-  firestore: Firestore
-  transaction: Transaction
-}
 
 function toIncrementFields(increments: object): Record<string, FieldValue> {
   return Object.fromEntries(

@@ -1,8 +1,6 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore'
-
 import type { Equipment, Site } from '@domain/equipment/types'
 import type { Procedure, ProcedureVersion } from '@domain/procedures/types'
-import { requireDocument } from '@functions/common/documents'
+import { requireDocument, type TransactionScope } from '@functions/common/documents'
 import { getEquipmentCollection, getSitesCollection } from '@functions/equipment/references'
 
 import { getProcedureVersionReference } from './references'
@@ -15,7 +13,7 @@ export interface PublishedSources {
 
 /** Reads the latest published version of `procedure`, with its equipment and site. */
 export async function readPublishedSources(
-  { firestore, transaction }: { firestore: Firestore; transaction: Transaction },
+  { firestore, transaction }: TransactionScope,
   { id, orgId, version, equipmentId }: Procedure
 ): Promise<PublishedSources> {
   const [versionSnapshot, equipmentSnapshot] = await Promise.all([

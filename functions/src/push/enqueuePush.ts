@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants'
-import { type Firestore, Timestamp, type Transaction } from 'firebase-admin/firestore'
+import { Timestamp } from 'firebase-admin/firestore'
 
 import type { PushNotification } from '@domain/push/types'
+import type { TransactionScope } from '@functions/common/documents'
 
 import { getPushRequestsCollection } from './references'
 
@@ -10,7 +11,7 @@ import { getPushRequestsCollection } from './references'
  * action therefore never waits for the gateway, and a retry that commits nothing sends nothing.
  */
 export function enqueuePush(
-  { firestore, transaction }: { firestore: Firestore; transaction: Transaction },
+  { firestore, transaction }: TransactionScope,
   orgId: string,
   notification: PushNotification
 ): void {

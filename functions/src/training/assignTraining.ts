@@ -8,13 +8,13 @@ import { updatePassStatus } from '@domain/training/assignment'
 import type { AssignTrainingRequest } from '@domain/training/callables'
 import type { TrainingAssignment } from '@domain/training/types'
 import type { MemberContext } from '@functions/common/createCallable'
-import { requireDocument } from '@functions/common/documents'
+import { requireDocument, type TransactionScope } from '@functions/common/documents'
 import { readPublishedSources } from '@functions/procedures/readPublishedSources'
 import { getProcedureReference } from '@functions/procedures/references'
 import { getUsersCollection } from '@functions/team/references'
 
 import { queryLatestAssignment } from './references'
-import { createAssignment, type TransactionScope, updateAssignment } from './writeAssignment'
+import { createAssignment, updateAssignment } from './writeAssignment'
 
 type AssignmentSubject = Pick<
   TrainingAssignment,

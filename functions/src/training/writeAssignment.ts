@@ -1,15 +1,9 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore'
-
 import type { AssignmentFacts } from '@domain/metrics/contributions'
 import type { TrainingAssignment } from '@domain/training/types'
+import type { TransactionScope } from '@functions/common/documents'
 import { writeTrainingMetrics } from '@functions/metrics/writeMetrics'
 
 import { getAssignmentsCollection } from './references'
-
-export interface TransactionScope {
-  firestore: Firestore
-  transaction: Transaction
-}
 
 function getFacts(assignment: TrainingAssignment): AssignmentFacts {
   return { ...assignment, isPassed: assignment.status === 'passed' }

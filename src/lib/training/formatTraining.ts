@@ -1,4 +1,3 @@
-import { secondsInMinute } from 'date-fns/constants'
 import { isSameYear } from 'date-fns/isSameYear'
 import { parseISO } from 'date-fns/parseISO'
 
@@ -7,12 +6,6 @@ import { getSiteDate } from '@/lib/jobs/siteDate'
 import { formatTimestamp } from '@/lib/time/formatTime'
 import { getAssignmentState } from '@domain/training/assignment'
 import type { TrainingAssignment } from '@domain/training/types'
-
-/** For example "02:36". Minutes are not carried into hours. */
-export function formatTimer(durationSec: number): string {
-  const parts = [Math.floor(durationSec / secondsInMinute), durationSec % secondsInMinute]
-  return parts.map((part) => String(part).padStart(2, '0')).join(':')
-}
 
 /** The day on which `assignment` was passed, or else is due, at its site. */
 export function formatAssignmentDate(assignment: TrainingAssignment, nowMs: number): string {

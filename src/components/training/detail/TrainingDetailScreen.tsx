@@ -24,6 +24,9 @@ import { getCoverKeyframe } from '@domain/spatial/mapFile'
 
 import { ScoringRules } from './ScoringRules'
 
+/** Above the centre, because the floor fills the bottom of a photo taken standing. */
+const COVER_FOCUS = { x: 0.5, y: 0.42 }
+
 function BestScoreFigure({ procedureId }: { procedureId: string }): ReactNode {
   const { t } = useTranslation('training')
   const bestScore = useBestScore(procedureId)
@@ -79,7 +82,8 @@ export function TrainingDetailScreen({ procedureId }: { procedureId: string }): 
       )}
       <KeyframePhoto
         keyframe={getCoverKeyframe(map)}
-        className={isTablet ? 'h-64 rounded-card' : 'h-48 rounded-card'}
+        focus={COVER_FOCUS}
+        className={isTablet ? 'h-72 rounded-card' : 'h-48 rounded-card'}
       />
       {assignment ? (
         <AssignmentSummary assignment={assignment}>{stepCountFigure}</AssignmentSummary>

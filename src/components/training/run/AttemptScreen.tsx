@@ -9,8 +9,8 @@ import { ConfirmSheet } from '@/components/core/ConfirmSheet'
 import { Screen } from '@/components/core/Screen'
 import { TapGuard } from '@/components/jobs/run/TapGuard'
 import { ViewerLayout } from '@/components/training/ViewerLayout'
+import { formatTimer } from '@/lib/time/formatTime'
 import { useNowMs } from '@/lib/time/useNowMs'
-import { formatTimer } from '@/lib/training/formatTraining'
 import type { AttemptSession } from '@/lib/training/useAttempt'
 import type { MappedTrainingContent } from '@/lib/training/useTrainingContent'
 import { type Attempt, calculateDurationSec, findHintedLocation } from '@domain/training/attempt'
@@ -62,7 +62,7 @@ export function AttemptScreen({ session, content }: AttemptScreenProps): ReactNo
   const isBelowPassScore = run.score < (content.assignment?.passScore ?? 0)
 
   const badges = (
-    <View className="flex-row gap-1.5 pr-2">
+    <View className="max-w-44 flex-row flex-wrap justify-end gap-1.5 pr-2">
       <TimerBadge attempt={attempt} />
       <Badge
         tone={isBelowPassScore ? 'caution' : 'info'}

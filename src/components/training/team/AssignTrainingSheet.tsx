@@ -57,7 +57,7 @@ export function AssignTrainingSheet({ defaults, onClose }: AssignTrainingSheetPr
           label={t('jobBoard:form.procedure')}
           value={subject ? `${subject.procedureTitle} · ${subject.tagCode}` : null}
           placeholder={t('jobBoard:form.chooseProcedure')}
-          error={errors.procedureId && t('jobBoard:form.procedureRequired')}
+          error={errors.procedureId && t('assign.procedureRequired')}
           onPress={() => setPickerName('procedure')}
         />
         <PickerField

@@ -21,7 +21,7 @@ import { MatrixHeader } from './MatrixHeader'
 import { MatrixRow } from './MatrixRow'
 import { type MatrixPosition, MemberTrainingSheet } from './MemberTrainingSheet'
 
-function getColumnCount({ isTablet, isWide }: Layout): number {
+function getMaxColumnCount({ isTablet, isWide }: Layout): number {
   if (isWide) return 6
   return isTablet ? 4 : 3
 }
@@ -37,9 +37,10 @@ export function TeamTrainingScreen(): ReactNode {
   const memberSearchText = useDebouncedValue(memberText)
   const procedureSearchText = useDebouncedValue(procedureText)
 
-  const columnCount = getColumnCount(layout)
-  const columns = useProcedureColumns(procedureSearchText, columnCount)
+  const pageSize = getMaxColumnCount(layout)
+  const columns = useProcedureColumns(procedureSearchText, pageSize)
   const entries = columns.data?.entries ?? []
+  const columnCount = layout.isTablet ? pageSize : entries.length
   const members = usePagedQuery<User>(
     { collectionPath: 'users', filters: [['active', '==', true]], order: [['sortName', 'asc']] },
     { searchText: memberSearchText }
