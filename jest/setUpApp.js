@@ -11,7 +11,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 )
 jest.mock('expo-audio', () => ({
-  createAudioPlayer: () => ({ play: jest.fn(), release: jest.fn() }),
+  createAudioPlayer: () => ({ play: jest.fn(), addListener: jest.fn() }),
   preload: jest.fn()
 }))
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
