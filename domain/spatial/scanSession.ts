@@ -19,7 +19,6 @@ import { createSectors, isSectorCovered, type Sector } from './scanSectors'
 import type {
   CameraView,
   HitTestResult,
-  Keyframe,
   NormalizedPoint,
   Point3,
   ScanMode,
