@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
+    { name: 'relay', testDir: 'e2e/relay' },
     { name: 'screenshots-phone', testDir: 'e2e/screenshots', use: { defaultDevice: 'phone' } },
     { name: 'screenshots-tablet', testDir: 'e2e/screenshots', use: { defaultDevice: 'tablet' } }
   ]

@@ -22,7 +22,8 @@ function configureEmulatorEnvironment(): void {
 
 /** Without these variables, calls connect directly on the local network. */
 function readIceEnvironment(): IceConfig {
-  const { TURN_URLS: urlList, TURN_SECRET: secret } = process.env
+  const urlList = process.env.TURN_URLS
+  const secret = process.env.TURN_SECRET
   return { stunUrls: [], turn: urlList && secret ? { urls: urlList.split(','), secret } : null }
 }
 

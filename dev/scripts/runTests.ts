@@ -20,6 +20,7 @@ const BACKEND_SUITES: Record<string, () => Promise<void>> = {
   emulator: () => runJest('emulator'),
   storage: () => runJest('storage'),
   e2e: () => runPlaywright('e2e'),
+  relay: () => runPlaywright('relay'),
   screenshots: () => runPlaywright('screenshots-*')
 }
 
