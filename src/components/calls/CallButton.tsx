@@ -17,7 +17,7 @@ const VARIANTS = {
 
 const SIZES = {
   compact: { diameter: 48, iconSize: 22 },
-  regular: { diameter: 52, iconSize: 24 },
+  regular: { diameter: 50, iconSize: 24 },
   large: { diameter: 76, iconSize: 32 }
 }
 

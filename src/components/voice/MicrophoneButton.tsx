@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/core/IconButton'
 import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import { useVoice } from '@/lib/voice/voiceContext'
+import { useIsVoiceSuspended } from '@/lib/voice/voiceSuspension'
 
-/** Absent where the system's own engine listens. */
+/** Absent where the system's own engine listens, and in a call, where it would look like Mute. */
 export function MicrophoneButton({ variant }: { variant?: 'overlay' }): ReactNode {
   const { t } = useTranslation('voice')
   const { status, pressCommand } = useVoice()
-  if (useSystemVoice()) return null
+  const isSuspended = useIsVoiceSuspended()
+  if (useSystemVoice() || isSuspended) return null
 
   const isOn = status !== 'off'
   return (

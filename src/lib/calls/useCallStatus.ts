@@ -59,7 +59,7 @@ export function useCallStatus({ store, role }: CallSession): CallStatus {
     color: PEER_STATE_COLORS[peerState],
     connectionText:
       answeredAt === null || peerState === 'connected' ? null : t(`connection.${peerState}`),
-    mutedText: isPeerMuted ? t('peerMuted', { name }) : null,
+    mutedText: isPeerMuted ? t(`muted.${peerRole}`) : null,
     viewersText: viewerNames.length > 0 ? t('listening', { names: viewerNames.join(', ') }) : null
   }
 }

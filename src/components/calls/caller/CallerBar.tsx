@@ -1,5 +1,4 @@
 import HeadphonesIcon from '@hugeicons/core-free-icons/HeadphonesIcon'
-import MicOff01Icon from '@hugeicons/core-free-icons/MicOff01Icon'
 import { router } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
@@ -70,14 +69,13 @@ export function CallerBar({ session }: { session: CallSession }): ReactNode {
                   color={connectionText ? color : 'foreground-muted'}
                   maxFontSizeMultiplier={1.4}
                 >
-                  {connectionText ?? videoText}
+                  {connectionText ?? mutedText ?? videoText}
                 </Text>
               </View>
             </Pressable>
             <AudioButtons session={session} size="compact" />
           </View>
           {viewersText ? <IconText icon={HeadphonesIcon} text={viewersText} /> : null}
-          {mutedText ? <IconText icon={MicOff01Icon} text={mutedText} /> : null}
           {notice && <Notice {...notice} className="-ml-1 mb-0.5" />}
         </View>
       </View>

@@ -17,7 +17,7 @@ export function HudCallStatus({ session }: { session: CallSession }): ReactNode 
   const problemText = useCallNotice(session)?.title ?? connectionText
 
   return (
-    <HudPanel className="shrink">
+    <HudPanel className="max-w-full">
       <View className="flex-row items-center" style={{ gap }}>
         <Icon icon={Call02Icon} size={fontSize + 2} color={color} />
         <HudText text={title} variant="strong" numberOfLines={1} className="shrink" />

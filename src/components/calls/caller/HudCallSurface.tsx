@@ -15,7 +15,7 @@ export function HudCallSurface({
 
   return (
     <View className="absolute inset-0 bg-background" style={overlayStyles.ignoreTouches}>
-      <View className="absolute bottom-[16%] left-[43%] right-0 top-[12%]">
+      <View className="absolute bottom-[16%] left-[44%] right-[2%] top-[12%]">
         <SharedSurface session={session} />
       </View>
     </View>

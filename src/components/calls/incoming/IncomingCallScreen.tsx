@@ -2,7 +2,7 @@ import Call02Icon from '@hugeicons/core-free-icons/Call02Icon'
 import CallEnd01Icon from '@hugeicons/core-free-icons/CallEnd01Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { CallButton } from '@/components/calls/CallButton'
@@ -22,6 +22,9 @@ import { formatTimer } from '@/lib/time/formatTime'
 import type { HelpCall } from '@domain/calls/types'
 
 import { RingingAvatar } from './RingingAvatar'
+
+/** In a lower window, the avatar would push the step out of view. */
+const AVATAR_MIN_WINDOW_HEIGHT = 740
 
 interface IncomingCallScreenProps {
   incomingCall: IncomingCall
@@ -62,7 +65,8 @@ export function IncomingCallScreen({
   const { t } = useTranslation('calls', { keyPrefix: 'incoming' })
   const insets = useSafeAreaInsets()
   const { isTablet, isLandscape } = useLayout()
-  const isShort = isLandscape && !isTablet
+  const hasAvatar = useWindowDimensions().height >= AVATAR_MIN_WINDOW_HEIGHT
+  const hasColumns = isLandscape && !isTablet
   const { call, isAnswering, answerCall, declineCall } = incomingCall
   useRinging(incomingCall)
 
@@ -70,13 +74,16 @@ export function IncomingCallScreen({
     <CallDialog label={t('title')}>
       <View className="absolute items-center justify-center" style={insets}>
         <View
-          className={mergeClasses('max-h-[820px] w-full flex-1', isShort ? 'flex-row' : 'max-w-md')}
+          className={mergeClasses(
+            'max-h-[820px] w-full flex-1',
+            hasColumns ? 'flex-row' : 'max-w-md'
+          )}
         >
           <ScrollView
             className="flex-1"
             contentContainerClassName="grow items-center justify-center gap-3 p-4"
           >
-            {!isShort && <RingingAvatar name={call.callerName} />}
+            {hasAvatar && <RingingAvatar name={call.callerName} />}
             <View role="alert" className="gap-0.5">
               <Text variant="display" numberOfLines={2} className="text-center">
                 {call.callerName}

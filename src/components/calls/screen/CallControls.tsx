@@ -51,7 +51,7 @@ function ExpertControls({ session }: { session: CallSession }): ReactNode {
         value={tool}
         onChange={(value) => session.annotator?.selectTool(value)}
       />
-      <View className="flex-row justify-around">
+      <View className="-mx-3 flex-row justify-evenly">
         <AnnotationButtons session={session} />
         <AudioButtons session={session} />
       </View>
