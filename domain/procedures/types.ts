@@ -73,6 +73,8 @@ export interface Procedure {
   draftRevision: number
   /** The `draftRevision` that `version` was published from. */
   publishedDraftRevision: number | null
+  /** The title and size of `version`. Absent before the first publish, as clients cannot write it. */
+  publishedSummary?: { title: string; stepCount: number }
   /** Identifies the save that wrote `draftRevision`, so that its retry is recognised. */
   saveId: string
   searchPrefixes: string[]

@@ -2,6 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore'
 
 import { DomainError } from '@domain/common/errors'
 import { parseInput } from '@domain/common/schemas'
+import { createSearchPrefixes } from '@domain/common/search'
 import type {
   PublishProcedureRequest,
   PublishProcedureResponse
@@ -97,13 +98,14 @@ export function publishProcedure(
 
     const version = procedure.version + 1
     const publishedAt = getNowMs()
+    const title = parseInput(procedureTitleSchema, draft.title)
     transaction.create(getProcedureVersionReference(firestore, procedureId, version), {
       orgId: caller.orgId,
       procedureId,
       version,
       equipmentId: procedure.equipmentId,
       spatialMapId,
-      title: parseInput(procedureTitleSchema, draft.title),
+      title,
       prerequisites: parseInput(prerequisitesSchema, draft.prerequisites),
       steps: draft.steps.map((step) => parseInput(publishedStepSchema, step)),
       changeNote,
@@ -114,6 +116,8 @@ export function publishProcedure(
       status: 'published',
       version,
       publishedDraftRevision: expectedDraftRevision,
+      publishedSummary: { title, stepCount: draft.steps.length },
+      searchPrefixes: createSearchPrefixes([title]),
       updatedAt: publishedAt
     })
     return { version }

@@ -17,8 +17,11 @@ export function useJobSubject(procedureId: string): Loadable<JobSubject> {
 
   return mapLoadable(
     combineLoadables(procedure, combineLoadables(equipment, site)),
-    ([{ title }, [{ name, tagCode, coverMediaKey }, { name: siteName, timeZone }]]) => ({
-      procedureTitle: title,
+    ([
+      { title, publishedSummary },
+      [{ name, tagCode, coverMediaKey }, { name: siteName, timeZone }]
+    ]) => ({
+      procedureTitle: publishedSummary?.title ?? title,
       equipmentName: name,
       tagCode,
       coverMediaKey,

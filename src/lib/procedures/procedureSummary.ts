@@ -32,6 +32,11 @@ export function summarizeProcedure(
   }
 }
 
+/** Describes the latest published version, whatever the working draft contains. */
+export function summarizePublishedVersion(procedure: Procedure): ProcedureSummary {
+  return { ...summarizeProcedure(procedure), ...procedure.publishedSummary }
+}
+
 /** For a draft that has no server document yet. */
 export function summarizeLocalDraft(localDraft: LocalDraft, authorId: string): ProcedureSummary {
   return {

@@ -7,15 +7,28 @@ import { type Loadable, mapLoadable } from '@/lib/query/loadable'
 import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import type { Procedure } from '@domain/procedures/types'
 
-import { type ProcedureSummary, summarizeLocalDraft, summarizeProcedure } from './procedureSummary'
+import {
+  type ProcedureSummary,
+  summarizeLocalDraft,
+  summarizeProcedure,
+  summarizePublishedVersion
+} from './procedureSummary'
+import { useCanSeeUnpublished } from './useCanSeeUnpublished'
+
+interface SummaryOptions {
+  /** Describes the published version also to users who can see the working draft. */
+  isPublishedOnly?: boolean
+}
 
 /** Pass `listedProcedure` if a list has already read the document; no listener is started then. */
 export function useProcedureSummary(
   procedureId: string,
-  listedProcedure?: Procedure
+  listedProcedure?: Procedure,
+  { isPublishedOnly = false }: SummaryOptions = {}
 ): Loadable<ProcedureSummary> {
   const { t } = useTranslation('procedures')
   const { id: userId } = useCurrentUser()
+  const isDraftShown = useCanSeeUnpublished() && !isPublishedOnly
   const localDraft = useLocalDraft(procedureId)
   const liveProcedure = useLiveDocument<Procedure>(
     'procedures',
@@ -29,6 +42,8 @@ export function useProcedureSummary(
   const summary: Loadable<ProcedureSummary> =
     !procedure.data && localDraft && isLocalOnly(localDraft)
       ? { status: 'ready', data: summarizeLocalDraft(localDraft, userId) }
-      : mapLoadable(procedure, (data) => summarizeProcedure(data, localDraft))
+      : mapLoadable(procedure, (data) =>
+          isDraftShown ? summarizeProcedure(data, localDraft) : summarizePublishedVersion(data)
+        )
   return mapLoadable(summary, (data) => ({ ...data, title: data.title.trim() || t('untitled') }))
 }

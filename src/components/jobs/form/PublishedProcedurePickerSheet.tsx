@@ -21,7 +21,7 @@ interface ProcedureOptionProps {
 }
 
 function ProcedureOption({ entry, ...rowProps }: ProcedureOptionProps): ReactNode {
-  const summary = useProcedureSummary(entry.id, entry.procedure).data
+  const summary = useProcedureSummary(entry.id, entry.procedure, { isPublishedOnly: true }).data
   const equipment = useEquipment(entry.equipmentId).data
   const site = useSite(equipment?.siteId).data
   if (!summary) return null

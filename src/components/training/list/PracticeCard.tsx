@@ -18,7 +18,7 @@ interface PracticeCardProps {
 export function PracticeCard({ entry, ...cardProps }: PracticeCardProps): ReactNode {
   const { t } = useTranslation('jobs')
   const bestScore = useBestScore(entry.id)
-  const summary = useProcedureSummary(entry.id, entry.procedure).data
+  const summary = useProcedureSummary(entry.id, entry.procedure, { isPublishedOnly: true }).data
   const equipment = useEquipment(entry.equipmentId).data
   if (!summary) return null
 

@@ -1,5 +1,5 @@
 import { createLocalDraft } from '@/lib/procedures/drafts/localDraft'
-import { summarizeProcedure } from '@/lib/procedures/procedureSummary'
+import { summarizeProcedure, summarizePublishedVersion } from '@/lib/procedures/procedureSummary'
 import { createEmptyDraft } from '@domain/procedures/draft'
 
 const PUBLISHED_PROCEDURE = {
@@ -42,4 +42,12 @@ it('ignores a synced local copy', () => {
     title: 'Server title',
     isUnsent: false
   })
+})
+
+it('describes the published version of a procedure whose draft has changed', () => {
+  const publishedSummary = { title: 'Published title', stepCount: 9 }
+
+  expect(summarizePublishedVersion({ ...PUBLISHED_PROCEDURE, publishedSummary })).toMatchObject(
+    publishedSummary
+  )
 })

@@ -83,7 +83,7 @@ export function createDraftServer(
       title: draft.title,
       prerequisites: draft.prerequisites,
       stepCount: draft.steps.length,
-      searchPrefixes: createSearchPrefixes([draft.title]),
+      searchPrefixes: createSearchPrefixes([draft.title, procedure?.publishedSummary?.title ?? '']),
       draftRevision,
       saveId,
       updatedAt: Date.now()
