@@ -10,6 +10,7 @@ import { createS3ObjectStore } from './adapters/s3ObjectStore'
 import { createFunctions } from './createFunctions'
 import {
   GLOBAL_OPTIONS,
+  LATENCY_SENSITIVE_OPTIONS,
   readGorushConfig,
   readIceConfig,
   readRegion,
@@ -27,6 +28,7 @@ module.exports = createFunctions({
   objectStore: createS3ObjectStore(readS3Config),
   pushSender: createGorushPushSender(firestore, readGorushConfig),
   taskScheduler: createCloudTaskScheduler(getFunctions(app), readRegion),
+  latencySensitiveOptions: LATENCY_SENSITIVE_OPTIONS,
   getIceConfig: readIceConfig,
   getNowMs: Date.now
 })

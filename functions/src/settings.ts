@@ -1,4 +1,4 @@
-import { defineInt, defineSecret, defineString } from 'firebase-functions/params'
+import { defineInt, defineJsonSecret, defineString } from 'firebase-functions/params'
 import type { GlobalOptions } from 'firebase-functions/v2/options'
 import Joi from 'joi'
 
@@ -9,13 +9,11 @@ import type { IceConfig } from './calls/iceServers'
 const region = defineString('REGION', { default: 'us-central1' })
 const minInstances = defineInt('MIN_INSTANCES', {
   default: 0,
-  description: 'Instances of each function that are kept warm, and billed while idle'
+  description: 'Warm instances of each function that operators wait for; billed while idle'
 })
 
 const bucketUrl = defineString('S3_BUCKET_URL', { description: 'Address of the media bucket' })
 const bucketRegion = defineString('S3_REGION')
-const accessKeyId = defineSecret('S3_ACCESS_KEY_ID')
-const secretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY')
 
 const pushGatewayUrl = defineString('PUSH_GATEWAY_URL', {
   default: '',
@@ -24,9 +22,6 @@ const pushGatewayUrl = defineString('PUSH_GATEWAY_URL', {
 const iosBundleId = defineString('IOS_BUNDLE_ID', {
   default: '',
   description: 'Required if PUSH_GATEWAY_URL is set'
-})
-const pushAuthorization = defineSecret('PUSH_GATEWAY_AUTHORIZATION', {
-  description: 'Authorization header for the gateway; any value if PUSH_GATEWAY_URL is empty'
 })
 
 const stunUrls = defineString('STUN_URLS', {
@@ -37,15 +32,18 @@ const turnUrls = defineString('TURN_URLS', {
   default: '',
   description: 'Comma-separated turn: or turns: addresses; empty turns relaying off'
 })
-const turnSecret = defineSecret('TURN_SECRET', {
-  description: "coturn's static-auth-secret; any value if TURN_URLS is empty"
+
+type SecretName =
+  'S3_ACCESS_KEY_ID' | 'S3_SECRET_ACCESS_KEY' | 'PUSH_GATEWAY_AUTHORIZATION' | 'TURN_SECRET'
+
+/** One JSON secret, because a deployment requires a value for every secret that is declared. */
+const secrets = defineJsonSecret<Partial<Record<SecretName, string>>>('SERVER_SECRETS', {
+  description:
+    'JSON with S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY and, if used, PUSH_GATEWAY_AUTHORIZATION and TURN_SECRET'
 })
 
-export const GLOBAL_OPTIONS: GlobalOptions = {
-  region,
-  minInstances,
-  secrets: [accessKeyId, secretAccessKey, pushAuthorization, turnSecret]
-}
+export const GLOBAL_OPTIONS: GlobalOptions = { region, secrets: [secrets] }
+export const LATENCY_SENSITIVE_OPTIONS: Pick<GlobalOptions, 'minInstances'> = { minInstances }
 
 const textSchema = Joi.string().trim()
 const urlSchema = textSchema.replace(/\/+$/, '').uri({ scheme: ['http', 'https'] })
@@ -58,6 +56,10 @@ interface Setting {
 /** Throws an error that names `setting` if its value is missing or invalid. */
 function readSetting(setting: Setting, schema = textSchema): string {
   return Joi.attempt(setting.value(), schema.label(setting.name))
+}
+
+function readSecret(name: SecretName): string {
+  return readSetting({ name, value: () => secrets.value()[name] ?? '' })
 }
 
 function readUrlList(setting: Setting, scheme: string[]): string[] {
@@ -76,8 +78,8 @@ export function readS3Config(): S3Config {
   return {
     bucketUrl: readSetting(bucketUrl, urlSchema),
     region: readSetting(bucketRegion),
-    accessKeyId: readSetting(accessKeyId),
-    secretAccessKey: readSetting(secretAccessKey)
+    accessKeyId: readSecret('S3_ACCESS_KEY_ID'),
+    secretAccessKey: readSecret('S3_SECRET_ACCESS_KEY')
   }
 }
 
@@ -85,7 +87,7 @@ export function readGorushConfig(): GorushConfig | null {
   if (pushGatewayUrl.value().trim() === '') return null
   return {
     gatewayUrl: readSetting(pushGatewayUrl, urlSchema),
-    authorization: readSetting(pushAuthorization),
+    authorization: readSecret('PUSH_GATEWAY_AUTHORIZATION'),
     iosBundleId: readSetting(iosBundleId)
   }
 }
@@ -94,6 +96,6 @@ export function readIceConfig(): IceConfig {
   const urls = readUrlList(turnUrls, ['turn', 'turns'])
   return {
     stunUrls: readUrlList(stunUrls, ['stun']),
-    turn: urls.length > 0 ? { urls, secret: readSetting(turnSecret) } : null
+    turn: urls.length > 0 ? { urls, secret: readSecret('TURN_SECRET') } : null
   }
 }

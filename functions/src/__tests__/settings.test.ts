@@ -7,13 +7,19 @@ const S3_SETTINGS = {
   S3_SECRET_ACCESS_KEY: 'key\n'
 }
 
+function applySettings(settings) {
+  const { S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, TURN_SECRET, ...parameters } = settings
+  const secrets = JSON.stringify({ S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, TURN_SECRET })
+  jest.replaceProperty(process, 'env', { ...parameters, SERVER_SECRETS: secrets })
+}
+
 afterEach(() => {
   jest.restoreAllMocks()
 })
 
 describe('readS3Config', () => {
   it('removes surrounding whitespace and a trailing slash', () => {
-    jest.replaceProperty(process, 'env', S3_SETTINGS)
+    applySettings(S3_SETTINGS)
 
     expect(readS3Config()).toMatchObject({
       bucketUrl: 'https://media.example.com/stepmark',
@@ -22,7 +28,7 @@ describe('readS3Config', () => {
   })
 
   it.each(Object.keys(S3_SETTINGS))('names a missing %s', (name) => {
-    jest.replaceProperty(process, 'env', { ...S3_SETTINGS, [name]: '' })
+    applySettings({ ...S3_SETTINGS, [name]: '' })
 
     expect(readS3Config).toThrow(name)
   })
@@ -30,13 +36,19 @@ describe('readS3Config', () => {
 
 describe('readGorushConfig', () => {
   it('returns null without a gateway address', () => {
-    jest.replaceProperty(process, 'env', {})
+    applySettings({})
 
     expect(readGorushConfig()).toBeNull()
   })
 
+  it('requires the authorization once a gateway address is set', () => {
+    applySettings({ PUSH_GATEWAY_URL: 'https://push.example.com' })
+
+    expect(readGorushConfig).toThrow('PUSH_GATEWAY_AUTHORIZATION')
+  })
+
   it('names an invalid gateway address', () => {
-    jest.replaceProperty(process, 'env', { PUSH_GATEWAY_URL: 'push.example.com' })
+    applySettings({ PUSH_GATEWAY_URL: 'push.example.com' })
 
     expect(readGorushConfig).toThrow('PUSH_GATEWAY_URL')
   })
@@ -44,14 +56,14 @@ describe('readGorushConfig', () => {
 
 describe('readIceConfig', () => {
   it('has no servers by default', () => {
-    jest.replaceProperty(process, 'env', {})
+    applySettings({})
 
     expect(readIceConfig()).toEqual({ stunUrls: [], turn: null })
   })
 
   it('splits a list of addresses', () => {
     const urls = ['turn:relay.example.com:3478', 'turns:relay.example.com:443?transport=tcp']
-    jest.replaceProperty(process, 'env', { TURN_URLS: urls.join(', '), TURN_SECRET: 'secret' })
+    applySettings({ TURN_URLS: urls.join(', '), TURN_SECRET: 'secret' })
 
     expect(readIceConfig().turn).toEqual({ urls, secret: 'secret' })
   })
@@ -60,7 +72,7 @@ describe('readIceConfig', () => {
     ['TURN_URLS', { TURN_URLS: 'relay.example.com' }],
     ['TURN_SECRET', { TURN_URLS: 'turn:relay.example.com', TURN_SECRET: '' }]
   ])('names an invalid %s', (name, settings) => {
-    jest.replaceProperty(process, 'env', settings)
+    applySettings(settings)
 
     expect(readIceConfig).toThrow(name)
   })

@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth'
 import type { Firestore } from 'firebase-admin/firestore'
+import type { GlobalOptions } from 'firebase-functions/v2/options'
 
 import type { IceConfig } from '@functions/calls/iceServers'
 import type { ObjectStore } from '@functions/media/objectStore'
@@ -14,6 +15,8 @@ export interface ServerDependencies {
   objectStore: ObjectStore
   pushSender: PushSender
   taskScheduler: TaskScheduler
+  /** Deployment options of the callables that set `isLatencySensitive`. */
+  latencySensitiveOptions?: Pick<GlobalOptions, 'minInstances'>
   getIceConfig(): IceConfig
   getNowMs(): number
 }

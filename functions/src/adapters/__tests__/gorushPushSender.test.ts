@@ -13,11 +13,11 @@ const MESSAGE = {
   data: { screen: 'job', jobId: 'job-1', recipientId: 'ana' }
 }
 
-let requests, responseStatus
+let requests, responseStatus, responseLogs
 const gateway = createServer(async (request, response) => {
   const { url, headers } = request
   requests.push({ url, authorization: headers.authorization, body: await json(request) })
-  response.writeHead(responseStatus).end()
+  response.writeHead(responseStatus).end(JSON.stringify({ logs: responseLogs }))
 })
 
 beforeAll(() => once(gateway.listen(0, '127.0.0.1'), 'listening'))
@@ -25,6 +25,7 @@ afterAll(() => once(gateway.close(), 'close'))
 beforeEach(() => {
   requests = []
   responseStatus = 200
+  responseLogs = []
 })
 
 function getGatewayConfig() {
@@ -87,6 +88,19 @@ describe('the Gorush push sender', () => {
     await sendToNewDevice('ios', () => null)
 
     expect(requests).toEqual([])
+  })
+
+  it.each([
+    ['Unregistered', 0],
+    ['Requested entity was not found.', 0],
+    ['ServiceUnavailable', 1]
+  ])('after the error %s, keeps %i tokens', async (error, expectedCount) => {
+    responseLogs = [{ type: 'failed-push', token: '****', error }]
+
+    const token = await sendToNewDevice('ios')
+
+    const tokens = await server.firestore.collection('pushTokens').where('token', '==', token).get()
+    expect(tokens.size).toBe(expectedCount)
   })
 
   it('rejects with the status of a failed request', async () => {
