@@ -13,6 +13,10 @@ export type MemberAccess = 'member' | readonly Role[]
 export interface CallableDefinition<Request, Response, Access = MemberAccess> {
   name: string
   access: Access
+  /** Devices queue requests for it, so it also admits users for whom `canSendQueuedWork` is true. */
+  receivesQueuedWork?: boolean
+  /** Operators wait for it, so the `MIN_INSTANCES` setting applies to it. */
+  isLatencySensitive?: boolean
   requestSchema: Joi.ObjectSchema<Request>
   /** Never set; it carries `Response` for type inference. */
   responseType?: Response

@@ -23,6 +23,7 @@ const handoffRequestSchema = Joi.object<HandoffRequest>({ handoffId: idSchema })
 export const offerHandoffCallable: CallableDefinition<OfferHandoffRequest, JobResponse> = {
   name: 'offerHandoff',
   access: STEP_HOLDER_ROLES,
+  isLatencySensitive: true,
   requestSchema: Joi.object({
     handoffId: idSchema,
     jobId: idSchema,
@@ -36,6 +37,7 @@ export const offerHandoffCallable: CallableDefinition<OfferHandoffRequest, JobRe
 export const acceptHandoffCallable: CallableDefinition<HandoffRequest, JobResponse> = {
   name: 'acceptHandoff',
   access: STEP_HOLDER_ROLES,
+  isLatencySensitive: true,
   requestSchema: handoffRequestSchema
 }
 

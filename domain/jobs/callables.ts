@@ -89,6 +89,7 @@ export const updateJobCallable: CallableDefinition<UpdateJobRequest, JobResponse
 export const acceptJobCallable: CallableDefinition<JobRequest, JobResponse> = {
   name: 'acceptJob',
   access: ['operator'],
+  isLatencySensitive: true,
   requestSchema: Joi.object({ jobId: idSchema })
 }
 
@@ -129,6 +130,8 @@ export const submitJobEventsCallable: CallableDefinition<
 > = {
   name: 'submitJobEvents',
   access: JOB_READER_ROLES,
+  receivesQueuedWork: true,
+  isLatencySensitive: true,
   requestSchema: Joi.object({
     jobId: idSchema,
     events: Joi.array().min(1).max(MAX_EVENTS_PER_REQUEST)

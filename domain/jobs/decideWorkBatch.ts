@@ -1,8 +1,15 @@
 import { createSeededRandom } from '@domain/common/random'
+import { hasAnyRole, JOB_READER_ROLES } from '@domain/team/roles'
 
 import type { SubmitJobEventsResponse } from './callables'
 import type { JobLogEntry } from './events'
-import { appendLogEntry, type AppendResult, type JobDecision, logEvent } from './jobLog'
+import {
+  appendLogEntry,
+  type AppendResult,
+  clampOccurredAt,
+  type JobDecision,
+  logEvent
+} from './jobLog'
 import { type EventSubmitter, parseEventId, parseWorkEvent } from './parseWorkEvent'
 import type { JobState } from './types'
 
@@ -34,15 +41,15 @@ export function getLogEntryId(input: unknown): string {
 function logInput(state: JobState, input: unknown, batch: WorkBatch): AppendResult {
   const { caller, receivedAt } = batch
   const event = parseWorkEvent(input, caller)
-  if (event) return logEvent(state, event, receivedAt)
+  if (event && hasAnyRole(caller, JOB_READER_ROLES)) return logEvent(state, event, receivedAt)
   return appendLogEntry(state, {
     id: getLogEntryId(input),
     actorId: caller.id,
     receivedAt,
     status: 'rejected',
-    rejectionReason: 'invalid_event',
-    event: null,
-    malformedJson: serializeInput(input)
+    rejectionReason: event ? 'role_removed' : 'invalid_event',
+    event: event && { ...event, occurredAt: clampOccurredAt(state, event, receivedAt) },
+    malformedJson: event ? null : serializeInput(input)
   })
 }
 

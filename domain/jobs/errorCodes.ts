@@ -8,12 +8,14 @@ export const REJECTION_REASONS = [
   'job_cancelled',
   'not_assignee',
   'not_holder',
+  'role_removed',
   'unknown_step',
   'step_not_pending',
   'danger_step_pending',
   'danger_step_not_skippable',
   'evidence_required',
   'evidence_limit_reached',
+  'video_too_long',
   'reading_required',
   'reading_not_expected',
   'reading_out_of_limits',
@@ -38,6 +40,7 @@ export type JobErrorCode = `jobs.${
   | ReadingError
   | 'procedure_not_published'
   | 'procedure_archived'
+  | 'already_created'
   | 'export_too_large'
   | 'report_too_large'
   | 'holder_not_eligible'}`

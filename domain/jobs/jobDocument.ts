@@ -25,12 +25,26 @@ export interface JobRecord {
 
 type Participant = Pick<User, 'id' | 'displayName'>
 
-export interface NewJob {
+export interface JobLocation {
+  equipment: Equipment
+  site: Site
+}
+
+type LocationFields = Pick<
+  Job,
+  | 'equipmentName'
+  | 'tagCode'
+  | 'coverMediaKey'
+  | 'siteId'
+  | 'siteName'
+  | 'siteTimeZone'
+  | 'searchPrefixes'
+>
+
+export interface NewJob extends JobLocation {
   id: string
   details: JobDetails
   version: ProcedureVersion
-  equipment: Equipment
-  site: Site
   creator: Participant
   createdAt: number
   /** The `workingDurationSec` of the procedure's latest done jobs. */
@@ -44,6 +58,26 @@ function createSchedule(details: JobDetails, siteTimeZone: string): JobSchedule 
     priorityRank: PRIORITY_RANKS[details.priority],
     dueAt,
     dueSortAt: dueAt ?? NO_DUE_DATE_SORT_AT
+  }
+}
+
+function createLocationFields(
+  procedureTitle: string,
+  { equipment, site }: JobLocation
+): LocationFields {
+  return {
+    equipmentName: equipment.name,
+    tagCode: equipment.tagCode,
+    coverMediaKey: equipment.coverMediaKey,
+    siteId: site.id,
+    siteName: site.name,
+    siteTimeZone: site.timeZone,
+    searchPrefixes: createSearchPrefixes([
+      procedureTitle,
+      equipment.name,
+      equipment.tagCode,
+      site.name
+    ])
   }
 }
 
@@ -85,18 +119,7 @@ export function createJobRecord(newJob: NewJob): JobRecord {
     procedureVersion: version.version,
     procedureTitle: version.title,
     equipmentId: equipment.id,
-    equipmentName: equipment.name,
-    tagCode: equipment.tagCode,
-    coverMediaKey: equipment.coverMediaKey,
-    siteId: site.id,
-    siteName: site.name,
-    siteTimeZone: site.timeZone,
-    searchPrefixes: createSearchPrefixes([
-      version.title,
-      equipment.name,
-      equipment.tagCode,
-      site.name
-    ]),
+    ...createLocationFields(version.title, { equipment, site }),
     typicalDurationSec: calculateTypicalDurationSec(newJob.recentDurationsSec),
     participantNames: { [creator.id]: creator.displayName },
     helpCallCount: 0,
@@ -114,6 +137,15 @@ export function hasJobDetails(job: Job, { priority, dueSiteTime, note }: JobDeta
 
 export function setJobDetails(job: Job, details: JobDetails): Job {
   return { ...job, ...details, ...createSchedule(details, job.siteTimeZone) }
+}
+
+/** The due date keeps its wall-clock time if the site's time zone changes. */
+export function setJobLocation(job: Job, location: JobLocation): Job {
+  return {
+    ...job,
+    ...createLocationFields(job.procedureTitle, location),
+    ...createSchedule(job, location.site.timeZone)
+  }
 }
 
 /** Keeps a name that is already recorded, so that a later rename does not alter the record. */

@@ -41,7 +41,7 @@ export function appendLogEntry(state: JobState, content: EntryContent): AppendRe
   }
 }
 
-function clampOccurredAt(state: JobState, event: JobEvent, receivedAt: number): number {
+export function clampOccurredAt(state: JobState, event: JobEvent, receivedAt: number): number {
   const previousOccurredAt = state.log.lastOccurredAt[event.actorId] ?? state.createdAt
   return Math.max(previousOccurredAt, Math.min(event.occurredAt, receivedAt))
 }

@@ -33,12 +33,14 @@ export interface SignDownloadsResponse {
 export const signUploadCallable: CallableDefinition<SignUploadRequest, SignedUpload> = {
   name: 'signUpload',
   access: JOB_READER_ROLES,
+  receivesQueuedWork: true,
   requestSchema: Joi.object({ key: mediaKeySchema, sizeBytes: Joi.number().integer().min(1) })
 }
 
 export const confirmUploadCallable: CallableDefinition<MediaKeyRequest, EmptyObject> = {
   name: 'confirmUpload',
   access: JOB_READER_ROLES,
+  receivesQueuedWork: true,
   requestSchema: Joi.object({ key: mediaKeySchema })
 }
 

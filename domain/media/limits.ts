@@ -21,8 +21,12 @@ export function assertFileSize(contentType: MediaContentType, sizeBytes: number)
 }
 
 /** Counts whole seconds, because a recorder that stops at the limit overshoots by a few frames. */
+export function isVideoTooLong(durationMs: number): boolean {
+  return Math.floor(durationMs / 1000) > VIDEO_MAX_DURATION_SEC
+}
+
 export function assertVideoDuration(durationMs: number): void {
-  if (Math.floor(durationMs / 1000) > VIDEO_MAX_DURATION_SEC) {
+  if (isVideoTooLong(durationMs)) {
     throw new DomainError(
       'media.video_too_long',
       `durationMs (${durationMs}) exceeds ${VIDEO_MAX_DURATION_SEC} s`,

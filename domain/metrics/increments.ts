@@ -50,7 +50,7 @@ export function listStepIncrements(change: ContributionChange): StepIncrement[] 
   )
 }
 
-export function calculateSiteIncrements(jobBefore: Job | null, jobAfter: Job): SiteCounts {
+export function calculateSiteIncrements(jobBefore: Job | null, jobAfter: Job | null): SiteCounts {
   const before = getSiteCounts(jobBefore)
   const after = getSiteCounts(jobAfter)
   return {

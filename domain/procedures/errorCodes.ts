@@ -1,6 +1,7 @@
 export type ProcedureErrorCode =
   | 'procedures.not_published'
   | 'procedures.not_author'
+  | 'procedures.already_duplicated'
   | 'procedures.archived'
   | 'procedures.draft_changed'
   | 'procedures.equipment_not_mapped'

@@ -10,6 +10,11 @@ export function hasAnyRole(user: Pick<User, 'roles'>, roles: readonly Role[]): b
   return roles.some((role) => user.roles.includes(role))
 }
 
+/** A user whose roles were removed may still have events and files queued on their device. */
+export function canSendQueuedWork(user: Pick<User, 'roles' | 'hadJobRole'>): boolean {
+  return user.hadJobRole || hasAnyRole(user, JOB_READER_ROLES)
+}
+
 export function isActiveAdmin(user: Pick<User, 'active' | 'roles'>): boolean {
   return user.active && user.roles.includes('admin')
 }

@@ -23,6 +23,8 @@ export interface User {
   language: Language
   /** True from joining by the organisation's code until an admin sets roles or deactivates. */
   isAwaitingRole: boolean
+  /** The user held one of `JOB_READER_ROLES` before an admin changed their access. */
+  hadJobRole: boolean
   /** `displayName` without case or accents; member lists are ordered by it. */
   sortName: string
   searchPrefixes: string[]

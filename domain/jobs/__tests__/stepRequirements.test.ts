@@ -25,6 +25,17 @@ describe('evidence', () => {
     expect(getRejection(state, createCompletion(1))).toBeNull()
   })
 
+  it.each([
+    [60_400, null],
+    [61_000, 'video_too_long']
+  ])('with a video of %i ms gets the rejection %s', (durationMs, expectedRejection) => {
+    const evidence = { kind: 'video', fileKey: 'video.mp4', durationMs }
+
+    expect(
+      getRejection(createStateFixture(), createStepEvent('evidenceAdded', 1, { evidence }))
+    ).toBe(expectedRejection)
+  })
+
   it('can be added to a finished step', () => {
     const state = createStateFixture({ events: [createCompletion(1), createPhotoEvent()] })
 

@@ -11,6 +11,7 @@ import {
 } from '@domain/jobs/permissions'
 import { findBlockingDangerStep, findStep, isStepPending } from '@domain/jobs/selectors'
 import type { JobState, StepState } from '@domain/jobs/types'
+import { isVideoTooLong } from '@domain/media/limits'
 
 import {
   changeStatus,
@@ -83,6 +84,7 @@ function addEvidence(
     getEvidenceLimitRejection(step, evidence.kind) ??
     (evidence.kind === 'note' ? getNoteRejection(evidence.text) : null)
   if (rejection) return rejection
+  if (evidence.kind === 'video' && isVideoTooLong(evidence.durationMs)) return 'video_too_long'
   const count = step.evidenceCounts[evidence.kind] + 1
   const evidenceCounts = { ...step.evidenceCounts, [evidence.kind]: count }
   return recordWork(state, { ...step, evidenceCounts }, event)

@@ -6,10 +6,10 @@ import {
   onCall
 } from 'firebase-functions/v2/https'
 
-import type { CallableDefinition, MemberAccess } from '@domain/common/callable'
+import type { CallableDefinition } from '@domain/common/callable'
 import { DomainError, type ErrorCode } from '@domain/common/errors'
 import { parseInput } from '@domain/common/schemas'
-import { hasAnyRole } from '@domain/team/roles'
+import { canSendQueuedWork, hasAnyRole } from '@domain/team/roles'
 import type { User } from '@domain/team/types'
 
 import type { ServerDependencies } from './dependencies'
@@ -36,9 +36,11 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 
 function createAuthenticatedCallable<Request, Response>(
   dependencies: ServerDependencies,
+  { isLatencySensitive }: { isLatencySensitive?: boolean },
   handleRequest: (input: unknown, context: SignedInContext) => Promise<Response>
 ): Callable<Request, Response> {
-  return onCall(async ({ auth, data }: CallableRequest<Request>) => {
+  const options = isLatencySensitive ? dependencies.latencySensitiveOptions : undefined
+  return onCall(options ?? {}, async ({ auth, data }: CallableRequest<Request>) => {
     try {
       if (!auth) throw new DomainError('common.unauthenticated', 'The request has no ID token')
       const email = auth.token.email ?? ''
@@ -55,12 +57,16 @@ function createAuthenticatedCallable<Request, Response>(
 }
 
 /** Reads the `users` document and not the token's claims, so that deactivation is immediate. */
-async function authorizeMember(context: SignedInContext, access: MemberAccess): Promise<User> {
+async function authorizeMember<Request, Response>(
+  context: SignedInContext,
+  { access, receivesQueuedWork }: CallableDefinition<Request, Response>
+): Promise<User> {
   const { firestore, userId } = context
   const caller = (await getCollection<User>(firestore, 'users').doc(userId).get()).data()
   if (!caller?.active) {
     throw new DomainError('common.permission_denied', `User ${userId} is not an active member`)
   }
+  if (receivesQueuedWork && canSendQueuedWork(caller)) return caller
   if (access !== 'member' && !hasAnyRole(caller, access)) {
     throw new DomainError(
       'common.permission_denied',
@@ -76,8 +82,8 @@ export function createCallable<Request, Response>(
   definition: CallableDefinition<Request, Response>,
   handleRequest: (request: Request, context: MemberContext) => Promise<NoInfer<Response>>
 ): Callable<Request, Response> {
-  return createAuthenticatedCallable(dependencies, async (input, context) => {
-    const caller = await authorizeMember(context, definition.access)
+  return createAuthenticatedCallable(dependencies, definition, async (input, context) => {
+    const caller = await authorizeMember(context, definition)
     return handleRequest(parseInput(definition.requestSchema, input), { ...dependencies, caller })
   })
 }
@@ -88,7 +94,7 @@ export function createSignedInCallable<Request, Response>(
   definition: CallableDefinition<Request, Response, 'signedIn'>,
   handleRequest: (request: Request, context: SignedInContext) => Promise<NoInfer<Response>>
 ): Callable<Request, Response> {
-  return createAuthenticatedCallable(dependencies, (input, context) =>
+  return createAuthenticatedCallable(dependencies, definition, (input, context) =>
     handleRequest(parseInput(definition.requestSchema, input), context)
   )
 }

@@ -10,7 +10,7 @@ import { applyAction, requireStepHolder } from '@functions/jobs/jobActions'
 import { getHandoffsCollection } from './references'
 
 function isRetry(existing: Handoff, request: OfferHandoffRequest, callerId: string): boolean {
-  const keys = ['jobId', 'toId', 'fromOrder', 'toOrder'] as const
+  const keys = ['jobId', 'toId', 'fromOrder', 'toOrder', 'note'] as const
   return existing.fromId === callerId && keys.every((key) => existing[key] === request[key])
 }
 

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore'
 import { DomainError } from '@domain/common/errors'
 import type { CreateJobRequest, JobResponse } from '@domain/jobs/callables'
 import { createJobRecord } from '@domain/jobs/jobDocument'
+import type { User } from '@domain/team/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { requireDocument } from '@functions/common/documents'
 import {
@@ -11,10 +12,11 @@ import {
 } from '@functions/procedures/readPublishedSources'
 import { getProcedureReference } from '@functions/procedures/references'
 
-import { commitJobChange } from './commitJobChange'
+import { commitJobChange, type JobUpdate } from './commitJobChange'
 import { applyAction, requireStepHolder } from './jobActions'
 import type { JobTransaction } from './jobTransaction'
-import { getJobsCollection } from './references'
+import { getJobLogCollection, getJobsCollection } from './references'
+import { applyJobDetails } from './updateJob'
 
 const DURATION_SAMPLE_SIZE = 9
 
@@ -49,6 +51,49 @@ async function readJobSources(
   return readPublishedSources({ firestore, transaction }, procedure)
 }
 
+async function assignNewJob(
+  update: JobUpdate,
+  { assigneeId, actor }: { assigneeId: string; actor: User },
+  scope: JobTransaction
+): Promise<JobUpdate> {
+  const receiver = await requireStepHolder(scope, actor.orgId, assigneeId)
+  const payload = { type: 'jobAssigned', assigneeId } as const
+  return applyAction(update, { payload, actor, receiver }, scope.nowMs)
+}
+
+/** Null if no manager has assigned the job. */
+async function readAssignedUserId(
+  { firestore, transaction }: JobTransaction,
+  jobId: string
+): Promise<string | null> {
+  const assignments = getJobLogCollection(firestore, jobId).where('event.type', '==', 'jobAssigned')
+  const event = (await transaction.get(assignments.limit(1))).docs[0]?.data().event
+  return event?.type === 'jobAssigned' ? event.assigneeId : null
+}
+
+/** The form stays editable after a lost response, so `request` may differ from the first attempt. */
+async function applyRetry(
+  existing: JobUpdate,
+  { request, actor }: { request: CreateJobRequest; actor: User },
+  scope: JobTransaction
+): Promise<JobUpdate> {
+  const { jobId, procedureId, assigneeId, ...details } = request
+  const { job } = existing
+  if (job.createdBy !== actor.id) {
+    throw new DomainError('common.id_conflict', `jobId (${jobId}) belongs to a different job`)
+  }
+  const canAssign = assigneeId !== null && job.status === 'open'
+  const hasOtherAssignee = !canAssign && assigneeId !== (await readAssignedUserId(scope, jobId))
+  if (job.procedureId !== procedureId || hasOtherAssignee) {
+    throw new DomainError(
+      'jobs.already_created',
+      `Job ${jobId} has another procedureId or assigneeId`
+    )
+  }
+  const edited = applyJobDetails(existing, { details, actor }, scope.nowMs)
+  return canAssign ? assignNewJob(edited, { assigneeId, actor }, scope) : edited
+}
+
 export async function createJob(
   request: CreateJobRequest,
   context: MemberContext
@@ -59,11 +104,7 @@ export async function createJob(
   const recentDurationsSec = await readRecentDurationsSec(firestore, orgId, procedureId)
 
   const { state } = await commitJobChange(context, { orgId, jobId }, async (existing, scope) => {
-    if (existing) {
-      if (existing.job.createdBy === caller.id && existing.job.procedureId === procedureId)
-        return existing
-      throw new DomainError('common.id_conflict', `jobId (${jobId}) belongs to a different job`)
-    }
+    if (existing) return applyRetry(existing, { request, actor: caller }, scope)
     const record = createJobRecord({
       ...(await readJobSources(scope, orgId, procedureId)),
       id: jobId,
@@ -74,9 +115,7 @@ export async function createJob(
     })
     const openJob = { ...record, entries: [] }
     if (assigneeId === null) return openJob
-    const receiver = await requireStepHolder(scope, orgId, assigneeId)
-    const payload = { type: 'jobAssigned', assigneeId } as const
-    return applyAction(openJob, { payload, actor: caller, receiver }, scope.nowMs)
+    return assignNewJob(openJob, { assigneeId, actor: caller }, scope)
   })
   return { revision: state.revision }
 }

@@ -1,3 +1,5 @@
+import { onDocumentUpdated } from 'firebase-functions/v2/firestore'
+
 import {
   acceptJobCallable,
   assignJobCallable,
@@ -16,10 +18,26 @@ import { createJob } from './createJob'
 import { dismissJobAttention } from './dismissJobAttention'
 import { commitAction } from './jobActions'
 import { submitJobEvents } from './submitJobEvents'
+import { syncJobLocations } from './syncJobLocations'
 import { updateJob } from './updateJob'
 
 export function createJobFunctions(dependencies: ServerDependencies): FunctionGroup {
+  function createLocationTrigger(
+    document: string,
+    idField: 'equipmentId' | 'siteId'
+  ): FunctionGroup[string] {
+    return onDocumentUpdated({ document, retry: true, timeoutSeconds: 540 }, async ({ data }) => {
+      if (!data) return
+      await syncJobLocations(dependencies, idField, {
+        id: data.after.id,
+        orgId: data.after.get('orgId')
+      })
+    })
+  }
+
   return {
+    handleEquipmentUpdated: createLocationTrigger('equipment/{equipmentId}', 'equipmentId'),
+    handleSiteUpdated: createLocationTrigger('sites/{siteId}', 'siteId'),
     createJob: createCallable(dependencies, createJobCallable, createJob),
     updateJob: createCallable(dependencies, updateJobCallable, updateJob),
     acceptJob: createCallable(dependencies, acceptJobCallable, ({ jobId }, context) =>

@@ -53,8 +53,8 @@ function releaseJob(current: JobUpdate, userId: string, nowMs: number): JobUpdat
 }
 
 /**
- * Withdraws the open offers from and to a deactivated user, and flags the unfinished jobs in which
- * they hold a step. It is safe to repeat.
+ * Withdraws the open offers from and to a user who can no longer hold steps, and flags the
+ * unfinished jobs in which they hold one. It is safe to repeat.
  */
 export async function releaseUserWork(
   dependencies: ServerDependencies,

@@ -10,3 +10,11 @@ export function getMediaReference(
 ): DocumentReference<MediaDocument> {
   return getCollection<MediaDocument>(firestore, 'media').doc(getMediaDocumentId(key))
 }
+
+/** The tombstone of a deleted upload. A key that has one can never be confirmed. */
+export function getDeletedUploadReference(
+  firestore: Firestore,
+  key: string
+): DocumentReference<{ orgId: string }> {
+  return getCollection<{ orgId: string }>(firestore, 'deletedUploads').doc(getMediaDocumentId(key))
+}

@@ -6,7 +6,7 @@ import { type MediaKeyParts, parseMediaKey } from '@domain/media/mediaKey'
 import type { User } from '@domain/team/types'
 import type { MemberContext } from '@functions/common/createCallable'
 
-import { getMediaReference } from './references'
+import { getDeletedUploadReference, getMediaReference } from './references'
 
 function parseOwnKey(key: string, caller: User): MediaKeyParts {
   const parts = parseMediaKey(key)
@@ -38,25 +38,34 @@ export async function confirmUpload(
     throw new DomainError('media.upload_failed', `key (${key}) has no object of ${contentType}`)
   }
   assertFileSize(contentType, metadata.sizeBytes)
-  await reference.set({
-    orgId: caller.orgId,
-    key,
-    uploadedBy: caller.id,
-    contentType,
-    sizeBytes: metadata.sizeBytes,
-    confirmedAt: getNowMs()
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(getDeletedUploadReference(firestore, key))).exists) {
+      throw new DomainError('media.upload_failed', `key (${key}) is deleted`)
+    }
+    transaction.set(reference, {
+      orgId: caller.orgId,
+      key,
+      uploadedBy: caller.id,
+      contentType,
+      sizeBytes: metadata.sizeBytes,
+      confirmedAt: getNowMs()
+    })
   })
   return {}
 }
 
+/** Commits the tombstone first, so that a concurrent `confirmUpload` cannot also succeed. */
 export async function deleteUpload(
   { key }: MediaKeyRequest,
   { caller, firestore, objectStore }: MemberContext
 ): Promise<EmptyObject> {
   parseOwnKey(key, caller)
-  if ((await getMediaReference(firestore, key).get()).exists) {
-    throw new DomainError('media.already_confirmed', `key (${key}) is confirmed`)
-  }
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(getMediaReference(firestore, key))).exists) {
+      throw new DomainError('media.already_confirmed', `key (${key}) is confirmed`)
+    }
+    transaction.set(getDeletedUploadReference(firestore, key), { orgId: caller.orgId })
+  })
   await objectStore.deleteObject(key)
   return {}
 }

@@ -80,13 +80,14 @@ function getPendingDueAt(job: Job | null): number | null {
   return job === null || isJobClosed(job) ? null : job.dueAt
 }
 
+/** `jobBefore` or `jobAfter` is null if the job does not belong to the site on that side. */
 function writeSiteMetrics(
   { firestore, transaction }: TransactionScope,
-  jobBefore: Job | null,
-  job: Job
+  job: Pick<Job, 'id' | 'orgId' | 'siteId'>,
+  { jobBefore, jobAfter }: Record<'jobBefore' | 'jobAfter', Job | null>
 ): void {
-  const increments = calculateSiteIncrements(jobBefore, job)
-  const dueAt = getPendingDueAt(job)
+  const increments = calculateSiteIncrements(jobBefore, jobAfter)
+  const dueAt = getPendingDueAt(jobAfter)
   const hasCountChanged = Object.values(increments).some((amount) => amount !== 0)
   if (!hasCountChanged && dueAt === getPendingDueAt(jobBefore)) return
 
@@ -109,7 +110,12 @@ export function writeJobMetrics(
   }
   writeDailyMetrics(scope, after.job.orgId, change)
   writeStepMetrics(scope, after.job, change, committedAt)
-  writeSiteMetrics(scope, before?.job ?? null, after.job)
+  if (before && before.job.siteId !== after.job.siteId) {
+    writeSiteMetrics(scope, before.job, { jobBefore: before.job, jobAfter: null })
+    writeSiteMetrics(scope, after.job, { jobBefore: null, jobAfter: after.job })
+  } else {
+    writeSiteMetrics(scope, after.job, { jobBefore: before?.job ?? null, jobAfter: after.job })
+  }
 }
 
 /** Call it only in the transaction that creates `call`. */

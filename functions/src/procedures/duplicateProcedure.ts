@@ -2,7 +2,7 @@ import type { EmptyObject } from '@domain/common/callable'
 import { DomainError } from '@domain/common/errors'
 import { createSearchPrefixes } from '@domain/common/search'
 import type { DuplicateProcedureRequest } from '@domain/procedures/callables'
-import type { Step } from '@domain/procedures/types'
+import type { Procedure, Step } from '@domain/procedures/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { findExistingDocument, requireDocument } from '@functions/common/documents'
 import { getEquipmentCollection } from '@functions/equipment/references'
@@ -13,6 +13,19 @@ import { getProcedureReference, getStepsCollection } from './references'
 /** The other equipment's tag may be mounted elsewhere, and the close-up shows the wrong machine. */
 function convertAnchorToSuggestion(step: Step): Step {
   return { ...step, isAnchorConfirmed: step.anchor === null, keyframe: null }
+}
+
+/** The form stays editable after a lost response. The title of an edited copy is not compared. */
+function assertSameCopy(
+  copy: Procedure,
+  { equipmentId, title }: Pick<Procedure, 'equipmentId' | 'title'>
+): void {
+  if (copy.equipmentId === equipmentId && (copy.title === title || copy.draftRevision > 1)) return
+  throw new DomainError(
+    'procedures.already_duplicated',
+    `Procedure ${copy.id} has another equipmentId or title`,
+    { title: copy.title }
+  )
 }
 
 /** Copies the working draft of the source into a new, unpublished procedure of the caller. */
@@ -27,7 +40,10 @@ export function duplicateProcedure(
 
   return firestore.runTransaction(async (transaction) => {
     const existingCopy = findExistingDocument(await transaction.get(copyReference), orgId)
-    if (existingCopy?.authorId === caller.id) return {}
+    if (existingCopy?.authorId === caller.id) {
+      assertSameCopy(existingCopy, { equipmentId, title })
+      return {}
+    }
     if (existingCopy) {
       throw new DomainError('common.id_conflict', `procedureId (${procedureId}) is in use`)
     }

@@ -18,6 +18,7 @@ export function createUserDocument(
     email,
     language,
     active: true,
+    hadJobRole: false,
     createdAt: context.getNowMs()
   }
 }

@@ -1,4 +1,4 @@
-import { isActiveAdmin } from '@domain/team/roles'
+import { hasAnyRole, isActiveAdmin, JOB_READER_ROLES } from '@domain/team/roles'
 import type { User } from '@domain/team/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { requireDocument } from '@functions/common/documents'
@@ -15,7 +15,8 @@ export function updateMemberAccess(
   const reference = getUsersCollection(firestore).doc(userId)
   return firestore.runTransaction(async (transaction) => {
     const user = requireDocument(await transaction.get(reference), caller.orgId)
-    const updatedUser = { ...user, ...changes, isAwaitingRole: false }
+    const hadJobRole = user.hadJobRole || hasAnyRole(user, JOB_READER_ROLES)
+    const updatedUser = { ...user, ...changes, hadJobRole, isAwaitingRole: false }
     if (isActiveAdmin(user) && !isActiveAdmin(updatedUser)) {
       await assertAnotherAdminExists(transaction, firestore, user)
     }

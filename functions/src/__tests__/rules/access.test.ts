@@ -25,6 +25,7 @@ const COLLECTIONS = [
   { name: 'media', readers: MEMBERS },
   { name: 'pushTokens', readers: [] },
   { name: 'pushRequests', readers: [] },
+  { name: 'deletedUploads', readers: [] },
   { name: 'sites', readers: MEMBERS },
   { name: 'equipment', readers: MEMBERS },
   { name: 'spatialMaps', readers: MEMBERS },

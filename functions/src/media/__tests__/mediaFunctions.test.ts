@@ -8,8 +8,14 @@ import {
 import { BYTES_PER_MB } from '@domain/media/limits'
 import { getMediaDocumentId } from '@domain/media/mediaKey'
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
-import { createMember, readDocument, serverClock } from '@functions/__tests__/support/members'
+import {
+  createMember,
+  readDocument,
+  server,
+  serverClock
+} from '@functions/__tests__/support/members'
 
+import { confirmUpload } from '../uploads'
 import { describeMediaStoreContract } from './describeMediaStoreContract'
 import { createOwnKey, FILE_CONTENT } from './mediaFixtures'
 
@@ -95,6 +101,21 @@ describe('confirmUpload', () => {
       uploadedBy: operator.id,
       sizeBytes: FILE_CONTENT.length
     })
+  })
+
+  it('refuses an object that is deleted after its metadata was read', async () => {
+    const key = createOwnKey(operator)
+    async function getMetadata() {
+      await operator.callFunction(deleteUploadCallable, { key })
+      return { contentType: 'image/jpeg', sizeBytes: 1 }
+    }
+
+    const response = confirmUpload(
+      { key },
+      { ...server, caller: operator, objectStore: { ...server.objectStore, getMetadata } }
+    )
+
+    await expect(response).rejects.toMatchObject({ code: 'media.upload_failed' })
   })
 
   it('leaves the document unchanged on a retry', async () => {

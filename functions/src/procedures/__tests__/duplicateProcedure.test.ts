@@ -76,6 +76,16 @@ describe('duplicateProcedure', () => {
     expect(await readSteps(procedureId)).toHaveLength(200)
   })
 
+  it('refuses a retry with another title', async () => {
+    const { sendRequest } = await createDuplicateCase()
+    await sendRequest()
+
+    await expect(sendRequest({ title: 'Edited' })).rejects.toMatchObject({
+      code: 'procedures.already_duplicated',
+      params: { title: 'Copy' }
+    })
+  })
+
   it("rejects the id of another expert's procedure", async () => {
     const { source, request, sendRequest } = await createDuplicateCase()
     await source.author.callFunction(duplicateProcedureCallable, request)
