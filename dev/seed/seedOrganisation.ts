@@ -4,6 +4,7 @@ import type { SeedOrganisation } from './builders/organisation'
 import { seedCurrentJobs } from './seedCurrentJobs'
 import { HISTORY_DAY_COUNT, seedHistory } from './seedHistory'
 import { seedPlant } from './seedPlant'
+import { seedTeamwork } from './seedTeamwork'
 import { seedTraining } from './seedTraining'
 
 /** Fills an empty organisation with the sample data. */
@@ -13,4 +14,6 @@ export async function seedOrganisation(organisation: SeedOrganisation): Promise<
   await seedHistory(organisation, procedureIds)
   await seedCurrentJobs(organisation, procedureIds)
   await seedTraining(organisation, procedureIds)
+  // Last, because its open offer expires after `HANDOFF_TIMEOUT_MS`.
+  await seedTeamwork(organisation, procedureIds)
 }

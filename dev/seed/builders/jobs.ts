@@ -39,6 +39,8 @@ interface WorkOptions {
   toOrder?: number
   skippedOrder?: number
   isSignedOff?: boolean
+  /** Reported on the step that follows `toOrder`. */
+  problemText?: string
   /** How far each step advances the organisation's clock. */
   getStepDurationMs?(step: PublishedStep): number
 }
@@ -70,7 +72,8 @@ export async function workOnJob(
   organisation: SeedOrganisation,
   options: WorkOptions
 ): Promise<void> {
-  const { jobId, worker, toOrder, skippedOrder, isSignedOff, getStepDurationMs } = options
+  const { jobId, worker, toOrder, skippedOrder, isSignedOff, problemText, getStepDurationMs } =
+    options
   const { firestore, getNowMs } = organisation.server
   const job = requireDocument(await getJobsCollection(firestore).doc(jobId).get(), organisation.id)
   const version = getProcedureVersionReference(firestore, job.procedureId, job.procedureVersion)
@@ -91,6 +94,10 @@ export async function workOnJob(
       const payloads = await listCompletionPayloads(organisation, worker, step)
       payloads.forEach(recordEvent)
     }
+  }
+  if (problemText) {
+    const stepId = steps[toOrder ?? steps.length]?.id ?? null
+    recordEvent({ type: 'problemReported', stepId, text: problemText, photoKey: null })
   }
   if (isSignedOff) recordEvent({ type: 'jobSignedOff' })
 
