@@ -25,6 +25,8 @@ export interface UploadEntry {
   title: string
   /** Attempts that failed while the device was online. */
   failureCount: number
+  /** Set once the local file is found to be gone, which no retry can fix. */
+  isFileMissing?: boolean
   createdAt: number
 }
 

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/core/Notice'
 import { hasUploadFailed } from '@/lib/media/UploadQueue'
-import { useSyncEngine, useSyncState } from '@/lib/sync/useSyncEngine'
+import { useSyncState } from '@/lib/sync/useSyncEngine'
 import { useIsOnline } from '@/state/connectionStore'
+
+import { FailedUploadsNotice } from './FailedUploadsNotice'
 
 interface UploadNoticeProps {
   /** The job, draft or equipment whose files are reported. */
@@ -15,8 +17,7 @@ interface UploadNoticeProps {
 }
 
 export function UploadNotice({ ownerId, isFailureOnly = false }: UploadNoticeProps): ReactNode {
-  const { t } = useTranslation(['media', 'common'])
-  const { uploadQueue } = useSyncEngine()
+  const { t } = useTranslation('media')
   const isOnline = useIsOnline()
   const uploads = useSyncState((state) =>
     state.uploads.filter((entry) => entry.ownerId === ownerId)
@@ -24,18 +25,7 @@ export function UploadNotice({ ownerId, isFailureOnly = false }: UploadNoticePro
   const failedUploads = uploads.filter(hasUploadFailed)
 
   if (failedUploads.length > 0) {
-    return (
-      <Notice
-        tone="caution"
-        icon={CloudUploadIcon}
-        title={t('notUploaded')}
-        message={t('notUploadedMessage', { count: failedUploads.length })}
-        action={{
-          label: t('common:retry'),
-          onPress: () => uploadQueue.retryUploads(failedUploads)
-        }}
-      />
-    )
+    return <FailedUploadsNotice title={t('notUploaded')} uploads={failedUploads} />
   }
   if (isFailureOnly || uploads.length === 0) return null
   const title = t(isOnline ? 'uploading' : 'waiting', { count: uploads.length })

@@ -1,15 +1,13 @@
-import CloudUploadIcon from '@hugeicons/core-free-icons/CloudUploadIcon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/core/Button'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
-import { Notice } from '@/components/core/Notice'
 import { ProgressBar } from '@/components/core/ProgressBar'
+import { FailedUploadsNotice } from '@/components/media/FailedUploadsNotice'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { hasUploadFailed } from '@/lib/media/UploadQueue'
-import { useSyncEngine, useSyncState } from '@/lib/sync/useSyncEngine'
+import { useSyncState } from '@/lib/sync/useSyncEngine'
 import { groupItems } from '@domain/common/groupItems'
 import { isVideoKey, parseMediaKey } from '@domain/media/mediaKey'
 
@@ -26,21 +24,17 @@ function UploadThumbnail({ mediaKey }: { mediaKey: string }): ReactNode {
 }
 
 export function FailedUploadsSection(): ReactNode {
-  const { t } = useTranslation(['media', 'common', 'sync'])
-  const { uploadQueue } = useSyncEngine()
+  const { t } = useTranslation(['media', 'sync'])
   const failedUploads = useSyncState(({ uploads }) => uploads.filter(hasUploadFailed))
   if (failedUploads.length === 0) return null
 
   return (
     <LabeledGroup label={t('notUploaded')}>
       {groupItems(failedUploads, (upload) => upload.ownerId).map((uploads) => (
-        <Notice
+        <FailedUploadsNotice
           key={uploads[0].ownerId}
-          tone="caution"
-          icon={CloudUploadIcon}
           title={uploads[0].title || t('sync:untitled')}
-          message={t('notUploadedMessage', { count: uploads.length })}
-          action={{ label: t('common:retry'), onPress: () => uploadQueue.retryUploads(uploads) }}
+          uploads={uploads}
           className="rounded-card px-4 py-3"
         />
       ))}

@@ -12,11 +12,13 @@ import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
 import { Text } from '@/components/core/Text'
 import { hasUploadFailed } from '@/lib/media/UploadQueue'
+import { isEntryDiscardable } from '@/lib/sync/isEntryDiscardable'
 import { useSyncState } from '@/lib/sync/useSyncEngine'
 import { useIsOnline } from '@/state/connectionStore'
 import type { OutboxEntry, OutboxKind } from '@/state/syncStore'
 import { groupItems, type ItemGroup } from '@domain/common/groupItems'
 
+import { DiscardEntryButton } from './DiscardEntryButton'
 import { SyncRow } from './SyncRow'
 
 const KIND_ICONS: Record<OutboxKind, IconSource> = {
@@ -30,6 +32,7 @@ function OutboxRow({ entries }: { entries: ItemGroup<OutboxEntry> }): ReactNode 
   const { t } = useTranslation(['sync', 'errors'])
   const [{ kind, streamId, title }] = entries
   const errorCode = useSyncState((state) => state.streamErrorCodes[streamId])
+  const isDiscardable = useSyncState((state) => isEntryDiscardable(state, entries[0]))
   const isOnline = useIsOnline()
 
   return (
@@ -43,6 +46,7 @@ function OutboxRow({ entries }: { entries: ItemGroup<OutboxEntry> }): ReactNode 
           {t(`errors:${errorCode}`)}
         </Text>
       )}
+      {isDiscardable && isOnline && <DiscardEntryButton entry={entries[0]} />}
     </SyncRow>
   )
 }

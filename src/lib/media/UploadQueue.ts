@@ -2,6 +2,7 @@ import Joi from 'joi'
 
 import { getRetryDelayMs } from '@/lib/sync/retryDelay'
 import type { RecordFormat, RecordStore } from '@/lib/sync/UserStorage'
+import type { StoredFile } from '@/services/fileStore'
 import type { UploadEntry } from '@/state/syncStore'
 import { listFileKeys, mediaKeySchema, parseMediaKey } from '@domain/media/mediaKey'
 
@@ -19,13 +20,14 @@ const UPLOAD_FORMAT: RecordFormat<UploadEntry> = {
     ownerId: Joi.string(),
     title: Joi.string().allow(''),
     failureCount: Joi.number().integer(),
+    isFileMissing: Joi.boolean().optional(),
     createdAt: Joi.number()
   })
 }
 
-/** "Not uploaded": the entry has used its retries and waits for the user. */
+/** "Not uploaded": the entry has used its retries or has no file, and waits for the user. */
 export function hasUploadFailed(upload: UploadEntry): boolean {
-  return upload.failureCount > MAX_RETRY_COUNT
+  return upload.isFileMissing === true || upload.failureCount > MAX_RETRY_COUNT
 }
 
 /** Uploads stored files independently of the outbox, so that a video never delays a step. */
@@ -69,8 +71,17 @@ export class UploadQueue {
   }
 
   retryUploads(uploads: UploadEntry[]): void {
-    for (const upload of uploads) this.updateEntry({ ...upload, failureCount: 0 })
+    for (const upload of uploads)
+      this.updateEntry({ ...upload, failureCount: 0, isFileMissing: false })
     this.startNextUploads()
+  }
+
+  async removeUploads(removedUploads: UploadEntry[]): Promise<void> {
+    const mediaKeys = removedUploads.map(({ mediaKey }) => mediaKey)
+    await this.records.remove(mediaKeys)
+    this.dependencies.store.setState(({ uploads }) => ({
+      uploads: uploads.filter(({ mediaKey }) => !mediaKeys.includes(mediaKey))
+    }))
   }
 
   private startNextUploads(): void {
@@ -94,11 +105,9 @@ export class UploadQueue {
     this.runningKeys.add(mediaKey)
     this.setProgress(mediaKey, 0)
     try {
-      for (const fileKey of listFileKeys(mediaKey)) await this.putFile(fileKey)
-      await this.records.remove([mediaKey])
-      store.setState(({ uploads }) => ({
-        uploads: uploads.filter((entry) => entry.mediaKey !== mediaKey)
-      }))
+      const uploadedKeys = await this.putExistingFiles(mediaKey)
+      if (uploadedKeys.includes(mediaKey)) await this.removeUploads([upload])
+      else this.updateEntry({ ...upload, isFileMissing: true })
     } catch {
       // An attempt that failed because the connection dropped does not use a retry.
       const failureCount = upload.failureCount + ((await connection.checkConnection()) ? 1 : 0)
@@ -111,10 +120,21 @@ export class UploadQueue {
     this.startNextUploads()
   }
 
-  private async putFile(fileKey: string): Promise<void> {
-    const { fileStore, mediaStore, userId } = this.dependencies
-    const file = await fileStore.getFile(getMediaPath(userId, fileKey))
-    if (!file) throw new Error(`fileKey (${fileKey}) has no local file`)
+  /** Returns the uploaded keys. A missing thumbnail does not prevent the upload of its original. */
+  private async putExistingFiles(mediaKey: string): Promise<string[]> {
+    const { fileStore, userId } = this.dependencies
+    const uploadedKeys: string[] = []
+    for (const fileKey of listFileKeys(mediaKey)) {
+      const file = await fileStore.getFile(getMediaPath(userId, fileKey))
+      if (!file) continue
+      await this.putFile(fileKey, file)
+      uploadedKeys.push(fileKey)
+    }
+    return uploadedKeys
+  }
+
+  private async putFile(fileKey: string, file: StoredFile): Promise<void> {
+    const { mediaStore, userId } = this.dependencies
     if (!this.isRunning) throw new Error(`The upload queue of userId (${userId}) is stopped`)
     const { contentType } = parseMediaKey(fileKey)
     await mediaStore.put(fileKey, { ...file, contentType }, (fraction) => {

@@ -75,7 +75,7 @@ function selectBatch(entries: OutboxEntry[], maxBatchSize: number): OutboxEntry[
   return otherKindIndex === -1 ? candidates : candidates.slice(0, otherKindIndex)
 }
 
-/** A persistent queue that sends each stream in order and never discards an unsent entry. */
+/** A persistent queue that sends each stream in order and discards no entry by itself. */
 export class Outbox {
   private readonly records: RecordStore<OutboxEntry>
   private readonly store: SyncStore
@@ -146,6 +146,13 @@ export class Outbox {
     for (const streamId of streamIds) this.flushInBackground(streamId)
   }
 
+  /** Removes an entry that the server refuses, at the user's request, and sends those after it. */
+  async discardEntry(entry: OutboxEntry): Promise<void> {
+    await this.records.remove([getRecordId(entry)])
+    this.dequeueEntries(entry.streamId, [entry])
+    this.flushInBackground(entry.streamId)
+  }
+
   stop(): void {
     for (const retry of this.retries.values()) retry.cancel()
   }
@@ -187,12 +194,16 @@ export class Outbox {
       throw error
     }
 
+    this.dequeueEntries(streamId, batch)
+  }
+
+  private dequeueEntries(streamId: string, entries: OutboxEntry[]): void {
     this.retries.get(streamId)?.cancel()
     this.retries.delete(streamId)
     this.store.setState(({ outboxEntries, streamErrorCodes }) => {
       const { [streamId]: resolvedErrorCode, ...otherErrorCodes } = streamErrorCodes
       return {
-        outboxEntries: outboxEntries.filter((entry) => !batch.includes(entry)),
+        outboxEntries: outboxEntries.filter((entry) => !entries.includes(entry)),
         streamErrorCodes: otherErrorCodes
       }
     })

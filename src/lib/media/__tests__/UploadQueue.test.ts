@@ -121,3 +121,36 @@ it('sends nothing after stop', async () => {
 
   expect(device.mediaStore.put).not.toHaveBeenCalled()
 })
+
+describe('a missing local file', () => {
+  async function retryAfterDeleting(pathPattern) {
+    await exhaustRetries()
+    const paths = [...device.files.keys()].filter((path) => pathPattern.test(path))
+    for (const path of paths) device.files.delete(path)
+    await restartWithWorkingStore()
+    app.uploadQueue.retryUploads(listUploads())
+    await flushPromises()
+  }
+
+  it('is reported without retries', async () => {
+    await retryAfterDeleting(/\.jpg$/)
+
+    expect(listUploads()).toMatchObject([{ isFileMissing: true, failureCount: 0 }])
+  })
+
+  it('stays removed after a restart', async () => {
+    await retryAfterDeleting(/\.jpg$/)
+
+    await app.uploadQueue.removeUploads(listUploads())
+    await restartWithWorkingStore()
+
+    expect(listUploads()).toEqual([])
+  })
+
+  it('does not block the original if it is only the thumbnail', async () => {
+    await retryAfterDeleting(/-thumbnail\.jpg$/)
+
+    expect(device.mediaStore.put).toHaveBeenCalledTimes(1)
+    expect(listUploads()).toEqual([])
+  })
+})

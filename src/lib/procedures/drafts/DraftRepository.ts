@@ -168,6 +168,13 @@ export class DraftRepository {
     )
   }
 
+  /** Deletes this device's copy with its unsynced changes. */
+  discardDraft(procedureId: string): Promise<void> {
+    this.pendingEdits.delete(procedureId)
+    this.queuedIds.delete(procedureId)
+    return this.removeLocalDraft(procedureId)
+  }
+
   /** The outbox's sender for `DRAFT_SAVE_CHANNEL`. */
   async sendDraft(procedureId: string): Promise<void> {
     this.queuedIds.delete(procedureId)

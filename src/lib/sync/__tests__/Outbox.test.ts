@@ -136,3 +136,15 @@ it('keeps an unsent entry that has the id of a sent one', async () => {
 
   expect(await listStoredNames()).toEqual(['c'])
 })
+
+it('sends the rest of a stream after its refused entry is discarded', async () => {
+  send.mockRejectedValueOnce(new DomainError('common.permission_denied', 'denied'))
+  await Promise.all(['a', 'b'].map((name) => enqueueEntry(name)))
+  await startSending()
+
+  await app.outbox.discardEntry(app.store.getState().outboxEntries[0])
+  await flushPromises()
+
+  expect(listSentBatches().at(-1)).toEqual(['b'])
+  expect(await listStoredNames()).toEqual([])
+})
