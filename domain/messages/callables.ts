@@ -1,6 +1,6 @@
 import Joi from 'joi'
 
-import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
+import type { CallableDefinition } from '@domain/common/callable'
 import { idSchema, noteSchema } from '@domain/common/schemas'
 import { mediaKeySchema } from '@domain/media/mediaKey'
 import { JOB_READER_ROLES } from '@domain/team/roles'
@@ -14,7 +14,7 @@ export interface SendMessageRequest extends Pick<
   messageId: string
 }
 
-export const sendMessageCallable: CallableDefinition<SendMessageRequest, EmptyObject> = {
+export const sendMessageCallable: CallableDefinition<SendMessageRequest, Message> = {
   name: 'sendMessage',
   access: JOB_READER_ROLES,
   requestSchema: Joi.object({

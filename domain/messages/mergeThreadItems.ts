@@ -40,6 +40,10 @@ export interface MergedThread {
   nextSource: ThreadItem['type'] | null
 }
 
+function createMessageItem(message: Message): ThreadItem {
+  return { type: 'message', key: `message/${message.id}`, timeMs: message.createdAt, message }
+}
+
 function getCutoffMs(items: ThreadItem[], hasNextPage: boolean): number {
   return hasNextPage ? (items.at(-1)?.timeMs ?? Infinity) : -Infinity
 }
@@ -47,14 +51,13 @@ function getCutoffMs(items: ThreadItem[], hasNextPage: boolean): number {
 /** Omits items older than either source has loaded, so that a page never lands between shown items. */
 export function mergeThreadItems(
   messages: LoadedItems<Message>,
-  entries: LoadedItems<JobLogEntry>
+  entries: LoadedItems<JobLogEntry>,
+  sentMessages: Message[] = []
 ): MergedThread {
-  const messageItems = messages.items.map((message): ThreadItem => ({
-    type: 'message',
-    key: `message/${message.id}`,
-    timeMs: message.createdAt,
-    message
-  }))
+  const messageItems = messages.items.map(createMessageItem)
+  const sentItems = sentMessages
+    .filter((sentMessage) => messages.items.every(({ id }) => id !== sentMessage.id))
+    .map(createMessageItem)
   const eventItems = entries.items.map((entry): ThreadItem => ({
     type: 'event',
     key: `event/${entry.id}`,
@@ -63,7 +66,7 @@ export function mergeThreadItems(
   }))
   const messageCutoffMs = getCutoffMs(messageItems, messages.hasNextPage)
   const eventCutoffMs = getCutoffMs(eventItems, entries.hasNextPage)
-  const items = [...messageItems, ...eventItems]
+  const items = [...sentItems, ...messageItems, ...eventItems]
     .filter(({ timeMs }) => timeMs >= Math.max(messageCutoffMs, eventCutoffMs))
     .sort((first, second) => second.timeMs - first.timeMs)
 

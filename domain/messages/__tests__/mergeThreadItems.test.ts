@@ -22,3 +22,16 @@ it('omits events older than the loaded messages while more messages exist', () =
 it('pages the events once all messages are loaded', () => {
   expect(mergeTimes({ hasMoreEvents: true }).nextSource).toBe('event')
 })
+
+it('lists each sent message once, whether or not the listener has reported it', () => {
+  const reportedMessage = { id: 'reported', createdAt: 10 }
+  const sentMessages = [reportedMessage, { id: 'unreported', createdAt: 20 }]
+
+  const { items } = mergeThreadItems(
+    { items: [reportedMessage], hasNextPage: false },
+    { items: [], hasNextPage: false },
+    sentMessages
+  )
+
+  expect(items.map(({ key }) => key)).toEqual(['message/unreported', 'message/reported'])
+})

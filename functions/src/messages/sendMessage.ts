@@ -1,6 +1,5 @@
 import { FieldValue, type WithFieldValue } from 'firebase-admin/firestore'
 
-import type { EmptyObject } from '@domain/common/callable'
 import { DomainError } from '@domain/common/errors'
 import type { Job } from '@domain/jobs/types'
 import { parseMediaKey } from '@domain/media/mediaKey'
@@ -64,7 +63,7 @@ function createThreadUpdate(
 export async function sendMessage(
   { messageId, ...content }: SendMessageRequest,
   { caller, firestore, getNowMs }: MemberContext
-): Promise<EmptyObject> {
+): Promise<Message> {
   const { id: authorId, displayName: authorName, orgId } = caller
   if (content.mediaKey !== null) assertOwnPhoto(content.mediaKey, caller)
   // The job is read outside the transaction, so that a message never locks it against step events.
@@ -73,9 +72,12 @@ export async function sendMessage(
   const userIds = await listThreadUserIds(firestore, job, message)
   const reference = getMessagesCollection(firestore).doc(messageId)
 
-  await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const existing = (await transaction.get(reference)).data()
-    if (existing) return assertIsRetry(existing, message)
+    if (existing) {
+      assertIsRetry(existing, message)
+      return existing
+    }
 
     transaction.create(reference, message)
     for (const userId of userIds) {
@@ -83,6 +85,6 @@ export async function sendMessage(
       transaction.set(getThreadsCollection(firestore).doc(update.id), update, { merge: true })
     }
     enqueuePush({ firestore, transaction }, orgId, createMessageNotification(job, message, userIds))
+    return message
   })
-  return {}
 }

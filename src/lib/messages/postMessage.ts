@@ -2,6 +2,7 @@ import type { SyncEngine } from '@/lib/sync/syncEngine'
 import type { Job } from '@domain/jobs/types'
 import type { CapturedMedia } from '@domain/media/types'
 import { sendMessageCallable, type SendMessageRequest } from '@domain/messages/callables'
+import type { Message } from '@domain/messages/types'
 import { formatJobLabel } from '@domain/push/jobNotifications'
 
 type MessageJob = Pick<Job, 'id' | 'procedureTitle' | 'tagCode'>
@@ -18,10 +19,10 @@ export async function postMessage(
   { uploadQueue, callFunction }: SyncEngine,
   job: MessageJob,
   content: Omit<SendMessageRequest, 'jobId'>
-): Promise<void> {
+): Promise<Message> {
   const { mediaKey } = content
   if (mediaKey) await uploadQueue.enqueue({ mediaKey, ownerId: job.id, title: formatJobLabel(job) })
-  await callFunction(sendMessageCallable, { ...content, jobId: job.id })
+  return callFunction(sendMessageCallable, { ...content, jobId: job.id })
 }
 
 /** Posts in the job's thread, and puts that thread in the inbox of every expert. */

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -11,6 +11,7 @@ import type { CapturedMedia } from '@domain/media/types'
 
 import { hasContent, type MessageDraft, MessageDraftStore } from './MessageDraftStore'
 import { postMessage } from './postMessage'
+import { addSentMessage } from './sentMessages'
 
 /** Resolves to null if the user cancels. */
 export type CapturePhoto = () => Promise<CapturedMedia | null>
@@ -32,6 +33,7 @@ interface Composer {
 export function useComposer(job: Job): Composer {
   const { t } = useTranslation('messages')
   const engine = useSyncEngine()
+  const queryClient = useQueryClient()
   const [drafts] = useState(() => new MessageDraftStore(engine.storage, job.id))
   const draft = useStore(drafts.store)
 
@@ -39,10 +41,21 @@ export function useComposer(job: Job): Composer {
     drafts.loadDraft().catch(console.warn)
   }, [drafts])
 
+  // The pin keeps the draft's photo from being evicted with the cache.
+  const pinId = `messageDraft/${job.id}`
+  function unpinUnusedPhoto(): void {
+    if (drafts.store.getState().mediaKey === null)
+      engine.mediaCache.unpinMedia(pinId).catch(console.warn)
+  }
+
   const sending = useMutation({
     mutationFn: (sentDraft: MessageDraft) =>
       postMessage(engine, job, { ...sentDraft, isForExperts: false }),
-    onSuccess: (_result, sentDraft) => drafts.removeSentContent(sentDraft)
+    onSuccess(message, sentDraft) {
+      addSentMessage(queryClient, message)
+      drafts.removeSentContent(sentDraft)
+      if (sentDraft.mediaKey !== null) unpinUnusedPhoto()
+    }
   })
 
   const attaching = useMutation({
@@ -51,7 +64,10 @@ export function useComposer(job: Job): Composer {
       if (capture?.kind === 'video')
         showToast({ type: 'warning', message: t('composer.photosOnly') })
       if (capture?.kind !== 'photo') return
-      drafts.updateDraft({ mediaKey: await engine.mediaImporter.importCapture(capture, 'message') })
+      const mediaKey = await engine.mediaCache.pinImportedMedia(pinId, () =>
+        engine.mediaImporter.importCapture(capture, 'message')
+      )
+      drafts.updateDraft({ mediaKey })
     },
     onError: showError
   })
@@ -65,7 +81,10 @@ export function useComposer(job: Job): Composer {
     sendError: sending.variables?.messageId === draft.messageId ? sending.error : null,
     setText: (text) => drafts.updateDraft({ text }),
     attachPhoto: attaching.mutate,
-    removePhoto: () => drafts.updateDraft({ mediaKey: null }),
+    removePhoto() {
+      drafts.updateDraft({ mediaKey: null })
+      unpinUnusedPhoto()
+    },
     sendDraft: () => sending.mutate(draft)
   }
 }

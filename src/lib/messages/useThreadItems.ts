@@ -8,6 +8,8 @@ import {
 } from '@domain/messages/mergeThreadItems'
 import type { Message } from '@domain/messages/types'
 
+import { useSentMessages } from './sentMessages'
+
 /** Declares the nested field path, so that a filter can name it. */
 type FilterableLogEntry = JobLogEntry & { 'event.type'?: never }
 
@@ -18,6 +20,7 @@ export function useThreadItems(jobId: string): Loadable<PagedItems<ThreadItem>> 
     filters: [['jobId', '==', jobId]],
     order: [['createdAt', 'desc']]
   })
+  const sentMessages = useSentMessages(jobId)
   const entries = usePagedQuery<FilterableLogEntry>({
     collectionPath: `jobs/${jobId}/events`,
     filters: [
@@ -28,7 +31,7 @@ export function useThreadItems(jobId: string): Loadable<PagedItems<ThreadItem>> 
   })
 
   return mapLoadable(combineLoadables(messages, entries), ([messagePages, entryPages]) => {
-    const { items, nextSource } = mergeThreadItems(messagePages, entryPages)
+    const { items, nextSource } = mergeThreadItems(messagePages, entryPages, sentMessages)
     const { loadNextPage } = nextSource === 'event' ? entryPages : messagePages
     return { items, hasNextPage: nextSource !== null, loadNextPage }
   })

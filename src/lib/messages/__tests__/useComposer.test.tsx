@@ -1,6 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native'
 
 import { useComposer } from '@/lib/messages/useComposer'
+import { createFakeDevice, PHOTO } from '@/lib/sync/__tests__/support/fakeDevice'
 import { UserStorage } from '@/lib/sync/UserStorage'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { QueryProvider } from '@/providers/QueryProvider'
@@ -77,4 +78,17 @@ it('restores an unsent draft', async () => {
   const composer = renderComposer()
 
   await waitFor(() => expect(composer.current.draft.text).toBe(TEXT))
+})
+
+it('keeps the photo of an unsent draft when the cache is evicted', async () => {
+  jest.useFakeTimers()
+  const device = createFakeDevice()
+  engine = await device.launchApp()
+  const composer = renderComposer()
+  await act(async () => composer.current.attachPhoto(async () => PHOTO))
+  await waitFor(() => expect(composer.current.canSend).toBe(true))
+
+  await engine.mediaCache.evictFiles(0)
+
+  expect(device.files.size).toBe(2)
 })
