@@ -38,6 +38,15 @@ export function OfferButtons({ offer, onAccepted }: OfferButtonsProps): ReactNod
     runAction('decline')
   }
 
+  if (offer.status !== 'offered')
+    return (
+      <Button
+        {...getButtonProps('accept')}
+        disabled
+        variant="secondary"
+        label={t('offer.closed')}
+      />
+    )
   if (offer.fromId === userId) return <Button {...getButtonProps('withdraw')} variant="secondary" />
   return (
     <View className="flex-row gap-2.5">

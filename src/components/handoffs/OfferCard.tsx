@@ -39,10 +39,11 @@ function OfferNote({ note }: { note: string }): ReactNode {
   )
 }
 
-/** An open offer that the user sent or received. */
+/** An offer that the user sent or received. Its height does not change when it closes. */
 export function OfferCard({ offer, header, onAccepted }: OfferCardProps): ReactNode {
   const { t } = useTranslation('handoffs')
   const isSender = useCurrentUser().id === offer.fromId
+  const isOpen = offer.status === 'offered'
   const name = isSender ? offer.toName : offer.fromName
   const title = t('offer.title', getRangeParams(offer))
 
@@ -58,7 +59,9 @@ export function OfferCard({ offer, header, onAccepted }: OfferCardProps): ReactN
               {t(isSender ? 'offer.to' : 'offer.from', { name })}
             </Text>
           </View>
-          <CountdownBadge offer={offer} />
+          <View aria-hidden={!isOpen} className={isOpen ? 'opacity-100' : 'opacity-0'}>
+            <CountdownBadge offer={offer} />
+          </View>
         </View>
         {offer.note !== '' && <OfferNote note={offer.note} />}
         <OfferSteps offer={offer} />

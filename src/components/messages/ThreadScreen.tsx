@@ -11,6 +11,7 @@ import { Screen } from '@/components/core/Screen'
 import { OfferCard } from '@/components/handoffs/OfferCard'
 import { openAcceptedJob } from '@/lib/handoffs/openAcceptedJob'
 import { useOpenJobOffers } from '@/lib/handoffs/useOffers'
+import { useStableOffers } from '@/lib/handoffs/useStableOffers'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 
 import { MessageComposer } from './MessageComposer'
@@ -18,7 +19,7 @@ import { ThreadList } from './ThreadList'
 
 /** Hidden while the keyboard is open, which would leave no room for the messages. */
 function PinnedOffers({ jobId }: { jobId: string }): ReactNode {
-  const { data: offers = [] } = useOpenJobOffers(jobId)
+  const offers = useStableOffers(useOpenJobOffers(jobId).data ?? [])
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible)
   if (offers.length === 0 || isKeyboardVisible) return null
 

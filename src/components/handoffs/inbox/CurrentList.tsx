@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/core/EmptyState'
 import { PagedList } from '@/components/core/PagedList'
 import { Text } from '@/components/core/Text'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useStableOffers } from '@/lib/handoffs/useStableOffers'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { type Loadable, mapLoadable } from '@/lib/query/loadable'
 import type { PagedItems } from '@/lib/query/usePagedQuery'
@@ -27,7 +28,11 @@ interface CurrentListProps {
 export function CurrentList({ content, selection }: CurrentListProps): ReactNode {
   const { t } = useTranslation(['handoffs', 'messages'])
   const { id: userId } = useCurrentUser()
-  const [offers = [], threads] = content.data ?? []
+  const [openOffers = [], threads] = content.data ?? []
+  const offers = useStableOffers([
+    ...openOffers.filter(({ toId }) => toId === userId),
+    ...openOffers.filter(({ fromId }) => fromId === userId)
+  ])
   const hasOffers = offers.length > 0
 
   const header = (

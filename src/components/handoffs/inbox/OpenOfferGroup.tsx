@@ -23,7 +23,8 @@ interface OpenOfferGroupProps {
 export function OpenOfferGroup({ label, offers, selection }: OpenOfferGroupProps): ReactNode {
   const { t } = useTranslation('messages')
   const { isTablet } = useLayout()
-  if (offers.length === 0) return null
+  const shownOffers = isTablet ? offers.filter(({ status }) => status === 'offered') : offers
+  if (shownOffers.length === 0) return null
 
   function renderOffer(offer: Handoff): ReactNode {
     if (isTablet) return <OfferRow key={offer.id} offer={offer} selection={selection} />
@@ -43,7 +44,7 @@ export function OpenOfferGroup({ label, offers, selection }: OpenOfferGroupProps
 
   return (
     <LabeledGroup label={label}>
-      <View className="gap-3">{offers.map(renderOffer)}</View>
+      <View className="gap-3">{shownOffers.map(renderOffer)}</View>
     </LabeledGroup>
   )
 }
