@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -20,13 +20,23 @@ interface MemberDetailProps {
   initialMember: User
   /** With `onClose` the detail is a sheet; without it, a tablet's detail pane. */
   onClose?(): void
+  onDirtyChange?(hasUnsavedChanges: boolean): void
 }
 
-export function MemberDetail({ initialMember, onClose }: MemberDetailProps): ReactNode {
+export function MemberDetail({
+  initialMember,
+  onClose,
+  onDirtyChange
+}: MemberDetailProps): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'member' })
   const member = useMember(initialMember.id).data ?? initialMember
   const isCurrentUser = member.id === useCurrentUser().id
   const editor = useRoleEditor(member, onClose)
+
+  useEffect(() => {
+    onDirtyChange?.(editor.hasChanges)
+    return () => onDirtyChange?.(false)
+  }, [editor.hasChanges, onDirtyChange])
 
   const body = (
     <>

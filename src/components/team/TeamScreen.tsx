@@ -3,10 +3,12 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/core/Button'
+import { DiscardSheet } from '@/components/core/DiscardSheet'
 import { EmptyState } from '@/components/core/EmptyState'
 import { Screen } from '@/components/core/Screen'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { SplitView } from '@/components/core/SplitView'
+import { DiscardGuard } from '@/components/jobs/form/DiscardGuard'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useLayout } from '@/lib/layout/useLayout'
 import type { Invite, User } from '@domain/team/types'
@@ -29,10 +31,31 @@ export function TeamScreen(): ReactNode {
   const [selectedMember, setSelectedMember] = useState<User | null>(null)
   const [isInviting, setIsInviting] = useState(false)
   const [inviteToSend, setInviteToSend] = useState<Invite | null>(null)
+  const [hasUnsavedRoles, setHasUnsavedRoles] = useState(false)
+  const [blockedChange, setBlockedChange] = useState<{ applyChange(): void } | null>(null)
   const paneMember = selectedMember ?? currentUser
 
+  /** Asks first if `applyChange` would remove a detail pane with unsaved roles. */
+  function replacePane(applyChange: () => void): void {
+    if (hasUnsavedRoles) setBlockedChange({ applyChange })
+    else applyChange()
+  }
+
+  function selectTab(nextTab: TeamTab): void {
+    if (nextTab !== tab) replacePane(() => setTab(nextTab))
+  }
+
+  function selectMember(member: User): void {
+    if (!isTablet || member.id !== paneMember.id) replacePane(() => setSelectedMember(member))
+  }
+
+  function discardRoles(): void {
+    blockedChange?.applyChange()
+    setBlockedChange(null)
+  }
+
   function showCreatedInvite(invite: Invite): void {
-    setTab('invites')
+    if (!hasUnsavedRoles) setTab('invites')
     setInviteToSend(invite)
   }
 
@@ -48,7 +71,7 @@ export function TeamScreen(): ReactNode {
           label={t('tabs.label')}
           value={tab}
           options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          onChange={setTab}
+          onChange={selectTab}
         />
       }
       footer={
@@ -61,10 +84,7 @@ export function TeamScreen(): ReactNode {
       }
     >
       {tab === 'members' ? (
-        <MemberList
-          selectedId={isTablet ? paneMember.id : undefined}
-          onSelect={setSelectedMember}
-        />
+        <MemberList selectedId={isTablet ? paneMember.id : undefined} onSelect={selectMember} />
       ) : (
         <InviteList onSend={setInviteToSend} />
       )}
@@ -72,7 +92,11 @@ export function TeamScreen(): ReactNode {
   )
   const detail =
     tab === 'members' ? (
-      <MemberDetail key={paneMember.id} initialMember={paneMember} />
+      <MemberDetail
+        key={paneMember.id}
+        initialMember={paneMember}
+        onDirtyChange={setHasUnsavedRoles}
+      />
     ) : (
       <Screen title={t('organisationCode.title')}>
         <OrganisationCodeCard />
@@ -89,6 +113,10 @@ export function TeamScreen(): ReactNode {
       <SplitView list={list} detail={detail} />
       {!isTablet && selectedMember && (
         <MemberDetail initialMember={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+      <DiscardGuard hasUnsavedChanges={hasUnsavedRoles} />
+      {blockedChange && (
+        <DiscardSheet onDiscard={discardRoles} onClose={() => setBlockedChange(null)} />
       )}
       {isInviting && (
         <CreateInviteSheet onCreated={showCreatedInvite} onClose={() => setIsInviting(false)} />
