@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from './Button'
 import { Sheet } from './Sheet'
 import { TextField, type TextFieldProps } from './TextField'
 
-interface TextEntrySheetProps {
+export interface TextEntrySheetProps {
   title: string
   field: TextFieldProps
   initialText?: string
@@ -18,6 +18,7 @@ interface TextEntrySheetProps {
   hasUnsavedChanges?: boolean
   /** Shown above the field. */
   children?: ReactNode
+  onTextChange?(text: string): void
   /** Receives the trimmed text. If it rejects, the sheet shows the error and keeps the text. */
   onSubmit(text: string): Promise<unknown>
   onClose(): void
@@ -32,6 +33,7 @@ export function TextEntrySheet({
   submitButton,
   hasUnsavedChanges = false,
   children,
+  onTextChange,
   onSubmit,
   onClose
 }: TextEntrySheetProps): ReactNode {
@@ -72,6 +74,7 @@ export function TextEntrySheet({
         onChangeText={(nextText) => {
           setText(nextText)
           setErrorMessage(undefined)
+          onTextChange?.(nextText)
         }}
         onSubmitEditing={multiline ? undefined : submitText}
         {...fieldProps}

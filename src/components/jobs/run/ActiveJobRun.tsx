@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 
 import { CallerSurface } from '@/components/calls/caller/CallerSurface'
 import { MissedCallSheet } from '@/components/calls/caller/MissedCallSheet'
@@ -9,7 +9,7 @@ import { RunSheet } from '@/components/jobs/run/sheets/RunSheet'
 import { RunVoice } from '@/components/voice/RunVoice'
 import { useIsHudView } from '@/lib/handsFree/useIsHudView'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
-import { type JobRun, useJobRun } from '@/lib/jobs/run/useJobRun'
+import { type JobRun, type RunDialog, useJobRun } from '@/lib/jobs/run/useJobRun'
 import type { RunEntry } from '@/lib/jobs/run/useRunNavigation'
 import { useLayout } from '@/lib/layout/useLayout'
 
@@ -17,6 +17,14 @@ import { BriefingScreen } from './BriefingScreen'
 import { EquipmentPane } from './EquipmentPane'
 import { RunCamera } from './RunCamera'
 import { RunList } from './RunList'
+
+const TEXT_DIALOGS: RunDialog[] = ['note', 'reading', 'skip', 'reopen', 'problem']
+
+interface ActiveJobRunProps {
+  work: JobWork
+  entry: RunEntry
+  onTextEntryChange(isOpen: boolean): void
+}
 
 function TouchView({ run }: { run: JobRun }): ReactNode {
   const { isTablet } = useLayout()
@@ -27,11 +35,16 @@ function TouchView({ run }: { run: JobRun }): ReactNode {
   return <CallerSurface run={run}>{isLive ? <RunCamera run={run} /> : list}</CallerSurface>
 }
 
-export function ActiveJobRun({ work, entry }: { work: JobWork; entry: RunEntry }): ReactNode {
+export function ActiveJobRun({ work, entry, onTextEntryChange }: ActiveJobRunProps): ReactNode {
   const run = useJobRun(work, entry)
   const isHudView = useIsHudView(run.arSession)
   // Deactivation rejects on Android once the activity is gone.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+
+  const isTextEntryOpen = !isHudView && run.dialog !== null && TEXT_DIALOGS.includes(run.dialog)
+  useEffect(() => {
+    onTextEntryChange(isTextEntryOpen)
+  }, [isTextEntryOpen, onTextEntryChange])
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { LoadableView } from '@/components/core/LoadableView'
@@ -26,6 +26,7 @@ export function JobRunScreen({ jobId, stepId }: JobRunScreenProps): ReactNode {
   const { id: userId } = useCurrentUser()
   const loadable = combineLoadables(useJobWork(jobId), useStoredRunPosition())
   const isHandsFree = useIsHandsFree()
+  const [isTextEntryOpen, setIsTextEntryOpen] = useState(false)
   if (loadable.status !== 'ready') {
     if (isHandsFree) return <HudMessageScreen heading={t('title')} loadable={loadable} />
     return (
@@ -36,8 +37,15 @@ export function JobRunScreen({ jobId, stepId }: JobRunScreenProps): ReactNode {
   }
 
   const [work, storedPosition] = loadable.data
-  const rejection = getAssigneeRejection(work.state, userId)
+  // An open text sheet reports the rejection itself, so that its text is not lost.
+  const rejection = isTextEntryOpen ? null : getAssigneeRejection(work.state, userId)
   if (rejection === 'job_done') return <Redirect href={`/jobs/${jobId}/summary`} />
   if (rejection) return <InactiveJobScreen work={work} />
-  return <ActiveJobRun work={work} entry={{ storedPosition, requestedStepId: stepId }} />
+  return (
+    <ActiveJobRun
+      work={work}
+      entry={{ storedPosition, requestedStepId: stepId }}
+      onTextEntryChange={setIsTextEntryOpen}
+    />
+  )
 }

@@ -16,6 +16,8 @@ import { getJobTitle } from './jobWork'
 export interface CaptureTarget {
   jobId: string
   stepId: string
+  /** Set if the capture is the photo of an unsent problem report, and not evidence. */
+  problemText?: string
 }
 
 export interface ProblemReport {
@@ -39,13 +41,18 @@ const CAPTURE_TARGET_RECORD_ID = 'current'
 const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
   name: 'captureTarget',
   version: 1,
-  schema: Joi.object({ jobId: Joi.string(), stepId: Joi.string() })
+  schema: Joi.object({
+    jobId: Joi.string(),
+    stepId: Joi.string(),
+    problemText: Joi.string().allow('').optional()
+  })
 }
 
 /** Turns photos and videos into job events. An event refers only to a stored and queued file. */
 export class CaptureRecorder {
   private readonly dependencies: CaptureRecorderDependencies
   private readonly targets: RecordStore<CaptureTarget>
+  private recoveredReport: (ProblemReport & { jobId: string }) | null = null
 
   constructor(dependencies: CaptureRecorderDependencies) {
     this.dependencies = dependencies
@@ -82,15 +89,26 @@ export class CaptureRecorder {
     }
   }
 
-  /** Call at launch. Attaches the result of an interrupted capture, and returns its target. */
+  /** Call at launch. Adds an interrupted capture to its step or report, and returns its target. */
   async recoverCapture(): Promise<(CaptureTarget & { capture: CapturedMedia | null }) | null> {
     const target = await this.targets.read(CAPTURE_TARGET_RECORD_ID)
     if (!target) return null
     // The system hands a pending result over only once, so there is no second attempt.
     await this.targets.remove([CAPTURE_TARGET_RECORD_ID])
     const capture = await this.dependencies.mediaCapture.getPendingCapture()
-    if (capture) await this.addMediaEvidence(target, capture)
+    const { jobId, stepId, problemText: text } = target
+    if (text !== undefined) this.recoveredReport = { jobId, stepId, text, photo: capture }
+    else if (capture) await this.addMediaEvidence(target, capture)
     return { ...target, capture }
+  }
+
+  /** The unsent report on `jobId` that `recoverCapture` found. */
+  getRecoveredReport(jobId: string): ProblemReport | null {
+    return this.recoveredReport?.jobId === jobId ? this.recoveredReport : null
+  }
+
+  clearRecoveredReport(): void {
+    this.recoveredReport = null
   }
 
   private async storeCapture(jobId: string, capture: CapturedMedia): Promise<string> {

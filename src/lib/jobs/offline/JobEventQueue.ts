@@ -10,6 +10,7 @@ import { isNotAppliedWork } from '@domain/jobs/jobLog'
 import { findStep } from '@domain/jobs/selectors'
 import type { Evidence, JobState } from '@domain/jobs/types'
 
+import { isInterruptedWork } from './interruptedWork'
 import type { JobCache } from './JobCache'
 import type { NotAppliedWork } from './jobsStore'
 import { getEventMediaKey, getJobTitle } from './jobWork'
@@ -92,9 +93,11 @@ export class JobEventQueue {
 
     const result = applyJobEvent(state, event)
     if ('rejectionReason' in result) {
-      // The job can change while the camera is open. The server keeps the file as "Not applied".
-      if (getEventMediaKey(event) !== null) await outbox.enqueue(JOB_EVENT_CHANNEL, entry)
       const { rejectionReason } = result
+      // The job can change while a sheet or the camera is open. The log keeps the input.
+      if (getEventMediaKey(event) !== null || isInterruptedWork(event, rejectionReason)) {
+        await outbox.enqueue(JOB_EVENT_CHANNEL, entry)
+      }
       throw new DomainError(`jobs.${rejectionReason}`, `${event.type} rejected: ${rejectionReason}`)
     }
     if (result.state !== state) await outbox.enqueue(JOB_EVENT_CHANNEL, entry)

@@ -10,9 +10,10 @@ import { useJobsEngine } from './useJobsEngine'
 async function reopenInterruptedStep(captureRecorder: CaptureRecorder): Promise<void> {
   const recovery = await captureRecorder.recoverCapture()
   if (!recovery) return
-  const { jobId, stepId, capture } = recovery
+  const { jobId, stepId, problemText, capture } = recovery
   router.navigate({ pathname: '/jobs/[jobId]/run', params: { jobId, stepId } })
-  if (capture) showToast({ message: i18n.t(`recovered.${capture.kind}`, { ns: 'sync' }) })
+  if (capture && problemText === undefined)
+    showToast({ message: i18n.t(`recovered.${capture.kind}`, { ns: 'sync' }) })
 }
 
 /** After the app was killed while the camera was open, reopens that step with the result. */

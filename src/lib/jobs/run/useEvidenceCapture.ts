@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
+import { type StepCaptureTarget, useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
 import type { CaptureSource } from '@/lib/media/useCaptureMedia'
 import type { ArSession } from '@/lib/spatial/useArSession'
 import type { CapturedMedia } from '@domain/media/types'
@@ -15,6 +15,8 @@ export interface EvidenceCapture {
   addVideo(): Promise<void>
   /** Opens the system camera for a photo that is not a step's evidence. Null if cancelled. */
   takePhoto(): Promise<CapturedMedia | null>
+  /** As `takePhoto`, but a restart during the capture reopens the report with `problemText`. */
+  takeProblemPhoto(problemText: string): Promise<CapturedMedia | null>
 }
 
 interface EvidenceCaptureOptions {
@@ -38,10 +40,10 @@ export function useEvidenceCapture({
 
   function openSystemCamera(
     source: CaptureSource,
-    targetStepId: string | null
+    target: StepCaptureTarget | null
   ): Promise<CapturedMedia | null> {
-    if (!isArShown) return captureMedia(source, targetStepId)
-    return arSession.runWithCameraReleased(() => captureMedia(source, targetStepId))
+    if (!isArShown) return captureMedia(source, target)
+    return arSession.runWithCameraReleased(() => captureMedia(source, target))
   }
 
   async function addEvidence(createCapture: () => Promise<CapturedMedia | null>): Promise<void> {
@@ -62,9 +64,10 @@ export function useEvidenceCapture({
     isCapturing,
     addPhoto: () =>
       addEvidence(
-        isArRunning ? arSession.capturePhoto : () => openSystemCamera('takePhoto', stepId)
+        isArRunning ? arSession.capturePhoto : () => openSystemCamera('takePhoto', { stepId })
       ),
-    addVideo: () => addEvidence(() => openSystemCamera('recordVideo', stepId)),
-    takePhoto: () => openSystemCamera('takePhoto', null)
+    addVideo: () => addEvidence(() => openSystemCamera('recordVideo', { stepId })),
+    takePhoto: () => openSystemCamera('takePhoto', null),
+    takeProblemPhoto: (problemText) => openSystemCamera('takePhoto', { stepId, problemText })
   }
 }

@@ -5,8 +5,10 @@ import { type JobCall, useJobCall } from '@/lib/calls/useJobCall'
 import { showError } from '@/lib/feedback/toast'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
+import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import { type ArSession, useArSession } from '@/lib/spatial/useArSession'
 import { useIsOnline } from '@/state/connectionStore'
+import { getAssigneeRejection } from '@domain/jobs/permissions'
 import { findStep, getCurrentStep, getStepToStart, isDangerStep } from '@domain/jobs/selectors'
 import type { Marker } from '@domain/spatial/types'
 
@@ -63,17 +65,20 @@ function isBriefingDue(work: JobWork, userId: string): boolean {
   return hasBriefing(work) && !hasWorkedOnJob && getCurrentStep(work.state, userId) !== null
 }
 
-/** The state and actions that all views of Job run share. The user must be an active assignee. */
+/** The state and actions that all views of Job run share. */
 export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
   const { state } = work
   const { id: userId } = useCurrentUser()
   const isOnline = useIsOnline()
   const { recordEvent } = useJobRecorder(state.jobId)
+  const { captureRecorder } = useJobsEngine()
   const arSession = useArSession(work.equipment)
   const navigation = useRunNavigation(state, entry, arSession.isUnavailable)
   const [isBriefingShown, setIsBriefingShown] = useState(() => isBriefingDue(work, userId))
   const [dismissedOfferIds, setDismissedOfferIds] = useState<string[]>([])
-  const [dialog, setDialog] = useState<RunDialog | null>(null)
+  const [dialog, setDialog] = useState<RunDialog | null>(() =>
+    captureRecorder.getRecoveredReport(state.jobId) ? 'problem' : null
+  )
 
   const { order, goToStep } = navigation
   const step = useMemo(() => getRunStep(work, order), [work, order])
@@ -86,7 +91,8 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
   const offer = isOnline ? null : findUnansweredOffer(state, order)
   const unconfirmedOffer = offer && !dismissedOfferIds.includes(offer.id) ? offer : null
   const blocker = findStepBlocker(step, { state, userId, unconfirmedOffer })
-  const canWork = !isBriefingShown && canWorkDespite(blocker)
+  const isAssignee = getAssigneeRejection(state, userId) === null
+  const canWork = isAssignee && !isBriefingShown && canWorkDespite(blocker)
 
   const actions = useRunActions({ state, step, canComplete: canWork && !blocker, goToStep })
   const readAloud = useReadAloud(step, !isBriefingShown)

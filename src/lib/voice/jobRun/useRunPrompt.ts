@@ -83,7 +83,9 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
       ],
       commands: {
         confirm: createConfirmAction(() => run.reportProblem(text, photo)),
-        takePhoto: { run: async () => updateState({ photo: (await run.takePhoto()) ?? photo }) }
+        takePhoto: {
+          run: async () => updateState({ photo: (await run.takeProblemPhoto(text)) ?? photo })
+        }
       }
     }
   }

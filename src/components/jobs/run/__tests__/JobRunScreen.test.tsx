@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { speak } from 'expo-speech'
 
-import { getButton, pressButton } from '@/__tests__/support/interactions'
+import { getButton, pressButton, typeText } from '@/__tests__/support/interactions'
 import { usePreferencesStore } from '@/state/preferencesStore'
 import { createEvent, createStepEvent } from '@domain/jobs/__tests__/fixtures'
 
@@ -168,5 +168,32 @@ describe('interruptions', () => {
     await receiveEvent(createEvent('stepsReassigned', { stepIds: ['step-1'] }))
 
     expect(screen.getByText(/^It is assigned to Ben\./)).toBeVisible()
+  })
+})
+
+describe('a cancellation while a note is being typed', () => {
+  async function cancelDuringNote() {
+    const run = await renderJobRun()
+    await pressButton('Add evidence')
+    await pressButton(/^Write a note/)
+    await typeText('Note', 'Seal is wet')
+    await run.receiveEvent(createEvent('jobCancelled'))
+    return run
+  }
+
+  it('is reported in the sheet, which keeps its text', async () => {
+    await cancelDuringNote()
+
+    expect(screen.getByText('This job has been cancelled.')).toBeVisible()
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Seal is wet')
+  })
+
+  it('queues the saved note for the log and then ends the run', async () => {
+    const { listQueuedEvents } = await cancelDuringNote()
+
+    await pressButton('Save note')
+
+    expect(listQueuedEvents('evidenceAdded')).toMatchObject([{ evidence: { text: 'Seal is wet' } }])
+    expect(screen.getByText('This job was cancelled')).toBeVisible()
   })
 })

@@ -1,28 +1,35 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Text } from '@/components/core/Text'
-import { TextEntrySheet } from '@/components/core/TextEntrySheet'
+import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { useIsOnline } from '@/state/connectionStore'
-import type { CapturedMedia } from '@domain/media/types'
 
 import { PhotoField } from './PhotoField'
+import { RunTextSheet } from './RunTextSheet'
 
 export function ProblemSheet({ run }: { run: JobRun }): ReactNode {
   const { t } = useTranslation('jobRun')
   const isOnline = useIsOnline()
-  const [photo, setPhoto] = useState<CapturedMedia | null>(null)
+  const { captureRecorder } = useJobsEngine()
+  const [recoveredReport] = useState(() => captureRecorder.getRecoveredReport(run.work.job.id))
+  const [typedText, setTypedText] = useState(recoveredReport?.text ?? '')
+  const [photo, setPhoto] = useState(recoveredReport?.photo ?? null)
+
+  useEffect(() => captureRecorder.clearRecoveredReport(), [captureRecorder])
 
   return (
-    <TextEntrySheet
+    <RunTextSheet
+      run={run}
       title={t('problem.title')}
       field={{ label: t('problem.label'), placeholder: t('problem.placeholder'), autoFocus: false }}
+      initialText={recoveredReport?.text}
       isOptional={photo !== null}
-      hasUnsavedChanges={photo !== null}
+      hasUnsavedChanges={photo !== null || typedText !== ''}
       submitButton={{ label: t('problem.submit'), variant: 'danger' }}
+      onTextChange={setTypedText}
       onSubmit={(text) => run.reportProblem(text, photo)}
-      onClose={run.closeDialog}
     >
       <Text variant="secondary" color={isOnline ? 'foreground-muted' : 'caution'}>
         {t(isOnline ? 'problem.hint' : 'problem.offlineHint')}
@@ -30,9 +37,9 @@ export function ProblemSheet({ run }: { run: JobRun }): ReactNode {
       <PhotoField
         photo={photo}
         label={t('problem.photo')}
-        takePhoto={run.takePhoto}
+        takePhoto={() => run.takeProblemPhoto(typedText)}
         onChange={setPhoto}
       />
-    </TextEntrySheet>
+    </RunTextSheet>
   )
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 
 import { Text } from '@/components/core/Text'
-import { TextEntrySheet } from '@/components/core/TextEntrySheet'
 import { formatReadingLimits, formatReadingValue } from '@/lib/jobs/run/formatReading'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
+
+import { RunTextSheet } from './RunTextSheet'
 
 /** The numeric keypads of iOS have no minus sign. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
@@ -17,7 +18,8 @@ export function ReadingSheet({ run }: { run: JobRun }): ReactNode {
 
   const limits = formatReadingLimits(reading)
   return (
-    <TextEntrySheet
+    <RunTextSheet
+      run={run}
       title={t('reading.enter')}
       initialText={readingValue === null ? '' : formatReadingValue(readingValue)}
       field={{
@@ -37,7 +39,6 @@ export function ReadingSheet({ run }: { run: JobRun }): ReactNode {
       }}
       submitButton={{ label: t('reading.save') }}
       onSubmit={run.recordReading}
-      onClose={run.closeDialog}
     />
   )
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Sheet } from '@/components/core/Sheet'
-import { TextEntrySheet } from '@/components/core/TextEntrySheet'
 import { HandOffSheet } from '@/components/handoffs/HandOffSheet'
 import { BriefingContent } from '@/components/jobs/run/BriefingContent'
 import { ThreadSheet } from '@/components/messages/ThreadSheet'
@@ -12,6 +11,7 @@ import { EvidenceSheet } from './EvidenceSheet'
 import { HoldersSheet } from './HoldersSheet'
 import { ProblemSheet } from './ProblemSheet'
 import { ReadingSheet } from './ReadingSheet'
+import { RunTextSheet } from './RunTextSheet'
 import { TagMovedSheet } from './TagMovedSheet'
 
 /** The open sheet. It is a sibling of the views, so that typed text survives a change of view. */
@@ -24,7 +24,8 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
     case 'skip':
     case 'reopen':
       return (
-        <TextEntrySheet
+        <RunTextSheet
+          run={run}
           title={t(`${dialog}.title`, { order })}
           field={{
             label: t(`${dialog}.label`),
@@ -33,7 +34,6 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
           }}
           submitButton={{ label: t(`${dialog}.submit`) }}
           onSubmit={{ note: run.addNote, skip: run.skipStep, reopen: run.reopenStep }[dialog]}
-          onClose={closeDialog}
         />
       )
     case 'briefing':

@@ -75,3 +75,19 @@ it('recovers nothing after a capture that returned', async () => {
 
   expect(await (await context.launchApp()).captureRecorder.recoverCapture()).toBeNull()
 })
+
+it('restores a problem report, unsent, after the app was killed during its photo', async () => {
+  void app.captureRecorder.runCapture({ ...TARGET, problemText: 'Leak' }, createPendingPromise)
+  await flushPromises()
+  context.device.mediaCapture.getPendingCapture.mockResolvedValue(PHOTO)
+
+  app = await context.launchApp()
+  await app.captureRecorder.recoverCapture()
+  await flushPromises()
+
+  expect(app.captureRecorder.getRecoveredReport(JOB_ID)).toMatchObject({
+    text: 'Leak',
+    photo: PHOTO
+  })
+  expect(context.server.log).toEqual([])
+})
