@@ -1,3 +1,5 @@
+import { checkIndexes } from '@dev/indexes/checkIndexes'
+
 import { startTemporaryBackend } from './backend'
 import { getChromiumPath } from './chromium'
 import { startExportedPreview } from './exportedPreview'
@@ -32,5 +34,6 @@ runScript(async () => {
   if (backendSuites.length === 0) return
   await runWithService(startTemporaryBackend, async () => {
     for (const runSuite of backendSuites) await runSuite()
+    await checkIndexes()
   })
 })
