@@ -1,6 +1,7 @@
 import Joi from 'joi'
 
-import { idSchema, parseInput } from '@domain/common/schemas'
+import { DomainError } from '@domain/common/errors'
+import { idSchema, numberSchema, parseInput } from '@domain/common/schemas'
 import type { NormalizedPoint, Size } from '@domain/spatial/types'
 
 import { REQUEST_FAILURE_CODES, type RequestFailureCode } from './errorCodes'
@@ -73,7 +74,7 @@ export type ChannelMessage =
   | { type: 'snapshotSaved' }
   | { type: 'requestFailed'; code: RequestFailureCode }
 
-const sizeSchema = Joi.object({ width: Joi.number().positive(), height: Joi.number().positive() })
+const sizeSchema = Joi.object({ width: numberSchema.positive(), height: numberSchema.positive() })
 const idListSchema = Joi.array().items(idSchema).max(MAX_ANNOTATION_COUNT)
 const toolSchema = Joi.valid(...CALL_TOOLS)
 
@@ -98,7 +99,7 @@ const sharedStateSchema = Joi.object({
   surface: surfaceSchema,
   requestedTool: toolSchema.allow(null),
   annotations: annotationListSchema,
-  annotationCount: Joi.number().integer().min(0),
+  annotationCount: numberSchema.integer().min(0),
   capturedStrokeIds: idListSchema,
   isMuted: Joi.object({ caller: Joi.boolean(), expert: Joi.boolean() })
 })
@@ -138,7 +139,15 @@ const MESSAGE_SCHEMAS: Record<CallRole, Joi.Schema<ChannelMessage>> = {
   viewer: Joi.forbidden()
 }
 
-/** Throws if `text` is malformed, or is a message that `senderRole` may not send. */
+function parseMessageJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch (error) {
+    throw new DomainError('common.invalid_request', `The message is not JSON: ${error}`)
+  }
+}
+
+/** Throws `common.invalid_request` if `text` is malformed or `senderRole` may not send it. */
 export function parseChannelMessage(text: string, senderRole: CallRole): ChannelMessage {
-  return parseInput(MESSAGE_SCHEMAS[senderRole], JSON.parse(text))
+  return parseInput(MESSAGE_SCHEMAS[senderRole], parseMessageJson(text))
 }

@@ -1,6 +1,6 @@
 import Joi from 'joi'
 
-import { idSchema } from '@domain/common/schemas'
+import { idSchema, numberSchema } from '@domain/common/schemas'
 import { point3Schema } from '@domain/spatial/schemas'
 
 import { MAX_ANNOTATION_COUNT, MAX_STROKE_POINT_COUNT } from './limits'
@@ -14,10 +14,10 @@ function validateCoordinates(values: unknown[]): unknown[] {
   return values
 }
 
-const fractionSchema = Joi.number().min(0).max(1)
+const fractionSchema = numberSchema.min(0).max(1)
 const identityKeys = { id: idSchema, authorRole: Joi.valid('caller', 'expert') }
 
-export const stepOrderSchema = Joi.number().integer().min(1)
+export const stepOrderSchema = numberSchema.integer().min(1)
 export const normalizedPointSchema = Joi.object({ x: fractionSchema, y: fractionSchema })
 
 const strokeSchema = normalizedPointSchema.keys({

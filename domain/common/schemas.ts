@@ -5,15 +5,14 @@ import { DomainError } from './errors'
 export const NAME_MAX_LENGTH = 80
 /** Applies to notes, messages and reasons. */
 export const NOTE_MAX_LENGTH = 2000
+/** Joi quotes a rejected value or key in full. */
+const ERROR_MESSAGE_MAX_LENGTH = 300
 
 /** A document id. The pattern excludes path separators and Firestore's reserved `__name__` form. */
 export const idSchema = Joi.string().pattern(/^[A-Za-z0-9][\w-]{0,127}$/)
 
-/** Milliseconds since the Unix epoch, up to the year 2200. */
-export const timestampSchema = Joi.number()
-  .integer()
-  .min(0)
-  .max(Date.UTC(2200, 0, 1))
+/** Rejects numeric text, because Joi's conversion takes quadratic time on a long run of zeros. */
+export const numberSchema = Joi.number().strict()
 
 export function createTextSchema(maxLength: number): Joi.StringSchema {
   return Joi.string().trim().max(maxLength)
@@ -28,6 +27,9 @@ export const VALIDATION_OPTIONS: Joi.ValidationOptions = { presence: 'required' 
 /** Returns `input` converted by `schema`, or throws `common.invalid_request` naming the field. */
 export function parseInput<Value>(schema: Joi.Schema<Value>, input: unknown): Value {
   const result = schema.validate(input, VALIDATION_OPTIONS)
-  if (result.error) throw new DomainError('common.invalid_request', result.error.message)
+  if (result.error) {
+    const message = result.error.message.slice(0, ERROR_MESSAGE_MAX_LENGTH)
+    throw new DomainError('common.invalid_request', message)
+  }
   return result.value
 }

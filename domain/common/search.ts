@@ -1,9 +1,10 @@
+import { normalizeUnicode } from './normalizeUnicode'
+
 const PREFIX_MAX_LENGTH = 12
 
 /** Lower-cases `text`, removes accents and splits it at everything except letters and digits. */
 export function splitIntoWords(text: string): string[] {
-  return text
-    .normalize('NFKD')
+  return normalizeUnicode(text, 'NFKD')
     .replace(/\p{M}/gu, '')
     .toLowerCase()
     .split(/[^\p{L}\p{N}]+/u)

@@ -1,7 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb'
 import Joi from 'joi'
 
-import { createTextSchema, idSchema, nameSchema } from '@domain/common/schemas'
+import { createTextSchema, idSchema, nameSchema, numberSchema } from '@domain/common/schemas'
 
 import { type Equipment, MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG, type Site } from './types'
 
@@ -29,11 +29,11 @@ export const timeZoneSchema = Joi.string()
 export const siteFormSchema = Joi.object<SiteForm>({
   name: nameSchema,
   timeZone: timeZoneSchema,
-  lat: Joi.number().min(-MAX_LATITUDE_DEG).max(MAX_LATITUDE_DEG).allow(null),
+  lat: numberSchema.min(-MAX_LATITUDE_DEG).max(MAX_LATITUDE_DEG).allow(null),
   lng: Joi.when('lat', {
     is: null,
     then: Joi.valid(null),
-    otherwise: Joi.number().min(-MAX_LONGITUDE_DEG).max(MAX_LONGITUDE_DEG)
+    otherwise: numberSchema.min(-MAX_LONGITUDE_DEG).max(MAX_LONGITUDE_DEG)
   })
 })
 

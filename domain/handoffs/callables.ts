@@ -1,7 +1,7 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
-import { idSchema, noteSchema } from '@domain/common/schemas'
+import { idSchema, noteSchema, numberSchema } from '@domain/common/schemas'
 import type { JobRequest, JobResponse } from '@domain/jobs/callables'
 import { STEP_HOLDER_ROLES } from '@domain/team/roles'
 
@@ -17,7 +17,7 @@ export interface OfferHandoffRequest extends HandoffRequest, JobRequest, StepRan
   note: string
 }
 
-const orderSchema = Joi.number().integer().min(1)
+const orderSchema = numberSchema.integer().min(1)
 const handoffRequestSchema = Joi.object<HandoffRequest>({ handoffId: idSchema })
 
 export const offerHandoffCallable: CallableDefinition<OfferHandoffRequest, JobResponse> = {

@@ -2,6 +2,7 @@ import Joi from 'joi'
 
 import type { CallableDefinition } from '@domain/common/callable'
 import { idSchema, noteSchema } from '@domain/common/schemas'
+import { STEP_MAX_COUNT } from '@domain/procedures/limits'
 import { JOB_READER_ROLES } from '@domain/team/roles'
 
 import type { EventOutcome } from './events'
@@ -105,7 +106,7 @@ export const reassignStepsCallable: CallableDefinition<ReassignStepsRequest, Job
   requestSchema: Joi.object({
     jobId: idSchema,
     assigneeId: idSchema,
-    stepIds: Joi.array().items(idSchema).min(1).unique()
+    stepIds: Joi.array().items(idSchema).min(1).max(STEP_MAX_COUNT).unique()
   })
 }
 

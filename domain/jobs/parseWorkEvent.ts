@@ -1,6 +1,6 @@
 import Joi from 'joi'
 
-import { idSchema, noteSchema, VALIDATION_OPTIONS } from '@domain/common/schemas'
+import { idSchema, noteSchema, numberSchema, VALIDATION_OPTIONS } from '@domain/common/schemas'
 import { mediaKeySchema, parseMediaKey } from '@domain/media/mediaKey'
 import type { User } from '@domain/team/types'
 
@@ -14,7 +14,7 @@ const textSchema = noteSchema.allow('')
 const evidenceSchema = Joi.alternatives(
   Joi.object({ kind: 'note', text: textSchema }),
   Joi.object({ kind: 'photo', fileKey: mediaKeySchema }),
-  Joi.object({ kind: 'video', fileKey: mediaKeySchema, durationMs: Joi.number().min(0) })
+  Joi.object({ kind: 'video', fileKey: mediaKeySchema, durationMs: numberSchema.min(0) })
 )
 
 function createEventSchema(payloadSchemas: Joi.SchemaMap = {}): Joi.ObjectSchema<WorkEvent> {
@@ -23,8 +23,8 @@ function createEventSchema(payloadSchemas: Joi.SchemaMap = {}): Joi.ObjectSchema
     type: Joi.string(),
     actorId: Joi.string().optional(),
     // Any clock value is accepted, because the log clamps it.
-    occurredAt: Joi.number().precision(0),
-    seenRevision: Joi.number().integer().min(0),
+    occurredAt: numberSchema.custom(Math.round),
+    seenRevision: numberSchema.integer().min(0),
     ...payloadSchemas
   })
 }
@@ -32,7 +32,7 @@ function createEventSchema(payloadSchemas: Joi.SchemaMap = {}): Joi.ObjectSchema
 const EVENT_SCHEMAS: Record<WorkEvent['type'], Joi.ObjectSchema<WorkEvent>> = {
   stepStarted: createEventSchema({ stepId: idSchema }),
   evidenceAdded: createEventSchema({ stepId: idSchema, evidence: evidenceSchema }),
-  readingRecorded: createEventSchema({ stepId: idSchema, value: Joi.number() }),
+  readingRecorded: createEventSchema({ stepId: idSchema, value: numberSchema }),
   stepCompleted: createEventSchema({ stepId: idSchema }),
   stepSkipped: createEventSchema({ stepId: idSchema, reason: textSchema }),
   stepReopened: createEventSchema({

@@ -1,6 +1,7 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
+import { numberSchema } from '@domain/common/schemas'
 import { JOB_READER_ROLES } from '@domain/team/roles'
 
 import { mediaKeySchema } from './mediaKey'
@@ -34,7 +35,7 @@ export const signUploadCallable: CallableDefinition<SignUploadRequest, SignedUpl
   name: 'signUpload',
   access: JOB_READER_ROLES,
   receivesQueuedWork: true,
-  requestSchema: Joi.object({ key: mediaKeySchema, sizeBytes: Joi.number().integer().min(1) })
+  requestSchema: Joi.object({ key: mediaKeySchema, sizeBytes: numberSchema.integer().min(1) })
 }
 
 export const confirmUploadCallable: CallableDefinition<MediaKeyRequest, EmptyObject> = {

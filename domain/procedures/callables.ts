@@ -1,7 +1,7 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
-import { idSchema, noteSchema } from '@domain/common/schemas'
+import { idSchema, noteSchema, numberSchema } from '@domain/common/schemas'
 
 import { procedureTitleSchema } from './schemas'
 
@@ -24,7 +24,7 @@ export const publishProcedureCallable: CallableDefinition<
   access: ['expert'],
   requestSchema: Joi.object({
     procedureId: idSchema,
-    expectedDraftRevision: Joi.number().integer().min(0),
+    expectedDraftRevision: numberSchema.integer().min(0),
     changeNote: noteSchema.allow('')
   })
 }

@@ -1,7 +1,7 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
-import { idSchema } from '@domain/common/schemas'
+import { idSchema, numberSchema } from '@domain/common/schemas'
 import { mediaKeySchema } from '@domain/media/mediaKey'
 
 import { poseSchema } from './schemas'
@@ -16,7 +16,7 @@ export const saveSpatialMapCallable: CallableDefinition<SaveSpatialMapRequest, E
     id: idSchema,
     equipmentId: idSchema,
     fileKey: mediaKeySchema,
-    coverage: Joi.number().min(0).max(100)
+    coverage: numberSchema.min(0).max(100)
   })
 }
 

@@ -1,7 +1,7 @@
 import Joi from 'joi'
 
 import { DomainError } from '@domain/common/errors'
-import { VALIDATION_OPTIONS } from '@domain/common/schemas'
+import { numberSchema, VALIDATION_OPTIONS } from '@domain/common/schemas'
 
 import { keyframeSchema, MAX_COORDINATE_M, point3Schema, unitVectorSchema } from './schemas'
 import type { Keyframe, Point3, SpatialMapFile } from './types'
@@ -14,6 +14,7 @@ export const MAX_MAP_PLANES = 64
 export const MAX_PLANE_VERTICES = 32
 export const MAX_MAP_KEYFRAMES = 20
 export const MAX_MAP_FILE_LENGTH = 2_000_000
+const MAX_PLANE_ID_LENGTH = 128
 
 /** One pass over the array, because a joi schema per item is too slow for 60,000 numbers. */
 function validateCoordinates(values: unknown[], stride: number): unknown[] {
@@ -34,7 +35,7 @@ function createCoordinatesSchema(stride: number, maxItemCount: number): Joi.Arra
 }
 
 const planeSchema = Joi.object({
-  id: Joi.string(),
+  id: Joi.string().max(MAX_PLANE_ID_LENGTH),
   vertices: Joi.array().items(point3Schema).min(3).max(MAX_PLANE_VERTICES)
 })
 
@@ -45,12 +46,12 @@ const mapFileSchema = Joi.object<SpatialMapFile>({
   gravity: unitVectorSchema,
   planes: Joi.array().items(planeSchema).max(MAX_MAP_PLANES),
   points: createCoordinatesSchema(3, MAX_MAP_POINTS),
-  depthRays: createCoordinatesSchema(DEPTH_RAY_STRIDE, MAX_MAP_DEPTH_RAYS).optional().default([]),
+  depthRays: createCoordinatesSchema(DEPTH_RAY_STRIDE, MAX_MAP_DEPTH_RAYS),
   keyframes: Joi.array().items(keyframeSchema).min(1).max(MAX_MAP_KEYFRAMES)
 })
 
 const newerFormatSchema = Joi.object({
-  formatVersion: Joi.number().integer().greater(MAP_FORMAT_VERSION)
+  formatVersion: numberSchema.integer().greater(MAP_FORMAT_VERSION)
 }).unknown()
 
 function roundToMillimeter(valueM: number): number {

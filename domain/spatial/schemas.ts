@@ -1,5 +1,6 @@
 import Joi from 'joi'
 
+import { numberSchema } from '@domain/common/schemas'
 import { mediaKeySchema } from '@domain/media/mediaKey'
 
 import type { Keyframe, Point3, Pose, Rotation } from './types'
@@ -17,9 +18,9 @@ function validateUnitLength<Value extends Point3 | Rotation>(value: Value): Valu
   return value
 }
 
-const coordinateSchema = Joi.number().min(-MAX_COORDINATE_M).max(MAX_COORDINATE_M)
+const coordinateSchema = numberSchema.min(-MAX_COORDINATE_M).max(MAX_COORDINATE_M)
 const coordinateKeys = { x: coordinateSchema, y: coordinateSchema, z: coordinateSchema }
-const imageSizeSchema = Joi.number().positive().max(MAX_IMAGE_SIZE_PX)
+const imageSizeSchema = numberSchema.positive().max(MAX_IMAGE_SIZE_PX)
 
 export const point3Schema = Joi.object<Point3>(coordinateKeys)
 
@@ -33,7 +34,7 @@ export const poseSchema = Joi.object<Pose>({
 export const keyframeSchema = Joi.object<Keyframe>({
   mediaKey: mediaKeySchema,
   pose: poseSchema,
-  verticalFovDeg: Joi.number().greater(0).less(180),
+  verticalFovDeg: numberSchema.greater(0).less(180),
   width: imageSizeSchema,
   height: imageSizeSchema
 })

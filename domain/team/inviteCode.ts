@@ -11,8 +11,11 @@ export const INVITE_VALIDITY_MS = INVITE_VALIDITY_DAYS * 24 * 60 * 60 * 1000
 /** Whitespace, format characters, dash punctuation, and the minus signs outside that category. */
 const SEPARATOR_PATTERN = /[\s\p{Cf}\p{Pd}\u02d7\u2043\u2212\u30fc]/gu
 
+/** Longer input is not normalized, because normalization can take quadratic time. */
+const NORMALIZED_INPUT_MAX_LENGTH = 1000
+
 export const inviteCodeSchema = Joi.string()
-  .normalize('NFKC')
+  .when(Joi.string().max(NORMALIZED_INPUT_MAX_LENGTH), { then: Joi.string().normalize('NFKC') })
   .uppercase()
   .replace(SEPARATOR_PATTERN, '')
   .min(INVITE_CODE_LENGTH)

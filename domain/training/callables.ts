@@ -1,7 +1,7 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
-import { idSchema } from '@domain/common/schemas'
+import { idSchema, numberSchema } from '@domain/common/schemas'
 import { siteTimeSchema } from '@domain/jobs/siteTime'
 
 import { MAX_SCORE } from './score'
@@ -30,7 +30,7 @@ export const assignTrainingCallable: CallableDefinition<AssignTrainingRequest, E
     procedureId: idSchema,
     userIds: Joi.array().items(idSchema.optional()).min(1).max(ASSIGNEE_MAX_COUNT).unique(),
     dueDate: siteDateSchema,
-    passScore: Joi.number().integer().min(MIN_PASS_SCORE).max(MAX_SCORE)
+    passScore: numberSchema.integer().min(MIN_PASS_SCORE).max(MAX_SCORE)
   })
 }
 

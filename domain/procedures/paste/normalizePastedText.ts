@@ -1,3 +1,5 @@
+import { normalizeUnicode } from '@domain/common/normalizeUnicode'
+
 const QUOTE_MAX_DEPTH = 8
 /** Byte order mark, zero-width space, word joiner, soft hyphen, NUL and the DOS end-of-file mark. */
 const INVISIBLE_PATTERN = /[\uFEFF\u200B\u2060\u00AD\0\x1A]/g
@@ -26,8 +28,7 @@ export function normalizePastedText(text: string): string {
     .replace(INVISIBLE_PATTERN, '')
     .replace(LINE_ENDING_PATTERN, '\n')
     .replace(/\p{Zs}/gu, ' ')
-    .normalize('NFC')
-  return removeEmailQuoting(plainText)
+  return removeEmailQuoting(normalizeUnicode(plainText, 'NFC'))
     .replace(MARKDOWN_BOLD_PATTERN, '$1')
     .replace(RULE_PATTERN, '')
     .replace(CODE_FENCE_PATTERN, '')

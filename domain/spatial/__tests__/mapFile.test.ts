@@ -43,10 +43,6 @@ it('opens a file at the limits of both points and depth rays', () => {
   expect(parseMapFile(text).depthRays).toHaveLength(depthRays.length)
 })
 
-it('opens a file without depth rays', () => {
-  expect(parseMapFile(createMapText({ depthRays: undefined })).depthRays).toEqual([])
-})
-
 it('reports a newer format whatever its content', () => {
   expect(() => parseMapFile('{"formatVersion":2,"mesh":[]}')).toThrow(
     expect.objectContaining({ code: 'spatial.unsupported_map_version' })
