@@ -57,7 +57,7 @@ export interface PushNotification {
   kind: PushKind
   params: PushParams
   target: PushTarget
-  /** Active members who are in `userIds` or have `role`, except `excludedUserId`. */
+  /** Active job readers who are in `userIds` or have `role`, except `excludedUserId`. */
   audience: { userIds: string[]; role: Role | null; excludedUserId: string | null }
 }
 

@@ -4,6 +4,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore'
 import * as logger from 'firebase-functions/logger'
 
 import { createPushMessage } from '@domain/push/pushMessage'
+import { hasAnyRole, JOB_READER_ROLES } from '@domain/team/roles'
 import type { User } from '@domain/team/types'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import { getUsersCollection, queryMembers } from '@functions/team/references'
@@ -22,6 +23,7 @@ async function listRecipients(
   const users = [...userSnapshots, ...(roleSnapshot?.docs ?? [])]
     .flatMap((snapshot) => snapshot.data() ?? [])
     .filter((user) => user.orgId === orgId && user.active && user.id !== excludedUserId)
+    .filter((user) => hasAnyRole(user, JOB_READER_ROLES))
   return [...new Map(users.map((user) => [user.id, user])).values()]
 }
 

@@ -49,7 +49,7 @@ it('keeps the wall-clock due time when the time zone changes', async () => {
 })
 
 it('moves the count of an unstarted job to the new site of its equipment', async () => {
-  const setup = await setUpOpenJob()
+  const setup = await setUpAssignedJob()
 
   const newSiteId = await moveEquipmentToNewSite(setup)
 

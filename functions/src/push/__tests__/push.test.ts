@@ -112,6 +112,14 @@ describe('push delivery', () => {
     expect(pushSender.sentMessages).toEqual([])
   })
 
+  it('omits a member who can no longer read jobs', async () => {
+    const { id } = await createMember({ orgId, roles: ['trainee'] })
+
+    await deliverPush({ ...server, pushSender }, createRequest({ userIds: [id] }))
+
+    expect(pushSender.sentMessages).toEqual([])
+  })
+
   it('logs a failure for one recipient and continues', async () => {
     await Promise.all([createMember({ orgId }), createMember({ orgId })])
     jest.spyOn(pushSender, 'send').mockRejectedValueOnce(new Error('Gateway unavailable'))

@@ -36,6 +36,7 @@ describe('createOrganisation', () => {
       roles: ['admin', 'manager'],
       active: true,
       isAwaitingRole: false,
+      hadJobRole: false,
       sortName: 'ana silva',
       searchPrefixes: expect.arrayContaining(['an', 'silva']),
       createdAt: expect.any(Number)

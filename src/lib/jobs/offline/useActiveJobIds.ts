@@ -1,3 +1,5 @@
+import { useEffect } from 'react'
+
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import type { Loadable } from '@/lib/query/loadable'
 import { useSubscription } from '@/lib/query/useSubscription'
@@ -30,6 +32,13 @@ export function useActiveJobIds(): Loadable<string[]> {
       onError
     })
   )
+
+  useEffect(() => {
+    if (canReadJobs) return
+    Promise.all([cache.storeActiveJobIds(NO_JOB_IDS), downloader.evictUnusedJobs()]).catch(
+      console.warn
+    )
+  }, [canReadJobs, cache, downloader])
 
   if (!canReadJobs) return { status: 'ready', data: NO_JOB_IDS }
   if (subscription.status === 'error' || !activeJobIds) return subscription

@@ -137,3 +137,11 @@ it('reopens the step whose capture was interrupted', async () => {
 
   expect(router.navigate).toHaveBeenCalledWith({ pathname: '/jobs/[jobId]/run', params: target })
 })
+
+it('stops keeping jobs on the device once the job roles are removed', async () => {
+  await context.launchAppWithJob()
+
+  await renderProvider({ roles: ['trainee'] })
+
+  expect((await context.launchApp()).store.getState().activeJobIds).toEqual([])
+})
