@@ -12,7 +12,7 @@ import type { Equipment } from '@domain/equipment/types'
 import type { Procedure } from '@domain/procedures/types'
 
 const DISMISSAL_ID = 'setupChecklist'
-const DISMISSAL_FORMAT: RecordFormat<boolean> = {
+export const DISMISSAL_FORMAT: RecordFormat<boolean> = {
   name: 'dismissals',
   version: 1,
   schema: Joi.boolean()

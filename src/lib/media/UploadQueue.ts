@@ -12,7 +12,7 @@ import { getMediaPath } from './mediaPaths'
 export const MAX_RETRY_COUNT = 3
 const MAX_CONCURRENT_UPLOAD_COUNT = 2
 
-const UPLOAD_FORMAT: RecordFormat<UploadEntry> = {
+export const UPLOAD_FORMAT: RecordFormat<UploadEntry> = {
   name: 'uploads',
   version: 1,
   schema: Joi.object({

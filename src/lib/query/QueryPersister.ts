@@ -11,7 +11,7 @@ interface PersistedQuery {
   data: unknown
 }
 
-const PERSISTED_QUERY_FORMAT: RecordFormat<PersistedQuery> = {
+export const PERSISTED_QUERY_FORMAT: RecordFormat<PersistedQuery> = {
   name: 'downloads/queries',
   version: 1,
   schema: Joi.object({ queryHash: Joi.string(), savedAt: Joi.number(), data: Joi.any() })

@@ -39,7 +39,7 @@ interface OutboxDependencies {
   connection: Connection
 }
 
-const OUTBOX_FORMAT: RecordFormat<OutboxEntry> = {
+export const OUTBOX_FORMAT: RecordFormat<OutboxEntry> = {
   name: 'outbox',
   version: 1,
   schema: Joi.object({

@@ -12,13 +12,13 @@ import { selectDownload, type StoredProcedure, type TrainingStore } from './trai
 
 const ASSIGNMENTS_RECORD_ID = 'current'
 
-const ASSIGNMENTS_FORMAT: RecordFormat<TrainingAssignment[]> = {
+export const ASSIGNMENTS_FORMAT: RecordFormat<TrainingAssignment[]> = {
   name: 'downloads/trainingAssignments',
   version: 1,
   schema: Joi.array().items(Joi.object().optional())
 }
 
-const PROCEDURE_FORMAT: RecordFormat<StoredProcedure> = {
+export const PROCEDURE_FORMAT: RecordFormat<StoredProcedure> = {
   name: 'downloads/trainingProcedures',
   version: 1,
   schema: Joi.object({

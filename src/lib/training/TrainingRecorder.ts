@@ -18,7 +18,7 @@ export interface RunCheckpoint {
   procedureTitle: string
 }
 
-const CHECKPOINT_FORMAT: RecordFormat<RunCheckpoint> = {
+export const CHECKPOINT_FORMAT: RecordFormat<RunCheckpoint> = {
   name: 'trainingCheckpoints',
   version: 1,
   schema: Joi.object({ run: Joi.object(), procedureTitle: Joi.string() })

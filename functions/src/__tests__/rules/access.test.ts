@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { readFileSync } from 'node:fs'
 
 import { deleteDoc, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore'
 
@@ -41,20 +42,32 @@ const COLLECTIONS = [
   { name: 'trainingAssignments', readers: ['admin', 'manager'] },
   { name: 'trainingRuns', readers: ['admin', 'manager'] },
   { name: 'helpCalls', readers: JOB_READERS },
+  { name: 'helpCalls/*/signalingMessages', readers: [] },
   { name: 'dailyMetrics', readers: ['admin', 'manager'] },
   { name: 'stepMetrics', readers: ['admin', 'manager'] },
   { name: 'siteMetrics', readers: ['admin', 'manager'] },
+  { name: 'notifications', readers: ['owner'], listers: [] },
+  { name: 'threads', readers: [] },
   { name: 'messages', readers: JOB_READERS }
 ].map(({ id = DOCUMENT_ID, ...entry }) => ({
   ...entry,
   path: `${entry.name.replace('*', DOCUMENT_ID)}/${id}`
 }))
 
+/** It has no `userId` or participant, so the rules that depend on one have their own suites. */
 const STORED_DATA = { ...USERS.owner, authorId: USERS.owner.id }
 
 beforeAll(() =>
   seedDocuments(Object.fromEntries(COLLECTIONS.map(({ path }) => [path, STORED_DATA])))
 )
+
+it('covers every collection in firestore.rules', () => {
+  const ruleNames = readFileSync('firestore.rules', 'utf8').match(/(?<=match \/)\w+(?=\/\{\w+\} )/g)
+
+  const testedNames = COLLECTIONS.map(({ name }) => name.split('/').at(-1))
+
+  expect(ruleNames.filter((name) => !testedNames.includes(name))).toEqual([])
+})
 
 describe.each(COLLECTIONS)('$name', ({ path, readers, listers = readers }) => {
   it('allows get to its readers only', async () => {

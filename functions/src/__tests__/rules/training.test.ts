@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { collection, doc, getDocs, query, setDoc, where } from 'firebase/firestore'
 
+import STORED_RECORDS from '@/__tests__/support/storedRecords.v1.json'
 import { createRunFixture } from '@domain/training/__tests__/fixtures'
 
 import {
@@ -46,6 +47,13 @@ describe('a training run', () => {
     await writeRun(run)
 
     expect(await listAllowedActors((firestore) => writeRun(run, firestore))).toEqual(['trainee'])
+  })
+
+  it('is allowed in the format that devices have in their outbox', async () => {
+    const { payload } = STORED_RECORDS['stepmark/operator-a/outbox/10-run-1'].value
+    const { id, orgId, userId, procedureId } = createRun()
+
+    expect(await isAllowed(writeRun({ ...payload, id, orgId, userId, procedureId }))).toBe(true)
   })
 
   it('cannot be replaced with a better score', async () => {

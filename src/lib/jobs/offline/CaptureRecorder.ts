@@ -38,7 +38,7 @@ interface CaptureRecorderDependencies {
 
 const CAPTURE_TARGET_RECORD_ID = 'current'
 
-const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
+export const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
   name: 'captureTarget',
   version: 1,
   schema: Joi.object({

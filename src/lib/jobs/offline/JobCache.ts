@@ -16,13 +16,13 @@ interface DocumentRecord {
   content: CachedJob
 }
 
-const DOCUMENT_FORMAT: RecordFormat<DocumentRecord> = {
+export const DOCUMENT_FORMAT: RecordFormat<DocumentRecord> = {
   name: 'downloads/jobs',
   version: 1,
   schema: Joi.object({ jobId: Joi.string(), content: Joi.object() })
 }
 
-const ACTIVE_JOB_IDS_FORMAT: RecordFormat<string[]> = {
+export const ACTIVE_JOB_IDS_FORMAT: RecordFormat<string[]> = {
   name: 'downloads/activeJobIds',
   version: 1,
   schema: Joi.array().items(Joi.string().optional())

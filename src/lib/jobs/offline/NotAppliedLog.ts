@@ -4,7 +4,7 @@ import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStor
 
 import type { JobsStore, NotAppliedWork } from './jobsStore'
 
-const NOT_APPLIED_FORMAT: RecordFormat<NotAppliedWork> = {
+export const NOT_APPLIED_FORMAT: RecordFormat<NotAppliedWork> = {
   name: 'notApplied',
   version: 1,
   schema: Joi.object({

@@ -19,7 +19,7 @@ export interface RunPosition {
 
 const POSITION_RECORD_ID = 'latest'
 
-const POSITION_FORMAT: RecordFormat<RunPosition> = {
+export const POSITION_FORMAT: RecordFormat<RunPosition> = {
   name: 'runPosition',
   version: 1,
   schema: Joi.object({

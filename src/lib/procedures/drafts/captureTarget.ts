@@ -11,7 +11,7 @@ export interface CaptureTarget {
   stepId: string
 }
 
-const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
+export const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
   name: 'draftCaptureTargets',
   version: 1,
   schema: Joi.object({ procedureId: Joi.string(), stepId: Joi.string() })
