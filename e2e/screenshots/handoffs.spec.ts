@@ -5,7 +5,11 @@ import { expect } from '@playwright/test'
 import { FAKE_PUSH_KEY } from '@dev/fakes/fakePushReceiver'
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
-import { declineHandoffCallable, offerHandoffCallable } from '@domain/handoffs/callables'
+import {
+  declineHandoffCallable,
+  offerHandoffCallable,
+  withdrawHandoffCallable
+} from '@domain/handoffs/callables'
 import { sendMessageCallable } from '@domain/messages/callables'
 
 import { InboxPage } from '../pages/InboxPage'
@@ -165,4 +169,25 @@ test('long thread on a small phone', async ({ organisation, pump, openApp }) => 
   }).toPass({ timeout: 20_000 })
   await inbox.composer.fill(`${LONGEST_TEXT}!`)
   await captureScreen(page, 'thread-validation')
+})
+
+test('inbox with a closed offer', async ({ organisation, pump, openApp, defaultDevice }) => {
+  test.skip(defaultDevice === 'tablet', 'A tablet lists offers without their buttons')
+  const { members } = organisation
+  const jobId = await addJob(organisation, {
+    procedureId: pump.procedureId,
+    assigneeId: members.operator.id
+  })
+  const handoffId = await offerSteps(members, { jobId, fromOrder: 5, toOrder: 5 })
+  await offerSteps(members, { jobId, fromOrder: 6 })
+  const inbox = new InboxPage(await openApp(members.secondOperator, { path: '/inbox' }))
+  await expect(inbox.getButton('Accept')).toHaveCount(2)
+  await captureScreen(inbox.page, 'inbox-two-offers')
+  const expectedBox = await inbox.getButton('Accept').last().boundingBox()
+
+  await members.operator.callFunction(withdrawHandoffCallable, { handoffId })
+
+  await expect(inbox.getButton('No longer open')).toBeDisabled()
+  await captureScreen(inbox.page, 'inbox-closed-offer')
+  expect(await inbox.getButton('Accept').boundingBox()).toEqual(expectedBox)
 })
