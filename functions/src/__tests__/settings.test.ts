@@ -1,4 +1,4 @@
-import { readGorushConfig, readIceConfig, readS3Config } from '../settings'
+import { readGorushConfig, readIceConfig, readRegion, readS3Config } from '../settings'
 
 const S3_SETTINGS = {
   S3_BUCKET_URL: ' https://media.example.com/stepmark/ ',
@@ -8,8 +8,19 @@ const S3_SETTINGS = {
 }
 
 function applySettings(settings) {
-  const { S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, TURN_SECRET, ...parameters } = settings
-  const secrets = JSON.stringify({ S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, TURN_SECRET })
+  const {
+    S3_ACCESS_KEY_ID,
+    S3_SECRET_ACCESS_KEY,
+    PUSH_GATEWAY_AUTHORIZATION,
+    TURN_SECRET,
+    ...parameters
+  } = settings
+  const secrets = JSON.stringify({
+    S3_ACCESS_KEY_ID,
+    S3_SECRET_ACCESS_KEY,
+    PUSH_GATEWAY_AUTHORIZATION,
+    TURN_SECRET
+  })
   jest.replaceProperty(process, 'env', { ...parameters, SERVER_SECRETS: secrets })
 }
 
@@ -17,7 +28,24 @@ afterEach(() => {
   jest.restoreAllMocks()
 })
 
+describe('readRegion', () => {
+  it('names a missing REGION', () => {
+    applySettings({})
+
+    expect(readRegion).toThrow('REGION')
+  })
+})
+
 describe('readS3Config', () => {
+  it.each([
+    ['missing', undefined],
+    ['malformed', 'key']
+  ])('names a %s SERVER_SECRETS', (_name, secrets) => {
+    jest.replaceProperty(process, 'env', { ...S3_SETTINGS, SERVER_SECRETS: secrets })
+
+    expect(readS3Config).toThrow('SERVER_SECRETS')
+  })
+
   it('removes surrounding whitespace and a trailing slash', () => {
     applySettings(S3_SETTINGS)
 
@@ -45,6 +73,15 @@ describe('readGorushConfig', () => {
     applySettings({ PUSH_GATEWAY_URL: 'https://push.example.com' })
 
     expect(readGorushConfig).toThrow('PUSH_GATEWAY_AUTHORIZATION')
+  })
+
+  it('requires the bundle id once a gateway address is set', () => {
+    applySettings({
+      PUSH_GATEWAY_URL: 'https://push.example.com',
+      PUSH_GATEWAY_AUTHORIZATION: 'Bearer token'
+    })
+
+    expect(readGorushConfig).toThrow('IOS_BUNDLE_ID')
   })
 
   it('names an invalid gateway address', () => {
