@@ -18,7 +18,7 @@ import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { requireDocument } from '@functions/common/documents'
 import { getEquipmentCollection } from '@functions/equipment/references'
-import { getMediaReference } from '@functions/media/references'
+import { countUnconfirmedUploads } from '@functions/media/countUnconfirmedUploads'
 
 import { assertAuthor } from './assertAuthor'
 import { readDraft } from './readDraft'
@@ -64,12 +64,11 @@ async function assertUploadsConfirmed(
   mediaKeys: string[],
   { firestore, caller }: MemberContext
 ): Promise<void> {
-  if (mediaKeys.length === 0) return
-  const references = mediaKeys.map((key) => getMediaReference(firestore, key))
-  const snapshots = await transaction.getAll(...references)
-  const pendingCount = snapshots.filter(
-    (snapshot) => snapshot.data()?.orgId !== caller.orgId
-  ).length
+  const pendingCount = await countUnconfirmedUploads(
+    { firestore, transaction },
+    caller.orgId,
+    mediaKeys
+  )
   if (pendingCount > 0) {
     const message = `${pendingCount} of ${mediaKeys.length} media keys have no confirmed upload`
     throw new DomainError('procedures.uploads_pending', message, { pendingCount })

@@ -9,7 +9,7 @@ import type { SpatialMapFile } from '@domain/spatial/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { findExistingDocument, requireDocument } from '@functions/common/documents'
 import { getEquipmentCollection } from '@functions/equipment/references'
-import { getMediaReference } from '@functions/media/references'
+import { countUnconfirmedUploads } from '@functions/media/countUnconfirmedUploads'
 
 import { getSpatialMapsCollection } from './references'
 
@@ -27,8 +27,7 @@ async function assertUploadsConfirmed(
       throw new DomainError('common.invalid_request', `Key ${key} is not a ${expectedPurpose} key`)
     }
   }
-  const snapshots = await firestore.getAll(...keys.map((key) => getMediaReference(firestore, key)))
-  const pendingCount = snapshots.filter(({ exists }) => !exists).length
+  const pendingCount = await countUnconfirmedUploads({ firestore }, caller.orgId, keys)
   if (pendingCount > 0) {
     throw new DomainError(
       'spatial.uploads_pending',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
+import { GestureSurface } from '@/components/core/GestureSurface'
 import { Text } from '@/components/core/Text'
-import { GestureSurface } from '@/components/spatial/GestureSurface'
 import { overlayStyles } from '@/components/spatial/overlayStyles'
 import {
   createLandPath,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useServerNowMs } from '@/lib/handoffs/useServerNowMs'
 import { useTeammateActivity } from '@/lib/handoffs/useTeammates'
 import { formatRoles } from '@/lib/team/formatRoles'
 import { formatRelativeTime } from '@/lib/time/formatTime'
+import { useServerNowMs } from '@/lib/time/useServerNowMs'
 import type { User } from '@domain/team/types'
 
 const REFRESH_INTERVAL_MS = 30_000

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Figure } from '@/components/core/Figure'
 import { ListGroup } from '@/components/core/ListGroup'
 import { Text } from '@/components/core/Text'
-import { Figure } from '@/components/jobs/summary/SummaryFigures'
 import { formatDate } from '@/lib/time/formatTime'
 import type { TrainingAssignment } from '@domain/training/types'
 

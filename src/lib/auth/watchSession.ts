@@ -50,16 +50,16 @@ function watchUser({ firestore }: Backend, account: Account): () => void {
     },
     session.status === 'restoring' ? SPLASH_TIMEOUT_MS : 0
   )
-  let unsubscribe = subscribe()
+  let unsubscribe = subscribeToUser()
 
-  function subscribe(): () => void {
+  function subscribeToUser(): () => void {
     return listenToDocument(getDocument<User>(firestore, 'users', account.id), {
       onData(user) {
         clearTimeout(loadingTimer)
         setSession(user ? createMemberSession(user) : { status: 'noOrganisation', account })
       },
       onError() {
-        const timer = setTimeout(() => (unsubscribe = subscribe()), RESUBSCRIBE_DELAY_MS)
+        const timer = setTimeout(() => (unsubscribe = subscribeToUser()), RESUBSCRIBE_DELAY_MS)
         unsubscribe = () => clearTimeout(timer)
       }
     })

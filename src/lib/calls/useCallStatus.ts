@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
-import { useServerNowMs } from '@/lib/handoffs/useServerNowMs'
 import type { ColorToken } from '@/lib/theme/tokens'
 import { formatTimer } from '@/lib/time/formatTime'
+import { useServerNowMs } from '@/lib/time/useServerNowMs'
 import type { PeerState } from '@/services/callTransport'
 import { RING_TIMEOUT_MS } from '@domain/calls/limits'
 import { listViewerNames } from '@domain/calls/selectors'

@@ -1,8 +1,7 @@
 import { formatDuration } from '@/lib/time/formatTime'
+import { useServerNowMs } from '@/lib/time/useServerNowMs'
 import { HANDOFF_TIMEOUT_MS, isOfferExpired } from '@domain/handoffs/offers'
 import type { HandoffOffer } from '@domain/handoffs/types'
-
-import { useServerNowMs } from './useServerNowMs'
 
 /** For example "12 min" or "45 s". Null once `offer` has expired. */
 export function useTimeLeft(offer: HandoffOffer): string | null {

@@ -1,8 +1,7 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants'
 
 import { i18n } from '@/lib/i18n/i18n'
-import { formatDay } from '@/lib/jobs/history/periods'
-import { formatDuration } from '@/lib/time/formatTime'
+import { formatCalendarDate, formatDuration } from '@/lib/time/formatTime'
 import type { DateRange } from '@domain/metrics/dateRange'
 import { calculateMetric, type MetricName, roundToPercent } from '@domain/metrics/formulas'
 import type { MetricsReport } from '@domain/metrics/report'
@@ -66,11 +65,11 @@ export function describeChange(
 }
 
 export function formatShortDate(date: string): string {
-  return formatDay(date, 'd MMM')
+  return formatCalendarDate(date, 'd MMM')
 }
 
 /** For example "Fri 8 Jan" or "10 Dec – 8 Jan". */
 export function formatDateRange({ from, to }: DateRange): string {
-  if (from === to) return formatDay(from, 'EEE d MMM')
+  if (from === to) return formatCalendarDate(from, 'EEE d MMM')
   return t('period.range', { from: formatShortDate(from), to: formatShortDate(to) })
 }

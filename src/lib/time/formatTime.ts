@@ -4,6 +4,7 @@ import { format } from 'date-fns/format'
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict'
 import { enGB } from 'date-fns/locale/en-GB'
 import { es } from 'date-fns/locale/es'
+import { parseISO } from 'date-fns/parseISO'
 
 import { i18n } from '@/lib/i18n/i18n'
 import { formatSiteTime } from '@domain/jobs/siteTime'
@@ -24,6 +25,11 @@ export function formatClockTime(timeMs: number, timeZone?: string): string {
 
 export function formatDate(timeMs: number, timeZone?: string): string {
   return formatTimestamp(timeMs, 'd MMM yyyy', timeZone)
+}
+
+/** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
+export function formatCalendarDate(date: string, pattern = 'd MMM yyyy'): string {
+  return formatTimestamp(parseISO(date).getTime(), pattern)
 }
 
 export function formatDateTime(timeMs: number, timeZone?: string): string {

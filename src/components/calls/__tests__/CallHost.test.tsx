@@ -1,15 +1,14 @@
 import { act, render, screen } from '@testing-library/react-native'
 
 import { pressButton } from '@/__tests__/support/interactions'
+import { CallHost } from '@/components/calls/CallHost'
+import { OverlayHost } from '@/components/core/Overlay'
+import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
 import {
   connectCall,
   createFakeCallServer,
   waitForCapture
 } from '@/lib/calls/__tests__/support/fakeCallServer'
-
-import { CallHost } from '@/components/calls/CallHost'
-import { OverlayHost } from '@/components/core/Overlay'
-import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
 import { useRingingCalls } from '@/lib/calls/callQueries'
 import { CallsContext } from '@/lib/calls/useCalls'
 import { useCallAvailability } from '@/lib/settings/useCallAvailability'
@@ -19,7 +18,7 @@ import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
 jest.mock('expo-router', () => ({}))
 jest.mock('@/components/spatial/EquipmentViewer', () => ({}))
 jest.mock('@/lib/calls/callQueries', () => ({ useRingingCalls: jest.fn() }))
-jest.mock('@/lib/handoffs/useServerNowMs', () => ({ useServerNowMs: () => 0 }))
+jest.mock('@/lib/time/useServerNowMs', () => ({ useServerNowMs: () => 0 }))
 jest.mock('@/lib/jobs/offline/useJobWork', () => ({ useJobWork: () => ({ status: 'loading' }) }))
 jest.mock('@/lib/settings/useCallAvailability', () => ({ useCallAvailability: jest.fn() }))
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { getRemainingRingSec } from '@/lib/calls/useCallStatus'
 import { type IncomingCall, useIncomingCall } from '@/lib/calls/useIncomingCall'
 import { showToast } from '@/lib/feedback/toast'
-import { useServerNowMs } from '@/lib/handoffs/useServerNowMs'
 import { useCallAvailability } from '@/lib/settings/useCallAvailability'
+import { useServerNowMs } from '@/lib/time/useServerNowMs'
 
 import { IncomingCallScreen } from './IncomingCallScreen'
 

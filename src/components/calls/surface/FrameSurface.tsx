@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import Svg, { Image } from 'react-native-svg'
 import { useStore } from 'zustand'
 
-import { GestureSurface } from '@/components/spatial/GestureSurface'
+import { GestureSurface } from '@/components/core/GestureSurface'
 import type { CallSession } from '@/lib/calls/CallSession'
 import type { FrozenFrame } from '@domain/calls/channelMessages'
 import { listStrokes } from '@domain/calls/sharedState'

@@ -1,10 +1,9 @@
-import { parseISO } from 'date-fns/parseISO'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { PickerField } from '@/components/core/PickerField'
 import { Sheet } from '@/components/core/Sheet'
-import { formatTimestamp } from '@/lib/time/formatTime'
+import { formatCalendarDate } from '@/lib/time/formatTime'
 
 import { MonthCalendar } from './MonthCalendar'
 
@@ -24,7 +23,7 @@ export function DateField({ date, today, onChange, ...fieldProps }: DateFieldPro
   return (
     <>
       <PickerField
-        value={date && formatTimestamp(parseISO(date).getTime(), 'EEE d MMM yyyy')}
+        value={date && formatCalendarDate(date, 'EEE d MMM yyyy')}
         placeholder={t('form.chooseDate')}
         onPress={() => setIsCalendarOpen(true)}
         {...fieldProps}

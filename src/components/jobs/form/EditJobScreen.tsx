@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '@/components/core/Card'
+import { DiscardGuard } from '@/components/core/DiscardGuard'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
 import { JobHeading } from '@/components/jobs/JobHeading'
@@ -16,7 +17,6 @@ import { updateJobCallable } from '@domain/jobs/callables'
 import { getClosedJobRejection } from '@domain/jobs/permissions'
 import type { Job } from '@domain/jobs/types'
 
-import { DiscardGuard } from './DiscardGuard'
 import { JobDetailsFields } from './JobDetailsFields'
 
 function EditJobForm({ job }: { job: Job }): ReactNode {

@@ -9,7 +9,7 @@ import { Pressable, View } from 'react-native'
 import { IconButton } from '@/components/core/IconButton'
 import { Text } from '@/components/core/Text'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
-import { formatTimestamp } from '@/lib/time/formatTime'
+import { formatCalendarDate, formatTimestamp } from '@/lib/time/formatTime'
 
 /** Dates are `YYYY-MM-DD`. */
 interface MonthCalendarProps {
@@ -18,10 +18,6 @@ interface MonthCalendarProps {
   /** The dates on this side of `today` cannot be selected. Defaults to `past`. */
   disabledDates?: 'past' | 'future'
   onSelect(date: string): void
-}
-
-function formatDateId(dateId: string, pattern: string): string {
-  return formatTimestamp(fromDateId(dateId).getTime(), pattern)
 }
 
 function DayButton({
@@ -36,7 +32,7 @@ function DayButton({
   return (
     <Pressable
       role="radio"
-      aria-label={formatDateId(date, 'PPPP')}
+      aria-label={formatCalendarDate(date, 'PPPP')}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onSelect(date)}
@@ -52,7 +48,7 @@ function DayButton({
         color={isSelected ? 'on-primary' : 'foreground'}
         maxFontSizeMultiplier={1.5}
       >
-        {formatDateId(date, 'd')}
+        {formatCalendarDate(date, 'd')}
       </Text>
     </Pressable>
   )
@@ -80,7 +76,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           onPress={() => changeMonth(-1)}
         />
         <Text variant="heading" aria-live="polite" className="flex-1 text-center capitalize">
-          {formatDateId(monthId, 'LLLL yyyy')}
+          {formatCalendarDate(monthId, 'LLLL yyyy')}
         </Text>
         <IconButton
           icon={ArrowRight01Icon}

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { DiscardGuard } from '@/components/core/DiscardGuard'
 import { Screen } from '@/components/core/Screen'
 import { OnlineButton } from '@/components/jobs/OnlineButton'
 import { StepHolderField } from '@/components/jobs/StepHolderField'
@@ -14,7 +15,6 @@ import { useJobSubject } from '@/lib/jobs/useJobSubject'
 import { useCallable } from '@/lib/query/useCallable'
 import { createJobCallable } from '@domain/jobs/callables'
 
-import { DiscardGuard } from './DiscardGuard'
 import { JobDetailsFields } from './JobDetailsFields'
 import { ProcedureField } from './ProcedureField'
 

@@ -1,25 +1,13 @@
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { Card } from '@/components/core/Card'
-import { Text } from '@/components/core/Text'
+import { Figure } from '@/components/core/Figure'
 import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import { formatDuration } from '@/lib/time/formatTime'
 import { calculateWorkingMs } from '@domain/jobs/selectors'
 import type { JobState } from '@domain/jobs/types'
-
-export function Figure({ value, label }: { value: string; label: string }): ReactNode {
-  return (
-    <View accessible className="grow items-center">
-      <Text variant="title">{value}</Text>
-      <Text variant="caption" color="foreground-muted">
-        {label}
-      </Text>
-    </View>
-  )
-}
 
 export function SummaryFigures({ state }: { state: JobState }): ReactNode {
   const { t } = useTranslation('jobRun')

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Text } from '@/components/core/Text'
-import { CatalogCard } from '@/components/equipment/CatalogCard'
+import { CatalogCard } from '@/components/media/CatalogCard'
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import type { ProcedureListEntry } from '@/lib/procedures/useProcedureList'
 import { useProcedureSummary } from '@/lib/procedures/useProcedureSummary'

@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { advanceTime } from '@/__tests__/support/interactions'
+import { GestureSurface } from '@/components/core/GestureSurface'
 import { EquipmentViewer } from '@/components/spatial/EquipmentViewer'
-import { GestureSurface } from '@/components/spatial/GestureSurface'
 import { getMediaPath } from '@/lib/media/mediaPaths'
 import { startDevice } from '@/lib/spatial/__tests__/support/device'
 import {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { type GestureHandlers, GestureSurface } from '@/components/spatial/GestureSurface'
+import { type GestureHandlers, GestureSurface } from '@/components/core/GestureSurface'
 import { overlayStyles } from '@/components/spatial/overlayStyles'
 import { useMediaUri } from '@/lib/media/useMediaUri'
 import { calculateImageFit, type Framing } from '@/lib/spatial/framing'

@@ -6,7 +6,7 @@ import { renderWithServices } from '@/components/auth/__tests__/support/renderWi
 import { Button } from '@/components/core/Button'
 import { TeamScreen } from '@/components/team/TeamScreen'
 
-jest.mock('@/components/jobs/form/DiscardGuard', () => ({ DiscardGuard: () => null }))
+jest.mock('@/components/core/DiscardGuard', () => ({ DiscardGuard: () => null }))
 jest.mock('@/lib/layout/useLayout', () => ({ useLayout: () => ({ isTablet: true }) }))
 jest.mock('@/lib/team/useMember', () => ({ useMember: () => ({ status: 'loading' }) }))
 jest.mock('@/components/team/MemberList', () => ({

@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { Badge } from '@/components/core/Badge'
 import { IconText } from '@/components/core/IconText'
 import { Text } from '@/components/core/Text'
-import { CatalogCard } from '@/components/equipment/CatalogCard'
+import { CatalogCard } from '@/components/media/CatalogCard'
 import { useTrainingState } from '@/lib/training/useTrainingEngine'
 import type { TrainingAssignment } from '@domain/training/types'
 

@@ -4,9 +4,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Card } from '@/components/core/Card'
+import { Figure } from '@/components/core/Figure'
 import { IconButton } from '@/components/core/IconButton'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
-import { Figure } from '@/components/jobs/summary/SummaryFigures'
 import { MIN_PASS_SCORE } from '@domain/training/callables'
 import { MAX_SCORE, PENALTY_POINTS } from '@domain/training/score'
 

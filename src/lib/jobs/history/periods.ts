@@ -1,7 +1,5 @@
-import { parseISO } from 'date-fns/parseISO'
-
 import { i18n } from '@/lib/i18n/i18n'
-import { formatTimestamp } from '@/lib/time/formatTime'
+import { formatCalendarDate } from '@/lib/time/formatTime'
 import { shiftDate } from '@domain/metrics/dateRange'
 
 import type { Period } from './historyFilters'
@@ -15,14 +13,9 @@ const PRESET_DAY_COUNTS = [1, 7, 30, 90]
 
 const t = i18n.getFixedT(null, 'jobHistory')
 
-/** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
-export function formatDay(date: string, pattern = 'd MMM yyyy'): string {
-  return formatTimestamp(parseISO(date).getTime(), pattern)
-}
-
 export function formatDayHeading(date: string, today: string): string {
   if (date === today) return t('list.today')
-  return date === shiftDate(today, -1) ? t('list.yesterday') : formatDay(date, 'PPPP')
+  return date === shiftDate(today, -1) ? t('list.yesterday') : formatCalendarDate(date, 'PPPP')
 }
 
 export function listPeriodPresets(today: string): PeriodPreset[] {
@@ -44,8 +37,8 @@ export function formatPeriod(period: Period, today: string): string {
   const preset = findPeriodPreset(period, today)
   if (preset) return preset.label
 
-  const from = period.from && formatDay(period.from)
-  const to = period.to && formatDay(period.to)
+  const from = period.from && formatCalendarDate(period.from)
+  const to = period.to && formatCalendarDate(period.to)
   if (!from) return t('period.to', { date: to })
   if (!to) return t('period.from', { date: from })
   return from === to ? from : t('period.range', { from, to })

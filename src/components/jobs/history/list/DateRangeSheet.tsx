@@ -7,7 +7,8 @@ import { Sheet } from '@/components/core/Sheet'
 import { Text } from '@/components/core/Text'
 import { MonthCalendar } from '@/components/jobs/form/MonthCalendar'
 import type { Period } from '@/lib/jobs/history/historyFilters'
-import { formatDay, setPeriodBound } from '@/lib/jobs/history/periods'
+import { setPeriodBound } from '@/lib/jobs/history/periods'
+import { formatCalendarDate } from '@/lib/time/formatTime'
 import { countDays, type DateRange } from '@domain/metrics/dateRange'
 
 const BOUNDS = ['from', 'to'] as const
@@ -69,7 +70,7 @@ export function DateRangeSheet({
         label={t('period.boundLabel')}
         options={BOUNDS.map((bound) => ({
           value: bound,
-          label: t(`period.${bound}`, { date: formatDay(range[bound]) })
+          label: t(`period.${bound}`, { date: formatCalendarDate(range[bound]) })
         }))}
         value={editedBound}
         onChange={setEditedBound}

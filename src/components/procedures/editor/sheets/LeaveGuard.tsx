@@ -1,9 +1,8 @@
-import { useNavigation } from 'expo-router'
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ConfirmSheet } from '@/components/core/ConfirmSheet'
+import { useBlockedNavigation } from '@/lib/navigation/useBlockedNavigation'
 import { type EditorStore, useEditorState } from '@/lib/procedures/editor/editorStore'
 import { locateStep } from '@domain/procedures/editor/editorState'
 import { findInputProblems } from '@domain/procedures/editor/fieldInput'
@@ -11,8 +10,6 @@ import { findInputProblems } from '@domain/procedures/editor/fieldInput'
 /** Asks before leaving while a field holds text that the draft cannot store. */
 export function LeaveGuard({ store }: { store: EditorStore }): ReactNode {
   const { t } = useTranslation(['editor', 'errors', 'common'])
-  const navigation = useNavigation()
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   const invalidInput = useEditorState(store, ({ fieldInputs }) =>
     fieldInputs.find(({ error }) => error)
   )
@@ -21,11 +18,11 @@ export function LeaveGuard({ store }: { store: EditorStore }): ReactNode {
     (state) => invalidInput && locateStep(state, invalidInput.stepId).step
   )
   const [problem] = invalidInput && step ? findInputProblems([invalidInput], step) : []
-  usePreventRemove(problem !== undefined, ({ data }) => setBlockedAction(data.action))
-  if (!problem || !blockedAction) return null
+  const blockedNavigation = useBlockedNavigation(problem !== undefined)
+  if (!problem || !blockedNavigation) return null
 
   function showInvalidStep(): void {
-    setBlockedAction(null)
+    blockedNavigation?.cancelNavigation()
     if (step) store.applyCommand({ type: 'selectStep', stepId: step.id })
   }
 
@@ -36,7 +33,7 @@ export function LeaveGuard({ store }: { store: EditorStore }): ReactNode {
       confirm={{
         label: t('leave.confirm'),
         variant: 'danger',
-        onPress: () => navigation.dispatch(blockedAction)
+        onPress: blockedNavigation.resumeNavigation
       }}
       cancelLabel={t('common:discard.cancel')}
       onClose={showInvalidStep}

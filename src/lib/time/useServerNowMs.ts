@@ -2,10 +2,11 @@ import { millisecondsInMinute } from 'date-fns/constants'
 
 import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import { useFetchedData } from '@/lib/query/useFetchedData'
-import { useNowMs } from '@/lib/time/useNowMs'
 import { useServices } from '@/services/services'
 import { useIsOnline } from '@/state/connectionStore'
 import { getServerTimeCallable } from '@domain/handoffs/callables'
+
+import { useNowMs } from './useNowMs'
 
 const OFFSET_STALE_TIME_MS = 5 * millisecondsInMinute
 

@@ -3,8 +3,9 @@ import { View } from 'react-native'
 
 import { Card } from '@/components/core/Card'
 import { Text } from '@/components/core/Text'
-import { Thumbnail } from '@/components/media/Thumbnail'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
+
+import { Thumbnail } from './Thumbnail'
 
 interface CatalogCardProps {
   title: string
