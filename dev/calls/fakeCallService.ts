@@ -2,10 +2,10 @@ import type { CallService } from '@/services/callService'
 import type { CallTransport, JoinOptions, MediaTrack } from '@/services/callTransport'
 import type { VideoSource } from '@domain/calls/channelMessages'
 
-export const CANNED_VIDEO_TRACK: MediaTrack = { kind: 'video', enabled: true }
+const CANNED_VIDEO_TRACK: MediaTrack = { kind: 'video', enabled: true }
 export const CANNED_FRAME_URI = 'data:image/jpeg;base64,/9j/2Q=='
 
-export interface FakeCallService extends CallService {
+interface FakeCallService extends CallService {
   /** What the device holds now. It is empty once everything is released. */
   openResources: Set<VideoSource | 'ringtone' | 'audioSession' | 'microphone' | 'transport'>
 }

@@ -11,7 +11,7 @@ import type { WorkEvent } from '@domain/jobs/events'
 import type { Scheduler } from './Scheduler'
 import type { SimulatedServer } from './SimulatedServer'
 
-export interface RunningApp extends JobClient {
+interface RunningApp extends JobClient {
   outbox: Outbox
   syncStore: SyncStore
 }

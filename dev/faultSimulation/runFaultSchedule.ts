@@ -15,7 +15,7 @@ const TICK_COUNT = 150
 /** Per tick. */
 const ACTION_PROBABILITIES = { work: 0.25, retry: 0.1, reassignment: 0.03, cancellation: 0.001 }
 
-export interface ScheduleResult {
+interface ScheduleResult {
   seed: string
   violations: Violation[]
   injectedFaults: FaultName[]

@@ -4,7 +4,7 @@ import type { PushMessage } from '@domain/push/types'
 import { createPushRegistry } from '@functions/push/createPushRegistry'
 import type { PushSender } from '@functions/push/pushSender'
 
-export interface FakePushSender extends PushSender {
+interface FakePushSender extends PushSender {
   sentMessages: (PushMessage & { userId: string })[]
 }
 

@@ -1,6 +1,6 @@
 import type { ScheduledTask, TaskScheduler } from '@functions/common/taskScheduler'
 
-export interface FakeTaskScheduler extends TaskScheduler {
+interface FakeTaskScheduler extends TaskScheduler {
   scheduledTasks: ScheduledTask[]
 }
 

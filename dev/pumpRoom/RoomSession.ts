@@ -25,7 +25,7 @@ const FRAMES_PER_SURFACE_UPDATE = 3
 const MAX_PIXEL_RATIO = 2
 const PHOTO_QUALITY = 0.85
 
-export type RoomSessionProps = Omit<ArCameraProps, 'ref'>
+type RoomSessionProps = Omit<ArCameraProps, 'ref'>
 
 /** One mount of the simulated camera: it draws into `view` and reports to the props' callbacks. */
 export class RoomSession implements ArCameraHandle {

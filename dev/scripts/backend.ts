@@ -9,7 +9,7 @@ import { startEmulators } from './emulators'
 import { requireExecutable } from './prerequisites'
 import { runCommand, startServer, type Stop } from './processes'
 
-export const DATA_DIRECTORY = 'dev/.data'
+const DATA_DIRECTORY = 'dev/.data'
 
 interface BackendOptions {
   host: string

@@ -16,11 +16,11 @@ export interface StartHelpCallRequest extends CallRequest {
   stepOrder: number
 }
 
-export interface AppendAnnotationsRequest extends CallRequest {
+interface AppendAnnotationsRequest extends CallRequest {
   annotations: Annotation[]
 }
 
-export interface IceServersResponse {
+interface IceServersResponse {
   /** The TURN credentials in it are short-lived, and only participants receive them. */
   iceServers: IceServer[]
 }

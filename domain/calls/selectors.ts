@@ -1,7 +1,7 @@
 import { PRESENCE_MAX_AGE_MS } from './limits'
 import { type CallRole, type HelpCall, OPEN_CALL_STATUSES } from './types'
 
-export interface ExpertPresence {
+interface ExpertPresence {
   isAvailableForCalls: boolean
   lastSeenAt: number | null
   hasPushToken: boolean

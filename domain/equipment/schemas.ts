@@ -5,8 +5,8 @@ import { createTextSchema, idSchema, nameSchema, numberSchema } from '@domain/co
 
 import { type Equipment, MAX_LATITUDE_DEG, MAX_LONGITUDE_DEG, type Site } from './types'
 
-export const TAG_CODE_MAX_LENGTH = 32
-export const TAG_LOCATION_MAX_LENGTH = 120
+const TAG_CODE_MAX_LENGTH = 32
+const TAG_LOCATION_MAX_LENGTH = 120
 
 export type SiteForm = Pick<Site, 'name' | 'timeZone' | 'lat' | 'lng'>
 export type EquipmentForm = Pick<Equipment, 'siteId' | 'name' | 'model' | 'tagCode' | 'tagLocation'>

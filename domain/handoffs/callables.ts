@@ -7,7 +7,7 @@ import { STEP_HOLDER_ROLES } from '@domain/team/roles'
 
 import type { StepRange } from './types'
 
-export interface HandoffRequest {
+interface HandoffRequest {
   handoffId: string
 }
 

@@ -34,16 +34,16 @@ export interface CreateJobRequest extends UpdateJobRequest {
   assigneeId: string | null
 }
 
-export interface AssignJobRequest extends JobRequest {
+interface AssignJobRequest extends JobRequest {
   assigneeId: string
 }
 
-export interface ReassignStepsRequest extends AssignJobRequest {
+interface ReassignStepsRequest extends AssignJobRequest {
   /** Those that are no longer pending keep their holder. */
   stepIds: string[]
 }
 
-export interface CancelJobRequest extends JobRequest {
+interface CancelJobRequest extends JobRequest {
   reason: string
 }
 

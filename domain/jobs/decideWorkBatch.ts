@@ -15,7 +15,7 @@ import type { JobState } from './types'
 
 const MALFORMED_JSON_MAX_LENGTH = 10_000
 
-export interface WorkBatch {
+interface WorkBatch {
   state: JobState
   /** The submitted events, not yet validated. */
   inputs: unknown[]
@@ -25,7 +25,7 @@ export interface WorkBatch {
   receivedAt: number
 }
 
-export interface WorkBatchDecision extends JobDecision {
+interface WorkBatchDecision extends JobDecision {
   response: SubmitJobEventsResponse
 }
 

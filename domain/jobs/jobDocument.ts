@@ -25,7 +25,7 @@ export interface JobRecord {
 
 type Participant = Pick<User, 'id' | 'displayName'>
 
-export interface JobLocation {
+interface JobLocation {
   equipment: Equipment
   site: Site
 }
@@ -41,7 +41,7 @@ type LocationFields = Pick<
   | 'searchPrefixes'
 >
 
-export interface NewJob extends JobLocation {
+interface NewJob extends JobLocation {
   id: string
   details: JobDetails
   version: ProcedureVersion

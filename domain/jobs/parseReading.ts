@@ -1,6 +1,6 @@
 import type { ReadingError } from './errorCodes'
 
-export type ReadingResult = { value: number } | { error: ReadingError }
+type ReadingResult = { value: number } | { error: ReadingError }
 
 /** One separator before exactly three digits, such as `1,500`: thousands or a fraction. */
 const THOUSANDS_OR_FRACTION_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/

@@ -33,7 +33,7 @@ interface LoadedItems<Item> {
   hasNextPage: boolean
 }
 
-export interface MergedThread {
+interface MergedThread {
   /** Newest first. */
   items: ThreadItem[]
   /** The source whose next page extends `items`; null once both are fully loaded. */

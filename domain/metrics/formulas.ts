@@ -12,7 +12,7 @@ function calculateRatio(numerator: number, denominator: number): number | null {
   return denominator === 0 ? null : numerator / denominator
 }
 
-export function countDoneJobs(totals: Totals): number {
+function countDoneJobs(totals: Totals): number {
   const { firstTimeRightJobCount, skipOnlyJobCount, callOnlyJobCount, skipAndCallJobCount } = totals
   return firstTimeRightJobCount + skipOnlyJobCount + callOnlyJobCount + skipAndCallJobCount
 }

@@ -13,7 +13,7 @@ export interface ContributionChange {
 
 export type DailyIncrement = Omit<Contribution, 'step'>
 
-export interface StepIncrement {
+interface StepIncrement {
   stepId: string
   title: string
   totals: Partial<Totals>

@@ -17,7 +17,7 @@ export const ZERO_TOTALS = {
 export type Totals = typeof ZERO_TOTALS
 export type CounterName = keyof Totals
 
-export const COUNTER_NAMES = Object.keys(ZERO_TOTALS) as CounterName[]
+const COUNTER_NAMES = Object.keys(ZERO_TOTALS) as CounterName[]
 
 export function sumTotals(addends: Partial<Totals>[]): Totals {
   const sum = { ...ZERO_TOTALS }

@@ -1,7 +1,7 @@
 import { isDeepEqual } from './isDeepEqual'
 import type { ProcedureDraft, Step } from './types'
 
-export interface DraftDiff {
+interface DraftDiff {
   /** Steps that were added, edited or renumbered. */
   changedSteps: Step[]
   deletedStepIds: string[]

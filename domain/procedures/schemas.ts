@@ -25,7 +25,7 @@ import {
 
 export const procedureTitleSchema = createTextSchema(PROCEDURE_TITLE_MAX_LENGTH)
 
-export const readingRequirementSchema = Joi.object<ReadingRequirement>({
+const readingRequirementSchema = Joi.object<ReadingRequirement>({
   unit: createTextSchema(READING_UNIT_MAX_LENGTH),
   min: Joi.number().allow(null),
   max: Joi.number()

@@ -1,6 +1,6 @@
 import { STEP_TITLE_MAX_LENGTH } from './limits'
 
-export interface SplitText {
+interface SplitText {
   head: string
   remainder: string
 }

@@ -3,13 +3,13 @@ import { createRay } from './projection'
 import { castRayAtMap, type MapSurfaces } from './rayCast'
 import type { CameraView, HitTestResult, NormalizedPoint, Point3, Pose } from './types'
 
-export const MIN_HIT_DISTANCE_M = 0.15
-export const MAX_HIT_DISTANCE_M = 5
+const MIN_HIT_DISTANCE_M = 0.15
+const MAX_HIT_DISTANCE_M = 5
 
 /** Feature points are noisy, so one must be this much nearer than a surface to outrank it. */
 const FEATURE_POINT_MARGIN_M = 0.1
 
-export interface AnchorQuery {
+interface AnchorQuery {
   /** The result of `performHitTest(point)`. */
   hits: HitTestResult[]
   point: NormalizedPoint

@@ -12,7 +12,7 @@ export const MAX_MAP_DEPTH_RAYS = 10_000
 export const DEPTH_RAY_STRIDE = 6
 export const MAX_MAP_PLANES = 64
 export const MAX_PLANE_VERTICES = 32
-export const MAX_MAP_KEYFRAMES = 20
+const MAX_MAP_KEYFRAMES = 20
 export const MAX_MAP_FILE_LENGTH = 2_000_000
 const MAX_PLANE_ID_LENGTH = 128
 

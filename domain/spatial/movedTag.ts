@@ -13,7 +13,7 @@ import {
 import type { Point3, Pose } from './types'
 
 export const MIN_REFERENCE_SEPARATION_M = 0.5
-export const MAX_REFERENCE_MISMATCH_M = 0.05
+const MAX_REFERENCE_MISMATCH_M = 0.05
 
 /** Whether two points in the tag frame are far enough apart horizontally to fix a heading. */
 export function canUseReferencePoints(first: Point3, second: Point3, gravity: Point3): boolean {

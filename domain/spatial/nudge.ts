@@ -1,7 +1,7 @@
 import { rotateVector, toPoint3, toVector3 } from './pose'
 import type { Point3, Pose } from './types'
 
-export const NUDGE_DISTANCE_M = 0.01
+const NUDGE_DISTANCE_M = 0.01
 
 export type NudgeDirection = 'left' | 'right' | 'up' | 'down' | 'nearer' | 'further'
 

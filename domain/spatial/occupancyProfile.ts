@@ -27,7 +27,7 @@ interface Evidence {
 }
 
 /** What the depth rays measured along a cast ray, by step index. Unobserved steps are absent. */
-export type OccupancyProfile = Map<number, Evidence>
+type OccupancyProfile = Map<number, Evidence>
 
 /** The cast ray relative to one depth ray. Both coordinates are linear in the cast distance. */
 interface Crossing {

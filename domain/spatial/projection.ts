@@ -8,12 +8,12 @@ export const VIEW_CENTER: NormalizedPoint = { x: 0.5, y: 0.5 }
 
 const NEAR_PLANE_M = 0.01
 
-export interface ProjectedPoint extends NormalizedPoint {
+interface ProjectedPoint extends NormalizedPoint {
   /** Distance along the camera's viewing axis. */
   depthM: number
 }
 
-export interface MarkerDirection {
+interface MarkerDirection {
   isOnScreen: boolean
   /** On-screen direction from the view's centre, clockwise from up: 90 is right, -90 is left. */
   angleDeg: number
@@ -27,7 +27,7 @@ export interface CoverFit extends Size {
   viewSize: Size
 }
 
-export interface CoverFitOptions {
+interface CoverFitOptions {
   /** The image point to show as near to the view's centre as the image's edges allow. */
   focus?: NormalizedPoint
   /** 1 is the smallest scale that covers the view. */

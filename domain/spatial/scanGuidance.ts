@@ -6,7 +6,7 @@ import type { CameraView, Point3, ScanMode, TrackingState } from './types'
 const MIN_HORIZONTAL_DISTANCE_M = 0.3
 
 /** A side of the equipment, as seen from where the scan started. */
-export type EquipmentSide = 'front' | 'right' | 'back' | 'left'
+type EquipmentSide = 'front' | 'right' | 'back' | 'left'
 
 /** A reason why the current camera frame does not count towards coverage. */
 export type CameraProblem =

@@ -29,7 +29,7 @@ export const CELL_OFFSETS: readonly Point3[] = AXIS_STEPS.flatMap((x) =>
 )
 const NEIGHBOR_KEY_OFFSETS = CELL_OFFSETS.map(({ x, y, z }) => (x * GRID_SIZE + y) * GRID_SIZE + z)
 
-export interface VoxelFilterOptions {
+interface VoxelFilterOptions {
   center: Point3
   /** Voxels are coarser beyond this distance from `center`, to leave capacity for the equipment. */
   detailRadiusM: number

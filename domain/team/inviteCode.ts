@@ -4,7 +4,7 @@ import type { Invite } from './types'
 
 /** Omits 0, 1, I, L and O, which are easily misread as one another. */
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
-export const INVITE_CODE_LENGTH = 8
+const INVITE_CODE_LENGTH = 8
 export const INVITE_VALIDITY_DAYS = 7
 export const INVITE_VALIDITY_MS = INVITE_VALIDITY_DAYS * 24 * 60 * 60 * 1000
 

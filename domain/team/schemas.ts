@@ -7,7 +7,7 @@ import { inviteCodeSchema } from './inviteCode'
 import { normalizeRoles } from './roles'
 import { type Invite, ROLES, type User } from './types'
 
-export type ProfileForm = Pick<User, 'displayName'>
+type ProfileForm = Pick<User, 'displayName'>
 
 export interface CreateOrganisationForm extends ProfileForm {
   orgName: string
@@ -25,7 +25,7 @@ export const rolesSchema = Joi.array()
   .max(ROLES.length)
   .custom(normalizeRoles)
 
-export const profileFormSchema = Joi.object<ProfileForm>({ displayName: nameSchema })
+const profileFormSchema = Joi.object<ProfileForm>({ displayName: nameSchema })
 
 export const createOrganisationFormSchema = profileFormSchema.append<CreateOrganisationForm>({
   orgName: nameSchema

@@ -16,7 +16,7 @@ export interface Mistake {
   tappedStep: PublishedStep | null
 }
 
-export interface AttemptSetup extends Pick<TrainingRun, 'id' | 'userId' | 'assignmentId'> {
+interface AttemptSetup extends Pick<TrainingRun, 'id' | 'userId' | 'assignmentId'> {
   version: ProcedureVersion
   startedAt: number
 }
@@ -90,7 +90,7 @@ export function applyHint(attempt: Attempt, nowMs: number): Attempt {
   return { ...attempt, mistakes: [...attempt.mistakes, hint], lastTap: null, updatedAt: nowMs }
 }
 
-export type LocationVariant = Extract<MarkerVariant, 'pending' | 'current' | 'done' | 'danger'>
+type LocationVariant = Extract<MarkerVariant, 'pending' | 'current' | 'done' | 'danger'>
 
 export function getLocationVariant(attempt: Attempt, locationId: string): LocationVariant {
   const { lastTap } = attempt

@@ -18,7 +18,7 @@ export interface FileUpload extends SignedUpload {
 }
 
 /** Sends a local file with HTTP PUT. */
-export type UploadFile = (upload: FileUpload) => Promise<{ status: number }>
+type UploadFile = (upload: FileUpload) => Promise<{ status: number }>
 
 /** The store's answer to an overwrite, which means that an earlier attempt succeeded. */
 const PRECONDITION_FAILED_STATUS = 412

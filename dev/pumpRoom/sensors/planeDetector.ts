@@ -15,7 +15,7 @@ const SURFACES = [
   { id: 'right-wall', axis: 'x', offset: ROOM_HALF_SIZE_M }
 ] as const
 
-export interface PlaneDetector {
+interface PlaneDetector {
   /** Grows each plane over the `landmarks` on it, and returns the planes that changed. */
   observeLandmarks(landmarks: Vector3[]): { id: string; vertices: Vector3[] }[]
   /** Like a phone's plane hit test, it ignores whatever stands in front of a plane. */

@@ -15,7 +15,7 @@ import {
 const WALK_DEG_PER_PX = 0.3
 const OVERVIEW_TRANSITION_MS = 1100
 
-export interface CameraController extends GestureHandlers {
+interface CameraController extends GestureHandlers {
   getViewpoint(): Viewpoint
   setViewpoint(viewpoint: Viewpoint): void
   /** Eases back to the whole skid, unless the user has moved away from the tag. */

@@ -11,7 +11,7 @@ export const MAP_FILE_NAME = 'map.json'
 export const MANIFEST_FILE_NAME = 'manifest.json'
 
 /** Geometry is in the tag frame of the map. */
-export interface SeedManifest {
+interface SeedManifest {
   parts: Record<PartName, { anchor: Point3; keyframe: Keyframe }>
 }
 

@@ -6,8 +6,7 @@ import { extractCoordinateText, findLink } from './mapLink'
 import type { Angle } from './parseAngle'
 
 /** `coordinates` is null for blank text, because a site's location is optional. */
-export type CoordinatesResult =
-  { coordinates: Coordinates | null } | { errorCode: CoordinatesErrorCode }
+type CoordinatesResult = { coordinates: Coordinates | null } | { errorCode: CoordinatesErrorCode }
 
 const TEXT_MAX_LENGTH = 2000
 /** Six decimals of a degree are about 11 cm. */

@@ -5,7 +5,7 @@ import type { Equipment } from '@domain/equipment/types'
 import { TAG_SIZE_MM } from './tagImage'
 import { renderTagDataUri } from './tagPng'
 
-export interface TagSheetLabels {
+interface TagSheetLabels {
   /** Asks the reader to check that the ruler is 100 mm long. */
   rulerCaption: string
   placementTitle: string
@@ -13,7 +13,7 @@ export interface TagSheetLabels {
   placementAdvice: string[]
 }
 
-export interface TagSheet {
+interface TagSheet {
   equipment: Pick<Equipment, 'id' | 'name' | 'model' | 'tagCode' | 'tagLocation'>
   siteName: string
   labels: TagSheetLabels

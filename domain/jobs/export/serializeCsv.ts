@@ -2,7 +2,7 @@ import { unparse } from 'papaparse'
 
 export type CsvCell = string | number | null
 
-export interface CsvOptions {
+interface CsvOptions {
   /** Spreadsheets expect semicolons between cells where this is a comma. */
   decimalSeparator: string | null
   /** Ends a cell that exceeds `MAX_CELL_LENGTH`. */

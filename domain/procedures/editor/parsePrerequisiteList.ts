@@ -3,7 +3,7 @@ import { normalizePastedText } from '@domain/procedures/paste/normalizePastedTex
 
 const BULLET_PATTERN = /^\s*[-*•–]\s+/
 
-export interface PrerequisiteList {
+interface PrerequisiteList {
   items: string[]
   error: { type: 'lineTooLong' | 'tooManyItems'; limit: number; lineNumber?: number } | null
 }

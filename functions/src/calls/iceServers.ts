@@ -3,7 +3,7 @@ import { createHmac } from 'node:crypto'
 import type { IceServer } from '@domain/calls/types'
 
 /** Each heartbeat renews the credentials, so this does not limit the length of a call. */
-export const TURN_CREDENTIAL_LIFETIME_SEC = 30 * 60
+const TURN_CREDENTIAL_LIFETIME_SEC = 30 * 60
 
 export interface IceConfig {
   stunUrls: string[]

@@ -24,7 +24,7 @@ export interface MemberContext extends ServerDependencies {
   caller: User
 }
 
-export type Callable<Request, Response> = CallableFunction<Request, Promise<Response>>
+type Callable<Request, Response> = CallableFunction<Request, Promise<Response>>
 
 const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   'common.unauthenticated': 'unauthenticated',

@@ -14,7 +14,7 @@ import { getUsersCollection } from '@functions/team/references'
 import { changeExistingJob, type JobUpdate } from './commitJobChange'
 import type { JobTransaction } from './jobTransaction'
 
-export interface JobAction {
+interface JobAction {
   payload: ActionEventPayload
   /** Null for an action of the system. */
   actor: User | null

@@ -5,9 +5,9 @@ import { Quaternion } from 'three/src/math/Quaternion.js'
 import { toQuaternion, toRotation } from '@domain/spatial/pose'
 import type { Point3, Pose } from '@domain/spatial/types'
 
-export type ViroVector = [x: number, y: number, z: number]
+type ViroVector = [x: number, y: number, z: number]
 
-export interface ViroTransform {
+interface ViroTransform {
   position: ViroVector
   /** Euler angles in degrees. */
   rotation: ViroVector

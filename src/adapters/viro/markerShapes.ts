@@ -2,13 +2,13 @@ import type { MarkerVariant } from '@domain/spatial/types'
 
 type Vertex = [x: number, y: number]
 
-export interface Polygon {
+interface Polygon {
   vertices: Vertex[]
   holes: Vertex[][]
 }
 
 /** Coordinates are screen points, with the anchor at the origin and +y up. */
-export interface MarkerShape {
+interface MarkerShape {
   discRadius: number
   discCenterY: number
   /** The disc, the stem and the dot. */

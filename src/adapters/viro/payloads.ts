@@ -11,7 +11,7 @@ import type {
 
 import { fromViroTransform, fromViroVector } from './coordinates'
 
-export interface ViroPointCloud {
+interface ViroPointCloud {
   points: [x: number, y: number, z: number, confidence: number][]
 }
 

@@ -17,7 +17,7 @@ export interface SignalBatch {
 }
 
 /** The `helpCalls/{callId}/signalingMessages` document. */
-export interface SignalingMessage {
+interface SignalingMessage {
   orgId: string
   fromId: string
   /** The rules check it against the call. */

@@ -15,7 +15,6 @@ interface KeyframePhotoProps {
   focus?: NormalizedPoint
   zoom?: number
   className?: string
-  onMarkerPress?(markerId: string): void
   /** Receives a point of the image. */
   onTap?(point: NormalizedPoint): void
 }

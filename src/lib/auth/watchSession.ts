@@ -13,6 +13,7 @@ const RESUBSCRIBE_DELAY_MS = 3000
 const SPLASH_TIMEOUT_MS = 10_000
 const SIGNED_IN_USER_ID = 'signedIn'
 
+/** @storedFormat */
 export const SESSION_FORMAT: RecordFormat<User> = {
   name: 'session',
   version: 1,

@@ -5,7 +5,7 @@ import { getTimeZoneCity } from '@/lib/jobs/siteDate'
 import { splitIntoWords } from '@domain/common/search'
 import { timeZoneSchema } from '@domain/equipment/schemas'
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   /** The IANA name. */
   id: string
   /** The country and its main cities. */

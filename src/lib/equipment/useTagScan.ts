@@ -11,7 +11,7 @@ const REPEAT_SCAN_INTERVAL_MS = 2000
 
 const UNKNOWN_TAG_ERROR_CODES: ErrorCode[] = ['common.not_found', 'common.permission_denied']
 
-export type TagScanStatus =
+type TagScanStatus =
   | { type: 'searching' | 'loading' | 'not_a_tag' | 'unknown_tag' | 'offline' }
   | { type: 'error'; retry(): void }
   | { type: 'found'; equipmentId: string }

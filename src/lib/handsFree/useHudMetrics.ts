@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 
 /** Lengths are in points. */
-export interface HudMetrics {
+interface HudMetrics {
   fontSize: number
   titleFontSize: number
   /** The same for all text, so that a page always ends between two lines. */

@@ -9,7 +9,7 @@ import type { Keyframe, NormalizedPoint, Point3, Ray, SpatialMapFile } from '@do
 
 const MAX_ZOOM = 3
 
-export interface SceneStep {
+interface SceneStep {
   stepId: string | null
   anchor: Point3 | null
   /** The step's close-up. */

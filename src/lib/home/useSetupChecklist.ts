@@ -12,6 +12,7 @@ import type { Equipment } from '@domain/equipment/types'
 import type { Procedure } from '@domain/procedures/types'
 
 const DISMISSAL_ID = 'setupChecklist'
+/** @storedFormat */
 export const DISMISSAL_FORMAT: RecordFormat<boolean> = {
   name: 'dismissals',
   version: 1,
@@ -57,7 +58,7 @@ function useSetupSteps(isEnabled: boolean): SetupStep[] | null {
   ]
 }
 
-export interface SetupChecklist {
+interface SetupChecklist {
   steps: SetupStep[]
   dismissChecklist(): void
 }

@@ -4,7 +4,7 @@ import { playSuccessHaptic } from '@/lib/feedback/haptics'
 import { useCallable } from '@/lib/query/useCallable'
 import { acceptJobCallable } from '@domain/jobs/callables'
 
-export interface JobAcceptance {
+interface JobAcceptance {
   /** The job whose request is awaiting its response. */
   pendingJobId: string | null
   /** Opens Job run on success. Ignored while another request is pending. */

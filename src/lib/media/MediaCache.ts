@@ -13,6 +13,7 @@ import { getMediaDirectory, getMediaPath } from './mediaPaths'
 const MAX_UNPINNED_BYTES = 200 * BYTES_PER_MB
 const DOWNLOAD_BATCH_SIZE = 12
 
+/** @storedFormat */
 export const PIN_FORMAT: RecordFormat<string[]> = {
   name: 'downloads/mediaPins',
   version: 1,

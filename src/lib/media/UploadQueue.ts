@@ -9,9 +9,10 @@ import { listFileKeys, mediaKeySchema, parseMediaKey } from '@domain/media/media
 import type { MediaDependencies } from './mediaDependencies'
 import { getMediaPath } from './mediaPaths'
 
-export const MAX_RETRY_COUNT = 3
+const MAX_RETRY_COUNT = 3
 const MAX_CONCURRENT_UPLOAD_COUNT = 2
 
+/** @storedFormat */
 export const UPLOAD_FORMAT: RecordFormat<UploadEntry> = {
   name: 'uploads',
   version: 1,

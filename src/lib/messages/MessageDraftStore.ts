@@ -7,6 +7,7 @@ import type { SendMessageRequest } from '@domain/messages/callables'
 
 export type MessageDraft = Pick<SendMessageRequest, 'messageId' | 'text' | 'mediaKey'>
 
+/** @storedFormat */
 export const DRAFT_FORMAT: RecordFormat<MessageDraft> = {
   name: 'messageDrafts',
   version: 1,

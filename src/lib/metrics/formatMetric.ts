@@ -9,7 +9,7 @@ import type { Totals } from '@domain/metrics/totals'
 
 const t = i18n.getFixedT(null, 'dashboard')
 
-export interface MetricChange {
+interface MetricChange {
   /** Absent if the periods are equal or one of them has no data. */
   difference?: { text: string; isImprovement: boolean }
   caption: string

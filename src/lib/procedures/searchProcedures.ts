@@ -21,9 +21,9 @@ export interface SearchSource {
 }
 
 /** Reads one page of candidates, and returns the tasks that continue from it. */
-export type SearchTask = () => Promise<SearchPage>
+type SearchTask = () => Promise<SearchPage>
 
-export interface SearchPage {
+interface SearchPage {
   procedures: Procedure[]
   remainingTasks: SearchTask[]
 }

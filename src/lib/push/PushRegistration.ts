@@ -17,6 +17,7 @@ import { PUSH_PLATFORMS, type PushDevice } from '@domain/push/types'
 const TOKEN_TIMEOUT_MS = 20_000
 const DEVICE_RECORD_ID = 'current'
 
+/** @storedFormat */
 export const DEVICE_FORMAT: RecordFormat<PushDevice> = {
   name: 'pushDevice',
   version: 1,

@@ -11,6 +11,7 @@ interface PersistedQuery {
   data: unknown
 }
 
+/** @storedFormat */
 export const PERSISTED_QUERY_FORMAT: RecordFormat<PersistedQuery> = {
   name: 'downloads/queries',
   version: 1,

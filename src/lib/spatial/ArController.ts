@@ -24,7 +24,7 @@ import type {
 const ALIGNMENT_POLL_INTERVAL_MS = 250
 const SEARCHING_STATE: AlignmentState = { status: 'searching', progress: 0 }
 
-export type CameraListener = Partial<
+type CameraListener = Partial<
   Pick<
     ArCameraProps,
     'onCameraView' | 'onPlaneUpdate' | 'onPlaneRemove' | 'onPoints' | 'onTrackingChange'

@@ -20,7 +20,7 @@ export const MAP_FILE_KEY_FORMAT: RecordFormat<string> = {
   schema: mediaKeySchema
 }
 
-export interface LoadedSpatialMap {
+interface LoadedSpatialMap {
   map: SpatialMapFile
   /** The keys that `mediaCache.pinMedia` needs to keep the map available offline. */
   mediaKeys: string[]

@@ -14,7 +14,7 @@ import { calculateImageFit, type Framing } from './framing'
 const HEIGHT_BAND_COUNT = 5
 const RAY_CLEARANCE_M = 1
 
-export interface PlanDrawing {
+interface PlanDrawing {
   bounds: PlanBounds
   topHeightM: number
   /** SVG paths of dots, one per height band, lowest first. */

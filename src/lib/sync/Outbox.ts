@@ -21,12 +21,9 @@ export interface OutboxChannel<Payload> {
  * Sends consecutive entries of one stream. Resolving removes them from the outbox and rejecting
  * keeps them, so a sender must tolerate entries that the server already has.
  */
-export type OutboxSender<Payload> = (payloads: Payload[], streamId: string) => Promise<void>
+type OutboxSender<Payload> = (payloads: Payload[], streamId: string) => Promise<void>
 
-export type NewOutboxEntry<Payload> = Pick<
-  OutboxEntry<Payload>,
-  'id' | 'streamId' | 'title' | 'payload'
->
+type NewOutboxEntry<Payload> = Pick<OutboxEntry<Payload>, 'id' | 'streamId' | 'title' | 'payload'>
 
 interface Registration {
   maxBatchSize: number
@@ -39,6 +36,7 @@ interface OutboxDependencies {
   connection: Connection
 }
 
+/** @storedFormat */
 export const OUTBOX_FORMAT: RecordFormat<OutboxEntry> = {
   name: 'outbox',
   version: 1,

@@ -26,7 +26,7 @@ export interface RecordStore<Value> {
   remove(ids: string[]): Promise<void>
 }
 
-export interface UnreadableRecord {
+interface UnreadableRecord {
   id: string
   text: string
 }

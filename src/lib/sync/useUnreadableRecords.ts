@@ -5,7 +5,7 @@ import { useServices } from '@/services/services'
 
 import { useSyncEngine } from './useSyncEngine'
 
-export interface UnreadableRecords {
+interface UnreadableRecords {
   recordCount: number
   shareRecords(): Promise<void>
   deleteRecords(): Promise<void>

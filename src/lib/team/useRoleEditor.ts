@@ -6,7 +6,7 @@ import { useCallable } from '@/lib/query/useCallable'
 import { setUserRolesCallable } from '@domain/team/callables'
 import type { Role, User } from '@domain/team/types'
 
-export interface RoleEditor {
+interface RoleEditor {
   roles: Role[]
   hasChanges: boolean
   canSave: boolean

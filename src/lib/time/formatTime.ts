@@ -9,7 +9,7 @@ import { parseISO } from 'date-fns/parseISO'
 import { i18n } from '@/lib/i18n/i18n'
 import { formatSiteTime } from '@domain/jobs/siteTime'
 
-export function getDateLocale(): Locale {
+function getDateLocale(): Locale {
   return i18n.language === 'es' ? es : enGB
 }
 

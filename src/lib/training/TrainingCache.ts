@@ -12,12 +12,14 @@ import { selectDownload, type StoredProcedure, type TrainingStore } from './trai
 
 const ASSIGNMENTS_RECORD_ID = 'current'
 
+/** @storedFormat */
 export const ASSIGNMENTS_FORMAT: RecordFormat<TrainingAssignment[]> = {
   name: 'downloads/trainingAssignments',
   version: 1,
   schema: Joi.array().items(Joi.object().optional())
 }
 
+/** @storedFormat */
 export const PROCEDURE_FORMAT: RecordFormat<StoredProcedure> = {
   name: 'downloads/trainingProcedures',
   version: 1,

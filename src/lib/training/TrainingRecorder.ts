@@ -18,6 +18,7 @@ export interface RunCheckpoint {
   procedureTitle: string
 }
 
+/** @storedFormat */
 export const CHECKPOINT_FORMAT: RecordFormat<RunCheckpoint> = {
   name: 'trainingCheckpoints',
   version: 1,

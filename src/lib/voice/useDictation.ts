@@ -13,7 +13,7 @@ export const DICTATION_TIMEOUT_MS = 2000
 
 const EMPTY_TRANSCRIPT = { finalText: '', interimText: '' }
 
-export interface Dictation {
+interface Dictation {
   text: string
   addTranscript(text: string, isFinal: boolean): void
   /** Submits the text, or cancels if there is none. Resolves to whether the prompt has ended. */

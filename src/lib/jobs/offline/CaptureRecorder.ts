@@ -38,6 +38,7 @@ interface CaptureRecorderDependencies {
 
 const CAPTURE_TARGET_RECORD_ID = 'current'
 
+/** @storedFormat */
 export const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
   name: 'captureTarget',
   version: 1,

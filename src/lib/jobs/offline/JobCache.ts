@@ -16,12 +16,14 @@ interface DocumentRecord {
   content: CachedJob
 }
 
+/** @storedFormat */
 export const DOCUMENT_FORMAT: RecordFormat<DocumentRecord> = {
   name: 'downloads/jobs',
   version: 1,
   schema: Joi.object({ jobId: Joi.string(), content: Joi.object() })
 }
 
+/** @storedFormat */
 export const ACTIVE_JOB_IDS_FORMAT: RecordFormat<string[]> = {
   name: 'downloads/activeJobIds',
   version: 1,

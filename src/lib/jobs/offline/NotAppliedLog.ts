@@ -4,6 +4,7 @@ import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStor
 
 import type { JobsStore, NotAppliedWork } from './jobsStore'
 
+/** @storedFormat */
 export const NOT_APPLIED_FORMAT: RecordFormat<NotAppliedWork> = {
   name: 'notApplied',
   version: 1,

@@ -6,6 +6,7 @@ import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStor
 const MAX_ROUND_TRIP_MS = 5000
 const OFFSET_RECORD_ID = 'offsetMs'
 
+/** @storedFormat */
 export const OFFSET_FORMAT: RecordFormat<number> = {
   name: 'serverClock',
   version: 1,

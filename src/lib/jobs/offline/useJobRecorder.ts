@@ -8,7 +8,7 @@ import { useJobsEngine } from './useJobsEngine'
 export type StepCaptureTarget = Omit<CaptureTarget, 'jobId'>
 
 /** No method waits for the network. Each rejects with a `DomainError`. */
-export interface JobRecorder {
+interface JobRecorder {
   recordEvent(payload: WorkEventPayload): Promise<void>
   addMediaEvidence(stepId: string, capture: CapturedMedia): Promise<void>
   reportProblem(report: ProblemReport): Promise<void>

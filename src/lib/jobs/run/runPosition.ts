@@ -19,6 +19,7 @@ export interface RunPosition {
 
 const POSITION_RECORD_ID = 'latest'
 
+/** @storedFormat */
 export const POSITION_FORMAT: RecordFormat<RunPosition> = {
   name: 'runPosition',
   version: 1,

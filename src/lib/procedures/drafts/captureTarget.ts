@@ -6,11 +6,12 @@ import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStor
 import type { DraftRepository } from './DraftRepository'
 
 /** The step that an open camera is capturing for. Android may kill the app in the meantime. */
-export interface CaptureTarget {
+interface CaptureTarget {
   procedureId: string
   stepId: string
 }
 
+/** @storedFormat */
 export const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
   name: 'draftCaptureTargets',
   version: 1,

@@ -3,10 +3,7 @@ import type { Step } from '@domain/procedures/types'
 
 import { type EditorStore, useEditorState } from './editorStore'
 
-export interface SelectedAnchor extends Pick<
-  Step,
-  'order' | 'anchor' | 'isAnchorConfirmed' | 'keyframe'
-> {
+interface SelectedAnchor extends Pick<Step, 'order' | 'anchor' | 'isAnchorConfirmed' | 'keyframe'> {
   /** Null while the draft has no steps. */
   stepId: string | null
 }

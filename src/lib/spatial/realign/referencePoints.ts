@@ -15,7 +15,7 @@ export interface ReferencePoint {
 
 export type ReferencePair = [first: ReferencePoint, second: ReferencePoint]
 
-export function getReferenceLabel(index: number): string {
+function getReferenceLabel(index: number): string {
   return REFERENCE_LABELS.charAt(index)
 }
 

@@ -12,7 +12,7 @@ import type { Point3, Pose } from '@domain/spatial/types'
 
 import type { ReferencePair } from './referencePoints'
 
-export type MeasurementState =
+type MeasurementState =
   | { step: 'first'; errorMessage?: string }
   | { step: 'second'; firstWorldPosition: Point3; errorMessage?: string }
   /** `correction` moves a stored position to where the session's alignment must draw it. */
