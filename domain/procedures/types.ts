@@ -21,6 +21,9 @@ export interface Prerequisites {
   protectiveEquipment: string[]
 }
 
+/** In display order. */
+export const PREREQUISITE_CATEGORIES = ['protectiveEquipment', 'tools', 'parts'] as const
+
 /** A step of a working draft, which may still lack its title or anchor. */
 export interface Step {
   id: string

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { Card } from '@/components/core/Card'
+import { Card, SELECTED_CARD_CLASSES } from '@/components/core/Card'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import type { Job } from '@domain/jobs/types'
 
@@ -45,7 +45,7 @@ export function JobCard({
       role="group"
       className={mergeClasses(
         'flex-row flex-wrap items-center justify-end gap-3 overflow-hidden p-3.5',
-        isSelected && 'border-2 border-primary p-[13px]'
+        isSelected && SELECTED_CARD_CLASSES
       )}
     >
       {/* Lies behind the content, so that `action` is not a button inside a button. */}

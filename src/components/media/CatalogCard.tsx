@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Card } from '@/components/core/Card'
+import { Card, SELECTED_CARD_CLASSES } from '@/components/core/Card'
 import { Text } from '@/components/core/Text'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
@@ -28,10 +28,7 @@ export function CatalogCard({
   return (
     <Card
       accessibilityState={{ selected: isSelected }}
-      className={mergeClasses(
-        'flex-row gap-3 p-3.5',
-        isSelected && 'border-2 border-primary p-[13px]'
-      )}
+      className={mergeClasses('flex-row gap-3 p-3.5', isSelected && SELECTED_CARD_CLASSES)}
       onPress={onPress}
     >
       <Thumbnail mediaKey={coverMediaKey} className="h-[72px] w-[72px]" />

@@ -10,13 +10,13 @@ import { IconTile } from '@/components/core/IconTile'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
 import { Text } from '@/components/core/Text'
-import type { Prerequisites } from '@domain/procedures/types'
+import { PREREQUISITE_CATEGORIES, type Prerequisites } from '@domain/procedures/types'
 
-const CATEGORIES: { name: keyof Prerequisites; icon: IconSource }[] = [
-  { name: 'protectiveEquipment', icon: HardHatIcon },
-  { name: 'tools', icon: Wrench01Icon },
-  { name: 'parts', icon: PackageIcon }
-]
+const CATEGORY_ICONS: Record<keyof Prerequisites, IconSource> = {
+  protectiveEquipment: HardHatIcon,
+  tools: Wrench01Icon,
+  parts: PackageIcon
+}
 
 interface PrerequisitesListProps {
   prerequisites: Prerequisites
@@ -30,14 +30,14 @@ export function PrerequisitesList({
   hasLabel = true
 }: PrerequisitesListProps): ReactNode {
   const { t } = useTranslation('jobs')
-  const categories = CATEGORIES.filter(({ name }) => prerequisites[name].length > 0)
+  const categories = PREREQUISITE_CATEGORIES.filter((name) => prerequisites[name].length > 0)
   if (categories.length === 0) return null
 
   const list = (
     <ListGroup>
-      {categories.map(({ name, icon }) => (
+      {categories.map((name) => (
         <View key={name} className="flex-row gap-3 px-4 py-3">
-          <IconTile icon={icon} />
+          <IconTile icon={CATEGORY_ICONS[name]} />
           <View className="flex-1 gap-0.5">
             <Text variant="captionStrong" color="foreground-muted">
               {t(`prerequisites.${name}`)}

@@ -4,10 +4,9 @@ import { formatReading } from '@/lib/jobs/run/formatReading'
 import type { RunStep } from '@/lib/jobs/run/runSteps'
 import { describeReadingLimits } from '@/lib/voice/jobRun/describeReadingLimits'
 import type { Paragraph } from '@/lib/voice/voiceScope'
+import { PREREQUISITE_CATEGORIES } from '@domain/procedures/types'
 
 import type { HudTextContent } from './hudContent'
-
-const PREREQUISITE_ORDER = ['protectiveEquipment', 'tools', 'parts'] as const
 
 function describeReading({ reading, readingValue }: RunStep): Paragraph[] {
   if (!reading) return []
@@ -53,7 +52,7 @@ export function createBriefingPage({ job, version }: JobWork): HudTextContent {
         color: 'danger'
       },
       ...describeSection(t('briefing.note'), job.note),
-      ...PREREQUISITE_ORDER.flatMap((category) =>
+      ...PREREQUISITE_CATEGORIES.flatMap((category) =>
         describeSection(
           t(`jobs:prerequisites.${category}`),
           version.prerequisites[category].join(' · ')

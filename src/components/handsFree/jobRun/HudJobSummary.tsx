@@ -21,7 +21,7 @@ export function HudJobSummary({ work }: { work: JobWork }): ReactNode {
   const rejection = getSignOffRejection(state, useCurrentUser().id)
   const disabledReason = rejection ? t(`errors:jobs.${rejection}`) : undefined
   const content = createSummaryPage(work, useJobsEngine().clock.getNowMs())
-  const cancel = (): void => setIsConfirming(false)
+  const closePrompt = (): void => setIsConfirming(false)
 
   if (isJobClosed(state)) {
     const commands = { showMyJobs: { run: returnToHandsFreeStart } }
@@ -43,9 +43,12 @@ export function HudJobSummary({ work }: { work: JobWork }): ReactNode {
       { text: t('summary.signOffAdvice') }
     ],
     commands: {
-      confirm: { run: () => recordEvent({ type: 'jobSignedOff' }).then(cancel), disabledReason }
+      confirm: {
+        run: () => recordEvent({ type: 'jobSignedOff' }).then(closePrompt),
+        disabledReason
+      }
     },
-    cancel
+    cancel: closePrompt
   }
   const commands: CommandTable = {
     signOff: { run: () => setIsConfirming(true), disabledReason },

@@ -22,7 +22,7 @@ export function JobBoardSection(props: SectionProps): ReactNode {
   const isOnline = useIsOnline()
   const { acceptJob, pendingJobId } = useAcceptJob()
   const [selectedJob, setSelectedJob] = useState<Job | null>(null)
-  const cancel = (): void => setSelectedJob(null)
+  const closePrompt = (): void => setSelectedJob(null)
   const list = mapLoadable(
     usePagedQuery(describeOpenJobs({}, nowMs), { isCached: false }),
     (page) => ({
@@ -37,7 +37,7 @@ export function JobBoardSection(props: SectionProps): ReactNode {
   function createAcceptPrompt(job: Job): QuestionPrompt {
     function confirmAccept(): void {
       acceptJob(job.id)
-      cancel()
+      closePrompt()
     }
     return {
       type: 'question',
@@ -53,7 +53,7 @@ export function JobBoardSection(props: SectionProps): ReactNode {
           disabledReason: isOnline ? undefined : t('common:needsConnection')
         }
       },
-      cancel
+      cancel: closePrompt
     }
   }
 

@@ -33,7 +33,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
   const { blockers, uploads, pendingFileCount } = usePublishBlockers(session, request !== null)
   const failedUploads = uploads.filter(hasUploadFailed)
   const { store, procedure } = session
-  const cancel = (): void => setRequest(null)
+  const closePrompt = (): void => setRequest(null)
 
   function requestPublish(): boolean {
     if (reportUnchangedDraft(session, repository)) return false
@@ -46,7 +46,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
   async function publishDraft(changeNote: string): Promise<void> {
     setIsPublishing(true)
     await session.publishDraft(changeNote).finally(() => setIsPublishing(false))
-    cancel()
+    closePrompt()
   }
 
   function describeBlocker(blocker: PublishBlocker): string {
@@ -61,7 +61,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
     const orders = problems.flatMap(({ stepId, params }) => (stepId ? Number(params.order) : []))
     function goToStep(order: number): void {
       store.applyCommand({ type: 'goToStep', order })
-      cancel()
+      closePrompt()
     }
     return {
       type: 'question',
@@ -70,7 +70,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
         text: t(code, { ns: 'errors', replace: params })
       })),
       commands: { goToStep: { run: goToStep, labeledArguments: [...new Set(orders)] } },
-      cancel
+      cancel: closePrompt
     }
   }
 
@@ -96,7 +96,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
         recordNote: { run: () => setRequest({ ...openRequest, isDictating: true }) },
         retry: failedUploads.length > 0 ? retry : undefined
       },
-      cancel
+      cancel: closePrompt
     }
   }
 

@@ -42,16 +42,16 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
   const isOnline = useIsOnline()
   const [state, setState] = useState<PromptState | null>(null)
   const { step, order } = run
-  const cancel = (): void => setState(null)
+  const closePrompt = (): void => setState(null)
   // An answer must never apply to another step than the one that was asked about.
-  if (state && state.stepId !== step.id) cancel()
+  if (state && state.stepId !== step.id) closePrompt()
 
   function updateState(changes: Partial<PromptState>): void {
     setState((openState) => openState && { ...openState, ...changes })
   }
 
   function createConfirmAction(record: () => Promise<void>): CommandAction {
-    return { run: () => record().then(cancel) }
+    return { run: () => record().then(closePrompt) }
   }
 
   function reviewReading(text: string, requirement: ReadingRequirement): Review {
@@ -110,7 +110,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
       commands: {
         confirm: { ...createConfirmAction(run.completeStep), disabledReason: blockerText }
       },
-      cancel
+      cancel: closePrompt
     }
   }
 
@@ -125,7 +125,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
           type === 'problem' ? reviewProblem(dictatedText, photo) : reviewText(dictatedText, type),
         text,
         setText,
-        cancel
+        cancel: closePrompt
       })
     }
 
@@ -138,7 +138,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
       createReview: (dictatedText) => reviewReading(dictatedText, reading),
       text,
       setText,
-      cancel
+      cancel: closePrompt
     })
   }
 

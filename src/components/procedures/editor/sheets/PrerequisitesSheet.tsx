@@ -8,15 +8,13 @@ import { TextField } from '@/components/core/TextField'
 import type { EditorSheetProps } from '@/components/procedures/editor/editorProps'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import { parsePrerequisiteList } from '@domain/procedures/editor/parsePrerequisiteList'
-import type { Prerequisites } from '@domain/procedures/types'
-
-const CATEGORIES = ['protectiveEquipment', 'tools', 'parts'] as const
+import { PREREQUISITE_CATEGORIES, type Prerequisites } from '@domain/procedures/types'
 
 export function PrerequisitesSheet({ session, onClose }: EditorSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'jobs', 'common'])
   const prerequisites = useEditorState(session.store, ({ draft }) => draft.prerequisites)
   const [editedTexts, setEditedTexts] = useState<Partial<Record<keyof Prerequisites, string>>>({})
-  const lists = CATEGORIES.map((category) => {
+  const lists = PREREQUISITE_CATEGORIES.map((category) => {
     const text = editedTexts[category] ?? prerequisites[category].join('\n')
     return { category, text, ...parsePrerequisiteList(text) }
   })
