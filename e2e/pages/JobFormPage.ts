@@ -32,7 +32,7 @@ export class JobFormPage {
   async createJob() {
     await this.page.getByRole('button', { name: 'Create job' }).click()
     await this.page.waitForURL(JOB_DETAIL_URL_PATTERN)
-    return JOB_DETAIL_URL_PATTERN.exec(this.page.url())[1]
+    return JOB_DETAIL_URL_PATTERN.exec(this.page.url())?.[1]
   }
 
   async saveChanges() {

@@ -22,12 +22,13 @@ import { useCacheEquipment } from '@/lib/equipment/useCacheEquipment'
 import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { useSite } from '@/lib/equipment/useEquipment'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
+import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
 import { useDebouncedValue } from '@/lib/time/useDebouncedValue'
 
 import { EquipmentCard } from './EquipmentCard'
 import { SiteCard } from './SiteCard'
-import { SiteChips } from './SiteChips'
+import { MAX_CHIP_COUNT, SiteChips } from './SiteChips'
 
 type SheetName = 'addSite' | 'editSite' | 'addEquipment'
 
@@ -41,7 +42,7 @@ export function EquipmentListScreen(): ReactNode {
   const [typedText, setTypedText] = useState('')
   const searchText = useDebouncedValue(typedText)
 
-  const sites = usePagedQuery(SITES_QUERY, { isPersisted: true }).data?.items
+  const sites = useLiveQuery(SITES_QUERY, { maxCount: MAX_CHIP_COUNT + 1, isPersisted: true }).data
   const site = useSite(siteId).data
   const list = usePagedQuery(describeEquipment(siteId), { searchText, isPersisted: true })
   const { selectedId, openDetail } = useDetailSelection({

@@ -7,7 +7,7 @@ import { ChipRow } from '@/components/core/ChipRow'
 import { SitePickerSheet } from '@/components/equipment/SitePickerSheet'
 import type { Site } from '@domain/equipment/types'
 
-const MAX_CHIP_COUNT = 6
+export const MAX_CHIP_COUNT = 6
 
 interface SiteChipsProps {
   sites: Site[]
