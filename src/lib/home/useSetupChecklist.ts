@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query'
 import Joi from 'joi'
+import { useEffect, useEffectEvent } from 'react'
 
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { showError } from '@/lib/feedback/toast'
@@ -77,5 +78,12 @@ export function useSetupChecklist(): SetupChecklist | null {
     dismissals.write(DISMISSAL_ID, true).catch(showError)
   }
 
-  return steps?.some((step) => !step.isDone) ? { steps, dismissChecklist } : null
+  // Dismissing a complete checklist closes its listeners, on later starts too.
+  const isComplete = steps?.every((step) => step.isDone) ?? false
+  const handleComplete = useEffectEvent(dismissChecklist)
+  useEffect(() => {
+    if (isComplete) handleComplete()
+  }, [isComplete])
+
+  return steps && !isComplete ? { steps, dismissChecklist } : null
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
 import { pressControl } from '@/__tests__/support/interactions'
@@ -45,6 +45,12 @@ it('stays complete after the only procedure is archived', async () => {
   await renderChecklist({ users: 2, sites: 1, equipment: 1, spatialMaps: 1, jobs: 1 })
 
   expect(screen.queryByText(TITLE)).toBeNull()
+})
+
+it('disables its queries once every step is done', async () => {
+  await renderChecklist({ users: 2, sites: 1, equipment: 1, spatialMaps: 1, jobs: 1 })
+
+  await waitFor(() => expect(useLiveQuery.mock.lastCall[1].isEnabled).toBe(false))
 })
 
 it('is absent for a member who is not an admin', async () => {
