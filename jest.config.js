@@ -55,7 +55,7 @@ module.exports = {
     {
       ...nodeConfig,
       displayName: 'domain',
-      testMatch: ['<rootDir>/{domain,dev,plugins}/**/*.test.ts']
+      testMatch: ['<rootDir>/{domain,dev,e2e,plugins}/**/*.test.ts']
     },
     {
       ...nativeConfig,

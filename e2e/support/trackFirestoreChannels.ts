@@ -35,14 +35,24 @@ async function removeTargets({ lastUrl, messageCount, targetIds }: ListenChannel
   await fetch(url, { method: 'POST', body })
 }
 
+function recordChannels(context: BrowserContext): Map<string, ListenChannel> {
+  const channels = new Map<string, ListenChannel>()
+  context.on('response', (response) => recordRequest(channels, response.request()))
+  return channels
+}
+
+/** Returns a function that counts the open Firestore listeners on the newest connection. */
+export function trackListenerCount(context: BrowserContext): () => number {
+  const channels = recordChannels(context)
+  return () => [...channels.values()].at(-1)?.targetIds.size ?? 0
+}
+
 /**
  * Returns a function that removes the Firestore listeners that `context` left open. The emulator
  * keeps the listeners of a closed or reloaded page, and runs each query again on every write.
  */
 export function trackFirestoreChannels(context: BrowserContext): () => Promise<void> {
-  const channels = new Map<string, ListenChannel>()
-  context.on('response', (response) => recordRequest(channels, response.request()))
-
+  const channels = recordChannels(context)
   return async () => {
     await Promise.all([...channels.values()].map(removeTargets))
   }

@@ -1,0 +1,31 @@
+import type { Locator, Page } from '@playwright/test'
+
+import type { AppRoute } from './routes'
+
+/** Ignores the screens lower in the stack, which stay in the DOM. */
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
+  return page.getByText(text).filter({ visible: true }).first()
+}
+
+/** Opens `path` through the running app's router, without reloading the page. */
+export async function navigateInApp(page: Page, path: string): Promise<void> {
+  await page.evaluate(async (url) => {
+    history.pushState(null, '', url)
+    dispatchEvent(new PopStateEvent('popstate'))
+    await new Promise(requestAnimationFrame)
+    await new Promise(requestAnimationFrame)
+  }, path)
+}
+
+export async function waitUntilAppStarted(page: Page): Promise<void> {
+  await page.getByRole('button').first().waitFor()
+}
+
+export async function waitUntilRouteLoaded(page: Page, { loadedText }: AppRoute): Promise<void> {
+  await getVisibleText(page, loadedText).waitFor()
+  await page
+    .getByLabel('Loading', { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'hidden' })
+}
