@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
-
 import { millisecondsInMinute } from 'date-fns/constants'
 
-import { declineHandoffCallable, offerHandoffCallable } from '@domain/handoffs/callables'
+import { declineHandoffCallable } from '@domain/handoffs/callables'
 import { acceptJobCallable } from '@domain/jobs/callables'
 import { sendMessageCallable } from '@domain/messages/callables'
 
+import { addOffer } from './builders/handoffs'
 import { addJob, workOnJob } from './builders/jobs'
 import type { SeedAccount, SeedOrganisation } from './builders/organisation'
 import type { ProcedureIds } from './seedPlant'
@@ -24,11 +24,8 @@ async function seedShiftChange(organisation: SeedOrganisation, procedureId: stri
     await author.callFunction(sendMessageCallable, { ...content, messageId: randomUUID() })
   }
 
-  async function offerRemainingSteps(receiver: SeedAccount, note: string): Promise<string> {
-    const handoffId = randomUUID()
-    const offer = { handoffId, jobId, toId: receiver.id, fromOrder: 3, toOrder: 4, note }
-    await worker.callFunction(offerHandoffCallable, offer)
-    return handoffId
+  function offerRemainingSteps(receiver: SeedAccount, note: string): Promise<string> {
+    return addOffer(worker, { jobId, toId: receiver.id, fromOrder: 3, toOrder: 4, note })
   }
 
   await worker.callFunction(acceptJobCallable, { jobId })

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto'
-
 import { expect } from '@playwright/test'
 
 import { FAKE_PUSH_KEY } from '@dev/fakes/fakePushReceiver'
+import { addOffer } from '@dev/seed/builders/handoffs'
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
-import {
-  declineHandoffCallable,
-  offerHandoffCallable,
-  withdrawHandoffCallable
-} from '@domain/handoffs/callables'
+import { declineHandoffCallable, withdrawHandoffCallable } from '@domain/handoffs/callables'
 import { sendMessageCallable } from '@domain/messages/callables'
 
 import { InboxPage } from '../pages/InboxPage'
@@ -26,16 +22,8 @@ function sendMessage(author, jobId, text) {
   return author.callFunction(sendMessageCallable, request)
 }
 
-async function offerSteps({ operator, secondOperator }, fields) {
-  const request = {
-    handoffId: randomUUID(),
-    toId: secondOperator.id,
-    toOrder: 6,
-    note: '',
-    ...fields
-  }
-  await operator.callFunction(offerHandoffCallable, request)
-  return request.handoffId
+function offerSteps({ operator, secondOperator }, fields) {
+  return addOffer(operator, { toId: secondOperator.id, toOrder: 6, ...fields })
 }
 
 function waitForBannerEnd(page) {

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto'
-
 import { expect } from '@playwright/test'
 
 import { PORTS } from '@dev/environment'
+import { addOffer } from '@dev/seed/builders/handoffs'
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { addPublishedProcedure } from '@dev/seed/builders/procedures'
-import { acceptHandoffCallable, offerHandoffCallable } from '@domain/handoffs/callables'
+import { acceptHandoffCallable } from '@domain/handoffs/callables'
 import { cancelJobCallable } from '@domain/jobs/callables'
 
 import { JobRunPage } from '../pages/JobRunPage'
@@ -22,10 +21,8 @@ function assignJob(organisation, { procedureId }, note = '') {
   return addJob(organisation, { procedureId, note, assigneeId: organisation.members.operator.id })
 }
 
-async function offerSteps({ members }, jobId, range) {
-  const offer = { handoffId: randomUUID(), jobId, toId: members.secondOperator.id, note: '' }
-  await members.operator.callFunction(offerHandoffCallable, { ...offer, ...range })
-  return offer.handoffId
+function offerSteps({ members }, jobId, range) {
+  return addOffer(members.operator, { jobId, toId: members.secondOperator.id, ...range })
 }
 
 test('job run in AR', async ({ organisation, pump, openApp, defaultDevice }) => {

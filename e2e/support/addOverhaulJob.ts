@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { readFile } from 'node:fs/promises'
-
 import { millisecondsInMinute } from 'date-fns/constants'
 
 import { getSeedAssetPath } from '@dev/seed/assets/seedAssets'
+import { addOffer } from '@dev/seed/builders/handoffs'
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { uploadBytes, uploadImage } from '@dev/seed/builders/media'
 import { addPublishedProcedure } from '@dev/seed/builders/procedures'
 import { BOLT_CHECK, ISOLATOR_TEST, WALK_ROUND } from '@dev/seed/procedures/inspections'
 import { PUMP_SERVICE } from '@dev/seed/procedures/pumpService'
 import { SEAL_REPLACEMENT } from '@dev/seed/procedures/sealReplacement'
-import { acceptHandoffCallable, offerHandoffCallable } from '@domain/handoffs/callables'
+import { acceptHandoffCallable } from '@domain/handoffs/callables'
 import { submitJobEventsCallable } from '@domain/jobs/callables'
 import { createMediaKey, getThumbnailKey } from '@domain/media/mediaKey'
 
@@ -79,9 +79,8 @@ export async function addOverhaulJob(organisation, equipmentId) {
   await addEvidence(operator, 6, await uploadVideo(organisation, operator))
   await finishSteps(operator, { toOrder: 12 })
 
-  const handoffId = randomUUID()
   const offer = { toId: secondOperator.id, fromOrder: 13, toOrder: 25, note: 'End of my shift.' }
-  await operator.callFunction(offerHandoffCallable, { handoffId, jobId, ...offer })
+  const handoffId = await addOffer(operator, { jobId, ...offer })
   await secondOperator.callFunction(acceptHandoffCallable, { handoffId })
   await addEvidence(operator, 13, {
     kind: 'photo',
