@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/core/EmptyState'
-import { NoMatchesState } from '@/components/equipment/NoMatchesState'
+import { NoMatchesState } from '@/components/core/NoMatchesState'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 
 export function NoProceduresState({ isSearching }: { isSearching: boolean }): ReactNode {

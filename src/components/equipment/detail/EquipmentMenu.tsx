@@ -12,18 +12,18 @@ import { EquipmentFormSheet } from '@/components/equipment/forms/EquipmentFormSh
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { useCallable } from '@/lib/query/useCallable'
 import { useUnsentMap } from '@/lib/spatial/useSpatialMap'
-import { useIsOnline } from '@/state/connectionStore'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 import type { Equipment } from '@domain/equipment/types'
 import { reportTagMovedCallable } from '@domain/spatial/callables'
 
 export function EquipmentMenu({ equipment }: { equipment: Equipment }): ReactNode {
-  const { t } = useTranslation(['equipment', 'common'])
+  const { t } = useTranslation('equipment')
   const { id: equipmentId, name, tagCode, spatialMapId, isTagMoved } = equipment
   const isExpert = useHasRole('expert')
   const canEdit = useHasRole('admin', 'expert')
   const canReportTag = useHasRole('admin', 'expert', 'operator')
   const hasMap = useUnsentMap(equipmentId) !== null || spatialMapId !== null
-  const offlineReason = useIsOnline() ? undefined : t('common:needsConnection')
+  const offlineReason = useOfflineReason()
   const [sheetName, setSheetName] = useState<'edit' | 'tagMoved' | null>(null)
   const closeSheet = (): void => setSheetName(null)
   const reportTagMoved = useCallable(reportTagMovedCallable, { onSuccess: closeSheet })

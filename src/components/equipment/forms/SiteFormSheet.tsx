@@ -2,8 +2,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/core/FormTextField'
+import { OnlineButton } from '@/components/core/OnlineButton'
 import { Sheet } from '@/components/core/Sheet'
-import { OnlineButton } from '@/components/jobs/OnlineButton'
 import { useSiteForm } from '@/lib/equipment/useSiteForm'
 import type { Site } from '@domain/equipment/types'
 

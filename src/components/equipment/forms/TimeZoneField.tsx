@@ -3,12 +3,12 @@ import { type Control, useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { ListGroup } from '@/components/core/ListGroup'
+import { NoMatchesState } from '@/components/core/NoMatchesState'
 import { OptionRow } from '@/components/core/OptionRow'
 import { PagedList } from '@/components/core/PagedList'
 import { PickerField } from '@/components/core/PickerField'
 import { SearchField } from '@/components/core/SearchField'
 import { Sheet } from '@/components/core/Sheet'
-import { NoMatchesState } from '@/components/equipment/NoMatchesState'
 import { filterTimeZones, formatTimeZone, listTimeZoneOptions } from '@/lib/equipment/timeZones'
 import type { SiteFormValues } from '@/lib/equipment/useSiteForm'
 

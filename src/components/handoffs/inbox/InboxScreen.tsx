@@ -1,22 +1,21 @@
 import UserSwitchIcon from '@hugeicons/core-free-icons/UserSwitchIcon'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { MissedCallList } from '@/components/calls/MissedCallList'
+import { DetailPlaceholder } from '@/components/core/DetailPlaceholder'
 import { EmptyState } from '@/components/core/EmptyState'
 import { PagedList } from '@/components/core/PagedList'
 import { Screen } from '@/components/core/Screen'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { SplitView } from '@/components/core/SplitView'
-import { Text } from '@/components/core/Text'
 import { ThreadScreen } from '@/components/messages/ThreadScreen'
 import { NotificationPrompt } from '@/components/push/NotificationPrompt'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
-import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { useOpenOffers, usePastOffers } from '@/lib/handoffs/useOffers'
 import { useThreads } from '@/lib/messages/useThreads'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
+import { useDetailSelection } from '@/lib/navigation/useDetailSelection'
 import { combineLoadables } from '@/lib/query/loadable'
 
 import { CurrentList } from './CurrentList'
@@ -89,9 +88,7 @@ export function InboxScreen(): ReactNode {
   const detail = selection.selectedId ? (
     <ThreadScreen key={selection.selectedId} jobId={selection.selectedId} />
   ) : (
-    <View className="flex-1 items-center justify-center p-6">
-      <Text color="foreground-muted">{t('inbox.noSelection')}</Text>
-    </View>
+    <DetailPlaceholder message={t('inbox.noSelection')} />
   )
   return <SplitView list={list} detail={detail} />
 }

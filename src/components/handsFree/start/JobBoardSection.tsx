@@ -7,9 +7,9 @@ import { useAcceptJob } from '@/lib/jobs/useAcceptJob'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { mapLoadable } from '@/lib/query/loadable'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 import { useNowMs } from '@/lib/time/useNowMs'
 import type { QuestionPrompt } from '@/lib/voice/voiceScope'
-import { useIsOnline } from '@/state/connectionStore'
 import type { Job } from '@domain/jobs/types'
 
 import { describeJobItem } from './describeJobItem'
@@ -19,7 +19,7 @@ import { type SectionProps, SectionScreen } from './SectionScreen'
 export function JobBoardSection(props: SectionProps): ReactNode {
   const { t } = useTranslation(['handsFree', 'common', 'jobs', 'jobRun'])
   const nowMs = useNowMs()
-  const isOnline = useIsOnline()
+  const offlineReason = useOfflineReason()
   const { acceptJob, pendingJobId } = useAcceptJob()
   const [selectedJob, setSelectedJob] = useState<Job | null>(null)
   const closePrompt = (): void => setSelectedJob(null)
@@ -50,7 +50,7 @@ export function JobBoardSection(props: SectionProps): ReactNode {
       commands: {
         confirm: {
           run: confirmAccept,
-          disabledReason: isOnline ? undefined : t('common:needsConnection')
+          disabledReason: offlineReason
         }
       },
       cancel: closePrompt

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next'
 import { ActionMenu } from '@/components/core/ActionMenu'
 import type { MenuAction } from '@/components/core/ActionSheet'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
-import { useIsOnline } from '@/state/connectionStore'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 import type { JobRecord } from '@domain/jobs/jobDocument'
 import { isJobClosed, isStepPending } from '@domain/jobs/selectors'
 
@@ -23,9 +23,9 @@ type SheetName = 'assign' | 'reassign' | 'reopen' | 'cancel'
 
 /** A header menu for a job from `useJobWork`. It is absent for a closed job or another role. */
 export function JobManagerMenu({ job, state }: JobRecord): ReactNode {
-  const { t } = useTranslation(['jobBoard', 'common'])
+  const { t } = useTranslation('jobBoard')
   const isManager = useHasRole('manager')
-  const offlineReason = useIsOnline() ? undefined : t('common:needsConnection')
+  const offlineReason = useOfflineReason()
   const [sheetName, setSheetName] = useState<SheetName | null>(null)
   if (!isManager || isJobClosed(state)) return null
 

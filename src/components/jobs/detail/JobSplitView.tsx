@@ -1,9 +1,8 @@
 import type { ComponentType, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
+import { DetailPlaceholder } from '@/components/core/DetailPlaceholder'
 import { SplitView } from '@/components/core/SplitView'
-import { Text } from '@/components/core/Text'
 
 import { JobDetailScreen } from './JobDetailScreen'
 
@@ -23,9 +22,7 @@ export function JobSplitView({
   const detail = jobId ? (
     <DetailScreen key={jobId} jobId={jobId} />
   ) : (
-    <View className="flex-1 items-center justify-center p-6">
-      <Text color="foreground-muted">{t('detail.noSelection')}</Text>
-    </View>
+    <DetailPlaceholder message={t('detail.noSelection')} />
   )
   return <SplitView list={children} detail={detail} />
 }

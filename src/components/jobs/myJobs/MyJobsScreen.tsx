@@ -8,9 +8,9 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
 import { JobSplitView } from '@/components/jobs/detail/JobSplitView'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
-import { useDetailSelection } from '@/lib/equipment/useDetailSelection'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
+import { useDetailSelection } from '@/lib/navigation/useDetailSelection'
 
 import { MyJobCard } from './MyJobCard'
 

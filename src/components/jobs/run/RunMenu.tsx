@@ -20,12 +20,12 @@ import { hasBriefing } from '@/lib/jobs/run/runSteps'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { useLayout } from '@/lib/layout/useLayout'
 import { useJobThread } from '@/lib/messages/useThreads'
-import { useIsOnline } from '@/state/connectionStore'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 
 export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }): ReactNode {
-  const { t } = useTranslation(['jobRun', 'jobs', 'messages', 'common'])
+  const { t } = useTranslation(['jobRun', 'jobs', 'messages'])
   const { isTablet } = useLayout()
-  const isOnline = useIsOnline()
+  const offlineReason = useOfflineReason()
   const { work, view, arSession, openDialog } = run
   const unreadCount = useJobThread(work.job.id)?.unreadCount
 
@@ -84,7 +84,7 @@ export function RunMenu({ run, variant }: { run: JobRun; variant?: 'overlay' }):
     {
       label: t('tagMoved.action'),
       description: t('tagMoved.description'),
-      disabledReason: isOnline ? undefined : t('common:needsConnection'),
+      disabledReason: offlineReason,
       icon: QrCodeIcon,
       isHidden: arSession.isUnavailable,
       onPress: () => openDialog('tagMoved')

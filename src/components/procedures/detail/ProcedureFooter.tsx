@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
-import { OnlineButton } from '@/components/jobs/OnlineButton'
+import { OnlineButton } from '@/components/core/OnlineButton'
 import type { ProcedurePermissions } from '@/lib/procedures/getProcedurePermissions'
 import { useArchiveProcedure } from '@/lib/procedures/useArchiveProcedure'
 

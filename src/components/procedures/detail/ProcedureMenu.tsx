@@ -11,20 +11,20 @@ import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { getProcedurePermissions } from '@/lib/procedures/getProcedurePermissions'
 import type { ProcedureSummary } from '@/lib/procedures/procedureSummary'
 import { useArchiveProcedure } from '@/lib/procedures/useArchiveProcedure'
-import { useIsOnline } from '@/state/connectionStore'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 import type { User } from '@domain/team/types'
 
 import { DuplicateSheet } from './DuplicateSheet'
 import { TransferSheet } from './TransferSheet'
 
 export function ProcedureMenu({ summary }: { summary: ProcedureSummary }): ReactNode {
-  const { t } = useTranslation(['procedures', 'common'])
+  const { t } = useTranslation('procedures')
   const { canDuplicate, canTransfer, canArchive } = getProcedurePermissions(
     summary,
     useCurrentUser()
   )
   const { setArchived } = useArchiveProcedure(summary.id)
-  const disabledReason = useIsOnline() ? undefined : t('common:needsConnection')
+  const disabledReason = useOfflineReason()
   const [sheetName, setSheetName] = useState<'duplicate' | 'authorPicker' | null>(null)
   const [newAuthor, setNewAuthor] = useState<User | null>(null)
   const closeSheet = (): void => setSheetName(null)

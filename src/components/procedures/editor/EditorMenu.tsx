@@ -13,14 +13,14 @@ import type { MenuAction } from '@/components/core/ActionSheet'
 import { createHandsFreeAction } from '@/components/handsFree/createHandsFreeAction'
 import { useLayout } from '@/lib/layout/useLayout'
 import { selectHasSteps, useEditorState } from '@/lib/procedures/editor/editorStore'
-import { useIsOnline } from '@/state/connectionStore'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 
 import type { EditorPaneProps } from './editorProps'
 
 export function EditorMenu({ session, navigation: { openSheet } }: EditorPaneProps): ReactNode {
-  const { t } = useTranslation(['editor', 'procedures', 'jobs', 'common', 'errors'])
+  const { t } = useTranslation(['editor', 'procedures', 'jobs', 'errors'])
   const { isTablet, isWide } = useLayout()
-  const isOnline = useIsOnline()
+  const offlineReason = useOfflineReason()
   const title = useEditorState(session.store, ({ draft }) => draft.title)
   const hasSteps = useEditorState(session.store, selectHasSteps)
 
@@ -52,7 +52,7 @@ export function EditorMenu({ session, navigation: { openSheet } }: EditorPanePro
       icon: Archive02Icon,
       isDestructive: true,
       isHidden: session.procedure?.status === 'archived',
-      disabledReason: isOnline ? undefined : t('common:needsConnection'),
+      disabledReason: offlineReason,
       onPress: () => session.setArchived(true)
     }
   ]

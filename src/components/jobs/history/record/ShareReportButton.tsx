@@ -2,8 +2,8 @@ import Share08Icon from '@hugeicons/core-free-icons/Share08Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { OnlineButton } from '@/components/core/OnlineButton'
 import { ExportSheet } from '@/components/jobs/history/ExportSheet'
-import { OnlineButton } from '@/components/jobs/OnlineButton'
 import { useReportExport } from '@/lib/jobs/history/export/useReportExport'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Text } from '@/components/core/Text'
+import { Text } from './Text'
 
 /** Fills a tablet's detail pane while the list has no selection. */
 export function DetailPlaceholder({ message }: { message: string }): ReactNode {

@@ -2,7 +2,7 @@ import Search01Icon from '@hugeicons/core-free-icons/Search01Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '@/components/core/EmptyState'
+import { EmptyState } from './EmptyState'
 
 export function NoMatchesState(): ReactNode {
   const { t } = useTranslation()

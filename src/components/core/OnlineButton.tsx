@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { Button, type ButtonProps } from '@/components/core/Button'
-import { Text } from '@/components/core/Text'
-import { useIsOnline } from '@/state/connectionStore'
+import { useOfflineReason } from '@/lib/sync/useOfflineReason'
+
+import { Button, type ButtonProps } from './Button'
+import { Text } from './Text'
 
 interface OnlineButtonProps extends Omit<ButtonProps, 'disabled'> {
   disabledReason?: string
@@ -11,8 +11,7 @@ interface OnlineButtonProps extends Omit<ButtonProps, 'disabled'> {
 
 /** A footer's main action that needs a connection. While it is disabled, it says why. */
 export function OnlineButton({ disabledReason, ...props }: OnlineButtonProps): ReactNode {
-  const { t } = useTranslation()
-  const reason = useIsOnline() ? disabledReason : t('needsConnection')
+  const reason = useOfflineReason() ?? disabledReason
   return (
     <>
       {reason !== undefined && (
