@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
-import { type FocusEvent, ScrollView, type ScrollViewProps, View } from 'react-native'
+import { type FocusEvent, ScrollView, View } from 'react-native'
 import { KeyboardController } from 'react-native-keyboard-controller'
 
 /** Room for the label above a field, and for the hint or error below it. */
@@ -7,15 +7,16 @@ const FIELD_MARGIN = 32
 
 export type FormScrollViewHandle = Pick<ScrollView, 'scrollTo'>
 
-interface FormScrollViewProps extends Pick<ScrollViewProps, 'className' | 'children'> {
+interface FormScrollViewProps {
   ref?: Ref<FormScrollViewHandle>
+  children: ReactNode
 }
 
 /**
  * Keeps the focused field in view inside a `KeyboardAvoidingView`. `KeyboardAwareScrollView` would
  * add the keyboard's height a second time there, and leave the field behind a footer.
  */
-export function FormScrollView({ ref, className, children }: FormScrollViewProps): ReactNode {
+export function FormScrollView({ ref, children }: FormScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
   const focusedFieldRef = useRef<FocusEvent['target']>(null)
@@ -41,7 +42,6 @@ export function FormScrollView({ ref, className, children }: FormScrollViewProps
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      className={className}
       contentContainerClassName="grow"
       onScroll={({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => {

@@ -81,8 +81,7 @@ export function SheetFrame({
                 </View>
               </CollapsibleHeader>
               {isScrollable ? (
-                // Yoga would stretch the sheet to the full height around a child that can grow.
-                <FormScrollView className="grow-0">
+                <FormScrollView>
                   <View className="gap-4 px-4 pb-4">{children}</View>
                 </FormScrollView>
               ) : (
