@@ -66,6 +66,7 @@ test('a call in AR', async ({ organisation, jobId, openCaller, openParticipant }
   await captureScreen(expert.page, 'call-expert-evidence')
 
   await caller.endCall()
+  await expert.callScreen.waitFor({ state: 'hidden' })
   await caller.page.goto(`/history/${jobId}`)
   await caller.page.getByRole('region', { name: 'Calls' }).scrollIntoViewIfNeeded()
   await captureScreen(caller.page, 'call-log')

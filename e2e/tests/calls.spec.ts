@@ -137,6 +137,7 @@ test('call: a manager joins as a listener whom everyone sees', async ({
   const caller = await openCaller()
   await caller.requestExpert()
   await expert.answerCall()
+  await expert.expectReceiving('video')
 
   await manager.getButton('Join as viewer').click()
 
@@ -156,6 +157,13 @@ test('call: a manager joins as a listener whom everyone sees', async ({
 
   await manager.getButton('Leave').click()
   await expect(caller.callerBar).not.toContainText(listeningText)
+  await expect
+    .poll(() =>
+      caller.page.evaluate(() =>
+        window.peerConnections.map(({ connectionState }) => connectionState)
+      )
+    )
+    .toEqual(['connected', 'closed'])
 })
 
 test('call: a pin stays on its part after the operator moves', async ({

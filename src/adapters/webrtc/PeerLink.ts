@@ -58,6 +58,8 @@ export class PeerLink {
     this.channel = connection.createDataChannel('annotations', { negotiated: true, id: 0 })
     this.channel.onopen = () => listener.onChannelOpen(peer)
     this.channel.onmessage = ({ data }) => readChunk(String(data))
+    // The call outlasts a viewer, whose link would otherwise keep its encoders running.
+    if (peer.role === 'viewer') this.channel.onclose = () => this.close()
     this.monitor = new PeerStateMonitor(connection, {
       onState: (state) => listener.onPeerState(peer, state),
       onDisconnected: () => this.enqueueOperation(() => this.restartIce())
@@ -83,6 +85,7 @@ export class PeerLink {
   }
 
   close(): void {
+    if (this.isClosed) return
     this.isClosed = true
     clearTimeout(this.batchTimer)
     this.monitor.stop()

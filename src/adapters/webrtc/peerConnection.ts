@@ -34,6 +34,7 @@ interface Transceiver {
 export interface DataChannel {
   readonly readyState: string
   onopen: EventHandler
+  onclose: EventHandler
   onmessage: EventHandler<{ data: unknown }>
   send(text: string): void
   close(): void
