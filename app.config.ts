@@ -18,6 +18,20 @@ const PERMISSION_TEXTS = {
     'Stepmark turns your speech into commands and notes, so your hands stay free.'
 }
 
+const SPANISH_PERMISSION_TEXTS: typeof PERMISSION_TEXTS = {
+  NSCameraUsageDescription:
+    'Stepmark usa la cámara para encontrar etiquetas de equipos, colocar pasos en la máquina y tomar fotos y vídeos de tu trabajo.',
+  NSMicrophoneUsageDescription:
+    'Stepmark usa el micrófono para comandos de voz, vídeos y llamadas con un experto.',
+  NSMotionUsageDescription:
+    'Stepmark usa el movimiento para saber adónde miras en el modo manos libres.',
+  NSPhotoLibraryAddUsageDescription:
+    'Stepmark guarda una foto o un vídeo en tu galería solo cuando se lo pides.',
+  NSPhotoLibraryUsageDescription: 'Stepmark te permite adjuntar fotos y vídeos de tu galería.',
+  NSSpeechRecognitionUsageDescription:
+    'Stepmark convierte tu voz en comandos y notas para que tengas las manos libres.'
+}
+
 const COLLECTED_DATA_TYPES = [
   'Name',
   'EmailAddress',
@@ -47,6 +61,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
   updates: { enabled: false },
+  locales: { en: { ios: PERMISSION_TEXTS }, es: { ios: SPANISH_PERMISSION_TEXTS } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     deploymentTarget: '17.6',

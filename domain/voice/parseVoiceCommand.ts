@@ -1,8 +1,9 @@
 import { splitIntoWords } from '@domain/common/search'
+import { resolveLanguage } from '@domain/team/language'
 import type { Language } from '@domain/team/types'
 
 import { parseSpokenNumber } from './parseSpokenNumber'
-import { FIXED_COMMANDS, getVocabulary, listVoicePhrases, resolveVoiceLanguage } from './phrases'
+import { FIXED_COMMANDS, getVocabulary, listVoicePhrases } from './phrases'
 import type { Vocabulary, VoiceCommand } from './types'
 
 /** Omits spaces, because recognisers write "re-align", "re align" and "realign" alike. */
@@ -45,7 +46,7 @@ export function parseVoiceCommand(transcript: string, language: string): VoiceCo
   const vocabulary = getVocabulary(language)
   const words = splitIntoWords(transcript)
 
-  const commandsByKey = FIXED_COMMAND_INDEXES[resolveVoiceLanguage(language)]
+  const commandsByKey = FIXED_COMMAND_INDEXES[resolveLanguage(language)]
   const fixedCommand = commandsByKey.get(createLookupKey(words, vocabulary))
   if (fixedCommand) return fixedCommand
 

@@ -1,5 +1,6 @@
 import { EVIDENCE_REQUIREMENTS, WARNING_LEVELS } from '@domain/procedures/types'
-import { type Language, LANGUAGES } from '@domain/team/types'
+import { resolveLanguage } from '@domain/team/language'
+import type { Language } from '@domain/team/types'
 import { ENGLISH_VOCABULARY } from '@domain/voice/vocabularies/english'
 import { SPANISH_VOCABULARY } from '@domain/voice/vocabularies/spanish'
 
@@ -21,14 +22,8 @@ export const FIXED_COMMANDS: readonly VoiceCommand[] = [
   }))
 ]
 
-/** `languageTag` is `es`, `en-GB`, `es_MX` and so on. Any other language resolves to English. */
-export function resolveVoiceLanguage(languageTag: string): Language {
-  const [primarySubtag] = languageTag.toLowerCase().split(/[-_]/)
-  return LANGUAGES.find((language) => language === primarySubtag) ?? 'en'
-}
-
 export function getVocabulary(language: string): Vocabulary {
-  return VOCABULARIES[resolveVoiceLanguage(language)]
+  return VOCABULARIES[resolveLanguage(language)]
 }
 
 export function toCommandCall(command: VoiceCommand): CommandCall {

@@ -1,4 +1,5 @@
 import type { ReadingError } from '@domain/jobs/errorCodes'
+import { formatDecimal } from '@domain/jobs/formatDecimal'
 import { validateReading } from '@domain/jobs/parseReading'
 import type { ProcedureErrorCode } from '@domain/procedures/errorCodes'
 import { getLimitParams } from '@domain/procedures/errors'
@@ -71,14 +72,20 @@ export function findFieldInput(
   return inputs.find((input) => input.stepId === stepId && input.field === field)
 }
 
-export function getFieldText(inputs: FieldInput[], step: Step, field: StepField): string {
-  return findFieldInput(inputs, step.id, field)?.text ?? String(getFieldValue(step, field) ?? '')
+export function getFieldText(
+  inputs: FieldInput[],
+  step: Step,
+  field: StepField,
+  locale: string
+): string {
+  const value = findFieldInput(inputs, step.id, field)?.text ?? getFieldValue(step, field) ?? ''
+  return typeof value === 'number' ? formatDecimal(value, locale) : value
 }
 
 /** Drops inputs that `steps` store literally, and those that an undo or another edit replaced. */
 export function pruneFieldInputs(inputs: FieldInput[], steps: Step[]): FieldInput[] {
   return inputs.filter(({ stepId, field, text, value }) => {
-    if (text === String(value ?? '')) return false
+    if (text === (value ?? '')) return false
     const step = steps.find(({ id }) => id === stepId)
     return step !== undefined && getFieldValue(step, field) === value
   })

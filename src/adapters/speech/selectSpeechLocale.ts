@@ -1,8 +1,8 @@
 import { getLocales } from 'expo-localization'
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
 
+import { resolveLanguage } from '@domain/team/language'
 import type { Language } from '@domain/team/types'
-import { resolveVoiceLanguage } from '@domain/voice/phrases'
 
 const DEFAULT_LANGUAGE_TAGS: Record<Language, string> = { en: 'en-GB', es: 'es-ES' }
 
@@ -20,7 +20,7 @@ async function listInstalledTags(): Promise<string[]> {
 
 /** Prefers an installed model of `language`, and among those the device's own region. */
 export async function selectSpeechLocale(language: string): Promise<SpeechLocale> {
-  const defaultTag = DEFAULT_LANGUAGE_TAGS[resolveVoiceLanguage(language)]
+  const defaultTag = DEFAULT_LANGUAGE_TAGS[resolveLanguage(language)]
   const installedTags = (await listInstalledTags()).filter((tag) => tag.startsWith(`${language}-`))
   const preferredTags = [...getLocales().map(({ languageTag }) => languageTag), defaultTag]
   const installedTag = preferredTags.find((tag) => installedTags.includes(tag)) ?? installedTags[0]

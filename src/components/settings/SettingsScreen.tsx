@@ -10,6 +10,7 @@ import { AboutSection } from './AboutSection'
 import { AccountSection } from './AccountSection'
 import { DeviceSection } from './DeviceSection'
 import { HandsFreeSection } from './HandsFreeSection'
+import { LanguageSection } from './LanguageSection'
 import { ProfileSection } from './ProfileSection'
 import { ThemeSection } from './ThemeSection'
 import { WorkSection } from './WorkSection'
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactNode {
       <View className={hasTwoColumns ? 'flex-row gap-4' : 'gap-5'}>
         <View className={columnClassName}>
           <ProfileSection />
+          <LanguageSection />
           <WorkSection />
           <HandsFreeSection />
         </View>

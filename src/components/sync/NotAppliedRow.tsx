@@ -8,17 +8,18 @@ import { Text } from '@/components/core/Text'
 import { MediaButton } from '@/components/media/MediaButton'
 import type { NotAppliedWork } from '@/lib/jobs/offline/jobsStore'
 import { getEventMediaKey } from '@/lib/jobs/offline/jobWork'
+import { formatReadingValue } from '@/lib/jobs/run/formatReading'
 import { formatDateTime } from '@/lib/time/formatTime'
 import type { WorkEvent } from '@domain/jobs/events'
 
 import { SyncRow } from './SyncRow'
 
-function getEnteredText(event: WorkEvent, language: string): string | null {
+function getEnteredText(event: WorkEvent): string | null {
   switch (event.type) {
     case 'evidenceAdded':
       return event.evidence.kind === 'note' ? event.evidence.text : null
     case 'readingRecorded':
-      return event.value.toLocaleString(language, { maximumFractionDigits: 10 })
+      return formatReadingValue(event.value)
     case 'stepSkipped':
     case 'stepReopened':
       return event.reason
@@ -30,11 +31,11 @@ function getEnteredText(event: WorkEvent, language: string): string | null {
 }
 
 export function NotAppliedRow({ item: { event, stepOrder } }: { item: NotAppliedWork }): ReactNode {
-  const { t, i18n } = useTranslation('sync')
+  const { t } = useTranslation('sync')
   const kind = event.type === 'evidenceAdded' ? event.evidence.kind : event.type
   const time = formatDateTime(event.occurredAt)
   const mediaKey = getEventMediaKey(event)
-  const enteredText = getEnteredText(event, i18n.language)
+  const enteredText = getEnteredText(event)
 
   return (
     <SyncRow

@@ -6,6 +6,7 @@ import {
   signInWithEmailAndPassword
 } from 'firebase/auth'
 
+import { i18n } from '@/lib/i18n/i18n'
 import type { AuthErrorCode } from '@domain/auth/errorCodes'
 import type { Credentials, ResetPasswordForm } from '@domain/auth/schemas'
 import { DomainError, hasErrorCode } from '@domain/common/errors'
@@ -41,6 +42,7 @@ export async function requestPasswordReset(
   auth: Auth,
   { email }: ResetPasswordForm
 ): Promise<void> {
+  auth.languageCode = i18n.language
   try {
     await sendPasswordResetEmail(auth, email).catch(throwAuthError)
   } catch (error) {

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { useValidatedForm } from '@/lib/forms/useValidatedForm'
 import { useCallable } from '@/lib/query/useCallable'
 import { createOrganisationCallable, joinOrganisationCallable } from '@domain/team/callables'
+import { resolveLanguage } from '@domain/team/language'
 import {
   type CreateOrganisationForm,
   createOrganisationFormSchema,
   type JoinOrganisationForm,
   joinOrganisationFormSchema
 } from '@domain/team/schemas'
-import { LANGUAGES } from '@domain/team/types'
 
 type MembershipMode = 'join' | 'create'
 
@@ -39,7 +39,7 @@ export function useMembershipForms(): MembershipForms {
   })
   const joinRequest = useCallable(joinOrganisationCallable, { onError: setError })
   const createRequest = useCallable(createOrganisationCallable, { onError: setError })
-  const language = LANGUAGES.find((candidate) => candidate === i18n.language) ?? 'en'
+  const language = resolveLanguage(i18n.language)
   const isSubmitting = [joinRequest, createRequest].some(
     (request) => request.isPending || request.isSuccess
   )

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
 import { englishResources } from './locales/english'
+import { spanishResources } from './locales/spanish'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,7 +14,7 @@ declare module 'i18next' {
 export const i18n = createInstance()
 
 void i18n.use(initReactI18next).init({
-  resources: { en: englishResources },
+  resources: { en: englishResources, es: spanishResources },
   lng: 'en',
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { showError } from '@/lib/feedback/toast'
 import { useIsForeground } from '@/lib/push/useIsForeground'
 import { useServices } from '@/services/services'
-import { listContextualStrings, resolveVoiceLanguage } from '@domain/voice/phrases'
+import { resolveLanguage } from '@domain/team/language'
+import { listContextualStrings } from '@domain/voice/phrases'
 
 import { listenContinuously, type RecognitionStatus } from './listenContinuously'
 import { useIsSpeaking } from './speechOutput'
@@ -28,7 +29,7 @@ export function useSpeechRecognition({
   onTranscript
 }: RecognitionOptions): VoiceStatus {
   const { speechRecognizer } = useServices()
-  const language = resolveVoiceLanguage(useTranslation().i18n.language)
+  const language = resolveLanguage(useTranslation().i18n.language)
   const systemVoice = useSystemVoice()
   const isFocused = useIsFocused()
   const isForeground = useIsForeground()

@@ -87,7 +87,7 @@ describe('SignUpScreen', () => {
 describe('ResetPasswordScreen', () => {
   async function submitWithFailure(code) {
     sendPasswordResetEmail.mockRejectedValueOnce(new FirebaseError(code, code))
-    await renderWithServices(<ResetPasswordScreen initialEmail={EMAIL} />)
+    await renderWithServices(<ResetPasswordScreen initialEmail={EMAIL} />, { services })
     await pressControl('button', 'Send reset link')
   }
 

@@ -1,9 +1,9 @@
 import { i18n } from '@/lib/i18n/i18n'
+import { formatDecimal } from '@domain/jobs/formatDecimal'
 import type { ReadingRequirement } from '@domain/procedures/types'
 
-/** Neither rounds nor groups digits, so that `parseReading` returns `value` for the result. */
 export function formatReadingValue(value: number): string {
-  return value.toLocaleString(i18n.language, { useGrouping: false, maximumSignificantDigits: 15 })
+  return formatDecimal(value, i18n.language)
 }
 
 /** For example "0.1 bar". */

@@ -19,7 +19,7 @@ export function useStepField(store: EditorStore, stepId: string, field: StepFiel
   const fieldInputs = useEditorState(store, (state) => state.fieldInputs)
   const value = useEditorState(store, (state) => {
     const step = getSelectedStep(state)
-    return step ? getFieldText(state.fieldInputs, step, field) : ''
+    return step ? getFieldText(state.fieldInputs, step, field, i18n.language) : ''
   })
   const inputError = findFieldInput(fieldInputs, stepId, field)?.error
   return {

@@ -9,13 +9,13 @@ function createStore(steps = 3) {
   return createEditorStore('procedure', createDraftFixture({ steps }))
 }
 
-function typeInFirstStep(store, field, text) {
-  store.setFieldText({ stepId: 'step-1', field, text }, 'en')
+function typeInFirstStep(store, field, text, locale = 'en') {
+  store.setFieldText({ stepId: 'step-1', field, text }, locale)
 }
 
-function getFirstStepText(store, field) {
+function getFirstStepText(store, field, locale = 'en') {
   const { fieldInputs, draft } = store.getState()
-  return getFieldText(fieldInputs, draft.steps[0], field)
+  return getFieldText(fieldInputs, draft.steps[0], field, locale)
 }
 
 function listHighlightedStepIds(store) {
@@ -64,6 +64,20 @@ describe('reading limits', () => {
 
     expect(store.getState().draft.steps[0].reading.max).toBe(expectedValue)
     expect(getFirstStepText(store, 'max')).toBe(text)
+  })
+
+  it('shows a stored limit with the decimal separator of the locale', () => {
+    const store = createStore([{ reading: { ...READING, min: 1.125 } }])
+
+    expect(getFirstStepText(store, 'min', 'es')).toBe('1,125')
+  })
+
+  it('keeps a typed decimal point in a locale that uses a comma', () => {
+    const store = createStore([{ reading: READING }])
+
+    typeInFirstStep(store, 'min', '1.5', 'es')
+
+    expect(getFirstStepText(store, 'min', 'es')).toBe('1.5')
   })
 
   it.each(['1.2.3', '1,500'])('blocks publishing with the limit %j', (text) => {
