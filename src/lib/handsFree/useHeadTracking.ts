@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { useIsForeground } from '@/lib/push/useIsForeground'
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import type { HeadDirection } from '@/services/motionSensor'
 import { useServices } from '@/services/services'
 

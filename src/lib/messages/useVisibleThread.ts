@@ -3,7 +3,7 @@ import { updateDoc } from 'firebase/firestore'
 import { useEffect } from 'react'
 import { createStore } from 'zustand'
 
-import { useIsForeground } from '@/lib/push/useIsForeground'
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import { getDocument } from '@/lib/query/documents'
 import { useServices } from '@/services/services'
 import { useIsOnline } from '@/state/connectionStore'

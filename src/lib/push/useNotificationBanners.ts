@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import { visibleThreadStore } from '@/lib/messages/useVisibleThread'
 import { getDocument } from '@/lib/query/documents'
 import { listenToDocument } from '@/lib/query/listeners'
@@ -10,7 +11,6 @@ import type { LatestNotification } from '@domain/push/types'
 
 import { openPushTarget } from './openPushTarget'
 import { shouldShowBanner } from './shouldShowBanner'
-import { useIsForeground } from './useIsForeground'
 
 function showBanner({ title, body, data }: LatestNotification, isManager: boolean): void {
   if (!shouldShowBanner(data, { visibleJobId: visibleThreadStore.getState().jobId, isManager }))

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import type { PermissionStatus } from '@/services/permissionService'
 import { useServices } from '@/services/services'
-
-import { useIsForeground } from './useIsForeground'
 
 interface PushPermission {
   /** Undefined until it has been read. It is read again when the app returns to the foreground. */

@@ -2,13 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createContext, useEffect, useState } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { useServices } from '@/services/services'
 import { useIsOnline } from '@/state/connectionStore'
 import { useSessionStore } from '@/state/sessionStore'
 
 import { PushRegistration } from './PushRegistration'
-import { useIsForeground } from './useIsForeground'
 import { usePushPermission } from './usePushPermission'
 
 export const PushRegistrationContext = createContext<PushRegistration | null>(null)

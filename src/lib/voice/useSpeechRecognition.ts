@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { showError } from '@/lib/feedback/toast'
-import { useIsForeground } from '@/lib/push/useIsForeground'
+import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import { useServices } from '@/services/services'
 import { resolveLanguage } from '@domain/team/language'
 import { listContextualStrings } from '@domain/voice/phrases'
