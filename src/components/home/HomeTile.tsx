@@ -34,7 +34,10 @@ export function HomeTile({ name, subtitle, badgeLabel }: HomeTileProps): ReactNo
         {badgeLabel ? <Badge tone="danger" label={badgeLabel} className="shrink" /> : null}
       </View>
       <View>
-        <Text variant="heading">{t(`common:destinations.${name}`)}</Text>
+        {/* The margin keeps "Procedimientos" on one line at a width of 320. */}
+        <Text variant="heading" className="-mr-3">
+          {t(`common:destinations.${name}`)}
+        </Text>
         <Text variant={isTablet ? 'secondary' : 'caption'} color="foreground-muted">
           {subtitle ?? t(`descriptions.${name}`)}
         </Text>
