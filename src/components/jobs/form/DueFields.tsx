@@ -7,6 +7,7 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/core/Chip'
 import { ChipRow } from '@/components/core/ChipRow'
+import { DateField } from '@/components/core/DateField'
 import { IconText } from '@/components/core/IconText'
 import { TextField } from '@/components/core/TextField'
 import type { JobFormValues } from '@/lib/jobs/jobForm'
@@ -14,8 +15,6 @@ import { parseClockTime } from '@/lib/jobs/parseClockTime'
 import { getSiteDate, getTimeZoneCity, splitSiteTime } from '@/lib/jobs/siteDate'
 import { useNowMs } from '@/lib/time/useNowMs'
 import { formatSiteTime } from '@domain/jobs/siteTime'
-
-import { DateField } from './DateField'
 
 interface DueFieldsProps {
   control: Control<JobFormValues>

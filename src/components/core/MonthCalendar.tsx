@@ -6,10 +6,11 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { IconButton } from '@/components/core/IconButton'
-import { Text } from '@/components/core/Text'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { formatCalendarDate, formatTimestamp } from '@/lib/time/formatTime'
+
+import { IconButton } from './IconButton'
+import { Text } from './Text'
 
 /** Dates are `YYYY-MM-DD`. */
 interface MonthCalendarProps {
@@ -55,7 +56,7 @@ function DayButton({
 }
 
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
-  const { t } = useTranslation('jobBoard')
+  const { t } = useTranslation()
   const [monthId, setMonthId] = useState(props.selectedDate ?? props.today)
   const { weeksList, weekDaysList } = useCalendar({
     calendarMonthId: monthId,
@@ -72,7 +73,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
       <View className="flex-row items-center">
         <IconButton
           icon={ArrowLeft01Icon}
-          label={t('form.previousMonth')}
+          label={t('calendar.previousMonth')}
           onPress={() => changeMonth(-1)}
         />
         <Text variant="heading" aria-live="polite" className="flex-1 text-center capitalize">
@@ -80,7 +81,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
         </Text>
         <IconButton
           icon={ArrowRight01Icon}
-          label={t('form.nextMonth')}
+          label={t('calendar.nextMonth')}
           onPress={() => changeMonth(1)}
         />
       </View>

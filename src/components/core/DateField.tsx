@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { PickerField } from '@/components/core/PickerField'
-import { Sheet } from '@/components/core/Sheet'
 import { formatCalendarDate } from '@/lib/time/formatTime'
 
 import { MonthCalendar } from './MonthCalendar'
+import { PickerField } from './PickerField'
+import { Sheet } from './Sheet'
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateFieldProps {
@@ -18,13 +18,13 @@ interface DateFieldProps {
 }
 
 export function DateField({ date, today, onChange, ...fieldProps }: DateFieldProps): ReactNode {
-  const { t } = useTranslation('jobBoard')
+  const { t } = useTranslation()
   const [isCalendarOpen, setIsCalendarOpen] = useState(false)
   return (
     <>
       <PickerField
         value={date && formatCalendarDate(date, 'EEE d MMM yyyy')}
-        placeholder={t('form.chooseDate')}
+        placeholder={t('calendar.chooseDate')}
         onPress={() => setIsCalendarOpen(true)}
         {...fieldProps}
       />
