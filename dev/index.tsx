@@ -22,8 +22,10 @@ import { FakeTagScanner } from './fakes/FakeTagScanner'
 import { uploadBrowserFile } from './fakes/uploadBrowserFile'
 import { DevMenu } from './menu/DevMenu'
 import { fakeArService } from './pumpRoom/fakeArService'
+import { installRouterHandle } from './routerHandle'
 
 installFakeNetwork()
+installRouterHandle()
 
 const backend = createFirebaseBackend(DEV_BACKEND_CONFIG, browserLocalPersistence)
 

@@ -10,8 +10,7 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 /** Opens `path` through the running app's router, without reloading the page. */
 export async function navigateInApp(page: Page, path: string): Promise<void> {
   await page.evaluate(async (url) => {
-    history.pushState(null, '', url)
-    dispatchEvent(new PopStateEvent('popstate'))
+    window.routerHandle.openPath(url)
     await new Promise(requestAnimationFrame)
     await new Promise(requestAnimationFrame)
   }, path)
