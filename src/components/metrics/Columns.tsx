@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react'
+import { Children, isValidElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { useLayout } from '@/lib/layout/useLayout'
@@ -16,9 +16,13 @@ export function Columns({ weights = [], children }: ColumnsProps): ReactNode {
   const { isTablet } = useLayout()
   return (
     <View className={isTablet ? 'flex-row gap-3' : 'gap-3'}>
-      {Children.map(children, (child, index) => (
-        <View style={isTablet && { flex: weights[index] ?? 1 }}>{child}</View>
-      ))}
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((child, index) => (
+          <View key={child.key} style={isTablet && { flex: weights[index] ?? 1 }}>
+            {child}
+          </View>
+        ))}
     </View>
   )
 }

@@ -2,7 +2,7 @@ import { secondsInHour, secondsInMinute } from 'date-fns/constants'
 
 import { i18n } from '@/lib/i18n/i18n'
 import type { ColorToken } from '@/lib/theme/tokens'
-import { countDays } from '@domain/metrics/dateRange'
+import { countDays } from '@domain/common/dateRange'
 import { calculateMetric, type MetricName } from '@domain/metrics/formulas'
 import type { MetricsReport } from '@domain/metrics/report'
 import type { CounterName, Totals } from '@domain/metrics/totals'

@@ -2,7 +2,7 @@ import { secondsInHour, secondsInMinute } from 'date-fns/constants'
 
 import { i18n } from '@/lib/i18n/i18n'
 import { formatCalendarDate, formatDuration } from '@/lib/time/formatTime'
-import type { DateRange } from '@domain/metrics/dateRange'
+import type { DateRange } from '@domain/common/dateRange'
 import { calculateMetric, type MetricName, roundToPercent } from '@domain/metrics/formulas'
 import type { MetricsReport } from '@domain/metrics/report'
 import type { Totals } from '@domain/metrics/totals'

@@ -1,6 +1,6 @@
 import type { QueryDescription } from '@/lib/query/organisationQuery'
+import { shiftDate } from '@domain/common/dateRange'
 import { ACTIVE_JOB_STATUSES, type Job, NO_DUE_DATE_SORT_AT } from '@domain/jobs/types'
-import { shiftDate } from '@domain/metrics/dateRange'
 import type { ReportPeriod } from '@domain/metrics/period'
 import type { DailyMetrics, SiteMetrics, StepMetrics } from '@domain/metrics/types'
 

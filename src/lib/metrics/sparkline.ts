@@ -4,6 +4,8 @@ import { sumTotals } from '@domain/metrics/totals'
 import type { NormalizedPoint } from '@domain/spatial/types'
 
 const MAX_POINT_COUNT = 8
+/** One week of a 30-day period. */
+const WINDOW_FRACTION = 1 / 4
 
 /**
  * Samples the metric over equally long windows of `buckets`, which smooths out weekends. The lowest
@@ -13,7 +15,8 @@ export function createSparklinePoints(name: MetricName, buckets: Bucket[]): Norm
   const pointCount = Math.min(buckets.length, MAX_POINT_COUNT)
   if (pointCount < 2) return []
 
-  const windowSize = Math.ceil(buckets.length / pointCount)
+  const windowSize =
+    buckets.length > MAX_POINT_COUNT ? Math.floor(buckets.length * WINDOW_FRACTION) : 1
   const samples = Array.from({ length: pointCount }, (_, index) => {
     const x = index / (pointCount - 1)
     const startIndex = Math.round(x * (buckets.length - windowSize))

@@ -39,13 +39,18 @@ export const BarPlot = memo(function BarPlot({
   const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH)
   const spacing = columnWidth - barWidth
   const cornerRadius = Math.min(barWidth / 3, 5)
+  // The library needs one segment in each bar, and rounds a bar only if no segment of it is 0.
+  const stackData = bars.map((segments) => {
+    const stacks = segments
+      .filter(({ value }) => value > 0)
+      .map(({ value, color }) => ({ value, color: colors[color] }))
+    return { stacks: stacks.length > 0 ? stacks : [{ value: 0 }] }
+  })
 
   return (
     <View aria-hidden className="absolute inset-0" style={overlayStyles.ignoreTouches}>
       <BarChart
-        stackData={bars.map((segments) => ({
-          stacks: segments.map(({ value, color }) => ({ value, color: colors[color] }))
-        }))}
+        stackData={stackData}
         width={plotWidth}
         height={plotHeight}
         barWidth={barWidth}

@@ -70,7 +70,7 @@ function FigureSkeleton(): ReactNode {
 /** The four figures. A tap on one opens its chart. */
 export function FigureCards({ report }: { report: Loadable<MetricsReport> }): ReactNode {
   const { t } = useTranslation('dashboard')
-  const { isTablet } = useLayout()
+  const { isTablet, isWide } = useLayout()
   const [openName, setOpenName] = useState<MetricName | null>(null)
 
   if (report.status === 'offline' || report.status === 'error') {
@@ -86,7 +86,11 @@ export function FigureCards({ report }: { report: Loadable<MetricsReport> }): Re
         <Card
           key={name}
           accessibilityHint={t('chart.openHint')}
-          className={mergeClasses('grow gap-1 py-3', isTablet ? 'basis-1/5' : 'basis-2/5 px-3')}
+          className={mergeClasses(
+            'grow gap-1 py-3',
+            isTablet ? 'basis-1/5' : 'basis-2/5',
+            !isWide && 'px-3'
+          )}
           onPress={() => setOpenName(name)}
         >
           <Text variant="captionStrong" color="foreground-muted">

@@ -9,7 +9,6 @@ import { PanelFootnote } from '@/components/metrics/Panel'
 import { createChartModel, getSampleCount, listSeriesCounts } from '@/lib/metrics/chartModel'
 import { formatDateRange, formatMetric } from '@/lib/metrics/formatMetric'
 import { useViewSize } from '@/lib/spatial/useViewSize'
-import { mergeClasses } from '@/lib/theme/mergeClasses'
 import type { MetricName } from '@domain/metrics/formulas'
 import type { Bucket, MetricsReport } from '@domain/metrics/report'
 
@@ -54,7 +53,8 @@ function SelectableChart({
   const model = useMemo(() => createChartModel(name, report), [name, report])
   const selectedBucket = report.buckets.find((bucket) => getBucketKey(bucket) === selectedKey)
   const { totals } = selectedBucket ?? report
-  const plotWidth = size && size.width - getAxisWidth(model)
+  const plotStyle = { left: getAxisWidth(model) }
+  const plotWidth = size && size.width - plotStyle.left
 
   function renderColumn(bucket: Bucket): ReactNode {
     const isSelected = bucket === selectedBucket
@@ -66,7 +66,7 @@ function SelectableChart({
           name: formatDateRange(bucket.range),
           value: formatMetric(name, bucket.totals)
         })}
-        className={mergeClasses('flex-1 rounded-t active:bg-border', isSelected && 'bg-border')}
+        className="flex-1 rounded-t opacity-20 active:bg-foreground-muted"
         onPress={() => setSelectedKey(isSelected ? null : getBucketKey(bucket))}
       />
     )
@@ -82,12 +82,20 @@ function SelectableChart({
       </View>
       <View>
         <View style={{ height: plotHeight + PLOT_TOP_INSET }} onLayout={onLayout}>
-          <View className="flex-1 flex-row" style={{ marginLeft: getAxisWidth(model) }}>
-            {report.buckets.map(renderColumn)}
+          <View className="absolute inset-y-0 right-0 flex-row" style={plotStyle}>
+            {report.buckets.map((bucket) => (
+              <View
+                key={getBucketKey(bucket)}
+                className={`flex-1 rounded-t ${bucket === selectedBucket ? 'bg-border' : 'bg-surface'}`}
+              />
+            ))}
           </View>
           {plotWidth !== null && (
             <BarPlot model={model} plotWidth={plotWidth} plotHeight={plotHeight} />
           )}
+          <View className="absolute inset-y-0 right-0 flex-row" style={plotStyle}>
+            {report.buckets.map(renderColumn)}
+          </View>
         </View>
         <View className="h-6">
           {plotWidth !== null && <DateAxis buckets={report.buckets} width={plotWidth} />}

@@ -47,6 +47,7 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
     ? t('period.atSite', { dates, city: getTimeZoneCity(site.timeZone) })
     : t('period.atAllSites', { dates })
   const attentionProps = { siteId, nowMs, siteStatuses: siteStatuses.data ?? [] }
+  const firstTimeRightChart = <ChartPanel name="firstTimeRight" report={report} />
   const actions = (
     <>
       {isWide && <PeriodControl period={period} className="w-[330px]" />}
@@ -86,8 +87,9 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
           />
           <SlowStepsPanel siteId={siteId} />
         </Columns>
+        {!isWide && firstTimeRightChart}
         <Columns>
-          <ChartPanel name="firstTimeRight" report={report} />
+          {isWide && firstTimeRightChart}
           <ChartPanel name="averageStepTime" report={report} />
           <ChartPanel name="trainingCompletion" report={report} />
         </Columns>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { DateRangeSheet } from '@/components/jobs/history/list/DateRangeSheet'
 import { usePeriodStore } from '@/lib/metrics/periodStore'
-import type { DateRange } from '@domain/metrics/dateRange'
+import type { DateRange } from '@domain/common/dateRange'
 import { MAX_PERIOD_DAY_COUNT, type ReportPeriod } from '@domain/metrics/period'
 
 const ROLLING_DAY_COUNTS = [1, 7, 30]
