@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 
+import { formatSiteTime } from '@domain/common/siteTime'
 import { acceptJobCallable } from '@domain/jobs/callables'
-import { formatSiteTime } from '@domain/jobs/siteTime'
 
 import { addJob, workOnJob } from './builders/jobs'
 import type { SeedOrganisation } from './builders/organisation'

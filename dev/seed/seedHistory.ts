@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 
 import { createSeededRandom } from '@domain/common/random'
+import { formatSiteTime, parseSiteTime } from '@domain/common/siteTime'
 import { acceptJobCallable } from '@domain/jobs/callables'
-import { formatSiteTime, parseSiteTime } from '@domain/jobs/siteTime'
 import type { PublishedStep } from '@domain/procedures/types'
 
 import { addJob, workOnJob } from './builders/jobs'

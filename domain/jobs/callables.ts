@@ -2,11 +2,11 @@ import Joi from 'joi'
 
 import type { CallableDefinition } from '@domain/common/callable'
 import { idSchema, noteSchema } from '@domain/common/schemas'
+import { siteTimeSchema } from '@domain/common/siteTime'
 import { STEP_MAX_COUNT } from '@domain/procedures/limits'
 import { JOB_READER_ROLES } from '@domain/team/roles'
 
 import type { EventOutcome } from './events'
-import { siteTimeSchema } from './siteTime'
 import {
   ATTENTION_REASONS,
   type AttentionReason,

@@ -1,4 +1,5 @@
 import { createSearchPrefixes } from '@domain/common/search'
+import { parseSiteTime } from '@domain/common/siteTime'
 import type { Equipment, Site } from '@domain/equipment/types'
 import type { ProcedureVersion } from '@domain/procedures/types'
 import type { User } from '@domain/team/types'
@@ -7,7 +8,6 @@ import { findAttentionItem, raiseAttention } from './attention'
 import { createJobState } from './createJobState'
 import { isNotAppliedWork, type JobDecision, listAppliedEvents } from './jobLog'
 import { calculateProgress, isJobClosed, isStepPending } from './selectors'
-import { parseSiteTime } from './siteTime'
 import {
   type Job,
   type JobDetails,

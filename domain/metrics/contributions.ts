@@ -1,8 +1,8 @@
 import type { HelpCall } from '@domain/calls/types'
+import { getDateInZone } from '@domain/common/dateRange'
 import { getParticipantName, type JobRecord } from '@domain/jobs/jobDocument'
 import { ACTIVE_JOB_STATUSES, type Job, type StepState } from '@domain/jobs/types'
 
-import { getDateInZone } from './dateRange'
 import type { CounterName, Totals } from './totals'
 import type { SiteCounts } from './types'
 

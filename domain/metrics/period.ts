@@ -1,6 +1,5 @@
+import { countDays, type DateRange, getDateInZone, shiftDate } from '@domain/common/dateRange'
 import type { Site } from '@domain/equipment/types'
-
-import { countDays, type DateRange, getDateInZone, shiftDate } from './dateRange'
 
 /** The dashboard reads one document a day for this period and for the previous one. */
 export const MAX_PERIOD_DAY_COUNT = 92

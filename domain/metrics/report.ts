@@ -1,8 +1,14 @@
 import { daysInWeek } from 'date-fns/constants'
 
+import {
+  countDays,
+  type DateRange,
+  getPreviousRange,
+  isDateInRange,
+  splitRange
+} from '@domain/common/dateRange'
 import { groupItems } from '@domain/common/groupItems'
 
-import { countDays, type DateRange, getPreviousRange, isDateInRange, splitRange } from './dateRange'
 import type { DailyIncrement } from './increments'
 import type { ReportPeriod } from './period'
 import { sumTotals, type Totals } from './totals'

@@ -1,4 +1,4 @@
-import { getDateInZone } from '@domain/metrics/dateRange'
+import { getDateInZone } from '@domain/common/dateRange'
 
 import type { TrainingAssignment, TrainingRun } from './types'
 

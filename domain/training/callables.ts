@@ -2,7 +2,7 @@ import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
 import { idSchema, numberSchema } from '@domain/common/schemas'
-import { siteTimeSchema } from '@domain/jobs/siteTime'
+import { siteTimeSchema } from '@domain/common/siteTime'
 
 import { MAX_SCORE } from './score'
 import type { TrainingAssignment } from './types'

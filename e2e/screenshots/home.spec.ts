@@ -2,7 +2,7 @@ import { expect } from '@playwright/test'
 
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { NAME_MAX_LENGTH } from '@domain/common/schemas'
-import { formatSiteTime } from '@domain/jobs/siteTime'
+import { formatSiteTime } from '@domain/common/siteTime'
 import { getUsersCollection } from '@functions/team/references'
 
 import { HomePage } from '../pages/HomePage'

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto'
-
 import { millisecondsInDay } from 'date-fns/constants'
 
-import { getDateInZone } from '@domain/metrics/dateRange'
+import { getDateInZone } from '@domain/common/dateRange'
 import { assignTrainingCallable, DEFAULT_PASS_SCORE } from '@domain/training/callables'
 import { calculateScore } from '@domain/training/score'
 import type { TrainingRun } from '@domain/training/types'

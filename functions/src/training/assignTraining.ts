@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
 import type { EmptyObject } from '@domain/common/callable'
+import { getDateInZone } from '@domain/common/dateRange'
 import { DomainError } from '@domain/common/errors'
-import { getDateInZone } from '@domain/metrics/dateRange'
 import type { User } from '@domain/team/types'
 import { updatePassStatus } from '@domain/training/assignment'
 import type { AssignTrainingRequest } from '@domain/training/callables'

@@ -1,4 +1,4 @@
-import { getDateInZone, shiftDate } from '@domain/metrics/dateRange'
+import { getDateInZone, shiftDate } from '@domain/common/dateRange'
 
 /** Splits `YYYY-MM-DDTHH:mm` into `YYYY-MM-DD` and `HH:mm`. */
 export function splitSiteTime(siteTime: string): { date: string; clockTime: string } {

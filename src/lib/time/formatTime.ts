@@ -7,7 +7,7 @@ import { es } from 'date-fns/locale/es'
 import { parseISO } from 'date-fns/parseISO'
 
 import { i18n } from '@/lib/i18n/i18n'
-import { formatSiteTime } from '@domain/jobs/siteTime'
+import { formatSiteTime } from '@domain/common/siteTime'
 
 function getDateLocale(): Locale {
   return i18n.language === 'es' ? es : enGB

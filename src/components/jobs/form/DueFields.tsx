@@ -14,7 +14,7 @@ import type { JobFormValues } from '@/lib/jobs/jobForm'
 import { parseClockTime } from '@/lib/jobs/parseClockTime'
 import { getSiteDate, getTimeZoneCity, splitSiteTime } from '@/lib/jobs/siteDate'
 import { useNowMs } from '@/lib/time/useNowMs'
-import { formatSiteTime } from '@domain/jobs/siteTime'
+import { formatSiteTime } from '@domain/common/siteTime'
 
 interface DueFieldsProps {
   control: Control<JobFormValues>

@@ -1,11 +1,11 @@
 import { countDueJobs, selectCurrentJob } from '@/lib/home/homeJobs'
+import { parseSiteTime } from '@domain/common/siteTime'
 import {
   createHandoffEvents,
   createJobRecordFixture,
   createStepEvent,
   OPERATOR_ID
 } from '@domain/jobs/__tests__/fixtures'
-import { parseSiteTime } from '@domain/jobs/siteTime'
 
 describe('selectCurrentJob', () => {
   const firstStepEvents = [createStepEvent('stepStarted', 1), createStepEvent('stepCompleted', 1)]

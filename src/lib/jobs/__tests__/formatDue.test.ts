@@ -1,5 +1,5 @@
 import { formatDue } from '@/lib/jobs/formatDue'
-import { parseSiteTime } from '@domain/jobs/siteTime'
+import { parseSiteTime } from '@domain/common/siteTime'
 
 const DEVICE_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone
 

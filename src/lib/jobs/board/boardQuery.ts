@@ -3,8 +3,8 @@ import { startOfDay } from 'date-fns/startOfDay'
 
 import { getSiteDate } from '@/lib/jobs/siteDate'
 import type { QueryDescription } from '@/lib/query/organisationQuery'
+import { parseSiteTime } from '@domain/common/siteTime'
 import type { Site } from '@domain/equipment/types'
-import { parseSiteTime } from '@domain/jobs/siteTime'
 import { type Job, type JobPriority, PRIORITY_RANKS } from '@domain/jobs/types'
 
 /** Each period includes overdue jobs. */

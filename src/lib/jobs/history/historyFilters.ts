@@ -1,7 +1,7 @@
 import { getSiteDate } from '@/lib/jobs/siteDate'
 import type { QueryDescription } from '@/lib/query/organisationQuery'
 import { idSchema } from '@domain/common/schemas'
-import { parseSiteTime, siteTimeSchema } from '@domain/jobs/siteTime'
+import { parseSiteTime, siteTimeSchema } from '@domain/common/siteTime'
 import { ACTIVE_JOB_STATUSES, CLOSED_JOB_STATUSES, type Job } from '@domain/jobs/types'
 
 export const HISTORY_SCOPES = ['closed', 'active'] as const

@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n/i18n'
 import { formatCalendarDate } from '@/lib/time/formatTime'
-import { shiftDate } from '@domain/metrics/dateRange'
+import { shiftDate } from '@domain/common/dateRange'
 
 import type { Period } from './historyFilters'
 

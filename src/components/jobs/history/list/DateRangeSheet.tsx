@@ -9,7 +9,7 @@ import { Text } from '@/components/core/Text'
 import type { Period } from '@/lib/jobs/history/historyFilters'
 import { setPeriodBound } from '@/lib/jobs/history/periods'
 import { formatCalendarDate } from '@/lib/time/formatTime'
-import { countDays, type DateRange } from '@domain/metrics/dateRange'
+import { countDays, type DateRange } from '@domain/common/dateRange'
 
 const BOUNDS = ['from', 'to'] as const
 

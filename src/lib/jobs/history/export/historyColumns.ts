@@ -4,10 +4,10 @@ import { i18n } from '@/lib/i18n/i18n'
 import type jobHistory from '@/lib/i18n/locales/en/jobHistory.json'
 import { formatAssigneeNames } from '@/lib/jobs/history/describeJob'
 import { describeReading } from '@/lib/jobs/history/describeStep'
+import { formatSiteTime } from '@domain/common/siteTime'
 import { getJobReference } from '@domain/jobs/export/jobReference'
 import type { CsvCell } from '@domain/jobs/export/serializeCsv'
 import { getParticipantName, type JobRecord } from '@domain/jobs/jobDocument'
-import { formatSiteTime } from '@domain/jobs/siteTime'
 import type { Evidence, Job, JobState, StepState } from '@domain/jobs/types'
 
 interface RowSource extends JobRecord {

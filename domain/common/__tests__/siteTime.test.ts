@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { formatSiteTime, parseSiteTime, siteTimeSchema } from '../siteTime'
+import { formatSiteTime, parseSiteTime, siteTimeSchema } from '@domain/common/siteTime'
 
 describe('parseSiteTime', () => {
   it.each([

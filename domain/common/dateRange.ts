@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
-import { formatSiteTime } from '@domain/jobs/siteTime'
+import { formatSiteTime } from './siteTime'
 
 const DATE_FORMAT = 'YYYY-MM-DD'
 
