@@ -4,15 +4,15 @@ import { Pressable, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 import { GestureSurface } from '@/components/core/GestureSurface'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { Text } from '@/components/core/Text'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
 import {
   createLandPath,
   projectCoordinates,
   unprojectCoordinates,
   WORLD_SIZE
 } from '@/lib/equipment/worldProjection'
-import { useViewSize } from '@/lib/spatial/useViewSize'
+import { useViewSize } from '@/lib/layout/useViewSize'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useTheme } from '@/lib/theme/useTheme'
 import type { Coordinates } from '@domain/equipment/types'

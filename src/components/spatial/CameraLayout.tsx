@@ -4,11 +4,10 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { ThemeScope } from '@/providers/ThemeScope'
-
-import { overlayStyles } from './overlayStyles'
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
 

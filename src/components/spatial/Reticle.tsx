@@ -2,9 +2,8 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { MARKER_COLORS, MARKER_LABEL_COLOR } from '@/lib/theme/tokens'
-
-import { overlayStyles } from './overlayStyles'
 
 const RETICLE_PATH = 'M36 14a22 22 0 1 0 0 44a22 22 0 1 0 0-44M36 4V20M36 52V68M4 36H20M52 36H68'
 

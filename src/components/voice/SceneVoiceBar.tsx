@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useVoice } from '@/lib/voice/voiceContext'

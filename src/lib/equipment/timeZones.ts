@@ -1,7 +1,7 @@
 import { rawTimeZones } from '@vvo/tzdb'
 import { getCalendars } from 'expo-localization'
 
-import { getTimeZoneCity } from '@/lib/jobs/siteDate'
+import { getTimeZoneCity } from '@/lib/time/siteDate'
 import { splitIntoWords } from '@domain/common/search'
 import { timeZoneSchema } from '@domain/equipment/schemas'
 

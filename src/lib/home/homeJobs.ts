@@ -1,6 +1,6 @@
 import { isJobOverdue } from '@/lib/jobs/formatDue'
 import type { MyJob } from '@/lib/jobs/offline/jobWork'
-import { getSiteDate } from '@/lib/jobs/siteDate'
+import { getSiteDate } from '@/lib/time/siteDate'
 import { getCurrentStep } from '@domain/jobs/selectors'
 import type { Job, JobStatus } from '@domain/jobs/types'
 

@@ -5,10 +5,9 @@ import { parseISO } from 'date-fns/parseISO'
 
 import { i18n } from '@/lib/i18n/i18n'
 import { formatDuration, formatTimestamp } from '@/lib/time/formatTime'
+import { getSiteDate, getTimeZoneCity, splitSiteTime } from '@/lib/time/siteDate'
 import { isJobClosed } from '@domain/jobs/selectors'
 import type { Job } from '@domain/jobs/types'
-
-import { getSiteDate, getTimeZoneCity, splitSiteTime } from './siteDate'
 
 const DAYS_PER_WEEK = 7
 

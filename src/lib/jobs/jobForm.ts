@@ -1,11 +1,11 @@
 import Joi from 'joi'
 
+import { splitSiteTime } from '@/lib/time/siteDate'
 import { idSchema } from '@domain/common/schemas'
 import { JOB_DETAILS_SCHEMAS } from '@domain/jobs/callables'
 import type { Job, JobDetails, JobPriority } from '@domain/jobs/types'
 
 import { parseClockTime } from './parseClockTime'
-import { splitSiteTime } from './siteDate'
 
 export interface JobFormValues {
   /** Empty until one is chosen. */

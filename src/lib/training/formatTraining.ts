@@ -2,8 +2,8 @@ import { isSameYear } from 'date-fns/isSameYear'
 import { parseISO } from 'date-fns/parseISO'
 
 import { i18n } from '@/lib/i18n/i18n'
-import { getSiteDate } from '@/lib/jobs/siteDate'
 import { formatTimestamp } from '@/lib/time/formatTime'
+import { getSiteDate } from '@/lib/time/siteDate'
 import { getAssignmentState } from '@domain/training/assignment'
 import type { TrainingAssignment } from '@domain/training/types'
 

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native'
 
 import { pressControl } from '@/__tests__/support/interactions'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { DeactivatedScreen } from '@/components/auth/DeactivatedScreen'
 import { DeleteAccountSheet } from '@/components/auth/DeleteAccountSheet'
 import { SignOutSheet } from '@/components/auth/SignOutSheet'
 import { showError } from '@/lib/feedback/toast'
 import { createSyncStore } from '@/state/syncStore'
 import { DomainError } from '@domain/common/errors'
-
-import { renderWithServices } from './support/renderWithServices'
 
 jest.mock('@/lib/feedback/toast')
 

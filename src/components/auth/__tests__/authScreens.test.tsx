@@ -7,12 +7,11 @@ import {
 } from 'firebase/auth'
 
 import { advanceTime, pressControl, typeText } from '@/__tests__/support/interactions'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { MembershipForm } from '@/components/auth/MembershipForm'
 import { ResetPasswordScreen } from '@/components/auth/ResetPasswordScreen'
 import { SignInScreen } from '@/components/auth/SignInScreen'
 import { SignUpScreen } from '@/components/auth/SignUpScreen'
-
-import { renderWithServices } from './support/renderWithServices'
 
 jest.mock('firebase/auth', () => ({
   createUserWithEmailAndPassword: jest.fn(async () => undefined),

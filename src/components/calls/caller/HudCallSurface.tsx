@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { SharedSurface } from '@/components/calls/surface/SharedSurface'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { JobCall } from '@/lib/calls/useJobCall'
 
 /** The call's picture in the head-mounted view, to the right of the step card. */

@@ -5,8 +5,8 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/core/Button'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { StatusPill } from '@/components/core/StatusPill'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
 import type { CallSession } from '@/lib/calls/CallSession'
 import type { SharedState } from '@domain/calls/channelMessages'
 

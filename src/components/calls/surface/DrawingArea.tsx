@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import type { Annotator } from '@/lib/calls/Annotator'
+import { useViewSize } from '@/lib/layout/useViewSize'
 import type { ViewPoint } from '@/lib/spatial/layOutMarkers'
-import { useViewSize } from '@/lib/spatial/useViewSize'
 import { calculateContainedSize } from '@domain/calls/strokes'
 import type { NormalizedPoint, Size } from '@domain/spatial/types'
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg from 'react-native-svg'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { StrokeAnnotation } from '@domain/calls/types'
 import type { Size } from '@domain/spatial/types'
 

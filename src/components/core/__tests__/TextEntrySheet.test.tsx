@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 import { Commands } from 'react-native/Libraries/Components/TextInput/RCTMultilineTextInputNativeComponent'
 
-import { renderWithServices } from '@/components/auth/__tests__/support/renderWithServices'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { TextEntrySheet } from '@/components/core/TextEntrySheet'
 
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput')

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { Hud } from '@/lib/handsFree/useHud'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import { HELP_ROW_COUNT } from '@/lib/handsFree/useHudPager'

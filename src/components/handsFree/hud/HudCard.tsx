@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { HudTextContent } from '@/lib/handsFree/hudContent'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import type { HudPager } from '@/lib/handsFree/useHudPager'
-import { useViewSize } from '@/lib/spatial/useViewSize'
+import { useViewSize } from '@/lib/layout/useViewSize'
 
 import { HudButton } from './HudButton'
 import { HudPanel, PANEL_BORDER_WIDTH } from './HudPanel'

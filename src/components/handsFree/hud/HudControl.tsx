@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View, type ViewProps } from 'react-native'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useVoice } from '@/lib/voice/voiceContext'
 import { getCommandLabel } from '@domain/voice/phrases'

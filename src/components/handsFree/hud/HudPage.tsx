@@ -5,7 +5,7 @@ import { Illustration } from '@/components/core/Illustration'
 import type { HudTextContent } from '@/lib/handsFree/hudContent'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import type { HudPager } from '@/lib/handsFree/useHudPager'
-import { useViewSize } from '@/lib/spatial/useViewSize'
+import { useViewSize } from '@/lib/layout/useViewSize'
 
 import { HudPanel } from './HudPanel'
 import { PagedText } from './PagedText'

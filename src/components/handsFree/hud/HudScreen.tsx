@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { HudContent } from '@/lib/handsFree/hudContent'
 import { type Hud, useHud } from '@/lib/handsFree/useHud'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'

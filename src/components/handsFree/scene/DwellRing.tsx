@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { DwellDetector } from '@/lib/handsFree/DwellDetector'
 import { MARKER_COLORS } from '@/lib/theme/tokens'
 import type { Ray } from '@domain/spatial/types'

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 
 import { pressControl } from '@/__tests__/support/interactions'
 import { createUserFixture } from '@/__tests__/support/organisationFixture'
-import { renderWithServices } from '@/components/auth/__tests__/support/renderWithServices'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { SetupChecklistCard } from '@/components/home/SetupChecklistCard'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { UserStorage } from '@/lib/sync/UserStorage'

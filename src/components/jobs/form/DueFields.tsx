@@ -12,7 +12,7 @@ import { IconText } from '@/components/core/IconText'
 import { TextField } from '@/components/core/TextField'
 import type { JobFormValues } from '@/lib/jobs/jobForm'
 import { parseClockTime } from '@/lib/jobs/parseClockTime'
-import { getSiteDate, getTimeZoneCity, splitSiteTime } from '@/lib/jobs/siteDate'
+import { getSiteDate, getTimeZoneCity, splitSiteTime } from '@/lib/time/siteDate'
 import { useNowMs } from '@/lib/time/useNowMs'
 import { formatSiteTime } from '@domain/common/siteTime'
 

@@ -7,13 +7,13 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { IconButton } from '@/components/core/IconButton'
+import { TapGuard } from '@/components/core/TapGuard'
 import { showError } from '@/lib/feedback/toast'
 import { openJobSummary } from '@/lib/jobs/run/runRoutes'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { isStepPending } from '@domain/jobs/selectors'
 
 import { ConfirmationBanner } from './ConfirmationBanner'
-import { TapGuard } from './TapGuard'
 
 function MainAction({ run }: { run: JobRun }): ReactNode {
   const { t } = useTranslation('jobRun')

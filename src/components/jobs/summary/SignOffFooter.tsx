@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Button, type ButtonProps } from '@/components/core/Button'
 import { Notice } from '@/components/core/Notice'
-import { TapGuard } from '@/components/jobs/run/TapGuard'
+import { TapGuard } from '@/components/core/TapGuard'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { playSuccessHaptic } from '@/lib/feedback/haptics'
 import { showError } from '@/lib/feedback/toast'

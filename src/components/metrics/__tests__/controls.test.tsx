@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { getButton, pressButton, pressControl } from '@/__tests__/support/interactions'
-import { renderWithServices } from '@/components/auth/__tests__/support/renderWithServices'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { MetricChart } from '@/components/metrics/charts/MetricChart'
 import { PeriodControl } from '@/components/metrics/overview/PeriodControl'
 import { usePeriodStore } from '@/lib/metrics/periodStore'

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { BarChart } from 'react-native-gifted-charts'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { ChartModel } from '@/lib/metrics/chartModel'
 import { FONT_FAMILIES } from '@/lib/theme/tokens'
 import { useTheme } from '@/lib/theme/useTheme'

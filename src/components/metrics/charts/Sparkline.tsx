@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Polyline } from 'react-native-svg'
 
-import { useViewSize } from '@/lib/spatial/useViewSize'
+import { useViewSize } from '@/lib/layout/useViewSize'
 import { useTheme } from '@/lib/theme/useTheme'
 import type { NormalizedPoint } from '@domain/spatial/types'
 

@@ -12,8 +12,8 @@ import { DIVIDER_CLASSES, Panel, PanelFootnote } from '@/components/metrics/Pane
 import { formatStartDate } from '@/lib/jobs/history/recordTime'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { getRunStep } from '@/lib/jobs/run/runSteps'
-import { getTimeZoneCity } from '@/lib/jobs/siteDate'
 import { useLayout } from '@/lib/layout/useLayout'
+import { getTimeZoneCity } from '@/lib/time/siteDate'
 import { findStep } from '@domain/jobs/selectors'
 import type { StepState } from '@domain/jobs/types'
 

@@ -6,13 +6,13 @@ import { Card } from '@/components/core/Card'
 import { Text } from '@/components/core/Text'
 import { WorldMap, type WorldMapMarker } from '@/components/equipment/WorldMap'
 import { WORLD_SIZE } from '@/lib/equipment/worldProjection'
+import { useViewSize } from '@/lib/layout/useViewSize'
 import {
   clusterSites,
   type SiteCluster,
   type SiteStatus,
   sumJobCounts
 } from '@/lib/metrics/siteStatus'
-import { useViewSize } from '@/lib/spatial/useViewSize'
 
 const MIN_MARKER_DISTANCE = 40
 

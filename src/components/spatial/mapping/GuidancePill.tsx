@@ -6,8 +6,8 @@ import type { ComponentProps, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { StatusPill } from '@/components/core/StatusPill'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
 import { useDebouncedValue } from '@/lib/time/useDebouncedValue'
 import type { ScanGuidance } from '@domain/spatial/scanGuidance'
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { layOutMarkers, type MarkerLayout, type ViewerMarker } from '@/lib/spatial/layOutMarkers'
 import { MARKER_COLORS, MARKER_LABEL_COLOR } from '@/lib/theme/tokens'
 import type { NormalizedPoint, Point3, Size } from '@domain/spatial/types'

@@ -5,7 +5,7 @@ import { Box3 } from 'three/src/math/Box3.js'
 import { Vector3 } from 'three/src/math/Vector3.js'
 
 import { GestureSurface } from '@/components/core/GestureSurface'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { useViewChange } from '@/lib/spatial/useViewChange'
 import { getCoverKeyframe } from '@domain/spatial/mapFile'
 import {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { type GestureHandlers, GestureSurface } from '@/components/core/GestureSurface'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { useMediaUri } from '@/lib/media/useMediaUri'
 import { calculateImageFit, type Framing } from '@/lib/spatial/framing'
 import type { ViewerMarker } from '@/lib/spatial/layOutMarkers'

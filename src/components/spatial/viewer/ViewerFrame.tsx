@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { useViewSize } from '@/lib/spatial/useViewSize'
+import { useViewSize } from '@/lib/layout/useViewSize'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { ThemeScope } from '@/providers/ThemeScope'
 import type { Size } from '@domain/spatial/types'

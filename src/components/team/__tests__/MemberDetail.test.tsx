@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { pressControl } from '@/__tests__/support/interactions'
 import { createUserFixture } from '@/__tests__/support/organisationFixture'
-import { renderWithServices } from '@/components/auth/__tests__/support/renderWithServices'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { MemberDetail } from '@/components/team/MemberDetail'
 import { setUserRolesCallable } from '@domain/team/callables'
 

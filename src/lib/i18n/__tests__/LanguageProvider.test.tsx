@@ -6,7 +6,7 @@ import { updateDoc, waitForPendingWrites } from 'firebase/firestore'
 
 import { advanceTime, pressControl } from '@/__tests__/support/interactions'
 import { createUserFixture } from '@/__tests__/support/organisationFixture'
-import { renderWithServices } from '@/components/auth/__tests__/support/renderWithServices'
+import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { LanguageSection } from '@/components/settings/LanguageSection'
 import { requestPasswordReset } from '@/lib/auth/authRequests'
 import { i18n } from '@/lib/i18n/i18n'

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays'
 import { startOfDay } from 'date-fns/startOfDay'
 
-import { getSiteDate } from '@/lib/jobs/siteDate'
 import type { QueryDescription } from '@/lib/query/organisationQuery'
+import { getSiteDate } from '@/lib/time/siteDate'
 import { parseSiteTime } from '@domain/common/siteTime'
 import type { Site } from '@domain/equipment/types'
 import { type Job, type JobPriority, PRIORITY_RANKS } from '@domain/jobs/types'

@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n/i18n'
-import { getSiteDate } from '@/lib/jobs/siteDate'
 import { formatDuration } from '@/lib/time/formatTime'
+import { getSiteDate } from '@/lib/time/siteDate'
 import { groupItems } from '@domain/common/groupItems'
 import type { Job } from '@domain/jobs/types'
 

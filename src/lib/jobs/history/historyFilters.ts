@@ -1,5 +1,5 @@
-import { getSiteDate } from '@/lib/jobs/siteDate'
 import type { QueryDescription } from '@/lib/query/organisationQuery'
+import { getSiteDate } from '@/lib/time/siteDate'
 import { idSchema } from '@domain/common/schemas'
 import { parseSiteTime, siteTimeSchema } from '@domain/common/siteTime'
 import { ACTIVE_JOB_STATUSES, CLOSED_JOB_STATUSES, type Job } from '@domain/jobs/types'

@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n/i18n'
-import { getTimeZoneCity } from '@/lib/jobs/siteDate'
 import { formatClockTime, formatDate, formatDateTime, formatTimestamp } from '@/lib/time/formatTime'
+import { getTimeZoneCity } from '@/lib/time/siteDate'
 import type { Job } from '@domain/jobs/types'
 
 const DAY_AND_TIME_PATTERN = 'd MMM, HH:mm'

@@ -2,7 +2,7 @@ import { useState } from 'react'
 
 import { getDeviceTimeZone } from '@/lib/equipment/timeZones'
 import { useEquipment, useSite } from '@/lib/equipment/useEquipment'
-import { getSiteDate } from '@/lib/jobs/siteDate'
+import { getSiteDate } from '@/lib/time/siteDate'
 import { useNowMs } from '@/lib/time/useNowMs'
 
 import type { HistoryFilters } from './historyFilters'

@@ -12,7 +12,7 @@ import { describeEvidence, describeStepWork, listStepBadges } from '@/lib/jobs/h
 import { formatStartDate } from '@/lib/jobs/history/recordTime'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { getRunStep, type RunStep } from '@/lib/jobs/run/runSteps'
-import { getTimeZoneCity } from '@/lib/jobs/siteDate'
+import { getTimeZoneCity } from '@/lib/time/siteDate'
 import { isStepPending } from '@domain/jobs/selectors'
 import type { Job } from '@domain/jobs/types'
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { IconButton } from '@/components/core/IconButton'
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { useSelectedAnchor } from '@/lib/procedures/editor/useSelectedAnchor'
 import type { NudgeDirection } from '@domain/spatial/nudge'

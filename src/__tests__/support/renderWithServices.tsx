@@ -1,11 +1,12 @@
 import { render } from '@testing-library/react-native'
 
-import { advanceTime } from '@/__tests__/support/interactions'
-import { createUserFixture } from '@/__tests__/support/organisationFixture'
 import { OverlayHost } from '@/components/core/Overlay'
 import { CurrentUserContext } from '@/lib/auth/useCurrentUser'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { AppProviders } from '@/providers/AppProviders'
+
+import { advanceTime } from './interactions'
+import { createUserFixture } from './organisationFixture'
 
 jest.useFakeTimers()
 

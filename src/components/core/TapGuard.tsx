@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react'
 import { View } from 'react-native'
 
-import { overlayStyles } from '@/components/spatial/overlayStyles'
+import { overlayStyles } from './overlayStyles'
 
 const GUARD_DURATION_MS = 400
 
