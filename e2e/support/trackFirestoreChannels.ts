@@ -7,11 +7,15 @@ interface ListenChannel {
 }
 
 /** Applies the messages of one WebChannel request to the state of its channel. */
-function recordRequest(channels: Map<string, ListenChannel>, request: Request): void {
+function recordRequest(
+  channels: Map<string, ListenChannel>,
+  sessionId: string,
+  request: Request
+): void {
   const lastUrl = new URL(request.url())
-  const sessionId = lastUrl.searchParams.get('SID')
+  lastUrl.searchParams.set('SID', sessionId)
   const body = new URLSearchParams(request.postData() ?? '')
-  if (!sessionId || !lastUrl.pathname.endsWith('/Listen/channel') || !body.has('ofs')) return
+  if (!body.has('ofs')) return
 
   const targetIds = channels.get(sessionId)?.targetIds ?? new Set()
   for (const [name, value] of body) {
@@ -37,7 +41,20 @@ async function removeTargets({ lastUrl, messageCount, targetIds }: ListenChannel
 
 function recordChannels(context: BrowserContext): Map<string, ListenChannel> {
   const channels = new Map<string, ListenChannel>()
-  context.on('response', (response) => recordRequest(channels, response.request()))
+  // The handshake carries the first messages, but only the next request has the session id.
+  let handshake: Request | null = null
+
+  context.on('response', (response) => {
+    const { pathname, searchParams } = new URL(response.url())
+    if (!pathname.endsWith('/Listen/channel')) return
+    const sessionId = searchParams.get('SID')
+    if (!sessionId) {
+      handshake = response.request()
+      return
+    }
+    if (handshake && !channels.has(sessionId)) recordRequest(channels, sessionId, handshake)
+    recordRequest(channels, sessionId, response.request())
+  })
   return channels
 }
 
