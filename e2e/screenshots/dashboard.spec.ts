@@ -73,7 +73,7 @@ test('dashboard with the sample data', async ({ organisation, openApp, defaultDe
     topPanel: 'Needs attention',
     devices: ['phone']
   })
-  await dashboard.getPanel('Jobs completed').getByRole('button').nth(20).click()
+  await dashboard.getPanel('Jobs completed').getByRole('slider').click()
   await captureDevices(dashboard, 'dashboard-jobs-chart', { topPanel: 'Jobs completed' })
   await captureDevices(dashboard, 'dashboard-rate-charts', {
     topPanel: 'First time right',

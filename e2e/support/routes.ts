@@ -37,7 +37,6 @@ const DATA_ROUTES: RouteRow[] = [
   ['training', '/training', 'operator', PROCEDURE_TITLE],
   ['training-detail', '/training/:procedureId', 'operator', PROCEDURE_TITLE],
   ['training-steps', '/training/:procedureId/steps', 'operator', 'Step 1 of'],
-  ['training-run', '/training/:procedureId/run', 'operator', 'Step 1 of'],
   ['new-job', '/jobs/new', 'manager', 'Priority'],
   ['job-detail', '/jobs/:jobId', 'manager', STEP_TEXT],
   ['edit-job', '/jobs/:jobId/edit', 'manager', 'Priority'],
@@ -52,9 +51,11 @@ const DATA_ROUTES: RouteRow[] = [
   ['editor', '/procedures/:procedureId/editor', 'expert', PROCEDURE_TITLE],
   ['equipment', '/equipment', 'expert', 'Feed pump'],
   ['equipment-detail', '/equipment/:equipmentId', 'expert', PROCEDURE_TITLE],
-  ['mapping', '/equipment/:equipmentId/map', 'expert', 'Feed pump'],
+  ['mapping', '/equipment/:equipmentId/map', 'expert', 'P-101'],
   ['realign', '/equipment/:equipmentId/realign', 'expert', 'P-101'],
-  ['team', '/team', 'admin', 'Callum Reid']
+  ['team', '/team', 'admin', 'Callum Reid'],
+  // Last for its account, because leaving a run needs a confirmation.
+  ['training-run', '/training/:procedureId/run', 'admin', 'Step 1 of']
 ]
 
 const STATIC_ROUTES: RouteRow[] = [
@@ -62,7 +63,7 @@ const STATIC_ROUTES: RouteRow[] = [
   ['settings', '/settings', 'operator', 'Read steps aloud'],
   ['sync', '/settings/sync', 'operator', 'Sync'],
   ['hands-free', '/hands-free', 'operator', 'Hands-free'],
-  ['not-found', '/no-such-page', 'admin', 'This page does not exist'],
+  ['not-found', '/no-such-page', 'manager', 'This page does not exist'],
   ['sign-in', '/sign-in', 'signedOut', 'Password'],
   ['sign-up', '/sign-up', 'signedOut', 'Password'],
   ['reset-password', '/reset-password', 'signedOut', 'Reset'],

@@ -27,7 +27,7 @@ export function TextBox({
   onBlur,
   ...props
 }: TextBoxProps): ReactNode {
-  const { scheme } = useTheme()
+  const { colors, scheme } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   const textProps = useTypedText(props)
   return (
@@ -44,11 +44,12 @@ export function TextBox({
         aria-label={label}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
+        placeholderTextColor={colors['foreground-muted']}
         // The surrounding border shows the focus.
         style={{ outlineStyle: 'solid', outlineWidth: 0 }}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={mergeClasses(
-          'min-h-12 min-w-0 flex-1 px-3 py-3 font-sans text-[16px] text-foreground placeholder:text-foreground-muted',
+          'min-h-12 min-w-0 flex-1 px-3 py-3 font-sans text-[16px] text-foreground',
           props.multiline && 'max-h-60 min-h-28',
           inputClassName
         )}

@@ -25,15 +25,29 @@ describe('MetricChart', () => {
     resolvePeriod({ type: 'rolling', dayCount: 7 }, SITES, NOW_MS)
   )
 
-  it("shows a day's value after a tap on its bar", async () => {
+  async function renderChart() {
     await renderWithServices(<MetricChart name="firstTimeRight" report={report} />)
-    fireEvent(getButton(/7 Jan/), 'layout', {
+    fireEvent(screen.getByTestId('plot'), 'layout', {
       nativeEvent: { layout: { width: 320, height: 140 } }
     })
+    return screen.getByRole('adjustable')
+  }
 
-    await pressButton(/7 Jan/)
+  it("shows a day's value after a tap on its bar", async () => {
+    const chart = await renderChart()
+    const sixthBarX = 220
+
+    fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: sixthBarX } })
 
     expect(screen.getByText('25%')).toBeOnTheScreen()
+  })
+
+  it("selects the first day on a screen reader's increment action", async () => {
+    const chart = await renderChart()
+
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+
+    expect(chart).toHaveAccessibilityValue({ text: /2 Jan: No data/ })
   })
 
   it('shows "No data" for a period without assignments', async () => {

@@ -1,7 +1,7 @@
 import Analytics01Icon from '@hugeicons/core-free-icons/Analytics01Icon'
 import { type ReactNode, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { IconTile } from '@/components/core/IconTile'
 import { Text } from '@/components/core/Text'
@@ -13,6 +13,7 @@ import type { MetricName } from '@domain/metrics/formulas'
 import type { Bucket, MetricsReport } from '@domain/metrics/report'
 
 import { BarPlot, getAxisWidth, PLOT_TOP_INSET } from './BarPlot'
+import { BarSelector } from './BarSelector'
 import { ChartLegend } from './ChartLegend'
 import { DateAxis } from './DateAxis'
 
@@ -41,7 +42,6 @@ function NoDataMessage({ name }: { name: MetricName }): ReactNode {
   )
 }
 
-/** A bar's whole column takes the tap, so that a low or an empty bar can be selected too. */
 function SelectableChart({
   name,
   report,
@@ -51,37 +51,29 @@ function SelectableChart({
   const { size, onLayout } = useViewSize()
   const [selectedKey, setSelectedKey] = useState<string | null>(null)
   const model = useMemo(() => createChartModel(name, report), [name, report])
-  const selectedBucket = report.buckets.find((bucket) => getBucketKey(bucket) === selectedKey)
+  const selectedIndex = report.buckets.findIndex((bucket) => getBucketKey(bucket) === selectedKey)
+  const selectedBucket = report.buckets[selectedIndex]
   const { totals } = selectedBucket ?? report
+  const valueText = formatMetric(name, totals)
+  const rangeText = formatDateRange((selectedBucket ?? report.period).range)
   const plotStyle = { left: getAxisWidth(model) }
   const plotWidth = size && size.width - plotStyle.left
 
-  function renderColumn(bucket: Bucket): ReactNode {
-    const isSelected = bucket === selectedBucket
-    return (
-      <Pressable
-        key={getBucketKey(bucket)}
-        role="button"
-        aria-label={t('chart.valueLabel', {
-          name: formatDateRange(bucket.range),
-          value: formatMetric(name, bucket.totals)
-        })}
-        className="flex-1 rounded-t opacity-20 active:bg-foreground-muted"
-        onPress={() => setSelectedKey(isSelected ? null : getBucketKey(bucket))}
-      />
-    )
+  function selectBucket(index: number): void {
+    const bucket = report.buckets[index]
+    setSelectedKey(bucket ? getBucketKey(bucket) : null)
   }
 
   return (
     <View className="gap-2 px-4 pb-3">
       <View role="status" className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="title">{formatMetric(name, totals)}</Text>
+        <Text variant="title">{valueText}</Text>
         <Text variant="caption" color={selectedBucket ? 'foreground' : 'foreground-muted'}>
-          {formatDateRange((selectedBucket ?? report.period).range)}
+          {rangeText}
         </Text>
       </View>
       <View>
-        <View style={{ height: plotHeight + PLOT_TOP_INSET }} onLayout={onLayout}>
+        <View testID="plot" style={{ height: plotHeight + PLOT_TOP_INSET }} onLayout={onLayout}>
           <View className="absolute inset-y-0 right-0 flex-row" style={plotStyle}>
             {report.buckets.map((bucket) => (
               <View
@@ -93,9 +85,16 @@ function SelectableChart({
           {plotWidth !== null && (
             <BarPlot model={model} plotWidth={plotWidth} plotHeight={plotHeight} />
           )}
-          <View className="absolute inset-y-0 right-0 flex-row" style={plotStyle}>
-            {report.buckets.map(renderColumn)}
-          </View>
+          {plotWidth !== null && (
+            <BarSelector
+              label={t(`metrics.${name}.title`)}
+              valueText={t('chart.valueLabel', { name: rangeText, value: valueText })}
+              width={plotWidth}
+              barCount={report.buckets.length}
+              selectedIndex={selectedIndex}
+              onSelect={selectBucket}
+            />
+          )}
         </View>
         <View className="h-6">
           {plotWidth !== null && <DateAxis buckets={report.buckets} width={plotWidth} />}

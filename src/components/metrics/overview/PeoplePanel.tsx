@@ -31,7 +31,7 @@ import type { MetricsReport, PersonTotals } from '@domain/metrics/report'
 const PAGE_SIZE = 10
 /** Rows have a fixed height, because the names stay while the values scroll sideways. */
 const MAX_FONT_SCALE = 1.25
-const HEADER_CLASSES = `h-12 flex-row bg-surface-muted ${DIVIDER_CLASSES}`
+const HEADER_CLASSES = `h-[52px] flex-row bg-surface-muted ${DIVIDER_CLASSES}`
 const ROW_CLASSES = `h-14 flex-row items-center ${DIVIDER_CLASSES}`
 const VALUE_CELL_CLASSES = 'w-20 grow pr-4'
 

@@ -63,6 +63,7 @@ export const StepRow = memo(function StepRow({ store, index, onPress }: StepRowP
           </View>
         </Pressable>
         <Pressable
+          role="button"
           aria-label={t('list.reorder', { order })}
           tabIndex={-1}
           onPressIn={startDrag}
