@@ -23,12 +23,19 @@ const APPEARANCES: Record<Appearance, { className: string; color: ColorToken }> 
 interface HudButtonProps {
   call: CommandCall
   isPrimary?: boolean
+  /** Shares the width of a row. Only a label of several words shrinks, so no word is split. */
+  isInBar?: boolean
   className?: string
 }
 
-export function HudButton({ call, isPrimary = false, className }: HudButtonProps): ReactNode {
+export function HudButton({
+  call,
+  isPrimary = false,
+  isInBar = false,
+  className
+}: HudButtonProps): ReactNode {
   const { i18n } = useTranslation()
-  const { controlHeight, padding } = useHudMetrics()
+  const { controlHeight, padding, gap } = useHudMetrics()
   const { commands } = useVoice()
 
   function getAppearance(): Appearance {
@@ -37,15 +44,22 @@ export function HudButton({ call, isPrimary = false, className }: HudButtonProps
     return call.name === 'placeAnchor' ? 'accent' : 'primary'
   }
 
+  const label = getCommandLabel(call, i18n.language)
+  const barClassName = label.includes(' ') ? 'shrink grow' : 'grow'
   const appearance = APPEARANCES[getAppearance()]
   return (
     <HudControl
       call={call}
-      className={mergeClasses('justify-center border', appearance.className, className)}
-      style={{ minHeight: controlHeight, paddingHorizontal: padding }}
+      className={mergeClasses(
+        'justify-center border',
+        appearance.className,
+        isInBar && barClassName,
+        className
+      )}
+      style={{ minHeight: controlHeight, paddingHorizontal: isInBar ? gap : padding }}
     >
       <HudText
-        text={getCommandLabel(call, i18n.language)}
+        text={label}
         variant="strong"
         color={appearance.color}
         numberOfLines={2}

@@ -93,7 +93,7 @@ export function HudScreen({
                 key={`${isActive}/${index}`}
                 call={call}
                 isPrimary={call.name === highlightedName}
-                className="shrink grow"
+                isInBar
               />
             ))}
           </View>
