@@ -4,6 +4,7 @@ import type { User } from '@domain/team/types'
 import type { SignedInContext } from '@functions/common/createCallable'
 import { releaseUserWork } from '@functions/jobs/releaseUserWork'
 import { getNotificationsCollection, queryPushTokens } from '@functions/push/references'
+import { withdrawOpenAssignments } from '@functions/training/withdrawOpenAssignments'
 
 import { assertAnotherAdminExists } from './assertAnotherAdminExists'
 import { ignoreMissingAccount } from './ignoreMissingAccount'
@@ -42,6 +43,7 @@ export async function deleteAccount(
   const user = await deactivateCaller(context)
   if (user) {
     await releaseUserWork(context, user)
+    await withdrawOpenAssignments(context.firestore, user.id)
     await deleteUserDocuments(context)
   }
   await context.auth.deleteUser(context.userId).catch(ignoreMissingAccount)

@@ -2,6 +2,7 @@ import type { EmptyObject } from '@domain/common/callable'
 import type { SetUserActiveRequest } from '@domain/team/callables'
 import type { MemberContext } from '@functions/common/createCallable'
 import { releaseUserWork } from '@functions/jobs/releaseUserWork'
+import { withdrawOpenAssignments } from '@functions/training/withdrawOpenAssignments'
 
 import { updateMemberAccess } from './updateMemberAccess'
 
@@ -10,6 +11,9 @@ export async function setUserActive(
   context: MemberContext
 ): Promise<EmptyObject> {
   const user = await updateMemberAccess(context, userId, { active })
-  if (!active) await releaseUserWork(context, user)
+  if (!active) {
+    await releaseUserWork(context, user)
+    await withdrawOpenAssignments(context.firestore, userId)
+  }
   return {}
 }

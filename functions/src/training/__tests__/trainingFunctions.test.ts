@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { sumTotals } from '@domain/metrics/totals'
+import { deleteAccountCallable, setUserActiveCallable } from '@domain/team/callables'
 import { createRunFixture } from '@domain/training/__tests__/fixtures'
 import { assignTrainingCallable, withdrawTrainingCallable } from '@domain/training/callables'
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
@@ -33,6 +34,11 @@ function withdrawTraining({ id: assignmentId }) {
 function deliverRun({ id: assignmentId, userId, procedureId }, score = 90) {
   const run = createRunFixture({ assignmentId, userId, procedureId, score })
   return server.runFunction('handleTrainingRunCreated', { data: { data: () => run } })
+}
+
+async function deactivateOperator() {
+  const admin = await createMember({ orgId: setup.orgId, roles: ['admin', 'manager'] })
+  await admin.callFunction(setUserActiveCallable, { userId: setup.operator.id, active: false })
 }
 
 async function readAssignmentCounts() {
@@ -115,6 +121,23 @@ describe('with a published procedure', () => {
 
     expect(await readLatestAssignments(setup)).toMatchObject([{ id: refresher.previousId }])
     expect(await readAssignmentCounts()).toEqual({ open: 0, passed: 1 })
+  })
+
+  it('withdraws only the open assignment of a deactivated user', async () => {
+    await deliverRun(await assignTraining())
+    await assignTraining({ userIds: [setup.operator.id, setup.teammate.id] })
+
+    await deactivateOperator()
+
+    expect(await readAssignmentCounts()).toEqual({ open: 1, passed: 1 })
+  })
+
+  it('withdraws the open assignment of a deleted account', async () => {
+    await assignTraining()
+
+    await setup.operator.callFunction(deleteAccountCallable, {})
+
+    expect(await readAssignmentCounts()).toEqual({ open: 0, passed: 0 })
   })
 
   it('refuses to withdraw a passed assignment', async () => {
