@@ -24,29 +24,47 @@ export const siteTimeSchema = Joi.string()
     return isValid ? siteTime : helpers.error('any.invalid')
   })
 
-/** Hermes uses the system's zone list, which on an older device has only the former name. */
-const FORMER_TIME_ZONE_NAMES: Record<string, string> = {
+/** For each name that Android 7 or iOS can lack, an older zone with the same current rules. */
+const EQUIVALENT_TIME_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Montevideo',
   'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Montevideo',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
   'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Qostanay': 'Asia/Aqtau',
+  'Asia/Yangon': 'Asia/Rangoon',
   'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
   'Pacific/Kanton': 'Pacific/Enderbury'
+}
+
+const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23'
+}
+
+/** Hermes throws for a `timeZone` that the operating system's zone list lacks. */
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-GB', { ...FORMAT_OPTIONS, timeZone })
+  } catch (error) {
+    const equivalentZone = EQUIVALENT_TIME_ZONES[timeZone]
+    if (!equivalentZone) throw error
+    return createFormatter(equivalentZone)
+  }
 }
 
 /** Creating a formatter costs far more than using one. */
 const formatters = new Map<string, Intl.DateTimeFormat>()
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone: FORMER_TIME_ZONE_NAMES[timeZone] ?? timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23'
-    })
+  const formatter = formatters.get(timeZone) ?? createFormatter(timeZone)
   formatters.set(timeZone, formatter)
   return formatter
 }

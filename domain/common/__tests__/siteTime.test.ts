@@ -2,6 +2,32 @@ import fc from 'fast-check'
 
 import { formatSiteTime, parseSiteTime, siteTimeSchema } from '@domain/common/siteTime'
 
+describe('formatSiteTime', () => {
+  function rejectNextTimeZone() {
+    const { DateTimeFormat } = Intl
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) => new DateTimeFormat(locale, options))
+      .mockImplementationOnce(() => {
+        throw new RangeError('Invalid timeZone')
+      })
+  }
+
+  afterEach(() => jest.restoreAllMocks())
+
+  it.each([
+    ['America/Ciudad_Juarez', '2027-07-15T06:00'],
+    ['America/Coyhaique', '2027-07-15T09:00'],
+    ['Asia/Kolkata', '2027-07-15T17:30'],
+    ['Asia/Qostanay', '2027-07-15T17:00'],
+    ['Europe/Kyiv', '2027-07-15T15:00']
+  ])('formats in %s on a device that lacks the zone', (timeZone, expectedTime) => {
+    rejectNextTimeZone()
+
+    expect(formatSiteTime(Date.parse('2027-07-15T12:00Z'), timeZone)).toBe(expectedTime)
+  })
+})
+
 describe('parseSiteTime', () => {
   it.each([
     ['standard time', '2027-01-15T09:00', 'America/Los_Angeles', '2027-01-15T17:00Z'],
