@@ -16,6 +16,8 @@ const EMPTY_TRANSCRIPT = { finalText: '', interimText: '' }
 interface Dictation {
   text: string
   addTranscript(text: string, isFinal: boolean): void
+  /** Keeps the words of an utterance whose recognition session ended without a final result. */
+  commitInterimText(): void
   /** Submits the text, or cancels if there is none. Resolves to whether the prompt has ended. */
   finishDictation(options: { isInterimIncluded: boolean }): Promise<boolean>
 }
@@ -63,6 +65,12 @@ export function useDictation(prompt: DictationPrompt | null): Dictation {
         isFinal
           ? { finalText: joinText(finalText, addedText), interimText: '' }
           : { finalText, interimText: addedText }
+      ),
+    commitInterimText: () =>
+      setTranscript((current) =>
+        current.interimText === ''
+          ? current
+          : { finalText: joinText(current.finalText, current.interimText), interimText: '' }
       ),
     finishDictation: ({ isInterimIncluded }) =>
       submitText(isInterimIncluded ? text : transcript.finalText)

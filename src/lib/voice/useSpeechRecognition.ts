@@ -19,6 +19,7 @@ export type VoiceStatus = RecognitionStatus | 'off' | 'paused' | 'system'
 interface RecognitionOptions {
   isOn: boolean
   isPaused: boolean
+  onSessionStart(): void
   onTranscript(text: string, isFinal: boolean): void
 }
 
@@ -26,6 +27,7 @@ interface RecognitionOptions {
 export function useSpeechRecognition({
   isOn,
   isPaused,
+  onSessionStart,
   onTranscript
 }: RecognitionOptions): VoiceStatus {
   const { speechRecognizer } = useServices()
@@ -38,6 +40,10 @@ export function useSpeechRecognition({
   const [status, setStatus] = useState<RecognitionStatus>('starting')
   const [isPermissionSettled, setIsPermissionSettled] = useState(false)
   const handleTranscript = useEffectEvent(onTranscript)
+  const handleStatus = useEffectEvent((nextStatus: RecognitionStatus) => {
+    setStatus(nextStatus)
+    if (nextStatus === 'listening') onSessionStart()
+  })
 
   const isEnabled = isOn && !systemVoice
   const isInterrupted = isPaused || isSpeaking || isSuspended || !isFocused || !isForeground
@@ -55,7 +61,10 @@ export function useSpeechRecognition({
     return listenContinuously(
       speechRecognizer,
       { language, phrases: listContextualStrings(language) },
-      { onStatus: setStatus, onTranscript: (text, isFinal) => handleTranscript(text, isFinal) }
+      {
+        onStatus: (nextStatus) => handleStatus(nextStatus),
+        onTranscript: (text, isFinal) => handleTranscript(text, isFinal)
+      }
     )
   }, [shouldListen, language, speechRecognizer])
 

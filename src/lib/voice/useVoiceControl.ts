@@ -112,7 +112,12 @@ export function useVoiceControl(
     else if (isFinal) setHeard({ text, isCommand: false })
   }
 
-  const status = useSpeechRecognition({ isOn, isPaused, onTranscript: handleTranscript })
+  const status = useSpeechRecognition({
+    isOn,
+    isPaused,
+    onSessionStart: dictation.commitInterimText,
+    onTranscript: handleTranscript
+  })
 
   function pressCommand(call: CommandCall): void {
     // A system engine presses controls for speech, which may be the app's own.

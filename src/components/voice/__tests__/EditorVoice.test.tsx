@@ -35,6 +35,17 @@ describe('dictation', () => {
     ])
   })
 
+  it('keeps the words that a failed recognition session had heard', async () => {
+    const { speechRecognizer, readStepsAfterSilence } = await renderListeningEditor(1)
+    await speechRecognizer.sayText('record note')
+    await act(async () => speechRecognizer.listener.onTranscript('never', false))
+
+    await act(async () => speechRecognizer.endSession('failed'))
+    await speechRecognizer.sayText('open the valve')
+
+    expect(await readStepsAfterSilence()).toMatchObject([{ body: 'Never open the valve' }])
+  })
+
   it('is stored before a command that follows it runs', async () => {
     const { speechRecognizer, readStepsAfterSilence } = await renderListeningEditor(1)
 
