@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useCalls, useCallsState } from '@/lib/calls/useCalls'
 import { listCommandCalls } from '@/lib/voice/commandGroups'
 import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import { useVoiceControl, type VoiceControl } from '@/lib/voice/useVoiceControl'
@@ -31,6 +32,8 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   const { t } = useTranslation('voice')
   const { permissions } = useServices()
   const systemVoice = useSystemVoice()
+  const callManager = useCalls()
+  const isCaller = useCallsState().session?.role === 'caller'
   const isListening = useHandsFreeStore((state) => state.isListening)
   const [isHelpOpen, setIsHelpOpen] = useState(false)
   const { prompt } = scope
@@ -55,6 +58,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
     exit: { run: () => setHandsFree(false) },
     showHelp: { run: () => setIsHelpOpen(true) },
     ...scope.commands,
+    ...(isCaller && { endCall: { run: () => callManager.leaveCall() } }),
     ...(isHelpShown && { close: { run: () => setIsHelpOpen(false) } })
   }
   const voice = useVoiceControl(

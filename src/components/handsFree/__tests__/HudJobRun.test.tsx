@@ -1,9 +1,13 @@
 import { act, screen } from '@testing-library/react-native'
 import { speak } from 'expo-speech'
 
+import { pressButton } from '@/__tests__/support/interactions'
 import { renderJobRun } from '@/components/jobs/run/__tests__/support/renderJobRun'
 
+import { createCallStore } from '@/lib/calls/callStore'
+import { postQuestion } from '@/lib/messages/postMessage'
 import { usePreferencesStore } from '@/state/preferencesStore'
+import { createActiveCall, createRingingCall } from '@domain/calls/__tests__/fixtures'
 import { createEvent, createStepEvent } from '@domain/jobs/__tests__/fixtures'
 
 jest.mock('expo-router', () => ({
@@ -12,6 +16,7 @@ jest.mock('expo-router', () => ({
   useNavigation: () => ({ setOptions: () => undefined })
 }))
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }))
+jest.mock('@/lib/messages/postMessage')
 
 const DANGER_STEPS = [{ warning: 'danger' }, {}]
 
@@ -96,4 +101,41 @@ it('warns of isolated equipment when the job is cancelled', async () => {
 
   expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen()
   expect(screen.getByText('The equipment may still be isolated')).toBeOnTheScreen()
+})
+
+describe('a missed call', () => {
+  async function renderMissedCall() {
+    const run = await renderHudJobRun()
+    const missedCall = { ...createRingingCall(), status: 'missed' }
+    await act(async () => run.callManager.store.setState({ missedCall }))
+    return run
+  }
+
+  it('takes a dictated question', async () => {
+    const { sayText } = await renderMissedCall()
+
+    await sayText('record note', 'is this seal worn?', 'finish dictation', 'confirm')
+
+    expect(postQuestion.mock.calls).toMatchObject([[{}, {}, { text: 'Is this seal worn?' }]])
+  })
+
+  it('is dismissed by voice', async () => {
+    const { sayText, callManager } = await renderMissedCall()
+
+    await sayText('cancel')
+
+    expect(callManager.store.getState().missedCall).toBeNull()
+  })
+})
+
+it('ends a call from a screen that does not show the step', async () => {
+  const prerequisites = { tools: ['Spanner'], parts: [], protectiveEquipment: [] }
+  const { callManager } = await renderHudJobRun({ version: { prerequisites } })
+  const leaveCall = jest.spyOn(callManager, 'leaveCall').mockImplementation()
+  const session = { role: 'caller', store: createCallStore(createActiveCall()) }
+  await act(async () => callManager.store.setState({ session }))
+
+  await pressButton('End call')
+
+  expect(leaveCall).toHaveBeenCalledTimes(1)
 })

@@ -38,15 +38,21 @@ interface HudScreenProps {
   renderScene?(isActive: boolean): ReactNode
 }
 
-function listBarCalls({ voice, content, isHelpShown }: Hud, names: CommandName[]): CommandCall[] {
+function listBarCalls(
+  { voice, content, isHelpShown }: Hud,
+  names: CommandName[],
+  sideNames: CommandName[]
+): CommandCall[] {
   if (isHelpShown) return listCommandCalls(voice.commands, HELP_BAR_NAMES)
   const extraNames: CommandName[] = []
   if (content.type !== 'card') extraNames.push('nextPage')
   if (voice.status === 'denied') extraNames.push('openSettings')
   if (voice.status === 'off') extraNames.push('startListening')
+  // Every screen needs a button that ends a call, and the bar has no room for an additional one.
+  const lastName = voice.commands.endCall && !sideNames.includes('endCall') ? 'endCall' : 'showHelp'
   return listCommandCalls(
     voice.commands,
-    voice.prompt ? [...extraNames, ...ANSWER_NAMES] : [...names, ...extraNames, 'showHelp']
+    voice.prompt ? [...extraNames, ...ANSWER_NAMES] : [...names, ...extraNames, lastName]
   )
 }
 
@@ -69,7 +75,7 @@ export function HudScreen({
 
   const { voice } = hud
   const isActive = !voice.prompt && !hud.isHelpShown
-  const barCalls = listBarCalls(hud, primaryName ? [primaryName, ...barNames] : barNames)
+  const barCalls = listBarCalls(hud, primaryName ? [primaryName, ...barNames] : barNames, sideNames)
   const sideCalls = isActive ? listCommandCalls(voice.commands, sideNames) : []
   const highlightedName = voice.prompt ? barCalls.at(-1)?.name : primaryName
 

@@ -12,6 +12,7 @@ import { OffScreenArrow } from '@/components/spatial/OffScreenArrow'
 import { createBriefingPage, createStepCard } from '@/lib/handsFree/createRunContent'
 import { createRetryCommands } from '@/lib/handsFree/describeLoadState'
 import { describeCameraScene, describeMapScene } from '@/lib/handsFree/describeScene'
+import { useMissedCallPrompt } from '@/lib/handsFree/useMissedCallPrompt'
 import { usePhotoAim } from '@/lib/handsFree/usePhotoAim'
 import { useRunOverlay } from '@/lib/handsFree/useRunOverlay'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
@@ -49,6 +50,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
   const { work, step, arSession, markers, confirmation } = run
   const blockerContent = useBlockerContent(run)
   const scope = useRunVoiceScope(run, blockerContent?.title)
+  const missedCallPrompt = useMissedCallPrompt(run)
   const { overlay, openCommands } = useRunOverlay(run)
   const isLive = run.view === 'ar'
   const map = useSpatialMap(isLive ? null : work.version.spatialMapId)
@@ -110,7 +112,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
   if (overlay) {
     return (
       <HudScreen
-        scope={{ commands: overlay.commands }}
+        scope={{ commands: overlay.commands, prompt: missedCallPrompt }}
         content={overlay.content}
         primaryName="close"
         barNames={['nextPhoto']}
@@ -130,7 +132,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
   }
   return (
     <HudScreen
-      scope={{ ...scope, commands }}
+      scope={{ ...scope, commands, prompt: scope.prompt ?? missedCallPrompt }}
       content={createStepCard(step, work.job.stepCount)}
       primaryName={getPrimaryName(run)}
       barNames={['previousStep', 'nextStep', 'readAloud']}

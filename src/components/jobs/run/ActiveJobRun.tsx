@@ -56,7 +56,7 @@ export function ActiveJobRun({ work, entry, onTextEntryChange }: ActiveJobRunPro
           <RunSheet run={run} />
         </RunVoice>
       )}
-      {run.call.status === 'missed' && <MissedCallSheet run={run} />}
+      {!isHudView && run.call.status === 'missed' && <MissedCallSheet run={run} />}
     </>
   )
 }

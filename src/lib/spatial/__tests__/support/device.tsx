@@ -46,5 +46,5 @@ export async function startDevice() {
     )
   }
 
-  return { camera, services, queryClient, engine, wrapper: Providers }
+  return { camera, services, queryClient, engine, callManager, wrapper: Providers }
 }

@@ -45,7 +45,7 @@ export async function renderJobRun({
   version = {},
   stepId = undefined
 } = {}) {
-  const { services, engine, wrapper } = await startDevice()
+  const { services, engine, callManager, wrapper } = await startDevice()
   services.ar.isSupported.mockResolvedValue(false)
   const jobsEngine = await loadJobsEngine(services, engine, OPERATOR_ID)
 
@@ -76,6 +76,7 @@ export async function renderJobRun({
 
   return {
     services,
+    callManager,
     listQueuedEvents: (type) =>
       engine.outbox.getPayloads(JOB_EVENT_CHANNEL).filter((event) => event.type === type),
     receiveEvent: (event) => act(() => storeServerState([...events, event]))
