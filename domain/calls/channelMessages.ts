@@ -25,6 +25,7 @@ export interface CallerStatus {
   /** Every device crops the video to this aspect ratio, and normalises strokes to the result. */
   videoSize: Size
   stepOrder: number
+  stepTitle: string
 }
 
 export interface FrozenFrame extends Size {
@@ -81,7 +82,8 @@ const toolSchema = Joi.valid(...CALL_TOOLS)
 const callerStatusSchema = Joi.object({
   video: Joi.valid('screen', 'camera', 'paused', 'off'),
   videoSize: sizeSchema,
-  stepOrder: stepOrderSchema
+  stepOrder: stepOrderSchema,
+  stepTitle: Joi.string()
 })
 
 const surfaceSchema = Joi.alternatives(

@@ -13,7 +13,12 @@ function createUpdateMessage(annotation) {
 }
 
 function createStatusMessage(fields = {}) {
-  const status = { video: 'screen', videoSize: { width: 390, height: 844 }, stepOrder: 1 }
+  const status = {
+    video: 'screen',
+    videoSize: { width: 390, height: 844 },
+    stepOrder: 1,
+    stepTitle: 'Lock out'
+  }
   return { type: 'callerStatusChanged', status: { ...status, ...fields } }
 }
 

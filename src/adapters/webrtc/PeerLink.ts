@@ -15,7 +15,7 @@ import { PeerStateMonitor } from './PeerStateMonitor'
 import type { Signal } from './signaling'
 
 /** Lets a description and its first candidates share one Firestore write. */
-const SIGNAL_BATCH_DELAY_MS = 20
+const SIGNAL_BATCH_DELAY_MS = 10
 /** The time that an ICE restart gets to succeed before the next one. */
 export const ICE_RESTART_INTERVAL_MS = 8000
 

@@ -10,7 +10,7 @@ import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import type { Size } from '@domain/spatial/types'
 
 import type { CallChannel } from './CallChannel'
-import { type CallStore, type CapturedFrame, selectStepOrder } from './callStore'
+import type { CallStore, CapturedFrame } from './callStore'
 
 interface VideoPublisherOptions {
   store: CallStore
@@ -122,10 +122,12 @@ export class VideoPublisher {
     const { store, channel } = this.options
     const state = store.getState()
     const source = this.capture?.source
+    const { stepOrder, stepTitle } = state.jobRun ?? state.shared.callerStatus ?? state.call
     const status: CallerStatus = {
       video: source ?? (state.isCameraDenied || state.isVideoDeclined ? 'off' : 'paused'),
       videoSize: getVideoSize(source),
-      stepOrder: state.jobRun?.stepOrder ?? selectStepOrder(state)
+      stepOrder,
+      stepTitle
     }
     if (isDeepEqual(status, state.shared.callerStatus)) return
     channel.sendMessage({ type: 'callerStatusChanged', status })

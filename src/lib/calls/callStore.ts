@@ -16,6 +16,7 @@ export interface CapturedFrame extends Omit<FrozenFrame, 'id'> {
 export interface JobRunBinding {
   videoSource: VideoSource
   stepOrder: number
+  stepTitle: string
   isAligned: boolean
   captureArFrame(): Promise<CapturedFrame>
   /** Adds an image to the shown step's evidence. */

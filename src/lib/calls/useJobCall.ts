@@ -38,7 +38,7 @@ interface JobCallOptions {
 /** Offers the focused Job run's camera and shown step to `session`. */
 function useJobRunBinding(session: CallSession | null, options: JobCallOptions): void {
   const { work, isArShown } = options
-  const { stepId, order: stepOrder } = options.step
+  const { stepId, order: stepOrder, title: stepTitle } = options.step
   const { controller, isAligned } = options.arSession
   const { jobId } = work.state
   const { captureRecorder } = useJobsEngine()
@@ -49,12 +49,13 @@ function useJobRunBinding(session: CallSession | null, options: JobCallOptions):
     () => ({
       videoSource: isArShown ? 'screen' : 'camera',
       stepOrder,
+      stepTitle,
       isAligned,
       captureArFrame: () => captureArFrame(controller, map),
       saveSnapshot: (uri) =>
         captureRecorder.addMediaEvidence({ jobId, stepId }, { kind: 'photo', uri })
     }),
-    [captureRecorder, controller, isAligned, isArShown, jobId, map, stepId, stepOrder]
+    [captureRecorder, controller, isAligned, isArShown, jobId, map, stepId, stepOrder, stepTitle]
   )
 
   // Only unmounting cleans up, because a null between two bindings would restart the capture.

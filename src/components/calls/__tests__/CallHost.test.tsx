@@ -16,8 +16,13 @@ import { ServicesContext } from '@/services/services'
 import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
 
 jest.mock('expo-router', () => ({}))
+jest.mock('firebase/firestore', () => ({
+  getDocFromServer: async () => ({ data: () => undefined })
+}))
 jest.mock('@/components/spatial/EquipmentViewer', () => ({}))
 jest.mock('@/lib/calls/callQueries', () => ({ useRingingCalls: jest.fn() }))
+jest.mock('@/lib/query/documents')
+jest.mock('@/lib/query/listeners')
 jest.mock('@/lib/time/useServerNowMs', () => ({ useServerNowMs: () => 0 }))
 jest.mock('@/lib/jobs/offline/useJobWork', () => ({ useJobWork: () => ({ status: 'loading' }) }))
 jest.mock('@/lib/settings/useCallAvailability', () => ({ useCallAvailability: jest.fn() }))

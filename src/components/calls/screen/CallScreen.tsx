@@ -6,12 +6,9 @@ import { useStore } from 'zustand'
 
 import { CallDialog } from '@/components/calls/CallDialog'
 import { SharedSurface } from '@/components/calls/surface/SharedSurface'
-import { LoadableView } from '@/components/core/LoadableView'
 import { overlayStyles } from '@/components/core/overlayStyles'
 import { Sheet } from '@/components/core/Sheet'
 import type { CallSession } from '@/lib/calls/CallSession'
-import { selectStepOrder } from '@/lib/calls/callStore'
-import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 import { useLayout } from '@/lib/layout/useLayout'
 import { useViewSize } from '@/lib/layout/useViewSize'
 
@@ -20,20 +17,17 @@ import { CallHeader } from './CallHeader'
 import { StepDetails } from './StepDetails'
 import { SurfaceHints } from './SurfaceHints'
 
-interface LayoutProps {
+interface CallScreenProps {
   session: CallSession
-  stepDetails: ReactNode
 }
 
-function PortraitLayout({
-  session,
-  stepDetails,
-  stepLabel
-}: LayoutProps & { stepLabel: string }): ReactNode {
+function PortraitLayout({ session }: CallScreenProps): ReactNode {
   const { t } = useTranslation('calls')
   const { bottom, ...insets } = useSafeAreaInsets()
   const { size: controlsSize, onLayout } = useViewSize()
   const [isStepShown, setIsStepShown] = useState(false)
+  const step = useStore(session.store, ({ shared, call }) => shared.callerStatus ?? call)
+  const stepLabel = t('step', { order: step.stepOrder, title: step.stepTitle })
 
   return (
     <>
@@ -59,14 +53,14 @@ function PortraitLayout({
       </View>
       {isStepShown && (
         <Sheet title={t('context.title')} onClose={() => setIsStepShown(false)}>
-          {stepDetails}
+          <StepDetails session={session} />
         </Sheet>
       )}
     </>
   )
 }
 
-function LandscapeLayout({ session, stepDetails }: LayoutProps): ReactNode {
+function LandscapeLayout({ session }: CallScreenProps): ReactNode {
   const insets = useSafeAreaInsets()
   const { size: hintsSize, onLayout } = useViewSize()
 
@@ -85,7 +79,9 @@ function LandscapeLayout({ session, stepDetails }: LayoutProps): ReactNode {
         </View>
       </View>
       <View className="w-[42%] min-w-[300px] max-w-[380px] border-l border-border">
-        <ScrollView contentContainerClassName="gap-4 p-4">{stepDetails}</ScrollView>
+        <ScrollView contentContainerClassName="gap-4 p-4">
+          <StepDetails session={session} />
+        </ScrollView>
         <View className="border-t border-border">
           <CallControls session={session} />
         </View>
@@ -95,31 +91,13 @@ function LandscapeLayout({ session, stepDetails }: LayoutProps): ReactNode {
 }
 
 /** The call as the expert and the viewers see it. */
-export function CallScreen({ session }: { session: CallSession }): ReactNode {
+export function CallScreen({ session }: CallScreenProps): ReactNode {
   const { t } = useTranslation('calls')
   const { isLandscape } = useLayout()
-  const work = useJobWork(session.jobId)
-  const order = useStore(session.store, selectStepOrder)
-  const initialTitle = useStore(session.store, ({ call }) => call.stepTitle)
-  const title = work.data?.state.steps[order - 1]?.title ?? initialTitle
-
-  const stepDetails = (
-    <LoadableView loadable={work} skeletonRowCount={2}>
-      {(data) => <StepDetails work={data} stepOrder={order} />}
-    </LoadableView>
-  )
 
   return (
     <CallDialog label={t('title')}>
-      {isLandscape ? (
-        <LandscapeLayout session={session} stepDetails={stepDetails} />
-      ) : (
-        <PortraitLayout
-          session={session}
-          stepDetails={stepDetails}
-          stepLabel={t('step', { order, title })}
-        />
-      )}
+      {isLandscape ? <LandscapeLayout session={session} /> : <PortraitLayout session={session} />}
     </CallDialog>
   )
 }

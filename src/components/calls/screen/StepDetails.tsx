@@ -1,20 +1,24 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { Card } from '@/components/core/Card'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
+import { LoadableView } from '@/components/core/LoadableView'
 import { Text } from '@/components/core/Text'
 import { JobHeading } from '@/components/jobs/JobHeading'
 import { EvidenceList } from '@/components/jobs/run/EvidenceList'
 import { ReadingRow } from '@/components/jobs/run/ReadingRow'
 import { StepInstructions } from '@/components/jobs/run/StepInstructions'
+import type { CallSession } from '@/lib/calls/CallSession'
+import { selectStepOrder } from '@/lib/calls/callStore'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
+import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 import { getRunStep } from '@/lib/jobs/run/runSteps'
 
-/** The caller's shown step, and the job's evidence and readings from the last step back. */
-export function StepDetails({ work, stepOrder }: { work: JobWork; stepOrder: number }): ReactNode {
+function LoadedStepDetails({ work, stepOrder }: { work: JobWork; stepOrder: number }): ReactNode {
   const { t } = useTranslation('calls')
   const steps = work.state.steps.map(({ order }) => getRunStep(work, order))
   const shownStep = steps[stepOrder - 1]
@@ -49,5 +53,17 @@ export function StepDetails({ work, stepOrder }: { work: JobWork; stepOrder: num
         )}
       </LabeledGroup>
     </>
+  )
+}
+
+/** The caller's shown step, and the job's evidence and readings from the last step back. */
+export function StepDetails({ session }: { session: CallSession }): ReactNode {
+  const work = useJobWork(session.jobId)
+  const stepOrder = useStore(session.store, selectStepOrder)
+
+  return (
+    <LoadableView loadable={work} skeletonRowCount={2}>
+      {(data) => <LoadedStepDetails work={data} stepOrder={stepOrder} />}
+    </LoadableView>
   )
 }

@@ -85,6 +85,7 @@ export async function connectCall(jobRunFields = {}) {
   const jobRun = {
     videoSource: 'camera',
     stepOrder: 1,
+    stepTitle: 'Lock out',
     isAligned: false,
     saveSnapshot: jest.fn(async () => undefined),
     ...jobRunFields
