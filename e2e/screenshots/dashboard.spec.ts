@@ -37,8 +37,12 @@ async function submitStepEvent({ server }, { jobId, actor, order, payload }) {
   await actor.callFunction(submitJobEventsCallable, { jobId, events: [event] })
 }
 
-async function findJobId({ id, server }, status) {
-  const jobs = getJobsCollection(server.firestore).where('orgId', '==', id)
+async function findJobId({ server }, assignee, status) {
+  const jobs = getJobsCollection(server.firestore).where(
+    'assigneeIds',
+    'array-contains',
+    assignee.id
+  )
   return (await jobs.where('status', '==', status).get()).docs[0].id
 }
 
@@ -59,11 +63,11 @@ async function captureDevices(dashboard, name, { topPanel, devices = ['tablet', 
 test('dashboard with the sample data', async ({ organisation, openApp, defaultDevice }) => {
   test.skip(defaultDevice === 'tablet', 'The phone run captures every device')
   test.slow()
-  const { manager, secondOperator } = organisation.members
+  const { manager, operator, secondOperator } = organisation.members
   await seedOrganisation(organisation)
-  const jobId = await findJobId(organisation, 'accepted')
+  const jobId = await findJobId(organisation, secondOperator, 'accepted')
   await submitStepEvent(organisation, { jobId, actor: secondOperator, order: 1, payload: PROBLEM })
-  await addActiveCall(organisation, await findJobId(organisation, 'in_progress'), 2)
+  await addActiveCall(organisation, await findJobId(organisation, operator, 'in_progress'), 2)
   const page = await openApp(manager, { path: '/dashboard' })
   const dashboard = new DashboardPage(page)
 

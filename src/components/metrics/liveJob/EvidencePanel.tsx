@@ -15,7 +15,7 @@ import { TONE_STYLES } from '@/lib/theme/tokens'
 import type { Job } from '@domain/jobs/types'
 
 const MAX_TILE_COUNT = 12
-const TILE_SIZE_CLASSES = 'h-32 w-40'
+const TILE_SIZE_CLASSES = 'h-32 w-[174px]'
 
 interface EvidenceTileProps {
   job: Job
@@ -42,7 +42,7 @@ function EvidenceTile({
   return (
     <Pressable
       role="button"
-      className={`${TILE_SIZE_CLASSES} items-center justify-center gap-1 overflow-hidden rounded-control bg-surface-muted p-3 active:opacity-70`}
+      className={`${TILE_SIZE_CLASSES} items-center justify-center gap-1 overflow-hidden rounded-control bg-surface-muted p-2 active:opacity-70`}
       onPress={() => onSelectStep(step.stepId)}
     >
       {reading ? (
@@ -86,7 +86,7 @@ export function EvidencePanel({ work, onSelectStep }: EvidencePanelProps): React
       ) : (
         <ScrollView horizontal className="grow-0" contentContainerClassName="gap-2.5 px-4 pb-3">
           {items.slice(0, MAX_TILE_COUNT).map((item) => (
-            <View key={item.id} className="w-40 gap-1.5">
+            <View key={item.id} className="w-[174px] gap-1.5">
               <EvidenceTile job={work.job} item={item} onSelectStep={onSelectStep} />
               <Text variant="caption" color="foreground-muted">
                 {t('job.evidenceCaption', {

@@ -43,14 +43,17 @@ function StepDetail({ work, order }: { work: JobWork; order: number }): ReactNod
 
 function PhoneLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const selectionProps = { selectedStepId: selectedStep?.stepId ?? null, onSelectStep }
   return (
     <>
-      <StatusViewer work={work} className="mx-4 mb-3 h-2/5" {...selectionProps} />
+      <StatusViewer work={work} className="mx-4 mb-3 h-2/5" onSelectStep={onSelectStep} />
       <ScrollView className="flex-1" contentContainerClassName="gap-3 px-4 pb-4">
         <CallCards jobId={work.job.id} />
         <JobAttentionList job={work.job} />
-        <LiveStepsPanel record={work} {...selectionProps} />
+        <LiveStepsPanel
+          record={work}
+          selectedStepId={selectedStep?.stepId ?? null}
+          onSelectStep={onSelectStep}
+        />
         <EvidencePanel work={work} onSelectStep={onSelectStep} />
       </ScrollView>
       {selectedStep && (
@@ -69,7 +72,7 @@ function PhoneLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactNo
 
 function TabletLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const selectionProps = { selectedStepId: selectedStep?.stepId ?? null, onSelectStep }
+  const { isLandscape } = useLayout()
   const closeButton = (
     <Button
       variant="plain"
@@ -79,30 +82,38 @@ function TabletLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactN
     />
   )
   return (
-    <View className="flex-1 flex-row gap-3 px-4 pb-4">
-      <View className="flex-[5] gap-3">
-        <StatusViewer work={work} className="h-[54%]" {...selectionProps} />
-        <ScrollView className="flex-1" contentContainerClassName="grow gap-3">
-          <CallCards jobId={work.job.id} />
-          {selectedStep ? (
-            <Panel
-              title={t('job.stepTitle', { order: selectedStep.order })}
-              accessory={closeButton}
-            >
-              <View className={`grow ${DIVIDER_CLASSES}`}>
-                <StepDetail work={work} order={selectedStep.order} />
-              </View>
-            </Panel>
-          ) : (
-            <EvidencePanel work={work} onSelectStep={onSelectStep} />
+    <View className="flex-1 gap-3 px-4 pb-4">
+      {!isLandscape && <StatusViewer work={work} className="h-[45%]" onSelectStep={onSelectStep} />}
+      <View className="flex-1 flex-row gap-3">
+        <View className="flex-1 gap-3">
+          {isLandscape && (
+            <StatusViewer work={work} className="h-[54%]" onSelectStep={onSelectStep} />
           )}
-        </ScrollView>
-      </View>
-      <View className="flex-[3]">
-        <ScrollView contentContainerClassName="grow gap-3">
-          <JobAttentionList job={work.job} />
-          <LiveStepsPanel record={work} {...selectionProps} />
-        </ScrollView>
+          <ScrollView className="flex-1" contentContainerClassName="grow gap-3">
+            {selectedStep && (
+              <Panel
+                title={t('job.stepTitle', { order: selectedStep.order })}
+                accessory={closeButton}
+              >
+                <View className={`grow ${DIVIDER_CLASSES}`}>
+                  <StepDetail work={work} order={selectedStep.order} />
+                </View>
+              </Panel>
+            )}
+            <CallCards jobId={work.job.id} />
+            {!selectedStep && <EvidencePanel work={work} onSelectStep={onSelectStep} />}
+          </ScrollView>
+        </View>
+        <View className={isLandscape ? 'w-[37%]' : 'w-1/2'}>
+          <ScrollView contentContainerClassName="grow gap-3">
+            <JobAttentionList job={work.job} />
+            <LiveStepsPanel
+              record={work}
+              selectedStepId={selectedStep?.stepId ?? null}
+              onSelectStep={onSelectStep}
+            />
+          </ScrollView>
+        </View>
       </View>
     </View>
   )

@@ -50,7 +50,7 @@ export function LiveStepsPanel({
           leading={<StepNumber order={step.order} variant={getLiveStatus(job, step)} />}
           title={step.title}
           subtitle={describeLiveStep(job, step, nowMs)}
-          trailing={<StepWarningBadge warning={step.warning} />}
+          trailing={step.status === 'pending' ? <StepWarningBadge warning={step.warning} /> : null}
           className={mergeClasses(
             DIVIDER_CLASSES,
             step.stepId === selectedStepId && 'bg-surface-muted'

@@ -10,31 +10,18 @@ import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 interface StatusViewerProps {
   work: JobWork
-  selectedStepId: string | null
   className: string
   onSelectStep(stepId: string): void
 }
 
 /** The equipment's saved map with one marker for each step, coloured by its status. */
-export function StatusViewer({
-  work,
-  selectedStepId,
-  className,
-  onSelectStep
-}: StatusViewerProps): ReactNode {
+export function StatusViewer({ work, className, onSelectStep }: StatusViewerProps): ReactNode {
   const loadableMap = useSpatialMap(work.version.spatialMapId)
   const markers = useMemo(() => createStatusMarkers(work), [work])
   return (
     <View className={mergeClasses('overflow-hidden rounded-card border border-border', className)}>
       <MapLoadableView loadable={loadableMap}>
-        {(map) => (
-          <EquipmentViewer
-            map={map}
-            markers={markers}
-            focusedMarkerId={selectedStepId}
-            onMarkerPress={onSelectStep}
-          />
-        )}
+        {(map) => <EquipmentViewer map={map} markers={markers} onMarkerPress={onSelectStep} />}
       </MapLoadableView>
     </View>
   )
