@@ -15,11 +15,17 @@ export interface VideoCapture {
   stop(): void
 }
 
+export interface CaptureListener {
+  onEnded(): void
+  /** While `isObscured` is true, the track shows another window over the app. */
+  onObscuredChange(isObscured: boolean): void
+}
+
 /** The audio session and the capture devices of one call. */
 export interface CallMedia {
   microphone: MediaTrack | null
   /** A refused system prompt rejects on Android, and calls `onEnded` on iOS. */
-  captureVideo(source: VideoSource, onEnded: () => void): Promise<VideoCapture>
+  captureVideo(source: VideoSource, listener: CaptureListener): Promise<VideoCapture>
   setSpeakerOn(isOn: boolean): void
   close(): void
 }

@@ -4,17 +4,17 @@ import {
   type MediaStreamTrack
 } from '@stream-io/react-native-webrtc'
 import { requireNativeModule } from 'expo'
-import { Dimensions, Platform } from 'react-native'
+import { Platform } from 'react-native'
 
 import { rejectAfterTimeout } from '@/lib/time/rejectAfterTimeout'
-import { CAMERA_VIDEO_SIZE, type VideoCapture } from '@/services/callService'
+import { CAMERA_VIDEO_SIZE, type CaptureListener, type VideoCapture } from '@/services/callService'
 import type { VideoSource } from '@domain/calls/channelMessages'
+
+import { isWindowFullScreen, subscribeToDisplay } from './androidDisplay'
 
 const CAMERA_FRAME_RATE = 24
 const SCREEN_RESOLUTION_SCALE = 0.6
 const FRAME_TIMEOUT_MS = 3000
-/** The system bars take less than the remainder of a full-screen window. */
-const MIN_WINDOW_AREA_FRACTION = 0.85
 
 export type StreamsByTrack = WeakMap<MediaStreamTrack, MediaStream>
 
@@ -28,16 +28,9 @@ interface CallCaptureModule {
 
 const callCapture = requireNativeModule<CallCaptureModule>('CallCapture')
 
-function getArea(name: 'window' | 'screen'): number {
-  const { width, height } = Dimensions.get(name)
-  return width * height
-}
-
-/** Android captures the whole display, which in split screen includes another app. */
 function openScreen(): Promise<MediaStream> {
-  const areaFraction = getArea('window') / getArea('screen')
-  if (Platform.OS === 'android' && areaFraction < MIN_WINDOW_AREA_FRACTION) {
-    throw new Error(`The window's areaFraction (${areaFraction}) is too small for screen capture`)
+  if (Platform.OS === 'android' && !isWindowFullScreen()) {
+    throw new Error('Screen capture on Android requires a full-screen window')
   }
   callCapture.prepareScreenCapture()
   return mediaDevices.getDisplayMedia({
@@ -53,18 +46,23 @@ function openCamera(): Promise<MediaStream> {
 
 export async function captureNativeVideo(
   source: VideoSource,
-  { streams, onEnded }: { streams: StreamsByTrack; onEnded(): void }
+  { streams, listener }: { streams: StreamsByTrack; listener: CaptureListener }
 ): Promise<VideoCapture> {
   const stream = await (source === 'screen' ? openScreen() : openCamera())
   const [track] = stream.getVideoTracks()
   if (!track) throw new Error(`The stream of source (${source}) has no video track`)
-  track.onended = onEnded
+  track.onended = listener.onEnded
   streams.set(track, stream)
+  const isWholeDisplay = source === 'screen' && Platform.OS === 'android'
+  const unsubscribe = isWholeDisplay ? subscribeToDisplay(listener) : null
 
   return {
     track,
     captureFrame: () => rejectAfterTimeout(callCapture.captureFrame(track.id), FRAME_TIMEOUT_MS),
-    // `track.stop()` only disables a track; `release` frees the camera or the projection.
-    stop: () => stream.release()
+    stop() {
+      unsubscribe?.()
+      // `track.stop()` only disables a track; `release` frees the camera or the projection.
+      stream.release()
+    }
   }
 }

@@ -59,7 +59,7 @@ async function openMedia(hasMicrophone: boolean, streams: StreamsByTrack): Promi
     const stream = hasMicrophone ? await mediaDevices.getUserMedia({ audio: true }) : null
     return {
       microphone: stream?.getAudioTracks()[0] ?? null,
-      captureVideo: (source, onEnded) => captureNativeVideo(source, { streams, onEnded }),
+      captureVideo: (source, listener) => captureNativeVideo(source, { streams, listener }),
       setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
       close() {
         stream?.release()

@@ -32,6 +32,7 @@ export class VideoPublisher {
   private readonly options: VideoPublisherOptions
   private subscriptions: { remove(): void }[] = []
   private capture: (VideoCapture & { source: VideoSource }) | null = null
+  private isObscured = false
   private isOpeningCapture = false
   private isRunning = false
 
@@ -103,9 +104,10 @@ export class VideoPublisher {
       if (this.getRequiredSource() !== source) return
     }
 
-    const capture = await media.captureVideo(source, () =>
-      store.setState({ isVideoDeclined: true })
-    )
+    const capture = await media.captureVideo(source, {
+      onEnded: () => store.setState({ isVideoDeclined: true }),
+      onObscuredChange: (isObscured) => this.setObscured(isObscured)
+    })
     if (this.getRequiredSource() === source) this.setCapture({ ...capture, source })
     else capture.stop()
   }
@@ -115,13 +117,22 @@ export class VideoPublisher {
     this.options.transport.publish('video', videoTrack)
     this.capture?.stop()
     this.capture = capture
+    this.isObscured = false
     this.options.store.setState({ videoTrack })
+  }
+
+  /** Keeps the capture running, because Android would prompt again for a new one. */
+  private setObscured(isObscured: boolean): void {
+    if (!this.capture) return
+    this.isObscured = isObscured
+    this.options.transport.publish('video', isObscured ? null : this.capture.track)
+    this.sendStatus()
   }
 
   private sendStatus(): void {
     const { store, channel } = this.options
     const state = store.getState()
-    const source = this.capture?.source
+    const source = this.isObscured ? undefined : this.capture?.source
     const { stepOrder, stepTitle } = state.jobRun ?? state.shared.callerStatus ?? state.call
     const status: CallerStatus = {
       video: source ?? (state.isCameraDenied || state.isVideoDeclined ? 'off' : 'paused'),

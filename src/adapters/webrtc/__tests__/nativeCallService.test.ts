@@ -1,6 +1,6 @@
 import { CallFactory, mediaDevices } from '@stream-io/react-native-webrtc'
 import { requireNativeModule } from 'expo'
-import { Dimensions, Platform } from 'react-native'
+import { AppState, Dimensions, PermissionsAndroid, Platform } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
 
 import { createNativeCallService } from '../nativeCallService'
@@ -22,6 +22,7 @@ jest.mock('react-native-incall-manager', () => ({
 
 const factory = { dispose: jest.fn(async () => true) }
 const stream = { getAudioTracks: () => [{}], getVideoTracks: () => [{}], release: jest.fn() }
+const listener = { onEnded: jest.fn(), onObscuredChange: jest.fn() }
 
 function openMedia({ hasMicrophone = false } = {}) {
   return createNativeCallService({}).openMedia({ hasMicrophone })
@@ -43,14 +44,14 @@ it('sets the native flag before every screen capture', async () => {
   })
   const media = await openMedia()
 
-  await media.captureVideo('screen', jest.fn())
-  await media.captureVideo('screen', jest.fn())
+  await media.captureVideo('screen', listener)
+  await media.captureVideo('screen', listener)
 
   expect(preparedCounts).toEqual([1, 2])
 })
 
 it('releases the native stream when a capture stops', async () => {
-  const capture = await (await openMedia()).captureVideo('camera', jest.fn())
+  const capture = await (await openMedia()).captureVideo('camera', listener)
 
   capture.stop()
 
@@ -66,10 +67,45 @@ it('closes the audio session and the factory if the microphone fails', async () 
   expect(factory.dispose).toHaveBeenCalled()
 })
 
-it('refuses screen capture in split screen on Android', async () => {
-  const media = await openMedia()
-  jest.replaceProperty(Platform, 'OS', 'android')
-  Dimensions.set({ window: { width: 400, height: 420 }, screen: { width: 400, height: 860 } })
+describe('screen capture on Android', () => {
+  function setWindowHeight(height) {
+    Dimensions.set({ window: { width: 400, height }, screen: { width: 400, height: 860 } })
+  }
 
-  await expect(media.captureVideo('screen', jest.fn())).rejects.toThrow('areaFraction')
+  async function captureScreen() {
+    return (await openMedia()).captureVideo('screen', listener)
+  }
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android')
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted')
+    setWindowHeight(860)
+  })
+
+  it('is refused in split screen', async () => {
+    setWindowHeight(420)
+
+    await expect(captureScreen()).rejects.toThrow('full-screen window')
+  })
+
+  it('ends when split screen begins', async () => {
+    const capture = await captureScreen()
+
+    setWindowHeight(420)
+    capture.stop()
+
+    expect(listener.onEnded).toHaveBeenCalledTimes(1)
+  })
+
+  it.each([
+    ['blur', true],
+    ['focus', false]
+  ])('reports the event %s as isObscured %s', async (eventName, isObscured) => {
+    const capture = await captureScreen()
+
+    Object.fromEntries(AppState.addEventListener.mock.calls)[eventName]()
+    capture.stop()
+
+    expect(listener.onObscuredChange).toHaveBeenCalledWith(isObscured)
+  })
 })
