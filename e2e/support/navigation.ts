@@ -7,6 +7,10 @@ function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first()
 }
 
+export function getLoadingIndicator(page: Page): Locator {
+  return page.getByLabel('Loading', { exact: true }).filter({ visible: true }).first()
+}
+
 /** Opens `path` through the running app's router, without reloading the page. */
 export async function navigateInApp(page: Page, path: string): Promise<void> {
   await page.evaluate(async (url) => {
@@ -22,9 +26,5 @@ export async function waitUntilAppStarted(page: Page): Promise<void> {
 
 export async function waitUntilRouteLoaded(page: Page, { loadedText }: AppRoute): Promise<void> {
   await getVisibleText(page, loadedText).waitFor()
-  await page
-    .getByLabel('Loading', { exact: true })
-    .filter({ visible: true })
-    .first()
-    .waitFor({ state: 'hidden' })
+  await getLoadingIndicator(page).waitFor({ state: 'hidden' })
 }
