@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test'
 import type { AppRoute } from './routes'
 
 /** Ignores the screens lower in the stack, which stay in the DOM. */
-function getVisibleText(page: Page, text: string | RegExp): Locator {
+export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first()
 }
 
