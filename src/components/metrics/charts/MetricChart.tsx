@@ -42,6 +42,16 @@ function NoDataMessage({ name }: { name: MetricName }): ReactNode {
   )
 }
 
+/** A thin line, because a filled column would look like a taller bar. */
+function SelectionCursor(): ReactNode {
+  return (
+    <>
+      <View className="h-1.5 w-1.5 rounded-full bg-foreground" />
+      <View className="w-px flex-1 bg-foreground" />
+    </>
+  )
+}
+
 function SelectableChart({
   name,
   report,
@@ -76,10 +86,9 @@ function SelectableChart({
         <View testID="plot" style={{ height: plotHeight + PLOT_TOP_INSET }} onLayout={onLayout}>
           <View className="absolute inset-y-0 right-0 flex-row" style={plotStyle}>
             {report.buckets.map((bucket) => (
-              <View
-                key={getBucketKey(bucket)}
-                className={`flex-1 rounded-t ${bucket === selectedBucket ? 'bg-border' : 'bg-surface'}`}
-              />
+              <View key={getBucketKey(bucket)} className="flex-1 items-center">
+                {bucket === selectedBucket && <SelectionCursor />}
+              </View>
             ))}
           </View>
           {plotWidth !== null && (

@@ -33,7 +33,7 @@ const PAGE_SIZE = 10
 const MAX_FONT_SCALE = 1.25
 const HEADER_CLASSES = `h-[52px] flex-row bg-surface-muted ${DIVIDER_CLASSES}`
 const ROW_CLASSES = `h-14 flex-row items-center ${DIVIDER_CLASSES}`
-const VALUE_CELL_CLASSES = 'w-20 grow pr-4'
+const VALUE_CELL_CLASSES = 'w-[88px] grow pr-4'
 
 interface ColumnHeaderProps {
   column: PeopleColumn
