@@ -19,6 +19,7 @@ export const EQUALITY_SHAPES = [
   'threads(jobId, orgId, userId)',
   'trainingAssignments(isLatest, orgId, procedureId, userId)',
   'trainingAssignments(isLatest, procedureId, userId)',
+  'trainingAssignments(status, userId)',
   'users(active, isAwaitingRole, orgId)',
   'users(active, orgId)',
   'users(email, orgId)'
