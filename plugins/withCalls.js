@@ -5,14 +5,12 @@ const ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.BLUETOOTH',
   'android.permission.BLUETOOTH_CONNECT',
-  'android.permission.FOREGROUND_SERVICE',
-  'android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.WAKE_LOCK'
 ]
 
 /**
- * Allows screen capture and audio routing on Android, and a call's sound in the background on iOS.
+ * Allows audio routing on Android, and a call's sound in the background on iOS.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}
  */

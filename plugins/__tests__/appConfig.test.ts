@@ -55,8 +55,6 @@ describe('Android', () => {
       'android.permission.BLUETOOTH',
       'android.permission.BLUETOOTH_CONNECT',
       'android.permission.CAMERA',
-      'android.permission.FOREGROUND_SERVICE',
-      'android.permission.FOREGROUND_SERVICE_MEDIA_PROJECTION',
       'android.permission.HIGH_SAMPLING_RATE_SENSORS',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',

@@ -17,14 +17,12 @@ export interface VideoCapture {
 
 export interface CaptureListener {
   onEnded(): void
-  /** While `isObscured` is true, the track shows another window over the app. */
-  onObscuredChange(isObscured: boolean): void
 }
 
 /** The audio session and the capture devices of one call. */
 export interface CallMedia {
   microphone: MediaTrack | null
-  /** A refused system prompt rejects on Android, and calls `onEnded` on iOS. */
+  /** `screen` captures only this app's window. A refusal of iOS's prompt calls `onEnded`. */
   captureVideo(source: VideoSource, listener: CaptureListener): Promise<VideoCapture>
   setSpeakerOn(isOn: boolean): void
   close(): void

@@ -1,8 +1,4 @@
-import {
-  mediaDevices,
-  type MediaStream,
-  type MediaStreamTrack
-} from '@stream-io/react-native-webrtc'
+import { mediaDevices, MediaStream, MediaStreamTrack } from '@stream-io/react-native-webrtc'
 import { requireNativeModule } from 'expo'
 import { Platform } from 'react-native'
 
@@ -10,17 +6,18 @@ import { rejectAfterTimeout } from '@/lib/time/rejectAfterTimeout'
 import { CAMERA_VIDEO_SIZE, type CaptureListener, type VideoCapture } from '@/services/callService'
 import type { VideoSource } from '@domain/calls/channelMessages'
 
-import { isWindowFullScreen, subscribeToDisplay } from './androidDisplay'
-
 const CAMERA_FRAME_RATE = 24
-const SCREEN_RESOLUTION_SCALE = 0.6
 const FRAME_TIMEOUT_MS = 3000
+/** WebRTC's `peerConnectionId` for a local track. */
+const NO_PEER_CONNECTION_ID = -1
 
 export type StreamsByTrack = WeakMap<MediaStreamTrack, MediaStream>
 
 /** The local Expo module in `modules/call-capture`. */
 interface CallCaptureModule {
-  /** Must precede every `getDisplayMedia` call. */
+  /** Android only. Resolves with the id of a local video track of the app's window. */
+  createWindowTrack(): Promise<string>
+  /** iOS only. Must precede every `getDisplayMedia` call. */
   prepareScreenCapture(): void
   /** Resolves with the next frame of a local video track, and never if no frame follows. */
   captureFrame(trackId: string): Promise<string>
@@ -28,14 +25,26 @@ interface CallCaptureModule {
 
 const callCapture = requireNativeModule<CallCaptureModule>('CallCapture')
 
-function openScreen(): Promise<MediaStream> {
-  if (Platform.OS === 'android' && !isWindowFullScreen()) {
-    throw new Error('Screen capture on Android requires a full-screen window')
-  }
-  callCapture.prepareScreenCapture()
-  return mediaDevices.getDisplayMedia({
-    android: { createConfigForDefaultDisplay: true, resolutionScale: SCREEN_RESOLUTION_SCALE }
+/** Android's `getDisplayMedia` would also capture other apps' notifications and windows. */
+async function openAndroidWindow(): Promise<MediaStream> {
+  const id = await callCapture.createWindowTrack()
+  const track = new MediaStreamTrack({
+    id,
+    kind: 'video',
+    remote: false,
+    enabled: true,
+    readyState: 'live',
+    peerConnectionId: NO_PEER_CONNECTION_ID,
+    constraints: {},
+    settings: {}
   })
+  return new MediaStream([track])
+}
+
+function openScreen(): Promise<MediaStream> {
+  if (Platform.OS === 'android') return openAndroidWindow()
+  callCapture.prepareScreenCapture()
+  return mediaDevices.getDisplayMedia({})
 }
 
 function openCamera(): Promise<MediaStream> {
@@ -53,15 +62,12 @@ export async function captureNativeVideo(
   if (!track) throw new Error(`The stream of source (${source}) has no video track`)
   track.onended = listener.onEnded
   streams.set(track, stream)
-  const isWholeDisplay = source === 'screen' && Platform.OS === 'android'
-  const unsubscribe = isWholeDisplay ? subscribeToDisplay(listener) : null
 
   return {
     track,
     captureFrame: () => rejectAfterTimeout(callCapture.captureFrame(track.id), FRAME_TIMEOUT_MS),
     stop() {
-      unsubscribe?.()
-      // `track.stop()` only disables a track; `release` frees the camera or the projection.
+      // `track.stop()` only disables a track; `release` frees its capturer.
       stream.release()
     }
   }

@@ -32,7 +32,6 @@ export class VideoPublisher {
   private readonly options: VideoPublisherOptions
   private subscriptions: { remove(): void }[] = []
   private capture: (VideoCapture & { source: VideoSource }) | null = null
-  private isObscured = false
   private isOpeningCapture = false
   private isRunning = false
 
@@ -73,7 +72,7 @@ export class VideoPublisher {
     return jobRun.videoSource === 'camera' || isScreenCaptureAccepted ? jobRun.videoSource : null
   }
 
-  /** Stops a capture synchronously, so that no frame of another app is sent. */
+  /** Stops a capture synchronously, so that no frame is sent once it is not required. */
   private updateCapture(): void {
     if (!this.isRunning) return
     const source = this.getRequiredSource()
@@ -94,7 +93,6 @@ export class VideoPublisher {
     this.updateCapture()
   }
 
-  /** Android's prompt puts the app in the background, so the source is checked only around it. */
   private async openCapture(source: VideoSource): Promise<void> {
     const { store, media, permissions } = this.options
     if (source === 'camera') {
@@ -105,8 +103,7 @@ export class VideoPublisher {
     }
 
     const capture = await media.captureVideo(source, {
-      onEnded: () => store.setState({ isVideoDeclined: true }),
-      onObscuredChange: (isObscured) => this.setObscured(isObscured)
+      onEnded: () => store.setState({ isVideoDeclined: true })
     })
     if (this.getRequiredSource() === source) this.setCapture({ ...capture, source })
     else capture.stop()
@@ -117,22 +114,13 @@ export class VideoPublisher {
     this.options.transport.publish('video', videoTrack)
     this.capture?.stop()
     this.capture = capture
-    this.isObscured = false
     this.options.store.setState({ videoTrack })
-  }
-
-  /** Keeps the capture running, because Android would prompt again for a new one. */
-  private setObscured(isObscured: boolean): void {
-    if (!this.capture) return
-    this.isObscured = isObscured
-    this.options.transport.publish('video', isObscured ? null : this.capture.track)
-    this.sendStatus()
   }
 
   private sendStatus(): void {
     const { store, channel } = this.options
     const state = store.getState()
-    const source = this.isObscured ? undefined : this.capture?.source
+    const source = this.capture?.source
     const { stepOrder, stepTitle } = state.jobRun ?? state.shared.callerStatus ?? state.call
     const status: CallerStatus = {
       video: source ?? (state.isCameraDenied || state.isVideoDeclined ? 'off' : 'paused'),

@@ -28,7 +28,7 @@ interface CallerState {
   /** Null while the job's run is not the focused screen. */
   jobRun: JobRunBinding | null
   isCameraDenied: boolean
-  /** The caller has read why the system will ask for screen capture, and has continued. */
+  /** The caller has read what screen capture shares, and has continued. */
   isScreenCaptureAccepted: boolean
   /** Video was refused, was stopped from the system or failed. It stays off until it is shared again. */
   isVideoDeclined: boolean

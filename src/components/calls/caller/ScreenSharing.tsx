@@ -9,7 +9,7 @@ import { IconText } from '@/components/core/IconText'
 import type { CallSession } from '@/lib/calls/CallSession'
 import { listStrokes } from '@domain/calls/sharedState'
 
-/** Explains the system's prompt, and then draws the expert's strokes over the whole shared window. */
+/** Asks before the window is shared, and then draws the expert's strokes over all of it. */
 export function ScreenSharing({ session: { store } }: { session: CallSession }): ReactNode {
   const { t } = useTranslation('calls', { keyPrefix: 'screenCapture' })
   const { shared, jobRun, isScreenCaptureAccepted, isVideoDeclined } = useStore(store)
