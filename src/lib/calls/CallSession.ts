@@ -115,6 +115,13 @@ export class CallSession {
     this.channel.sendMessage({ type: 'muteChanged', isMuted })
   }
 
+  /** For the caller. Stopping also removes a frozen frame from every participant's screen. */
+  setVideoShared(isShared: boolean): void {
+    this.store.setState({ isVideoDeclined: !isShared })
+    const isFrozen = this.store.getState().shared.surface.type === 'frame'
+    if (!isShared && isFrozen) this.annotator?.selectTool('draw')
+  }
+
   setSpeakerOn(isSpeakerOn: boolean): void {
     this.options.media.setSpeakerOn(isSpeakerOn)
     this.store.setState({ isSpeakerOn })

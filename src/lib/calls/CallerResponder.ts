@@ -104,6 +104,8 @@ export class CallerResponder {
     const capturedFrame = await this.captureFrame()
     const { width, height } = capturedFrame
     const uri = await encodeJpegDataUri(capturedFrame.uri, FRAME_MAX_SIDE_PX)
+    // The caller may have stopped the video during the capture.
+    this.requireJobRun()
     const frame = { id: randomUUID(), uri, width, height }
     this.setSurface({ type: 'frame', tool, frame }, capturedFrame)
   }

@@ -1,5 +1,7 @@
 import { AppState, Dimensions } from 'react-native'
 
+import { showToast } from '@/lib/feedback/toast'
+import { i18n } from '@/lib/i18n/i18n'
 import { CAMERA_CLOSE_DELAY_MS } from '@/lib/spatial/useCameraRelease'
 import { waitForDuration } from '@/lib/time/waitForDuration'
 import { type CallMedia, CAMERA_VIDEO_SIZE, type VideoCapture } from '@/services/callService'
@@ -87,6 +89,7 @@ export class VideoPublisher {
       await this.openCapture(source)
     } catch (error) {
       console.warn(`Capture of source (${source}) failed`, error)
+      if (this.isRunning) showToast({ type: 'warning', message: i18n.t('calls:videoFailed') })
       this.options.store.setState({ isVideoDeclined: true })
     }
     this.isOpeningCapture = false

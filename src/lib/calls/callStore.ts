@@ -30,7 +30,7 @@ interface CallerState {
   isCameraDenied: boolean
   /** The caller has read what screen capture shares, and has continued. */
   isScreenCaptureAccepted: boolean
-  /** Video was refused, was stopped from the system or failed. It stays off until it is shared again. */
+  /** Video was refused, was stopped or failed. It stays off until it is shared again. */
   isVideoDeclined: boolean
   /** The caller has closed the call's picture to see the step list. */
   isSurfaceHidden: boolean

@@ -12,8 +12,7 @@ const NOTICE_TONES = {
   unreachable: 'danger',
   lost: 'danger',
   noExpert: 'caution',
-  cameraDenied: 'info',
-  videoDeclined: 'info'
+  cameraDenied: 'info'
 } as const
 
 type NoticeName = keyof typeof NOTICE_TONES
@@ -25,16 +24,10 @@ interface CallNotice {
   action?: { label: string; onPress(): void }
 }
 
-function selectNoticeName({
-  call,
-  peerState,
-  isCameraDenied,
-  isVideoDeclined
-}: CallState): NoticeName | null {
+function selectNoticeName({ call, peerState, isCameraDenied }: CallState): NoticeName | null {
   if (peerState === 'unreachable' || peerState === 'lost') return peerState
   if (call.status === 'ringing' && listPendingExpertIds(call).length === 0) return 'noExpert'
-  if (isCameraDenied) return 'cameraDenied'
-  return isVideoDeclined ? 'videoDeclined' : null
+  return isCameraDenied ? 'cameraDenied' : null
 }
 
 /** The most pressing problem of the call, with what the user can do about it. */
@@ -44,20 +37,14 @@ export function useCallNotice({ store }: CallSession): CallNotice | null {
   const name = useStore(store, selectNoticeName)
   if (!name) return null
 
-  const actions: Partial<Record<NoticeName, CallNotice['action']>> = {
-    cameraDenied: {
-      label: t('common:openSettings'),
-      onPress: () => void permissions.openSettings()
-    },
-    videoDeclined: {
-      label: t('shareVideo'),
-      onPress: () => store.setState({ isVideoDeclined: false })
-    }
+  const settingsAction = {
+    label: t('common:openSettings'),
+    onPress: () => void permissions.openSettings()
   }
   return {
     tone: NOTICE_TONES[name],
     title: t(`notice.${name}.title`),
     message: t(`notice.${name}.message`),
-    action: actions[name]
+    action: name === 'cameraDenied' ? settingsAction : undefined
   }
 }

@@ -20,7 +20,7 @@ const PEER_STATE_COLORS: Record<PeerState, ColorToken> = {
   lost: 'danger'
 }
 
-interface CallStatus {
+export interface CallStatus {
   /** The other speaker's name, or what the call is waiting for. */
   title: string
   /** The duration of an active call, or the remaining time of a ringing one. */

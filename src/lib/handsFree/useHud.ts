@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useCalls, useCallsState } from '@/lib/calls/useCalls'
 import { listCommandCalls } from '@/lib/voice/commandGroups'
 import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import { useVoiceControl, type VoiceControl } from '@/lib/voice/useVoiceControl'
@@ -12,6 +11,7 @@ import type { CommandName } from '@domain/voice/types'
 import { createPromptContent } from './createPromptContent'
 import { returnToHandsFreeStart, setHandsFree, useHandsFreeStore } from './handsFreeMode'
 import type { HudContent } from './hudContent'
+import { useCallCommands } from './useCallCommands'
 import { type HudPager, useHudPager } from './useHudPager'
 
 export interface Hud {
@@ -32,8 +32,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   const { t } = useTranslation('voice')
   const { permissions } = useServices()
   const systemVoice = useSystemVoice()
-  const callManager = useCalls()
-  const isCaller = useCallsState().session?.role === 'caller'
+  const callCommands = useCallCommands()
   const isListening = useHandsFreeStore((state) => state.isListening)
   const [isHelpOpen, setIsHelpOpen] = useState(false)
   const { prompt } = scope
@@ -43,7 +42,12 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   function getContent(dictatedText: string): HudContent {
     if (prompt) return createPromptContent(prompt, dictatedText, screenContent.type === 'card')
     if (!isHelpShown) return screenContent
-    const calls = listCommandCalls({ ...scope.commands, ...listeningCommands, exit: undefined })
+    const calls = listCommandCalls({
+      ...scope.commands,
+      ...callCommands,
+      ...listeningCommands,
+      exit: undefined
+    })
     return { type: 'help', key: 'help', heading: t('help.title'), calls }
   }
 
@@ -58,7 +62,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
     exit: { run: () => setHandsFree(false) },
     showHelp: { run: () => setIsHelpOpen(true) },
     ...scope.commands,
-    ...(isCaller && { endCall: { run: () => callManager.leaveCall() } }),
+    ...callCommands,
     ...(isHelpShown && { close: { run: () => setIsHelpOpen(false) } })
   }
   const voice = useVoiceControl(

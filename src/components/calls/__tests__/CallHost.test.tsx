@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 import { pressButton } from '@/__tests__/support/interactions'
 import { CallHost } from '@/components/calls/CallHost'
@@ -108,6 +108,44 @@ it.each([
   await renderCallHost(caller, CALLER)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+describe('the Share video switch', () => {
+  async function toggleVideo() {
+    fireEvent.press(screen.getByRole('switch', { name: 'Share video' }))
+    await act(waitForCapture)
+  }
+
+  it('releases the camera and keeps the audio', async () => {
+    const { caller } = await connectCall()
+    await renderCallHost(caller, CALLER)
+
+    await toggleVideo()
+
+    expect(caller.listOpenResources()).toEqual(['audioSession', 'microphone', 'transport'])
+    expect(screen.getByText('Video off')).toBeOnTheScreen()
+  })
+
+  it('shares the camera again', async () => {
+    const { caller } = await connectCall()
+    await renderCallHost(caller, CALLER)
+    await toggleVideo()
+
+    await toggleVideo()
+
+    expect(caller.listOpenResources()).toContain('camera')
+  })
+
+  it('asks again before it shares a screen that the caller declined', async () => {
+    const { caller } = await connectCall({ videoSource: 'screen' })
+    await renderCallHost(caller, CALLER)
+    await pressButton('Audio only')
+
+    await toggleVideo()
+
+    expect(screen.getByText('Show the expert your view')).toBeOnTheScreen()
+    expect(caller.listOpenResources()).not.toContain('screen')
+  })
 })
 
 it('gives a viewer no microphone and no annotation tools', async () => {

@@ -5,7 +5,7 @@ import { SharedSurface } from '@/components/calls/surface/SharedSurface'
 import { overlayStyles } from '@/components/core/overlayStyles'
 import type { JobCall } from '@/lib/calls/useJobCall'
 
-/** The call's picture in the head-mounted view, to the right of the step card. */
+/** The call's picture in the head-mounted view, right of the step card and above the call's buttons. */
 export function HudCallSurface({
   call: { session, surfaceVisibility }
 }: {
@@ -15,7 +15,7 @@ export function HudCallSurface({
 
   return (
     <View className="absolute inset-0 bg-background" style={overlayStyles.ignoreTouches}>
-      <View className="absolute bottom-[16%] left-[44%] right-[2%] top-[12%]">
+      <View className="absolute bottom-[33%] left-[44%] right-[2%] top-[15%]">
         <SharedSurface session={session} />
       </View>
     </View>

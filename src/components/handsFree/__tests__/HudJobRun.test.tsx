@@ -139,3 +139,18 @@ it('ends a call from a screen that does not show the step', async () => {
 
   expect(leaveCall).toHaveBeenCalledTimes(1)
 })
+
+it.each([
+  ['Mute', 'setMuted', true],
+  ['Stop video', 'setVideoShared', false]
+])('has a %s button during a call', async (label, methodName, expectedValue) => {
+  const { callManager } = await renderHudJobRun()
+  const call = createActiveCall()
+  const store = createCallStore(call)
+  const session = { role: 'caller', jobId: call.jobId, store, [methodName]: jest.fn() }
+  await act(async () => callManager.store.setState({ session }))
+
+  await pressButton(label)
+
+  expect(session[methodName]).toHaveBeenCalledWith(expectedValue)
+})

@@ -5,6 +5,7 @@ import { overlayStyles } from '@/components/core/overlayStyles'
 import type { Hud } from '@/lib/handsFree/useHud'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import { HELP_ROW_COUNT } from '@/lib/handsFree/useHudPager'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 import type { Paragraph } from '@/lib/voice/voiceScope'
 import type { CommandCall } from '@domain/voice/types'
 
@@ -21,9 +22,10 @@ import { PageNumber } from './PageNumber'
 interface SideColumnProps {
   notice: Paragraph[]
   sideCalls: CommandCall[]
+  hasSideRow: boolean
 }
 
-function SideColumn({ notice, sideCalls }: SideColumnProps): ReactNode {
+function SideColumn({ notice, sideCalls, hasSideRow }: SideColumnProps): ReactNode {
   const { gap, fontSize } = useHudMetrics()
   return (
     <View
@@ -38,9 +40,13 @@ function SideColumn({ notice, sideCalls }: SideColumnProps): ReactNode {
           ))}
         </HudPanel>
       )}
-      <View className="mt-auto" style={{ gap, minWidth: 7 * fontSize }}>
-        {sideCalls.map((call) => (
-          <HudButton key={call.name} call={call} />
+      <View
+        className={mergeClasses('mt-auto', hasSideRow && 'w-full flex-row')}
+        style={{ gap, minWidth: 7 * fontSize }}
+      >
+        {/* A row's toggles are keyed by position, so that they keep D-pad focus when pressed. */}
+        {sideCalls.map((call, index) => (
+          <HudButton key={hasSideRow ? index : call.name} call={call} isInBar={hasSideRow} />
         ))}
       </View>
     </View>

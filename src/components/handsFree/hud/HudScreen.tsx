@@ -32,6 +32,8 @@ interface HudScreenProps {
   barNames: CommandName[]
   /** Buttons at the right of the scene. */
   sideNames?: CommandName[]
+  /** Lays those buttons out in a row instead of a column. */
+  hasSideRow?: boolean
   /** Shown over the scene, below the status. */
   notice?: Paragraph[]
   /** `isActive` is false while help or a prompt is open. */
@@ -63,6 +65,7 @@ export function HudScreen({
   primaryName,
   barNames,
   sideNames = [],
+  hasSideRow = false,
   notice = [],
   renderScene
 }: HudScreenProps): ReactNode {
@@ -91,7 +94,12 @@ export function HudScreen({
           className="absolute"
           style={[overlayStyles.touchChildrenOnly, insets, { padding, gap }]}
         >
-          <HudBody hud={hud} notice={isActive ? notice : []} sideCalls={sideCalls} />
+          <HudBody
+            hud={hud}
+            notice={isActive ? notice : []}
+            sideCalls={sideCalls}
+            hasSideRow={hasSideRow}
+          />
           <View className="flex-row" style={{ gap }}>
             {/* Keyed by position, so that D-pad focus stays when the main action changes. */}
             {barCalls.map((call, index) => (

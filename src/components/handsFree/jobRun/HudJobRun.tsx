@@ -26,6 +26,7 @@ import type { CommandName } from '@domain/voice/types'
 import { StepMedia } from './StepMedia'
 
 const EVIDENCE_COMMANDS = { photo: 'takePhoto', video: 'recordVideo', note: 'recordNote' } as const
+const CALL_COMMAND_NAMES: CommandName[] = ['mute', 'unmute', 'shareVideo', 'stopVideo', 'endCall']
 
 /** The command that moves the job on from its current state. */
 function getPrimaryName({ blocker, work }: JobRun): CommandName {
@@ -136,7 +137,8 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
       content={createStepCard(step, work.job.stepCount)}
       primaryName={getPrimaryName(run)}
       barNames={['previousStep', 'nextStep', 'readAloud']}
-      sideNames={run.call.session ? ['endCall'] : [sceneCommandName, 'retry']}
+      sideNames={run.call.session ? CALL_COMMAND_NAMES : [sceneCommandName, 'retry']}
+      hasSideRow={run.call.session !== null}
       notice={getNotice()}
       renderScene={renderScene}
     />

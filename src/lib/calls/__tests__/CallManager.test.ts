@@ -7,7 +7,7 @@ import {
   waitForCapture
 } from './support/fakeCallServer'
 
-import { showError } from '@/lib/feedback/toast'
+import { showError, showToast } from '@/lib/feedback/toast'
 import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
 import { CALLER, VIEWER } from '@domain/calls/__tests__/fixtures'
 import { DomainError } from '@domain/common/errors'
@@ -136,6 +136,58 @@ describe("the caller's video", () => {
     await waitForCapture()
 
     expect(caller.listOpenResources()).toContain('screen')
+  })
+
+  it('stays stopped when the app returns', async () => {
+    const { caller } = await connectCall()
+    caller.getSession().setVideoShared(false)
+    setAppState('background')
+
+    setAppState('active')
+    await waitForCapture()
+
+    expect(caller.listOpenResources()).not.toContain('camera')
+  })
+
+  it("removes the expert's frozen frame when it is stopped", async () => {
+    const { caller, expert } = await connectCall()
+    await selectTool(expert, 'freeze')
+
+    caller.getSession().setVideoShared(false)
+    await waitForCapture()
+
+    expect(expert.getShared().surface.type).toBe('video')
+  })
+
+  it('sends no frame whose capture finishes after it is stopped', async () => {
+    const captureArFrame = jest.fn()
+    const { caller, expert } = await connectCall({ videoSource: 'screen', captureArFrame })
+    caller.getSession().store.setState({ isScreenCaptureAccepted: true })
+    await waitForCapture()
+    captureArFrame.mockImplementation(async () => {
+      caller.getSession().setVideoShared(false)
+      return { uri: CANNED_FRAME_URI, width: 390, height: 844 }
+    })
+
+    await selectTool(expert, 'freeze')
+
+    expect(captureArFrame).toHaveBeenCalled()
+    expect(expert.getShared().surface.type).toBe('video')
+  })
+
+  it('shows a warning when its capture fails', async () => {
+    const { caller } = await connectCall()
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    caller.getSession().setVideoShared(false)
+    caller.services.permissions.getStatus.mockRejectedValueOnce(new Error('No camera service'))
+
+    caller.getSession().setVideoShared(true)
+    await waitForCapture()
+
+    expect(showToast).toHaveBeenCalledWith({
+      type: 'warning',
+      message: 'The video could not start'
+    })
   })
 
   it('cannot be frozen while the caller withholds it', async () => {
