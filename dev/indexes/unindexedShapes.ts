@@ -26,4 +26,4 @@ export const EQUALITY_SHAPES = [
 ]
 
 /** Queries that only test code makes. */
-export const TEST_SHAPES = ['pushRequests(kind, orgId)']
+export const TEST_SHAPES = ['jobs(assigneeIds contains, status)', 'pushRequests(kind, orgId)']
