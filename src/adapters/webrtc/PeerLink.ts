@@ -14,8 +14,8 @@ import type {
 import { PeerStateMonitor } from './PeerStateMonitor'
 import type { Signal } from './signaling'
 
-/** Lets a description and its first candidates share one Firestore write. */
-const SIGNAL_BATCH_DELAY_MS = 10
+/** Lets candidates that are found together share one Firestore write. */
+const CANDIDATE_BATCH_DELAY_MS = 10
 /** The time that an ICE restart gets to succeed before the next one. */
 export const ICE_RESTART_INTERVAL_MS = 8000
 
@@ -46,7 +46,7 @@ export class PeerLink {
   private readonly channel: DataChannel
   private readonly monitor: PeerStateMonitor
   private readonly operations = new SerialQueue()
-  private readonly unsentSignals: Signal[] = []
+  private readonly unsentCandidates: Signal[] = []
   private batchTimer: ReturnType<typeof setTimeout> | undefined
   private answeredAt = 0
   private isClosed = false
@@ -147,20 +147,20 @@ export class PeerLink {
     await this.sendDescription('answer', await connection.createAnswer())
   }
 
-  /** Queues the description first, because its candidates can fire before it is set. */
+  /** Sends the description before setting it, so that the peer processes it meanwhile. */
   private async sendDescription(
     type: SessionDescription['type'],
     { sdp = '' }: { sdp?: string }
   ): Promise<void> {
-    this.unsentSignals.push({ description: { type, sdp } })
+    if (this.isClosed) return
+    this.options.sendSignals([{ description: { type, sdp } }])
     await this.options.connection.setLocalDescription({ type, sdp })
-    this.scheduleBatch()
   }
 
   private sendCandidate(iceCandidate: IceCandidate | null): void {
     if (!iceCandidate?.candidate) return
     const { candidate, sdpMid, sdpMLineIndex } = iceCandidate
-    this.unsentSignals.push({ candidate: { candidate, sdpMid, sdpMLineIndex } })
+    this.unsentCandidates.push({ candidate: { candidate, sdpMid, sdpMLineIndex } })
     this.scheduleBatch()
   }
 
@@ -168,7 +168,7 @@ export class PeerLink {
     if (this.isClosed) return
     this.batchTimer ??= setTimeout(() => {
       this.batchTimer = undefined
-      this.options.sendSignals(this.unsentSignals.splice(0))
-    }, SIGNAL_BATCH_DELAY_MS)
+      this.options.sendSignals(this.unsentCandidates.splice(0))
+    }, CANDIDATE_BATCH_DELAY_MS)
   }
 }

@@ -65,11 +65,12 @@ async function openLink(localRole = 'expert') {
 
 beforeEach(() => jest.useFakeTimers())
 
-it('sends the offer before its candidates, in one batch', async () => {
+it('sends the offer without waiting for its candidates', async () => {
   const { batches } = await openLink()
 
   expect(batches.map((signals) => signals.flatMap(Object.keys))).toEqual([
-    ['description', 'candidate']
+    ['description'],
+    ['candidate']
   ])
 })
 
