@@ -93,6 +93,7 @@ export function ScanTagScreen(): ReactNode {
   return (
     <CameraLayout
       camera={isDenied ? deniedState : isScanning && <ScannerView onScan={handleScan} />}
+      isCameraOff={isDenied}
       leading={<CameraCloseButton />}
       status={
         isOnline ? (

@@ -19,6 +19,8 @@ interface CameraLayoutProps {
   trailing?: ReactNode
   /** Set inside a pane of a screen, which handles the safe areas and the status bar itself. */
   isPane?: boolean
+  /** Set while `camera` shows no camera image. A tablet then centres `children` below it. */
+  isCameraOff?: boolean
   /** Sits at the bottom; on a full landscape screen at the bottom right, clear of the centre. */
   children?: ReactNode
 }
@@ -29,12 +31,14 @@ export function CameraLayout({
   status,
   trailing,
   isPane = false,
+  isCameraOff = false,
   children
 }: CameraLayoutProps): ReactNode {
   const screenInsets = useSafeAreaInsets()
   const isFocused = useIsFocused()
-  const { isLandscape } = useLayout()
+  const { isLandscape, isTablet } = useLayout()
   const insets = isPane ? NO_INSETS : screenInsets
+  const isRightAligned = isLandscape && !isPane && !(isTablet && isCameraOff)
 
   return (
     <ThemeScope scheme="dark" className="flex-1 overflow-hidden bg-background">
@@ -57,7 +61,7 @@ export function CameraLayout({
         <View
           className={mergeClasses(
             'w-full shrink gap-2.5',
-            isLandscape && !isPane ? 'w-[46%] max-w-[420px] self-end' : 'max-w-[520px] self-center'
+            isRightAligned ? 'w-[46%] max-w-[420px] self-end' : 'max-w-[520px] self-center'
           )}
           style={overlayStyles.touchChildrenOnly}
         >

@@ -76,6 +76,7 @@ export function TeamScreen(): ReactNode {
       }
       footer={
         <Button
+          variant={isTablet && tab === 'members' ? 'secondary' : 'primary'}
           size="large"
           icon={UserAdd01Icon}
           label={t('invite.action')}

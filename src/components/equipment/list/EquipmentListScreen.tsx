@@ -92,6 +92,7 @@ export function EquipmentListScreen(): ReactNode {
         canAdd &&
         sites && (
           <OnlineButton
+            variant={selectedId ? 'secondary' : 'primary'}
             icon={Add01Icon}
             label={t(mainAction)}
             onPress={() => setSheetName(mainAction)}

@@ -2,15 +2,22 @@ import Add01Icon from '@hugeicons/core-free-icons/Add01Icon'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/core/Button'
+import { Button, type ButtonProps } from '@/components/core/Button'
 import { describeEquipment } from '@/lib/equipment/equipmentQueries'
 import { useCreateDraft } from '@/lib/procedures/drafts/useDrafts'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
 
 import { ProcedureFormSheet } from './ProcedureFormSheet'
 
+interface NewProcedureButtonProps extends Pick<ButtonProps, 'variant'> {
+  equipmentId?: string
+}
+
 /** Works offline. `equipmentId` preselects the equipment. */
-export function NewProcedureButton({ equipmentId = '' }: { equipmentId?: string }): ReactNode {
+export function NewProcedureButton({
+  equipmentId = '',
+  variant
+}: NewProcedureButtonProps): ReactNode {
   const { t } = useTranslation('procedures', { keyPrefix: 'create' })
   const createDraft = useCreateDraft()
   const [isFormOpen, setIsFormOpen] = useState(false)
@@ -20,6 +27,7 @@ export function NewProcedureButton({ equipmentId = '' }: { equipmentId?: string 
   return (
     <>
       <Button
+        variant={variant}
         size="large"
         icon={Add01Icon}
         label={t('action')}

@@ -58,7 +58,14 @@ export function ProcedureListScreen({
           onChange={(changes) => setTypedFilters({ ...typedFilters, ...changes })}
         />
       }
-      footer={isExpert && <NewProcedureButton equipmentId={filters.equipmentId} />}
+      footer={
+        isExpert && (
+          <NewProcedureButton
+            equipmentId={filters.equipmentId}
+            variant={selectedId ? 'secondary' : 'primary'}
+          />
+        )
+      }
     >
       <PagedList
         list={list}

@@ -121,6 +121,7 @@ function MappingCamera({ equipment }: { equipment: Equipment }): ReactNode {
   return (
     <CameraLayout
       camera={camera}
+      isCameraOff={session.isUnavailable}
       leading={<CameraCloseButton />}
       status={<ArStatusPill session={session} alignedLabel={alignedLabel} />}
       trailing={restartButton}

@@ -57,6 +57,7 @@ export function RealignCamera({
   return (
     <CameraLayout
       camera={<ArView session={session} markers={markers} hasReticle={!isReviewing} />}
+      isCameraOff={session.isUnavailable}
       leading={backButton}
       status={<ArStatusPill session={session} alignedLabel={alignedLabel} />}
     >
