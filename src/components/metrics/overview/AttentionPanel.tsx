@@ -11,6 +11,7 @@ import {
   PanelLoadState,
   PanelMessage
 } from '@/components/metrics/Panel'
+import { useLayout } from '@/lib/layout/useLayout'
 import { openLiveJob } from '@/lib/metrics/dashboardRoutes'
 import { type SiteStatus, sumJobCounts } from '@/lib/metrics/siteStatus'
 import { useAttentionEntries } from '@/lib/metrics/useAttentionEntries'
@@ -23,22 +24,25 @@ interface AttentionPanelProps {
   siteId: string | undefined
   siteStatuses: SiteStatus[]
   nowMs: number
-  hasTwoColumns?: boolean
+  /** Uses two columns, or three if that fits all entries in one row of a wide layout. */
+  hasColumns?: boolean
 }
 
 export function AttentionPanel({
   siteId,
   siteStatuses,
   nowMs,
-  hasTwoColumns = false
+  hasColumns = false
 }: AttentionPanelProps): ReactNode {
   const { t } = useTranslation('dashboard')
+  const { isWide } = useLayout()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const loadable = useAttentionEntries(siteId, nowMs)
   const entries = loadable.data ?? []
   const isEmpty = loadable.data?.length === 0
   const flaggedCount = sumJobCounts(siteStatuses, 'flaggedJobCount')
   const overdueCount = sumJobCounts(siteStatuses, 'overdueJobCount')
+  const columnClassName = isWide && entries.length === 3 ? 'w-[33%] grow' : 'w-1/2 grow'
 
   const badges = (
     <View className="flex-row gap-1.5">
@@ -63,7 +67,7 @@ export function AttentionPanel({
             key={`${entry.kind}/${entry.job.id}`}
             {...entry}
             nowMs={nowMs}
-            className={mergeClasses(hasTwoColumns ? 'w-1/2 grow' : 'w-full', DIVIDER_CLASSES)}
+            className={mergeClasses(hasColumns ? columnClassName : 'w-full', DIVIDER_CLASSES)}
             onOpenJob={openLiveJob}
           />
         ))}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next'
 import type { IconSource } from '@/components/core/Icon'
 import { IconTile } from '@/components/core/IconTile'
 import { ListRow } from '@/components/core/ListRow'
+import { Text } from '@/components/core/Text'
 import { type AttentionKind, describeAttention } from '@/lib/metrics/attention'
 import type { AttentionReason } from '@domain/jobs/types'
 
@@ -46,11 +47,13 @@ export function AttentionRow({
         <IconTile icon={REASON_ICONS[reason]} tone={kind === 'overdue' ? 'caution' : 'danger'} />
       }
       title={title}
-      subtitle={t('attention.job', {
-        title: job.procedureTitle,
-        tagCode: job.tagCode,
-        site: job.siteName
-      })}
+      subtitle={
+        <>
+          <Text variant="caption">{job.procedureTitle}</Text>
+          {'\n'}
+          {t('attention.location', { tagCode: job.tagCode, site: job.siteName })}
+        </>
+      }
       className={className}
       onPress={() => onOpenJob(job.id)}
     />

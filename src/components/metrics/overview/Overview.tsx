@@ -75,7 +75,7 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
           </Columns>
         ) : (
           <>
-            <AttentionPanel {...attentionProps} hasTwoColumns={isTablet} />
+            <AttentionPanel {...attentionProps} hasColumns={isTablet} />
             <SitesSection siteStatuses={siteStatuses} />
           </>
         )}
