@@ -87,7 +87,16 @@ export function SheetFrame({
               ) : (
                 <View className="flex-1">{children}</View>
               )}
-              {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
+              {footer ? (
+                <View
+                  className={mergeClasses(
+                    'gap-2 px-4 pb-4',
+                    isScrollable ? 'pt-1' : 'border-t border-border pt-3'
+                  )}
+                >
+                  {footer}
+                </View>
+              ) : null}
             </View>
           </View>
         </Animated.View>

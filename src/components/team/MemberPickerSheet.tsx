@@ -35,6 +35,7 @@ export function MemberPickerSheet({
         subtitle: (
           <>
             {member.active ? formatRoles(member.roles) : t('member.deactivated')}
+            {!hasAnyRole(member, roles) && `\n${t('picker.missingRole')}`}
             {renderDetail?.(member)}
           </>
         ),

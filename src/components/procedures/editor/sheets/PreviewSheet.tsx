@@ -86,7 +86,7 @@ export function PreviewSheet({ session, onClose }: EditorSheetProps): ReactNode 
   )
   return (
     <Sheet title={t('preview.title')} footer={footer} isScrollable={false} onClose={onClose}>
-      <ScrollView key={step.id} contentContainerClassName="gap-4 px-4 pb-1">
+      <ScrollView key={step.id} contentContainerClassName="gap-4 px-4 pb-3">
         {step.order === 1 && <PrerequisitesList prerequisites={prerequisites} />}
         <StepPreview session={session} step={step} />
       </ScrollView>
