@@ -18,6 +18,8 @@ export interface ScreenHeaderProps {
   actions?: ReactNode
   /** A sidebar destination, which has no back button on a tablet. */
   isDestination?: boolean
+  /** Uses the phone's title size on a tablet too, for a screen in a narrow pane. */
+  hasCompactTitle?: boolean
   onBack?(): void
 }
 
@@ -26,6 +28,7 @@ export function ScreenHeader({
   subtitle,
   actions,
   isDestination = false,
+  hasCompactTitle = false,
   onBack = navigateBack
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation()
@@ -47,7 +50,7 @@ export function ScreenHeader({
           role="heading"
           variant="title"
           numberOfLines={2}
-          className={isTablet ? undefined : 'text-[18px] leading-[24px]'}
+          className={isTablet && !hasCompactTitle ? undefined : 'text-[18px] leading-[24px]'}
         >
           {title}
         </Text>

@@ -3,6 +3,7 @@ import { Pressable, View, type ViewProps } from 'react-native'
 import FlashMessage, { hideMessage, type MessageOptions } from 'react-native-flash-message'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 import type { Tone } from '@/lib/theme/tokens'
 
 import { Notice } from './Notice'
@@ -13,7 +14,17 @@ export const MESSAGE_TONES: Record<string, Tone> = {
   danger: 'danger'
 }
 
+/** The border separates a toast from the cards and notices that it overlaps. */
+const BORDER_CLASS_NAMES: Record<Tone, string> = {
+  neutral: 'border-foreground-muted',
+  info: 'border-info',
+  success: 'border-success',
+  caution: 'border-caution',
+  danger: 'border-danger'
+}
+
 function ToastMessage({ message }: { message: MessageOptions }): ReactNode {
+  const tone = MESSAGE_TONES[message.type ?? 'info'] ?? 'info'
   return (
     <Pressable
       onPress={() => {
@@ -24,8 +35,8 @@ function ToastMessage({ message }: { message: MessageOptions }): ReactNode {
       <Notice
         title={message.message}
         message={message.description}
-        tone={MESSAGE_TONES[message.type ?? 'info']}
-        className="min-h-12 content-center border border-border"
+        tone={tone}
+        className={mergeClasses('min-h-12 content-center border', BORDER_CLASS_NAMES[tone])}
       />
     </Pressable>
   )

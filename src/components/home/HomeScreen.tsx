@@ -42,7 +42,7 @@ export function HomeScreen(): ReactNode {
         <TileGrid />
       </ScrollView>
       {!isTablet && (
-        <View className="mx-4 my-3 flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2 border-t border-border px-4 py-3">
           <ScanTagButton size="large" className="flex-1" />
           <HandsFreeButton />
         </View>

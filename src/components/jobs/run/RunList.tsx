@@ -20,6 +20,7 @@ export function RunList({ run }: { run: JobRun }): ReactNode {
     <Screen
       title={job.procedureTitle}
       subtitle={t('equipment', { name: job.equipmentName, tagCode: job.tagCode })}
+      hasCompactTitle
       actions={
         <>
           <MicrophoneButton />

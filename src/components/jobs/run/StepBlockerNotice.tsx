@@ -21,7 +21,7 @@ export function StepBlockerNotice({ run }: { run: JobRun }): ReactNode {
     <View
       role="status"
       className={mergeClasses(
-        'flex-row flex-wrap items-center justify-end rounded-card p-1',
+        'flex-row flex-wrap items-center justify-end gap-y-1 rounded-card p-1',
         containerClassName
       )}
     >
