@@ -1,6 +1,7 @@
 import { i18n } from '@/lib/i18n/i18n'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { formatDate, formatDateTime } from '@/lib/time/formatTime'
+import { getTimeZoneCity } from '@/lib/time/siteDate'
 import type { ReportCallout, ReportFact } from '@domain/jobs/export/types'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 import type { Job } from '@domain/jobs/types'
@@ -55,7 +56,7 @@ export function listJobFacts(
     { label: t('facts.started'), value: formatTime(job.startedAt) },
     { label: t('facts.due'), value: formatTime(job.dueAt) || t('jobs:due.none') },
     ...extraFacts,
-    { label: t('facts.timeZone'), value: job.siteTimeZone },
+    { label: t('facts.timeZone'), value: getTimeZoneCity(job.siteTimeZone) },
     { label: t('facts.note'), value: job.note }
   ].filter(({ value }) => value !== '')
 }
