@@ -17,7 +17,7 @@ export function Reticle(): ReactNode {
     >
       <Svg width={72} height={72} fill="none" strokeLinecap="round">
         <Path d={RETICLE_PATH} stroke={MARKER_LABEL_COLOR} strokeWidth={5} opacity={0.5} />
-        <Path d={RETICLE_PATH} stroke={MARKER_COLORS.pending} strokeWidth={2.5} />
+        <Path d={RETICLE_PATH} stroke={MARKER_COLORS.current} strokeWidth={2.5} />
         <Circle cx={36} cy={36} r={4} fill={MARKER_COLORS.current} stroke={MARKER_LABEL_COLOR} />
       </Svg>
     </View>
