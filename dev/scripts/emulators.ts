@@ -12,6 +12,7 @@ import type { Stop } from './processes'
 /** The CLI resolves the rules and the functions source against this file's directory. */
 const CONFIG_PATH = 'firebase.dev.json'
 const LOG_PATH = 'emulators.log'
+const TERMINATION_SIGNALS = ['SIGTERM', 'SIGHUP']
 
 function createEmulatorConfig(host: string): object {
   return {
@@ -58,10 +59,14 @@ export async function startEmulators(host: string, dataDirectory: string | null)
   async function stopEmulators(): Promise<void> {
     if (!child.killed) child.kill('SIGINT')
     await exit
+    for (const signal of TERMINATION_SIGNALS) process.off(signal, handleTermination)
   }
-  for (const signal of ['SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => void stopEmulators().then(() => process.exit(1)))
+
+  function handleTermination(): void {
+    void stopEmulators().then(() => process.exit(1))
   }
+
+  for (const signal of TERMINATION_SIGNALS) process.on(signal, handleTermination)
 
   const isReady = await new Promise<boolean>((resolve) => {
     createInterface(child.stdout).on('line', (line) => {
