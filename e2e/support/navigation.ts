@@ -2,9 +2,9 @@ import { expect, type Locator, type Page } from '@playwright/test'
 
 import type { AppRoute } from './routes'
 
-/** Ignores the screens lower in the stack, which stay in the DOM. */
 const LOAD_TIMEOUT_MS = 30_000
 
+/** Ignores the screens lower in the stack, which stay in the DOM. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
   return page.getByText(text).filter({ visible: true }).first()
 }
