@@ -4,20 +4,25 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import { getErrorCode } from '@/lib/query/getErrorCode'
 import type { Loadable } from '@/lib/query/loadable'
 
 import { EmptyState } from './EmptyState'
+import { NotFoundState } from './NotFoundState'
 import { Skeleton } from './Skeleton'
+import type { SkeletonLayout } from './skeletonLayouts'
 
 interface LoadableViewProps<Data> {
   loadable: Loadable<Data>
+  skeletonLayout?: SkeletonLayout
   skeletonRowCount?: number
   children?(data: Data): ReactNode
 }
 
-/** Renders the loading, offline and error states, and `children` once the data is there. */
+/** Renders the loading, offline, not-found and error states, and `children` once there is data. */
 export function LoadableView<Data>({
   loadable,
+  skeletonLayout,
   skeletonRowCount,
   children
 }: LoadableViewProps<Data>): ReactNode {
@@ -26,7 +31,7 @@ export function LoadableView<Data>({
     case 'ready':
       return children?.(loadable.data)
     case 'loading':
-      return <Skeleton rowCount={skeletonRowCount} />
+      return <Skeleton layout={skeletonLayout} rowCount={skeletonRowCount} />
     case 'offline':
       return (
         <EmptyState
@@ -37,6 +42,7 @@ export function LoadableView<Data>({
         />
       )
     case 'error':
+      if (getErrorCode(loadable.error) === 'common.not_found') return <NotFoundState />
       return (
         <EmptyState
           icon={Alert02Icon}

@@ -8,30 +8,35 @@ import Animated, {
   withTiming
 } from 'react-native-reanimated'
 
-import { Card } from './Card'
+import { SKELETON_LAYOUTS, type SkeletonLayout } from './skeletonLayouts'
 
-/** Placeholder cards for content that is loading. */
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+const FULL_HEIGHT_LAYOUTS: SkeletonLayout[] = ['viewer', 'editor', 'thread']
+
+interface SkeletonProps {
+  layout?: SkeletonLayout
+  rowCount?: number
+}
+
+/** A placeholder in the shape of the content that is loading. */
+export function Skeleton({ layout = 'list', rowCount = 4 }: SkeletonProps): ReactNode {
   const { t } = useTranslation()
   const opacity = useSharedValue(1)
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+  const Layout = SKELETON_LAYOUTS[layout]
 
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.6, { duration: 800 }), -1, true))
   }, [opacity])
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={animatedStyle}>
-      <View className="gap-3">
-        {Array.from({ length: rowCount }, (_, index) => (
-          <Card key={index} className="flex-row items-center gap-3">
-            <View className="h-14 w-14 rounded-control bg-border" />
-            <View className="flex-1 gap-2.5">
-              <View className="h-3.5 w-3/4 rounded-full bg-border" />
-              <View className="h-3 w-1/2 rounded-full bg-surface-muted" />
-            </View>
-          </Card>
-        ))}
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[{ flexGrow: FULL_HEIGHT_LAYOUTS.includes(layout) ? 1 : 0 }, animatedStyle]}
+    >
+      <View className="grow gap-3">
+        <Layout rowCount={rowCount} />
       </View>
     </Animated.View>
   )

@@ -17,7 +17,7 @@ function ThumbnailContent({ mediaKey }: { mediaKey: string }): ReactNode {
   const { t } = useTranslation('media')
   const uri = useMediaUri(getThumbnailKey(mediaKey))
 
-  if (uri.status === 'loading') return null
+  if (uri.status === 'loading') return <View aria-busy className="absolute inset-0" />
   if (isUploadPending(uri)) {
     return (
       <>

@@ -6,6 +6,10 @@ import {
   type Unsubscribe
 } from 'firebase/firestore'
 
+import { DomainError } from '@domain/common/errors'
+
+import { getErrorCode } from './getErrorCode'
+
 export interface Observer<Data> {
   onData(data: Data): void
   onError(error: unknown): void
@@ -25,6 +29,24 @@ export function listenToDocument<Data>(
       if (!snapshot.metadata.fromCache) onData(snapshot.data() ?? null)
     },
     error: onError
+  })
+}
+
+/**
+ * Reports `common.not_found` for a missing document, and for a denied one: the security rules deny
+ * a document of another organisation.
+ */
+export function listenToRequiredDocument<Data>(
+  reference: DocumentReference<Data>,
+  { onData, onError }: Observer<Data>
+): Unsubscribe {
+  function reportNotFound(): void {
+    onError(new DomainError('common.not_found', `${reference.path} is missing or denied`))
+  }
+  return listenToDocument(reference, {
+    onData: (data) => (data === null ? reportNotFound() : onData(data)),
+    onError: (error) =>
+      getErrorCode(error) === 'common.permission_denied' ? reportNotFound() : onError(error)
   })
 }
 

@@ -4,7 +4,7 @@ import { useServices } from '@/services/services'
 import { DomainError } from '@domain/common/errors'
 
 import { getDocument } from './documents'
-import { listenToDocument } from './listeners'
+import { listenToRequiredDocument } from './listeners'
 import type { Loadable } from './loadable'
 import { useSubscription } from './useSubscription'
 
@@ -25,15 +25,11 @@ export function useLiveDocument<Data>(
     isPersisted
   }
 
-  return useSubscription<Data>(options, ({ onData, onError }) => {
-    const notFoundError = new DomainError('common.not_found', `No ${collectionPath}/${id}`)
+  return useSubscription<Data>(options, (observer) => {
     if (!id || id.includes('/')) {
-      onError(notFoundError)
+      observer.onError(new DomainError('common.not_found', `id (${id}) is not a document id`))
       return () => undefined
     }
-    return listenToDocument(getDocument<Data>(firestore, collectionPath, id), {
-      onData: (data) => (data === null ? onError(notFoundError) : onData(data)),
-      onError
-    })
+    return listenToRequiredDocument(getDocument<Data>(firestore, collectionPath, id), observer)
   })
 }

@@ -1,7 +1,7 @@
 import type { Firestore, Unsubscribe } from 'firebase/firestore'
 
 import { getDocument } from '@/lib/query/documents'
-import { listenToDocument, listenToQuery, type Observer } from '@/lib/query/listeners'
+import { listenToQuery, listenToRequiredDocument, type Observer } from '@/lib/query/listeners'
 import { createOrganisationQuery } from '@/lib/query/organisationQuery'
 import { DomainError } from '@domain/common/errors'
 import { idSchema } from '@domain/common/schemas'
@@ -30,11 +30,8 @@ function listenToJobDocument<Name extends keyof JobDocuments>(
   [name, collectionPath, id]: [name: Name, collectionPath: string, id: string],
   { onData, onError }: Observer<CachedJob>
 ): Unsubscribe {
-  return listenToDocument(getDocument<JobDocuments[Name]>(firestore, collectionPath, id), {
-    onData(document) {
-      if (document) onData({ [name]: document })
-      else onError(new DomainError('common.not_found', `No ${collectionPath}/${id}`))
-    },
+  return listenToRequiredDocument(getDocument<JobDocuments[Name]>(firestore, collectionPath, id), {
+    onData: (document) => onData({ [name]: document }),
     onError
   })
 }
