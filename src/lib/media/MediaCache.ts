@@ -49,6 +49,10 @@ export class MediaCache {
     return (await this.findFile(mediaKey))?.uri ?? this.getRemoteUrl(mediaKey)
   }
 
+  async hasLocalCopy(mediaKey: string): Promise<boolean> {
+    return (await this.findFile(mediaKey)) !== null
+  }
+
   async readText(mediaKey: string): Promise<string> {
     await this.getFileUri(mediaKey)
     return this.dependencies.fileStore.readText(this.getPath(mediaKey))
