@@ -67,7 +67,7 @@ test('procedures: list and detail', async ({
   await captureScreen(page, 'procedure-own')
 
   await procedures.chooseMenuAction('Archive')
-  await procedures.getText('Tap here to undo.').click()
+  await page.getByRole('button', { name: 'Undo' }).click()
   await procedures.getText('Procedure restored').waitFor()
   await procedures.chooseMenuAction('Archive')
   await procedures.getButton('Restore').waitFor()

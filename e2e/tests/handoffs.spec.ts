@@ -136,7 +136,8 @@ test('push: a banner and a tap at launch open the thread, and sign-out removes t
     mediaKey: null,
     isForExperts: false
   })
-  await inbox.getText(`${manager.displayName}: ${message.text}`).click()
+  await expect(inbox.getText(`${manager.displayName}: ${message.text}`)).toBeVisible()
+  await page.getByRole('button', { name: 'Open', exact: true }).click()
   await expect(page).toHaveURL(`/inbox/${jobId}`)
 
   const notification = await getNotificationsCollection(firestore).doc(operator.id).get()

@@ -2,8 +2,7 @@ import { SplashScreen, Stack } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 
 import { OverlayHost } from '@/components/core/Overlay'
-import { ToastHost } from '@/components/core/ToastHost'
-import { useHudToastAppearance } from '@/components/handsFree/hud/useHudToastAppearance'
+import { ToastHost } from '@/components/shell/ToastHost'
 import { useStackOptions } from '@/lib/navigation/useStackOptions'
 import { useAppFonts } from '@/lib/theme/useAppFonts'
 import { useSessionStore } from '@/state/sessionStore'
@@ -15,7 +14,6 @@ void SplashScreen.preventAutoHideAsync()
 export default function RootLayout(): ReactNode {
   const status = useSessionStore(({ session }) => session.status)
   const stackOptions = useStackOptions()
-  const toastAppearance = useHudToastAppearance()
   const isReady = useAppFonts() && status !== 'restoring'
 
   useEffect(() => {
@@ -41,7 +39,7 @@ export default function RootLayout(): ReactNode {
           </Stack.Protected>
         </Stack>
       </OverlayHost>
-      <ToastHost appearance={toastAppearance} />
+      <ToastHost />
     </>
   )
 }

@@ -11,7 +11,7 @@ import { Button, type ButtonProps } from './Button'
 import { Icon, type IconSource } from './Icon'
 import { Text } from './Text'
 
-const TONE_ICONS: Record<Tone, IconSource> = {
+export const TONE_ICONS: Record<Tone, IconSource> = {
   neutral: InformationCircleIcon,
   info: InformationCircleIcon,
   success: CheckmarkCircle02Icon,

@@ -10,6 +10,7 @@ import { CollapsibleHeader } from './CollapsibleHeader'
 import { FormScrollView } from './FormScrollView'
 import { OfflineBanner } from './OfflineBanner'
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader'
+import { ToastAnchor } from './ToastAnchor'
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Stays below the header while the body scrolls: search and filters. */
@@ -66,6 +67,7 @@ export function Screen({
             className="border-t border-border bg-surface"
             style={{ paddingBottom: insets.bottom }}
           >
+            <ToastAnchor />
             <View className={mergeClasses('gap-2 px-4 py-3', widthClassName)}>{footer}</View>
           </View>
         ) : null}

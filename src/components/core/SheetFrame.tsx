@@ -14,6 +14,7 @@ import { CollapsibleHeader } from './CollapsibleHeader'
 import { FormScrollView } from './FormScrollView'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
+import { ToastAnchor } from './ToastAnchor'
 
 const ENTER_DISTANCE = 48
 
@@ -72,6 +73,7 @@ export function SheetFrame({
                 !isScrollable && 'h-[640px]'
               )}
             >
+              <ToastAnchor />
               <CollapsibleHeader>
                 <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
                   <Text role="heading" variant="title" className="flex-1">

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { Notice } from '@/components/core/Notice'
 import { OfflineBanner } from '@/components/core/OfflineBanner'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import { HandsFreeButton } from '@/components/handsFree/HandsFreeButton'
 import { NotificationPrompt } from '@/components/push/NotificationPrompt'
 import { SyncStatusNotice } from '@/components/sync/SyncStatusNotice'
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactNode {
       </ScrollView>
       {!isTablet && (
         <View className="flex-row items-center gap-2 border-t border-border px-4 py-3">
+          <ToastAnchor />
           <ScanTagButton size="large" className="flex-1" />
           <HandsFreeButton />
         </View>

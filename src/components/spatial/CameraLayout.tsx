@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { overlayStyles } from '@/components/core/overlayStyles'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { ThemeScope } from '@/providers/ThemeScope'
@@ -65,6 +66,7 @@ export function CameraLayout({
           )}
           style={overlayStyles.touchChildrenOnly}
         >
+          <ToastAnchor />
           {children}
         </View>
       </View>

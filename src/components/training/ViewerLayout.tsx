@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { StepVariant } from '@/components/core/StepNumber'
 import { StepProgress } from '@/components/core/StepProgress'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import { useLayout } from '@/lib/layout/useLayout'
 
 interface ViewerLayoutProps {
@@ -48,6 +49,7 @@ export function ViewerLayout({
           className="border-t border-border bg-surface"
           style={{ paddingBottom: insets.bottom }}
         >
+          <ToastAnchor />
           <View className="flex-row gap-2 px-4 py-3">{footer}</View>
         </View>
       </View>

@@ -4,16 +4,26 @@ import { showMessage } from 'react-native-flash-message'
 
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
 import { getErrorCode } from '@/lib/query/getErrorCode'
+import type { Tone } from '@/lib/theme/tokens'
 
-interface Toast {
+export interface Toast {
   message: string
   description?: string
   type?: 'success' | 'info' | 'warning' | 'danger'
-  onPress?(): void
+  action?: { label: string; onPress(): void }
 }
 
-export function showToast({ type = 'success', ...toast }: Toast): void {
-  showMessage({ ...toast, type, duration: type === 'success' ? 2500 : 5000 })
+export function getToastTone({ type = 'success' }: Toast): Tone {
+  return type === 'warning' ? 'caution' : type
+}
+
+function getDurationMs(toast: Toast): number {
+  if (toast.action) return 7000
+  return getToastTone(toast) === 'success' && !toast.description ? 2500 : 5000
+}
+
+export function showToast(toast: Toast): void {
+  showMessage({ type: 'success', ...toast, duration: getDurationMs(toast) })
   AccessibilityInfo.announceForAccessibility(toast.message)
 }
 

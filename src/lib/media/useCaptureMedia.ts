@@ -15,7 +15,7 @@ const REQUIRED_PERMISSIONS: Record<CaptureSource, PermissionName[]> = {
 
 /** The returned function resolves to null if the user cancels or a permission is denied. */
 export function useCaptureMedia(): (source: CaptureSource) => Promise<CapturedMedia | null> {
-  const { t } = useTranslation('media')
+  const { t } = useTranslation(['media', 'common'])
   const { mediaCapture, permissions } = useServices()
 
   return async (source) => {
@@ -24,8 +24,7 @@ export function useCaptureMedia(): (source: CaptureSource) => Promise<CapturedMe
       showToast({
         type: 'warning',
         message: t(`denied.${name}`),
-        description: t('denied.openSettings'),
-        onPress: () => void permissions.openSettings()
+        action: { label: t('common:openSettings'), onPress: () => void permissions.openSettings() }
       })
       return null
     }

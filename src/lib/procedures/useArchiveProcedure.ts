@@ -25,8 +25,7 @@ export function useArchiveProcedure(procedureId: string): ArchiveAction {
       showToast({
         type: 'info',
         message: t('done'),
-        description: t('undoHint'),
-        onPress: () => setArchived(false)
+        action: { label: t('undo'), onPress: () => setArchived(false) }
       })
     }
   })

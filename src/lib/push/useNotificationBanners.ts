@@ -2,6 +2,7 @@ import { useEffect } from 'react'
 
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
+import { i18n } from '@/lib/i18n/i18n'
 import { useIsForeground } from '@/lib/lifecycle/useIsForeground'
 import { visibleThreadStore } from '@/lib/messages/useVisibleThread'
 import { getDocument } from '@/lib/query/documents'
@@ -19,7 +20,7 @@ function showBanner({ title, body, data }: LatestNotification, isManager: boolea
     type: 'info',
     message: body,
     description: title,
-    onPress: () => openPushTarget(data)
+    action: { label: i18n.t('open'), onPress: () => openPushTarget(data) }
   })
 }
 

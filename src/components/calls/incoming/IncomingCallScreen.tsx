@@ -13,6 +13,7 @@ import { ListRow } from '@/components/core/ListRow'
 import { StepNumber } from '@/components/core/StepNumber'
 import { TapGuard } from '@/components/core/TapGuard'
 import { Text } from '@/components/core/Text'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import type { IncomingCall } from '@/lib/calls/useIncomingCall'
 import { useRinging } from '@/lib/calls/useRinging'
@@ -95,6 +96,7 @@ export function IncomingCallScreen({
             <CallSubject call={call} />
           </ScrollView>
           <View className="justify-center p-4">
+            <ToastAnchor />
             {/* The call appears under a finger that may be about to tap something else. */}
             <TapGuard>
               <Text variant="mono" color="foreground-muted" className="text-center">

@@ -8,6 +8,7 @@ import { CallDialog } from '@/components/calls/CallDialog'
 import { SharedSurface } from '@/components/calls/surface/SharedSurface'
 import { overlayStyles } from '@/components/core/overlayStyles'
 import { Sheet } from '@/components/core/Sheet'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import type { CallSession } from '@/lib/calls/CallSession'
 import { useLayout } from '@/lib/layout/useLayout'
 import { useViewSize } from '@/lib/layout/useViewSize'
@@ -16,6 +17,7 @@ import { CallControls } from './CallControls'
 import { CallHeader } from './CallHeader'
 import { StepDetails } from './StepDetails'
 import { SurfaceHints } from './SurfaceHints'
+import { SurfaceMessage } from './SurfaceMessage'
 
 interface CallScreenProps {
   session: CallSession
@@ -25,13 +27,15 @@ function PortraitLayout({ session }: CallScreenProps): ReactNode {
   const { t } = useTranslation('calls')
   const { bottom, ...insets } = useSafeAreaInsets()
   const { size: controlsSize, onLayout } = useViewSize()
+  const coveredHeight = controlsSize?.height ?? 0
   const [isStepShown, setIsStepShown] = useState(false)
   const step = useStore(session.store, ({ shared, call }) => shared.callerStatus ?? call)
   const stepLabel = t('step', { order: step.stepOrder, title: step.stepTitle })
 
   return (
     <>
-      <SharedSurface session={session} coveredHeight={controlsSize?.height} />
+      <SharedSurface session={session} coveredHeight={coveredHeight} />
+      <SurfaceMessage session={session} coveredHeight={coveredHeight} />
       <View
         className="absolute bottom-0 justify-between px-3 pt-3"
         style={[overlayStyles.touchChildrenOnly, insets]}
@@ -45,6 +49,7 @@ function PortraitLayout({ session }: CallScreenProps): ReactNode {
           style={[overlayStyles.touchChildrenOnly, { paddingBottom: bottom + 12 }]}
           onLayout={onLayout}
         >
+          <ToastAnchor />
           <SurfaceHints session={session} />
           <View className="rounded-sheet border border-border bg-panel">
             <CallControls session={session} />
@@ -63,17 +68,20 @@ function PortraitLayout({ session }: CallScreenProps): ReactNode {
 function LandscapeLayout({ session }: CallScreenProps): ReactNode {
   const insets = useSafeAreaInsets()
   const { size: hintsSize, onLayout } = useViewSize()
+  const coveredHeight = hintsSize?.height ?? 0
 
   return (
     <View className="absolute flex-row" style={insets}>
       <View className="flex-1">
-        <SharedSurface session={session} coveredHeight={hintsSize?.height} />
+        <SharedSurface session={session} coveredHeight={coveredHeight} />
+        <SurfaceMessage session={session} coveredHeight={coveredHeight} />
         <View
           className="absolute inset-0 justify-between px-3 pt-4"
           style={overlayStyles.touchChildrenOnly}
         >
           <CallHeader session={session} />
           <View className="py-3" style={overlayStyles.touchChildrenOnly} onLayout={onLayout}>
+            <ToastAnchor />
             <SurfaceHints session={session} />
           </View>
         </View>

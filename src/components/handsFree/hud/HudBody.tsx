@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { overlayStyles } from '@/components/core/overlayStyles'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import type { Hud } from '@/lib/handsFree/useHud'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import { HELP_ROW_COUNT } from '@/lib/handsFree/useHudPager'
@@ -32,6 +33,7 @@ function SideColumn({ notice, sideCalls, hasSideRow }: SideColumnProps): ReactNo
       className="absolute inset-y-0 right-0 w-[55%] items-end"
       style={[overlayStyles.touchChildrenOnly, { gap }]}
     >
+      <ToastAnchor />
       <HudStatus />
       {notice.length > 0 && (
         <HudPanel className="max-w-[78%] shrink overflow-hidden">
@@ -83,6 +85,7 @@ export function HudBody({ hud, ...sideProps }: SideColumnProps & { hud: Hud }): 
   return (
     <View className="flex-1" style={{ gap }}>
       <View className="flex-row items-center pl-1" style={{ gap: padding }}>
+        <ToastAnchor />
         <HudText
           role="heading"
           text={content.heading}

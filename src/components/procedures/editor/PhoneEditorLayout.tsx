@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { CollapsibleHeader } from '@/components/core/CollapsibleHeader'
 import { overlayStyles } from '@/components/core/overlayStyles'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import { StepFormPane } from '@/components/procedures/editor/form/StepFormPane'
 import { StepListPane } from '@/components/procedures/editor/list/StepListPane'
 import { ScenePane } from '@/components/procedures/editor/scene/ScenePane'
@@ -76,6 +77,7 @@ export function PhoneEditorLayout(props: EditorPaneProps): ReactNode {
       </View>
       <VoicePill screenName="phoneEditor" className="px-3 py-1.5" />
       <View className="flex-row items-center gap-2 border-t border-border bg-surface p-3">
+        <ToastAnchor />
         {pane === 'list' ? (
           <>
             <AddStepButton {...props} />

@@ -20,7 +20,7 @@ export function useNotAppliedToast(): void {
           type: 'warning',
           message: t('notApplied.count', { count: newItems.length }),
           description: t(`errors:jobs.${newItems[0].rejectionReason}`),
-          onPress: () => router.navigate('/settings/sync')
+          action: { label: t('view'), onPress: () => router.navigate('/settings/sync') }
         })
       }),
     [store, t]

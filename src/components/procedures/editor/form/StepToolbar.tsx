@@ -14,7 +14,7 @@ import { showToast } from '@/lib/feedback/toast'
 import { selectStepCount, useEditorState } from '@/lib/procedures/editor/editorStore'
 
 export function StepToolbar({ session: { store, dispatch }, step }: StepSectionProps): ReactNode {
-  const { t } = useTranslation('editor')
+  const { t } = useTranslation(['editor', 'common'])
   const stepCount = useEditorState(store, selectStepCount)
   const { id: stepId, order } = step
 
@@ -24,9 +24,11 @@ export function StepToolbar({ session: { store, dispatch }, step }: StepSectionP
     showToast({
       type: 'info',
       message: t('form.deleted', { order }),
-      description: t('form.tapToUndo'),
-      onPress() {
-        if (store.getState().draft === draftAfterDeletion) void dispatch({ type: 'undo' })
+      action: {
+        label: t('common:undo'),
+        onPress() {
+          if (store.getState().draft === draftAfterDeletion) void dispatch({ type: 'undo' })
+        }
       }
     })
   }

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+
+import { overlayStyles } from '@/components/core/overlayStyles'
+import { getToastTone, type Toast } from '@/lib/feedback/toast'
+import { useAnchorFrame } from '@/lib/feedback/toastAnchors'
+import { TONE_STYLES } from '@/lib/theme/tokens'
+import { ThemeScope } from '@/providers/ThemeScope'
+
+import { HudPanel } from './HudPanel'
+import { HudText } from './HudText'
+
+/** Covers the heading or the voice status, the only parts of a HUD that name no command. */
+export function HudToast({ toast }: { toast: Toast }): ReactNode {
+  const windowWidth = useWindowDimensions().width
+  const anchor = useAnchorFrame() ?? { x: 0, y: 0, width: windowWidth }
+  const tone = getToastTone(toast)
+  const { color, containerClassName } = TONE_STYLES[tone]
+  return (
+    <View
+      className="absolute"
+      style={[overlayStyles.ignoreTouches, { left: anchor.x, top: anchor.y, width: anchor.width }]}
+    >
+      <ThemeScope scheme="dark">
+        <HudPanel role="alert" tone={tone} className={containerClassName}>
+          <HudText text={toast.message} variant="strong" color={color} numberOfLines={4} />
+          <HudText text={toast.description ?? ''} numberOfLines={3} />
+        </HudPanel>
+      </ThemeScope>
+    </View>
+  )
+}

@@ -1,0 +1,38 @@
+import { useLayoutEffect } from 'react'
+import type { LayoutRectangle } from 'react-native'
+import { create } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
+
+interface ToastAnchorState {
+  isToastShown: boolean
+  /** In window coordinates. */
+  framesById: Record<string, LayoutRectangle>
+}
+
+const useAnchorStore = create<ToastAnchorState>()(() => ({ isToastShown: false, framesById: {} }))
+
+/** A null `frame` removes the anchor. */
+export function setAnchorFrame(id: string, frame: LayoutRectangle | null): void {
+  useAnchorStore.setState(({ framesById }) => {
+    if (frame) return { framesById: { ...framesById, [id]: frame } }
+    const { [id]: removedFrame, ...otherFrames } = framesById
+    return { framesById: otherFrames }
+  })
+}
+
+export function useIsToastShown(): boolean {
+  return useAnchorStore(({ isToastShown }) => isToastShown)
+}
+
+function selectTopmostFrame({ framesById }: ToastAnchorState): LayoutRectangle | undefined {
+  return Object.values(framesById).sort((first, second) => first.y - second.y)[0]
+}
+
+/** The frame of the topmost `ToastAnchor`. Anchors measure only while this hook is mounted. */
+export function useAnchorFrame(): LayoutRectangle | undefined {
+  useLayoutEffect(() => {
+    useAnchorStore.setState({ isToastShown: true })
+    return () => useAnchorStore.setState({ isToastShown: false })
+  }, [])
+  return useAnchorStore(useShallow(selectTopmostFrame))
+}
