@@ -432,6 +432,10 @@ service cloud.firestore {
       allow read: if hasAnyRole(resource.data.orgId, ['manager']);
     }
 
+    match /personMetrics/{metricsId} {
+      allow read: if hasAnyRole(resource.data.orgId, ['manager']);
+    }
+
     match /stepMetrics/{metricsId} {
       allow read: if hasAnyRole(resource.data.orgId, ['manager']);
     }

@@ -15,7 +15,6 @@ export const EQUALITY_SHAPES = [
   'jobs(orgId, status)',
   'procedures(equipmentId, orgId, status)',
   'procedures(orgId, status)',
-  'siteMetrics(orgId, siteId)',
   'threads(jobId, orgId, userId)',
   'trainingAssignments(isLatest, orgId, procedureId, userId)',
   'trainingAssignments(isLatest, procedureId, userId)',

@@ -1,19 +1,17 @@
 import type { HelpCall } from '@domain/calls/types'
 import { getDateInZone } from '@domain/common/dateRange'
 import { getParticipantName, type JobRecord } from '@domain/jobs/jobDocument'
-import { ACTIVE_JOB_STATUSES, type Job, type StepState } from '@domain/jobs/types'
+import type { Job, StepState } from '@domain/jobs/types'
 
-import type { CounterName, Totals } from './totals'
-import type { SiteCounts } from './types'
+import type { CounterName } from './totals'
+import type { DayTotals } from './types'
 
 /** What one step run, done job, help call or training assignment adds to the aggregates. */
-export interface Contribution {
+export interface Contribution extends DayTotals {
   siteId: string
-  date: string
   userId: string
   userName: string
   step: Pick<StepState, 'stepId' | 'title'> | null
-  totals: Partial<Totals>
 }
 
 /** The fields of a training assignment that the metrics depend on. */
@@ -29,8 +27,9 @@ export interface AssignmentFacts {
 type Attribution = Omit<Contribution, 'step' | 'totals'>
 
 function createAttribution(job: Job, userId: string, timeMs: number): Attribution {
-  const date = getDateInZone(timeMs, job.siteTimeZone)
-  return { siteId: job.siteId, date, userId, userName: getParticipantName(job, userId) ?? '' }
+  const { siteId, siteTimeZone: timeZone } = job
+  const date = getDateInZone(timeMs, timeZone)
+  return { siteId, date, timeZone, userId, userName: getParticipantName(job, userId) ?? '' }
 }
 
 function getOutcomeCounterName({ skippedStepCount, helpCallCount }: Job): CounterName {
@@ -73,15 +72,8 @@ export function createCallContribution(
 
 /** A pass counts on the day of the assignment, so that no period's completion exceeds 100%. */
 export function createAssignmentContribution(assignment: AssignmentFacts): Contribution {
-  const { siteId, siteTimeZone, userId, userName, assignedAt, isPassed } = assignment
-  const date = getDateInZone(assignedAt, siteTimeZone)
+  const { siteId, siteTimeZone: timeZone, userId, userName, assignedAt, isPassed } = assignment
+  const date = getDateInZone(assignedAt, timeZone)
   const totals = isPassed ? { passedAssignmentCount: 1 } : { pendingAssignmentCount: 1 }
-  return { siteId, date, userId, userName, step: null, totals }
-}
-
-export function getSiteCounts(job: Job | null): SiteCounts {
-  return {
-    activeJobCount: Number(job !== null && ACTIVE_JOB_STATUSES.includes(job.status)),
-    flaggedJobCount: Number(job !== null && job.attentionAt !== null)
-  }
+  return { siteId, date, timeZone, userId, userName, step: null, totals }
 }

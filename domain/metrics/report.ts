@@ -9,10 +9,9 @@ import {
 } from '@domain/common/dateRange'
 import { groupItems } from '@domain/common/groupItems'
 
-import type { DailyIncrement } from './increments'
 import type { ReportPeriod } from './period'
 import { sumTotals, type Totals } from './totals'
-import type { DailyMetrics } from './types'
+import type { DailyMetrics, DatedMetrics, DayTotals, PersonMetrics } from './types'
 
 /** A longer period has one bucket a week. */
 const MAX_DAILY_BUCKET_COUNT = 35
@@ -34,58 +33,49 @@ export interface MetricsReport {
   previousTotals: Totals
   /** Oldest first, including those without data. */
   buckets: Bucket[]
-  people: PersonTotals[]
 }
 
-type Row = DailyIncrement
-
-function listRows({ date, totals: totalsBySiteId, userNames }: DailyMetrics): Row[] {
-  return Object.entries(totalsBySiteId).flatMap(([siteId, totalsByUserId]) =>
-    Object.entries(totalsByUserId).map(([userId, totals]) => {
-      return { siteId, date, userId, userName: userNames[userId] ?? '', totals }
-    })
-  )
+/** Returns the days that lie in the range that `selectRange` derives for their time zone. */
+function selectDays(
+  documents: DatedMetrics[],
+  { rangesByTimeZone, range }: ReportPeriod,
+  selectRange = (zoneRange: DateRange): DateRange => zoneRange
+): DayTotals[] {
+  return documents
+    .flatMap(({ days }) => days)
+    .filter(({ date, timeZone }) =>
+      isDateInRange(date, selectRange(rangesByTimeZone[timeZone] ?? range))
+    )
 }
 
-function sumRows(rows: Row[]): Totals {
-  return sumTotals(rows.map(({ totals }) => totals))
+function sumDays(days: DayTotals[]): Totals {
+  return sumTotals(days.map(({ totals }) => totals))
 }
 
-/** Uses each person's latest name, and omits people whose only work was reopened. */
-function listPeople(rows: Row[]): PersonTotals[] {
-  return groupItems([...rows].reverse(), ({ userId }) => userId)
-    .map((group) => {
-      const [{ userId, userName }] = group
-      return { userId, userName, totals: sumRows(group) }
-    })
-    .filter(({ totals }) => Object.values(totals).some((value) => value !== 0))
-}
-
-/** `documents` are ordered by date, and cover `period` and the period before it. */
+/** `documents` cover `period` and the period before it. */
 export function createReport(documents: DailyMetrics[], period: ReportPeriod): MetricsReport {
-  const currentRows: Row[] = []
-  const previousRows: Row[] = []
-  const ranges = new Map(
-    Object.entries(period.rangesBySiteId).map(([siteId, current]) => {
-      return [siteId, { current, previous: getPreviousRange(current) }]
-    })
-  )
-  const defaultRanges = { current: period.range, previous: getPreviousRange(period.range) }
-  for (const row of documents.flatMap(listRows)) {
-    const { current, previous } = ranges.get(row.siteId) ?? defaultRanges
-    if (isDateInRange(row.date, current)) currentRows.push(row)
-    if (isDateInRange(row.date, previous)) previousRows.push(row)
-  }
-
+  const days = selectDays(documents, period)
   const bucketDayCount = countDays(period.range) > MAX_DAILY_BUCKET_COUNT ? daysInWeek : 1
   return {
     period,
-    totals: sumRows(currentRows),
-    previousTotals: sumRows(previousRows),
+    totals: sumDays(days),
+    previousTotals: sumDays(selectDays(documents, period, getPreviousRange)),
     buckets: splitRange(period.range, bucketDayCount).map((range) => ({
       range,
-      totals: sumRows(currentRows.filter(({ date }) => isDateInRange(date, range)))
-    })),
-    people: listPeople(currentRows)
+      totals: sumDays(days.filter(({ date }) => isDateInRange(date, range)))
+    }))
   }
+}
+
+/**
+ * Each person's `documents` are ordered by month. Uses their latest name, and omits people who have
+ * no counter above 0 in `period`.
+ */
+export function listPeople(documents: PersonMetrics[], period: ReportPeriod): PersonTotals[] {
+  return groupItems([...documents].reverse(), ({ userId }) => userId)
+    .map((group) => {
+      const [{ userId, userName }] = group
+      return { userId, userName, totals: sumDays(selectDays(group, period)) }
+    })
+    .filter(({ totals }) => Object.values(totals).some((value) => value !== 0))
 }

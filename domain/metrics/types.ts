@@ -1,17 +1,45 @@
+import type { Site } from '@domain/equipment/types'
+
 import type { Totals } from './totals'
 
-/** The `dailyMetrics` document. Its maps hold only the counters that have ever changed. */
-export interface DailyMetrics {
+/** The counters of one day in one time zone. Counters that are 0 may be absent. */
+export interface DayTotals {
+  /** `YYYY-MM-DD` in `timeZone`. */
+  date: string
+  timeZone: string
+  totals: Partial<Totals>
+}
+
+/** Each of these documents exists once for a site, and once with a null `siteId` for all sites. */
+export interface DatedMetrics {
   id: string
   orgId: string
-  /** Null in the document that covers every site. */
   siteId: string | null
-  /** `YYYY-MM-DD` in the time zone of each site. */
+  days: DayTotals[]
+}
+
+/** The `dailyMetrics` document: one item of `days` for each time zone. */
+export interface DailyMetrics extends DatedMetrics {
   date: string
-  /** By site id, then by user id. */
-  totals: Record<string, Record<string, Partial<Totals>>>
-  /** Display names by user id. */
-  userNames: Record<string, string>
+}
+
+/** The `personMetrics` document: the days of one person in one month. */
+export interface PersonMetrics extends DatedMetrics {
+  userId: string
+  userName: string
+  /** `YYYY-MM`. */
+  month: string
+  /** `month` and each date of `days`, to query the people who were active in a period. */
+  periodKeys: string[]
+  /** The sum over `days`, to query the most active people. */
+  finishedStepCount: number
+}
+
+export interface StepTotals {
+  /** The same in every version of the procedure. */
+  stepId: string
+  title: string
+  totals: Partial<Totals>
 }
 
 /** The `stepMetrics` document: lifetime totals of one procedure at one site. */
@@ -23,20 +51,20 @@ export interface StepMetrics {
   procedureTitle: string
   tagCode: string
   updatedAt: number
-  /** By step id, which is the same in every version of the procedure. */
-  steps: Record<string, { title: string; totals: Partial<Totals> }>
+  steps: StepTotals[]
 }
 
-export interface SiteCounts {
+export interface SiteWorkload extends Pick<Site, 'id' | 'orgId'> {
   activeJobCount: number
-  /** Jobs with at least one attention item. */
-  flaggedJobCount: number
 }
 
-/** The `siteMetrics/{siteId}` document: the current workload of a site. */
-export interface SiteMetrics extends SiteCounts {
-  orgId: string
-  siteId: string
-  /** By job id, for unfinished jobs. A job becomes overdue without a write, so no counter can do. */
-  dueTimes?: Record<string, number>
+/** The `siteMetrics/{siteId}` document. It repeats the site, so that a row costs one read. */
+export type SiteMetrics = Site & SiteWorkload
+
+/** What one transaction adds to each aggregate. An increment has the form of the stored document. */
+export interface MetricsIncrements {
+  dailyMetrics: DailyMetrics[]
+  personMetrics: PersonMetrics[]
+  stepMetrics: StepMetrics[]
+  siteMetrics: SiteWorkload[]
 }

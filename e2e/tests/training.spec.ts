@@ -3,6 +3,7 @@ import { expect } from '@playwright/test'
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { assignTraining } from '@dev/seed/builders/training'
 import { sumTotals } from '@domain/metrics/totals'
+import { applyMetricsUpdates } from '@functions/metrics/applyMetricsUpdates'
 
 import { HomePage } from '../pages/HomePage'
 import { TrainingPage } from '../pages/TrainingPage'
@@ -22,9 +23,10 @@ async function readJobData(organisation, jobId) {
     'stepMetrics',
     'siteMetrics'
   ]
-  const days = await readCollection(organisation, 'dailyMetrics')
+  await applyMetricsUpdates(organisation.server.firestore, organisation.id)
+  const documents = await readCollection(organisation, 'dailyMetrics')
   const { pendingAssignmentCount, passedAssignmentCount, ...jobTotals } = sumTotals(
-    days.flatMap(({ totals }) => Object.values(totals).flatMap(Object.values))
+    documents.flatMap(({ days }) => days.map(({ totals }) => totals))
   )
   return [jobTotals, await Promise.all(paths.map((path) => readCollection(organisation, path)))]
 }

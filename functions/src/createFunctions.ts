@@ -6,6 +6,7 @@ import { createHandoffFunctions } from './handoffs/createHandoffFunctions'
 import { createJobFunctions } from './jobs/createJobFunctions'
 import { createMediaFunctions } from './media/createMediaFunctions'
 import { createMessageFunctions } from './messages/createMessageFunctions'
+import { createMetricsFunctions } from './metrics/createMetricsFunctions'
 import { createProcedureFunctions } from './procedures/createProcedureFunctions'
 import { createPushFunctions } from './push/createPushFunctions'
 import { createSpatialFunctions } from './spatial/createSpatialFunctions'
@@ -20,6 +21,7 @@ export function createFunctions(dependencies: ServerDependencies): FunctionGroup
     ...createJobFunctions(dependencies),
     ...createMediaFunctions(dependencies),
     ...createMessageFunctions(dependencies),
+    ...createMetricsFunctions(dependencies),
     ...createProcedureFunctions(dependencies),
     ...createPushFunctions(dependencies),
     ...createSpatialFunctions(dependencies),

@@ -2,8 +2,11 @@ import { describeEquipment } from '@/lib/equipment/equipmentQueries'
 import { describeOpenJobs } from '@/lib/jobs/board/boardQuery'
 import { describeHistory, parseHistoryParams } from '@/lib/jobs/history/historyFilters'
 import {
+  BUSIEST_SITES_QUERY,
   describeDueJobs,
   describeFlaggedJobs,
+  describeMostActivePeople,
+  describePersonMetrics,
   describeStepMetrics
 } from '@/lib/metrics/metricsQueries'
 import { describeProcedures } from '@/lib/procedures/procedureFilters'
@@ -31,7 +34,7 @@ function listSearchVariants(description) {
 }
 
 /** Firestore orders by each range field that `order` omits. */
-function getQueryShape({ collectionPath, filters, order }) {
+function getQueryShape({ collectionPath, filters = [], order }) {
   const equalityFields = [{ fieldPath: 'orgId' }]
   const orderedFields = order.map(([fieldPath, direction]) => ({
     fieldPath,
@@ -41,7 +44,10 @@ function getQueryShape({ collectionPath, filters, order }) {
     if (value === undefined || orderedFields.some((field) => field.fieldPath === fieldPath))
       continue
     const fields = RANGE_OPERATORS.includes(operator) ? orderedFields : equalityFields
-    fields.push({ fieldPath, arrayConfig: operator === 'array-contains' ? 'CONTAINS' : undefined })
+    fields.push({
+      fieldPath,
+      arrayConfig: operator.startsWith('array-contains') ? 'CONTAINS' : undefined
+    })
   }
   equalityFields.sort((first, second) => first.fieldPath.localeCompare(second.fieldPath))
   return { collectionGroup: collectionPath, fields: [...equalityFields, ...orderedFields] }
@@ -72,7 +78,10 @@ const DESCRIPTIONS_BY_LIST = {
   dashboard: SITE_IDS.flatMap((siteId) => [
     describeDueJobs(siteId),
     describeFlaggedJobs(siteId),
-    describeStepMetrics(siteId)
+    describeStepMetrics(siteId),
+    describeMostActivePeople(siteId, HISTORY_PARAMS),
+    ...describePersonMetrics(siteId, HISTORY_PARAMS, ['user-1']),
+    BUSIEST_SITES_QUERY
   ])
 }
 

@@ -15,8 +15,19 @@ import { applyDecisionToJob } from '@domain/jobs/jobDocument'
 import { logEvent } from '@domain/jobs/jobLog'
 import { isJobClosed } from '@domain/jobs/selectors'
 
+import {
+  addDatedMetrics,
+  addPersonMetrics,
+  addSiteWorkload,
+  addStepMetrics
+} from '../addIncrements'
 import { createCallContribution, listJobContributions } from '../contributions'
-import { calculateSiteIncrements, listDailyIncrements, listStepIncrements } from '../increments'
+import {
+  listDailyIncrements,
+  listPersonIncrements,
+  listSiteIncrements,
+  listStepIncrements
+} from '../increments'
 
 const RUN_OPTIONS = { seed: 1, numRuns: 150 }
 const STEP_ORDERS = [1, 2, 3]
@@ -78,6 +89,31 @@ function addCounts(counts, keyPrefix, amounts) {
   }
 }
 
+function addDocuments(documentsById, increments, addIncrement) {
+  for (const increment of increments) {
+    const stored = documentsById[increment.id]
+    documentsById[increment.id] = stored ? addIncrement(stored, increment) : increment
+  }
+}
+
+/** Returns every counter of the documents that is not 0, by a key that says what it counts. */
+function listCounts({ daily, people, steps, sites }) {
+  const counts = {}
+  for (const { siteId, userId = null, days } of [daily, people].flatMap(Object.values)) {
+    for (const { date, totals } of days) addCounts(counts, `${siteId} ${date} ${userId}`, totals)
+  }
+  for (const { siteId, month, userId, finishedStepCount } of Object.values(people)) {
+    addCounts(counts, `${siteId} ${month} ${userId}`, { finishedStepCount })
+  }
+  for (const { siteId, steps: stepTotals } of Object.values(steps)) {
+    for (const { stepId, totals } of stepTotals) addCounts(counts, `${siteId} ${stepId}`, totals)
+  }
+  for (const { id, activeJobCount } of Object.values(sites)) {
+    addCounts(counts, id, { activeJobCount })
+  }
+  return counts
+}
+
 /** Runs one job as the server does, and adds the increments of each transaction to `aggregates`. */
 class JobSimulation {
   entries = []
@@ -94,24 +130,18 @@ class JobSimulation {
     this.applyAction('jobAccepted')
   }
 
-  addIncrements(siteId, change) {
-    for (const { date, userId, totals } of listDailyIncrements(change)) {
-      addCounts(this.aggregates, `${siteId} ${date} ${userId}`, totals)
-    }
-    for (const { stepId, totals } of listStepIncrements(change)) {
-      addCounts(this.aggregates, `${siteId} ${stepId}`, totals)
-    }
+  addIncrements(job, change) {
+    const { daily, people, steps } = this.aggregates
+    addDocuments(daily, listDailyIncrements(ORG_ID, change), addDatedMetrics)
+    addDocuments(people, listPersonIncrements(ORG_ID, change), addPersonMetrics)
+    addDocuments(steps, listStepIncrements(job, change, this.nowMs), addStepMetrics)
   }
 
   commitRecord(record) {
-    const { siteId } = record.job
     const before = this.record ? listJobContributions(this.record) : []
-    this.addIncrements(siteId, { before, after: listJobContributions(record) })
-    addCounts(
-      this.aggregates,
-      siteId,
-      calculateSiteIncrements(this.record?.job ?? null, record.job)
-    )
+    this.addIncrements(record.job, { before, after: listJobContributions(record) })
+    const siteIncrements = listSiteIncrements(this.record?.job ?? null, record.job)
+    addDocuments(this.aggregates.sites, siteIncrements, addSiteWorkload)
     this.record = record
   }
 
@@ -155,7 +185,7 @@ class JobSimulation {
     if (isJobClosed(state)) return
     const call = { callerId: this.holderId, startedAt: this.nowMs, stepOrder }
     this.calls.push(call)
-    this.addIncrements(job.siteId, {
+    this.addIncrements(job, {
       before: [],
       after: [createCallContribution(this.record, call)]
     })
@@ -185,7 +215,7 @@ class JobSimulation {
 }
 
 function simulateJobs(scripts) {
-  const aggregates = {}
+  const aggregates = { daily: {}, people: {}, steps: {}, sites: {} }
   const simulations = scripts.map(({ site, steps }) => {
     const simulation = new JobSimulation(site, aggregates)
     for (const { command, delayMinuteCount } of steps) {
@@ -194,21 +224,28 @@ function simulateJobs(scripts) {
     }
     return simulation
   })
-  return { aggregates, simulations }
+  return { aggregates: listCounts(aggregates), simulations }
 }
 
 /** Reads only the final jobs, step runs and calls, and shares no code with the aggregates. */
 function calculateDirectly(simulations) {
   const counts = {}
   for (const { record, calls } of simulations) {
-    const { siteId, siteTimeZone, status, doneAt, signedOffBy, attentionItems } = record.job
+    const { siteId, siteTimeZone, status, doneAt, signedOffBy } = record.job
     const { steps } = record.state
-    const getDailyKey = (timeMs, userId) =>
-      `${siteId} ${new Date(timeMs).toLocaleDateString('sv', { timeZone: siteTimeZone })} ${userId}`
+
+    function addDatedCounts(timeMs, userId, amounts) {
+      const date = new Date(timeMs).toLocaleDateString('sv', { timeZone: siteTimeZone })
+      const { finishedStepCount = 0 } = amounts
+      for (const scope of [siteId, null]) {
+        addCounts(counts, `${scope} ${date} null`, amounts)
+        addCounts(counts, `${scope} ${date} ${userId}`, amounts)
+        addCounts(counts, `${scope} ${date.slice(0, 7)} ${userId}`, { finishedStepCount })
+      }
+    }
 
     addCounts(counts, siteId, {
-      activeJobCount: Number(status !== 'done' && status !== 'cancelled'),
-      flaggedJobCount: Number(attentionItems.length > 0)
+      activeJobCount: Number(status !== 'done' && status !== 'cancelled')
     })
     for (const step of steps.filter((stepRun) => stepRun.status !== 'pending')) {
       const amounts = {
@@ -216,17 +253,17 @@ function calculateDirectly(simulations) {
         skippedStepCount: Number(step.status === 'skipped'),
         stepDurationMs: step.doneAt - step.startedAt
       }
-      addCounts(counts, getDailyKey(step.doneAt, step.doneBy), amounts)
+      addDatedCounts(step.doneAt, step.doneBy, amounts)
       addCounts(counts, `${siteId} ${step.stepId}`, amounts)
     }
     for (const call of calls) {
-      addCounts(counts, getDailyKey(call.startedAt, call.callerId), { helpCallCount: 1 })
+      addDatedCounts(call.startedAt, call.callerId, { helpCallCount: 1 })
       addCounts(counts, `${siteId} step-${call.stepOrder}`, { helpCallCount: 1 })
     }
     if (status === 'done') {
       const hasSkip = steps.some((step) => step.status === 'skipped')
       const hasCall = calls.length > 0
-      addCounts(counts, getDailyKey(doneAt, signedOffBy), {
+      addDatedCounts(doneAt, signedOffBy, {
         firstTimeRightJobCount: Number(!hasSkip && !hasCall),
         skipOnlyJobCount: Number(hasSkip && !hasCall),
         callOnlyJobCount: Number(!hasSkip && hasCall),

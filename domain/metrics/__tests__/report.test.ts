@@ -1,21 +1,21 @@
 import { calculateMetric, METRIC_NAMES, roundToPercent } from '../formulas'
-import { resolvePeriod } from '../period'
+import { listPeriodKeys, resolvePeriod } from '../period'
 import { rankSteps } from '../rankSteps'
-import { createReport } from '../report'
+import { createReport, listPeople } from '../report'
 import { sumTotals, ZERO_TOTALS } from '../totals'
 
-const CHICAGO = { id: 'chicago', timeZone: 'America/Chicago' }
-const SINGAPORE = { id: 'singapore', timeZone: 'Asia/Singapore' }
+const CHICAGO = 'America/Chicago'
+const SINGAPORE = 'Asia/Singapore'
 /** 8 January in Chicago and 9 January in Singapore. */
 const NOW_MS = Date.UTC(2027, 0, 8, 20)
 
-function createDocument(date, jobCount, { siteId = CHICAGO.id, userName = 'Ana' } = {}) {
-  const totals = { [siteId]: { ana: { firstTimeRightJobCount: jobCount } } }
-  return { date, totals, userNames: { ana: userName } }
+function createDocument(date, jobCount, { timeZone = CHICAGO, userName = 'Ana' } = {}) {
+  const totals = { firstTimeRightJobCount: jobCount }
+  return { userId: 'ana', userName, days: [{ date, timeZone, totals }] }
 }
 
-function createRollingReport(dayCount, documents, sites = [CHICAGO]) {
-  return createReport(documents, resolvePeriod({ type: 'rolling', dayCount }, sites, NOW_MS))
+function createRollingReport(dayCount, documents, timeZones = [CHICAGO]) {
+  return createReport(documents, resolvePeriod({ type: 'rolling', dayCount }, timeZones, NOW_MS))
 }
 
 describe('createReport', () => {
@@ -36,8 +36,8 @@ describe('createReport', () => {
   it("takes each site's own date as today", () => {
     const documents = [
       createDocument('2027-01-08', 1),
-      createDocument('2027-01-08', 10, { siteId: SINGAPORE.id }),
-      createDocument('2027-01-09', 100, { siteId: SINGAPORE.id })
+      createDocument('2027-01-08', 10, { timeZone: SINGAPORE }),
+      createDocument('2027-01-09', 100, { timeZone: SINGAPORE })
     ]
 
     const { totals } = createRollingReport(1, documents, [CHICAGO, SINGAPORE])
@@ -64,19 +64,36 @@ describe('createReport', () => {
       { from: '2026-12-31', to: '2026-12-31' }
     ])
   })
+})
+
+describe('listPeople', () => {
+  const period = resolvePeriod({ type: 'rolling', dayCount: 30 }, [CHICAGO], NOW_MS)
 
   it('lists a renamed person once, under the latest name', () => {
-    const { people } = createRollingReport(7, [
-      createDocument('2027-01-06', 1),
+    const documents = [
+      createDocument('2026-12-30', 1),
       createDocument('2027-01-07', 2, { userName: 'Ana Ruiz' })
-    ])
+    ]
 
-    expect(people).toMatchObject([{ userName: 'Ana Ruiz', totals: { firstTimeRightJobCount: 3 } }])
+    expect(listPeople(documents, period)).toMatchObject([
+      { userName: 'Ana Ruiz', totals: { firstTimeRightJobCount: 3 } }
+    ])
+  })
+
+  it('omits a person who worked in the month, but before the period', () => {
+    expect(listPeople([createDocument('2026-12-09', 1)], period)).toEqual([])
   })
 
   it('omits a person whose counters are all 0', () => {
-    expect(createRollingReport(7, [createDocument('2027-01-07', 0)]).people).toEqual([])
+    expect(listPeople([createDocument('2027-01-07', 0)], period)).toEqual([])
   })
+})
+
+it.each([
+  ['dates', { from: '2026-12-31', to: '2027-01-01' }, ['2026-12-31', '2027-01-01']],
+  ['months', { from: '2026-12-10', to: '2027-01-08' }, ['2026-12', '2027-01']]
+])('listPeriodKeys returns the %s of %j', (_unit, range, expectedKeys) => {
+  expect(listPeriodKeys(range)).toEqual(expectedKeys)
 })
 
 describe('calculateMetric', () => {

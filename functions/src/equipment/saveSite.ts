@@ -2,6 +2,7 @@ import type { EmptyObject } from '@domain/common/callable'
 import type { SaveSiteRequest } from '@domain/equipment/callables'
 import type { MemberContext } from '@functions/common/createCallable'
 import { findExistingDocument } from '@functions/common/documents'
+import { writeSiteMetrics } from '@functions/metrics/writeMetrics'
 
 import { getSitesCollection } from './references'
 
@@ -14,7 +15,9 @@ export async function saveSite(
   await firestore.runTransaction(async (transaction) => {
     const existingSite = findExistingDocument(await transaction.get(reference), orgId)
     const createdAt = existingSite?.createdAt ?? getNowMs()
-    transaction.set(reference, { ...existingSite, ...fields, id: siteId, orgId, createdAt })
+    const site = { ...fields, id: siteId, orgId, createdAt }
+    transaction.set(reference, site)
+    writeSiteMetrics({ firestore, transaction }, site)
   })
   return {}
 }

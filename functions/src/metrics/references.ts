@@ -1,16 +1,34 @@
-import type { CollectionReference, Firestore } from 'firebase-admin/firestore'
+import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore'
 
-import type { DailyMetrics, SiteMetrics, StepMetrics } from '@domain/metrics/types'
+import type { MetricsIncrements } from '@domain/metrics/types'
 import { getCollection } from '@functions/common/documents'
 
-export function getDailyMetricsCollection(firestore: Firestore): CollectionReference<DailyMetrics> {
-  return getCollection(firestore, 'dailyMetrics')
+export type AggregateName = keyof MetricsIncrements
+export type Aggregate<Name extends AggregateName> = MetricsIncrements[Name][number]
+
+/** The `metricsUpdates` document: increments that have not been added to the aggregates yet. */
+export interface MetricsUpdate {
+  orgId: string
+  committedAt: Timestamp
+  increments: MetricsIncrements
 }
 
-export function getStepMetricsCollection(firestore: Firestore): CollectionReference<StepMetrics> {
-  return getCollection(firestore, 'stepMetrics')
+export function getMetricsUpdatesCollection(
+  firestore: Firestore
+): CollectionReference<MetricsUpdate> {
+  return getCollection(firestore, 'metricsUpdates')
 }
 
-export function getSiteMetricsCollection(firestore: Firestore): CollectionReference<SiteMetrics> {
-  return getCollection(firestore, 'siteMetrics')
+/** A document exists while a function waits to aggregate the updates of one interval. */
+export function getMetricsLocksCollection(
+  firestore: Firestore
+): CollectionReference<{ orgId: string }> {
+  return getCollection(firestore, 'metricsLocks')
+}
+
+export function getAggregateCollection<Name extends AggregateName>(
+  firestore: Firestore,
+  name: Name
+): CollectionReference<Aggregate<Name>> {
+  return getCollection(firestore, name)
 }

@@ -1,10 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore'
 
 import type { HelpCall } from '@domain/calls/types'
+import type { Site } from '@domain/equipment/types'
 import type { JobChange } from '@domain/jobs/jobChange'
 import type { JobRecord } from '@domain/jobs/jobDocument'
-import { isJobClosed } from '@domain/jobs/selectors'
-import type { Job } from '@domain/jobs/types'
 import {
   type AssignmentFacts,
   createAssignmentContribution,
@@ -12,92 +11,38 @@ import {
   listJobContributions
 } from '@domain/metrics/contributions'
 import {
-  calculateSiteIncrements,
   type ContributionChange,
   listDailyIncrements,
+  listPersonIncrements,
+  listSiteIncrements,
   listStepIncrements
 } from '@domain/metrics/increments'
+import type { MetricsIncrements } from '@domain/metrics/types'
 import type { TransactionScope } from '@functions/common/documents'
 
-import {
-  getDailyMetricsCollection,
-  getSiteMetricsCollection,
-  getStepMetricsCollection
-} from './references'
+import { getAggregateCollection, getMetricsUpdatesCollection } from './references'
 
-function toIncrementFields(increments: object): Record<string, FieldValue> {
-  return Object.fromEntries(
-    Object.entries(increments).map(([name, amount]) => [name, FieldValue.increment(amount)])
-  )
-}
+type JobIncrements = Partial<Pick<MetricsIncrements, 'stepMetrics' | 'siteMetrics'>>
 
-export function writeDailyMetrics(
+/** Creates a new document and touches no aggregate, so it cannot conflict with other work. */
+export function enqueueMetricsUpdate(
   { firestore, transaction }: TransactionScope,
   orgId: string,
-  change: ContributionChange
-): void {
-  for (const { siteId, date, userId, userName, totals } of listDailyIncrements(change)) {
-    const fields = {
-      orgId,
-      date,
-      totals: { [siteId]: { [userId]: toIncrementFields(totals) } },
-      userNames: { [userId]: userName }
-    }
-    const documents = [
-      { ...fields, id: `${orgId}:${date}`, siteId: null },
-      { ...fields, id: `${orgId}:${date}:${siteId}`, siteId }
-    ]
-    for (const document of documents) {
-      const reference = getDailyMetricsCollection(firestore).doc(document.id)
-      transaction.set(reference, document, { merge: true })
-    }
-  }
-}
-
-function writeStepMetrics(
-  { firestore, transaction }: TransactionScope,
-  { orgId, siteId, procedureId, procedureTitle, tagCode }: Job,
   change: ContributionChange,
-  updatedAt: number
+  { stepMetrics = [], siteMetrics = [] }: JobIncrements = {}
 ): void {
-  const increments = listStepIncrements(change)
-  if (increments.length === 0) return
-
-  const id = `${procedureId}:${siteId}`
-  const steps = Object.fromEntries(
-    increments.map(({ stepId, title, totals }) => {
-      return [stepId, { title, totals: toIncrementFields(totals) }]
-    })
-  )
-  transaction.set(
-    getStepMetricsCollection(firestore).doc(id),
-    { id, orgId, siteId, procedureId, procedureTitle, tagCode, updatedAt, steps },
-    { merge: true }
-  )
-}
-
-function getPendingDueAt(job: Job | null): number | null {
-  return job === null || isJobClosed(job) ? null : job.dueAt
-}
-
-/** `jobBefore` or `jobAfter` is null if the job does not belong to the site on that side. */
-function writeSiteMetrics(
-  { firestore, transaction }: TransactionScope,
-  job: Pick<Job, 'id' | 'orgId' | 'siteId'>,
-  { jobBefore, jobAfter }: Record<'jobBefore' | 'jobAfter', Job | null>
-): void {
-  const increments = calculateSiteIncrements(jobBefore, jobAfter)
-  const dueAt = getPendingDueAt(jobAfter)
-  const hasCountChanged = Object.values(increments).some((amount) => amount !== 0)
-  if (!hasCountChanged && dueAt === getPendingDueAt(jobBefore)) return
-
-  const { orgId, siteId } = job
-  const dueTimes = { [job.id]: dueAt ?? FieldValue.delete() }
-  transaction.set(
-    getSiteMetricsCollection(firestore).doc(siteId),
-    { orgId, siteId, dueTimes, ...toIncrementFields(increments) },
-    { merge: true }
-  )
+  const increments = {
+    dailyMetrics: listDailyIncrements(orgId, change),
+    personMetrics: listPersonIncrements(orgId, change),
+    stepMetrics,
+    siteMetrics
+  }
+  if (Object.values(increments).every(({ length }) => length === 0)) return
+  transaction.create(getMetricsUpdatesCollection(firestore).doc(), {
+    orgId,
+    committedAt: FieldValue.serverTimestamp(),
+    increments
+  })
 }
 
 export function writeJobMetrics(
@@ -108,21 +53,18 @@ export function writeJobMetrics(
     before: before ? listJobContributions(before) : [],
     after: listJobContributions(after)
   }
-  writeDailyMetrics(scope, after.job.orgId, change)
-  writeStepMetrics(scope, after.job, change, committedAt)
-  if (before && before.job.siteId !== after.job.siteId) {
-    writeSiteMetrics(scope, before.job, { jobBefore: before.job, jobAfter: null })
-    writeSiteMetrics(scope, after.job, { jobBefore: null, jobAfter: after.job })
-  } else {
-    writeSiteMetrics(scope, after.job, { jobBefore: before?.job ?? null, jobAfter: after.job })
-  }
+  enqueueMetricsUpdate(scope, after.job.orgId, change, {
+    stepMetrics: listStepIncrements(after.job, change, committedAt),
+    siteMetrics: listSiteIncrements(before?.job ?? null, after.job)
+  })
 }
 
 /** Call it only in the transaction that creates `call`. */
 export function writeCallMetrics(scope: TransactionScope, record: JobRecord, call: HelpCall): void {
   const change = { before: [], after: [createCallContribution(record, call)] }
-  writeDailyMetrics(scope, call.orgId, change)
-  writeStepMetrics(scope, record.job, change, call.startedAt)
+  enqueueMetricsUpdate(scope, call.orgId, change, {
+    stepMetrics: listStepIncrements(record.job, change, call.startedAt)
+  })
 }
 
 /** A created assignment is only in `after`, and a deleted one only in `before`. */
@@ -131,8 +73,17 @@ export function writeTrainingMetrics(
   orgId: string,
   { before, after }: Record<'before' | 'after', AssignmentFacts[]>
 ): void {
-  writeDailyMetrics(scope, orgId, {
+  enqueueMetricsUpdate(scope, orgId, {
     before: before.map(createAssignmentContribution),
     after: after.map(createAssignmentContribution)
   })
+}
+
+/** Copies a saved `site`. The increment starts a new site's count at 0 and keeps an existing one. */
+export function writeSiteMetrics({ firestore, transaction }: TransactionScope, site: Site): void {
+  transaction.set(
+    getAggregateCollection(firestore, 'siteMetrics').doc(site.id),
+    { ...site, activeJobCount: FieldValue.increment(0) },
+    { merge: true }
+  )
 }

@@ -9,7 +9,8 @@ const OPERATORS = {
   '>': (actual, expected) => actual > expected,
   '>=': (actual, expected) => actual >= expected,
   in: (actual, expected) => expected.includes(actual),
-  'array-contains': (actual, expected) => actual.includes(expected)
+  'array-contains': (actual, expected) => actual.includes(expected),
+  'array-contains-any': (actual, expected) => expected.some((value) => actual.includes(value))
 }
 
 const metadata = { fromCache: false }

@@ -29,6 +29,7 @@ export const ROUTE_PARAMS = {
 }
 
 const { equipmentId, procedureId, siteId } = ROUTE_PARAMS
+const SITE = { name: 'North plant', timeZone: 'Europe/London', lat: 53.8, lng: -1.5 }
 const MAP = createMapFixture()
 const MAP_FILE_KEY = 'org/user/map/pump.json'
 const PHOTO_KEY = MAP.keyframes[0].mediaKey
@@ -73,7 +74,7 @@ export function createEquipmentFixture(fields = {}) {
 
 function createPlantDocuments() {
   return {
-    [`sites/${siteId}`]: { name: 'North plant', timeZone: 'Europe/London', lat: 53.8, lng: -1.5 },
+    [`sites/${siteId}`]: SITE,
     [`equipment/${equipmentId}`]: createEquipmentFixture({
       spatialMapId: 'map-1',
       coverMediaKey: PHOTO_KEY,
@@ -164,14 +165,19 @@ function createTrainingDocuments() {
 
 function createMetricsDocuments() {
   const totals = Object.fromEntries(Object.keys(sumTotals([])).map((name) => [name, 10]))
+  const date = '2027-01-04'
+  const days = [{ date, timeZone: SITE.timeZone, totals }]
   return {
-    'dailyMetrics/today': {
+    'dailyMetrics/today': { siteId: null, date, days },
+    'personMetrics/operator': {
       siteId: null,
-      date: '2027-01-04',
-      totals: { [siteId]: { [OPERATOR_ID]: totals } },
-      userNames: { [OPERATOR_ID]: 'Ana' }
+      userId: OPERATOR_ID,
+      userName: 'Ana',
+      month: '2027-01',
+      periodKeys: ['2027-01', date],
+      days
     },
-    [`siteMetrics/${siteId}`]: { siteId, activeJobCount: 1, flaggedJobCount: 0 }
+    [`siteMetrics/${siteId}`]: { ...SITE, activeJobCount: 1 }
   }
 }
 

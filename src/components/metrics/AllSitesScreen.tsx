@@ -6,19 +6,19 @@ import { EmptyState } from '@/components/core/EmptyState'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
 import { Overview } from '@/components/metrics/overview/Overview'
-import { SITES_QUERY } from '@/lib/equipment/equipmentQueries'
-import { MAX_SITE_COUNT } from '@/lib/metrics/siteStatus'
+import { BUSIEST_SITES_QUERY } from '@/lib/metrics/metricsQueries'
+import { MAX_MAP_SITE_COUNT } from '@/lib/metrics/siteLists'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 
 export function AllSitesScreen(): ReactNode {
   const { t } = useTranslation('dashboard')
-  const sites = useLiveQuery(SITES_QUERY, { maxCount: MAX_SITE_COUNT })
+  const sites = useLiveQuery(BUSIEST_SITES_QUERY, { maxCount: MAX_MAP_SITE_COUNT + 1 })
   if (sites.data?.length) return <Overview sites={sites.data} />
 
   return (
     <Screen isDestination title={t('allSites')}>
-      <LoadableView loadable={sites}>
+      <LoadableView loadable={sites} skeletonLayout="dashboard">
         {() => (
           <EmptyState
             icon={DESTINATIONS.dashboard.icon}

@@ -17,7 +17,7 @@ export function LiveJobScreen({ jobId }: { jobId: string }): ReactNode {
   if (!work.data) {
     return (
       <Screen title={t('job.title')}>
-        <LoadableView loadable={work} />
+        <LoadableView loadable={work} skeletonLayout="photoDetail" />
       </Screen>
     )
   }

@@ -1,8 +1,21 @@
 import type { QueryDescription } from '@/lib/query/organisationQuery'
-import { shiftDate } from '@domain/common/dateRange'
+import { type DateRange, shiftDate } from '@domain/common/dateRange'
 import { ACTIVE_JOB_STATUSES, type Job, NO_DUE_DATE_SORT_AT } from '@domain/jobs/types'
-import type { ReportPeriod } from '@domain/metrics/period'
-import type { DailyMetrics, SiteMetrics, StepMetrics } from '@domain/metrics/types'
+import { getMonth, listPeriodKeys, type ReportPeriod } from '@domain/metrics/period'
+import type { DailyMetrics, PersonMetrics, SiteMetrics, StepMetrics } from '@domain/metrics/types'
+
+import type { AttentionKind } from './attention'
+
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_FILTER_VALUE_COUNT = 30
+
+export const BUSIEST_SITES_QUERY: QueryDescription<SiteMetrics> = {
+  collectionPath: 'siteMetrics',
+  order: [
+    ['activeJobCount', 'desc'],
+    ['name', 'asc']
+  ]
+}
 
 // In each query, an undefined `siteId` means all sites.
 
@@ -30,8 +43,40 @@ export function describeStepMetrics(siteId: string | undefined): QueryDescriptio
   }
 }
 
-export function describeSiteMetrics(siteId: string | undefined): QueryDescription<SiteMetrics> {
-  return { collectionPath: 'siteMetrics', filters: [['siteId', '==', siteId]] }
+/** The months in which people were active in `range`, those with the most steps first. */
+export function describeMostActivePeople(
+  siteId: string | undefined,
+  range: DateRange
+): QueryDescription<PersonMetrics> {
+  return {
+    collectionPath: 'personMetrics',
+    filters: [
+      ['siteId', '==', siteId ?? null],
+      ['periodKeys', 'array-contains-any', listPeriodKeys(range)]
+    ],
+    order: [['finishedStepCount', 'desc']]
+  }
+}
+
+/** Returns as many queries as `userIds` needs. */
+export function describePersonMetrics(
+  siteId: string | undefined,
+  range: DateRange,
+  userIds: string[]
+): QueryDescription<PersonMetrics>[] {
+  return Array.from({ length: Math.ceil(userIds.length / MAX_FILTER_VALUE_COUNT) }, (_, index) => {
+    const startIndex = index * MAX_FILTER_VALUE_COUNT
+    return {
+      collectionPath: 'personMetrics',
+      filters: [
+        ['siteId', '==', siteId ?? null],
+        ['userId', 'in', userIds.slice(startIndex, startIndex + MAX_FILTER_VALUE_COUNT)],
+        ['month', '>=', getMonth(range.from)],
+        ['month', '<=', getMonth(range.to)]
+      ],
+      order: [['month', 'asc']]
+    }
+  })
 }
 
 export function describeFlaggedJobs(siteId: string | undefined): QueryDescription<Job> {
@@ -59,4 +104,12 @@ export function describeDueJobs(
     ],
     order: [['dueSortAt', 'asc']]
   }
+}
+
+export function describeAttentionJobs(
+  kind: AttentionKind,
+  siteId: string | undefined,
+  nowMs: number
+): QueryDescription<Job> {
+  return kind === 'flagged' ? describeFlaggedJobs(siteId) : describeDueJobs(siteId, nowMs)
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import { getCountFromServer, limit, query } from 'firebase/firestore'
+import { getCountFromServer, limit, query, type Query } from 'firebase/firestore'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useServices } from '@/services/services'
@@ -12,6 +12,11 @@ import { useFetchedData } from './useFetchedData'
 const MAX_COUNT = 1000
 
 export const COUNT_QUERY_KEY = 'count'
+
+/** Stops at `MAX_COUNT`; show the result with `formatCount`. */
+export async function fetchCount<Item>(baseQuery: Query<Item>): Promise<number> {
+  return (await getCountFromServer(query(baseQuery, limit(MAX_COUNT)))).data().count
+}
 
 /** Counts again when the screen regains focus and after each `useCallable` action. */
 export function useCount<Item>(
@@ -27,10 +32,9 @@ export function useCount<Item>(
     isEnabled: isEnabled && isFocused && isOnline
   }
 
-  return useFetchedData(options, async () => {
-    const baseQuery = createOrganisationQuery(firestore, orgId, description)
-    return (await getCountFromServer(query(baseQuery, limit(MAX_COUNT)))).data().count
-  }).data
+  return useFetchedData(options, () =>
+    fetchCount(createOrganisationQuery(firestore, orgId, description))
+  ).data
 }
 
 export function formatCount(count: number): string {

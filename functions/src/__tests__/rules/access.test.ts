@@ -44,6 +44,8 @@ const COLLECTIONS = [
   { name: 'helpCalls', readers: JOB_READERS },
   { name: 'helpCalls/*/signalingMessages', readers: [] },
   { name: 'dailyMetrics', readers: ['admin', 'manager'] },
+  { name: 'personMetrics', readers: ['admin', 'manager'] },
+  { name: 'metricsUpdates', readers: [] },
   { name: 'stepMetrics', readers: ['admin', 'manager'] },
   { name: 'siteMetrics', readers: ['admin', 'manager'] },
   { name: 'notifications', readers: ['owner'], listers: [] },

@@ -4,6 +4,7 @@ import { createStepEvent } from '@domain/jobs/__tests__/fixtures'
 import { cancelJobCallable } from '@domain/jobs/callables'
 import { setUpAssignedJob, setUpOpenJob, submitEvents } from '@functions/__tests__/support/jobs'
 import { readDocument, server } from '@functions/__tests__/support/members'
+import { readAggregates } from '@functions/__tests__/support/metrics'
 
 import { syncJobLocations } from '../syncJobLocations'
 
@@ -53,8 +54,10 @@ it('moves the count of an unstarted job to the new site of its equipment', async
 
   const newSiteId = await moveEquipmentToNewSite(setup)
 
-  expect((await readDocument(`siteMetrics/${setup.siteId}`)).activeJobCount).toBe(0)
-  expect((await readDocument(`siteMetrics/${newSiteId}`)).activeJobCount).toBe(1)
+  expect(await readAggregates(setup.orgId, 'siteMetrics')).toMatchObject({
+    [setup.siteId]: { activeJobCount: 0 },
+    [newSiteId]: { activeJobCount: 1 }
+  })
 })
 
 it('keeps the site of a started job when its equipment moves', async () => {

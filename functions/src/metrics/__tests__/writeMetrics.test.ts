@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto'
 
 import { startHelpCallCallable } from '@domain/calls/callables'
+import { saveSiteCallable } from '@domain/equipment/callables'
 import { createEvent, createStepEvent, MINUTE_MS } from '@domain/jobs/__tests__/fixtures'
-import { cancelJobCallable, dismissJobAttentionCallable } from '@domain/jobs/callables'
+import { cancelJobCallable } from '@domain/jobs/callables'
 import {
   addJob,
   setUpAssignedJob,
   setUpProcedure,
   submitEvents
 } from '@functions/__tests__/support/jobs'
-import { readDocument, server, serverClock } from '@functions/__tests__/support/members'
+import { createMember, server, serverClock } from '@functions/__tests__/support/members'
+import { readAggregates } from '@functions/__tests__/support/metrics'
 
 import { writeTrainingMetrics } from '../writeMetrics'
 
@@ -36,13 +38,16 @@ function createFourMinuteStepEvents() {
   ]
 }
 
-async function readOperatorTotals({ orgId, siteId, operator }) {
-  const { totals } = await readDocument(`dailyMetrics/${orgId}:${SITE_DATE}`)
-  return totals[siteId][operator.id]
+async function readDayTotals({ orgId }) {
+  return (await readAggregates(orgId, 'dailyMetrics'))[`${orgId}:${SITE_DATE}`].days[0].totals
 }
 
-async function readStepTotals({ procedureId, siteId }) {
-  return (await readDocument(`stepMetrics/${procedureId}:${siteId}`)).steps['step-1'].totals
+async function readStepTotals({ orgId, procedureId, siteId }) {
+  return (await readAggregates(orgId, 'stepMetrics'))[`${procedureId}:${siteId}`].steps[0].totals
+}
+
+async function readSiteMetrics({ orgId, siteId }) {
+  return (await readAggregates(orgId, 'siteMetrics'))[siteId]
 }
 
 describe('a completed step', () => {
@@ -54,16 +59,29 @@ describe('a completed step', () => {
   })
 
   it("counts for the organisation on the site's date", async () => {
-    expect(await readOperatorTotals(setup)).toEqual(ONE_STEP_TOTALS)
+    expect(await readDayTotals(setup)).toEqual(ONE_STEP_TOTALS)
   })
 
   it('counts for its site', async () => {
-    const { orgId, siteId, operator } = setup
+    const { orgId, siteId } = setup
 
-    expect(await readDocument(`dailyMetrics/${orgId}:${SITE_DATE}:${siteId}`)).toMatchObject({
+    const documents = await readAggregates(orgId, 'dailyMetrics')
+
+    expect(documents[`${orgId}:${SITE_DATE}:${siteId}`]).toMatchObject({
       siteId,
-      totals: { [siteId]: { [operator.id]: ONE_STEP_TOTALS } },
-      userNames: { [operator.id]: 'Ana' }
+      days: [{ totals: ONE_STEP_TOTALS }]
+    })
+  })
+
+  it('counts for the operator', async () => {
+    const { orgId, operator } = setup
+
+    const documents = await readAggregates(orgId, 'personMetrics')
+
+    expect(documents[`${orgId}:${operator.id}:2026-06`]).toMatchObject({
+      userName: 'Ana',
+      periodKeys: ['2026-06', SITE_DATE],
+      days: [{ totals: ONE_STEP_TOTALS }]
     })
   })
 
@@ -79,7 +97,7 @@ it('counts a step once when the response is lost and the user taps again', async
 
   await submitEvents(setup.operator, setup.jobId, [...events, createStepEvent('stepCompleted', 1)])
 
-  expect(await readOperatorTotals(setup)).toEqual(ONE_STEP_TOTALS)
+  expect(await readDayTotals(setup)).toEqual(ONE_STEP_TOTALS)
 })
 
 it('subtracts a reopened step from the day on which it was completed', async () => {
@@ -90,7 +108,7 @@ it('subtracts a reopened step from the day on which it was completed', async () 
   const reopenEvent = createStepEvent('stepReopened', 1, { occurredAt: Date.now() })
   await submitEvents(setup.manager, setup.jobId, [reopenEvent])
 
-  expect(await readOperatorTotals(setup)).toEqual({ finishedStepCount: 0, stepDurationMs: 0 })
+  expect(await readDayTotals(setup)).toEqual({})
 })
 
 it('counts every one of several concurrent sign-offs', async () => {
@@ -101,7 +119,7 @@ it('counts every one of several concurrent sign-offs', async () => {
 
   await Promise.all(jobs.map(({ jobId }) => submitEvents(setup.operator, jobId, events)))
 
-  expect(await readOperatorTotals(setup)).toMatchObject({ firstTimeRightJobCount: 3 })
+  expect(await readDayTotals(setup)).toMatchObject({ firstTimeRightJobCount: 3 })
 })
 
 it('counts a repeated request for a help call once', async () => {
@@ -133,41 +151,39 @@ it('moves a passed assignment from pending to passed', async () => {
 
   await commitChange({ before: [assignment], after: [{ ...assignment, isPassed: true }] })
 
-  expect(await readOperatorTotals(setup)).toEqual({
-    passedAssignmentCount: 1,
-    pendingAssignmentCount: 0
-  })
+  expect(await readDayTotals(setup)).toEqual({ passedAssignmentCount: 1 })
 })
 
 describe('siteMetrics', () => {
-  const dueSiteTime = `${SITE_DATE}T19:00`
+  async function saveSite({ orgId, siteId }, name) {
+    const admin = await createMember({ orgId })
+    const site = { siteId, name, timeZone: 'America/Los_Angeles', lat: null, lng: null }
+    await admin.callFunction(saveSiteCallable, site)
+  }
 
-  it('holds the count and the due time of an active job', async () => {
-    const { siteId, jobId } = await setUpJob({ dueSiteTime })
+  it('lists a new site without jobs', async () => {
+    const key = { orgId: randomUUID(), siteId: randomUUID() }
 
-    expect(await readDocument(`siteMetrics/${siteId}`)).toMatchObject({
-      activeJobCount: 1,
-      dueTimes: { [jobId]: START_MS }
-    })
+    await saveSite(key, 'South plant')
+
+    expect(await readSiteMetrics(key)).toMatchObject({ name: 'South plant', activeJobCount: 0 })
+  })
+
+  it('keeps the count of a renamed site', async () => {
+    const setup = await setUpJob()
+    await readSiteMetrics(setup)
+
+    await saveSite(setup, 'West plant')
+
+    expect(await readSiteMetrics(setup)).toMatchObject({ name: 'West plant', activeJobCount: 1 })
   })
 
   it('drops a cancelled job', async () => {
-    const { siteId, jobId, manager } = await setUpJob({ dueSiteTime })
+    const setup = await setUpJob()
+    const request = { jobId: setup.jobId, reason: 'No longer needed' }
 
-    await manager.callFunction(cancelJobCallable, { jobId, reason: 'No longer needed' })
+    await setup.manager.callFunction(cancelJobCallable, request)
 
-    const { activeJobCount, dueTimes } = await readDocument(`siteMetrics/${siteId}`)
-    expect({ activeJobCount, dueTimes }).toEqual({ activeJobCount: 0, dueTimes: {} })
-  })
-
-  it('counts a job as flagged until its problem is dismissed', async () => {
-    const { siteId, jobId, manager, operator } = await setUpJob()
-    await submitEvents(operator, jobId, [createEvent('problemReported')])
-    const metricsBefore = await readDocument(`siteMetrics/${siteId}`)
-
-    await manager.callFunction(dismissJobAttentionCallable, { jobId, reason: 'problem_reported' })
-
-    const metricsAfter = await readDocument(`siteMetrics/${siteId}`)
-    expect([metricsBefore.flaggedJobCount, metricsAfter.flaggedJobCount]).toEqual([1, 0])
+    expect((await readSiteMetrics(setup)).activeJobCount).toBe(0)
   })
 })

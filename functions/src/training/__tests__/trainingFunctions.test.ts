@@ -7,7 +7,7 @@ import { assignTrainingCallable, withdrawTrainingCallable } from '@domain/traini
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
 import { getResultCode, readQuery, setUpProcedure } from '@functions/__tests__/support/jobs'
 import { createMember, server } from '@functions/__tests__/support/members'
-import { getDailyMetricsCollection } from '@functions/metrics/references'
+import { readAggregates } from '@functions/__tests__/support/metrics'
 import { queryLatestAssignment } from '@functions/training/references'
 
 let setup
@@ -42,10 +42,9 @@ async function deactivateOperator() {
 }
 
 async function readAssignmentCounts() {
-  const days = await readQuery(
-    getDailyMetricsCollection(server.firestore).where('siteId', '==', setup.siteId)
-  )
-  const totals = sumTotals(days.flatMap((day) => Object.values(day.totals[setup.siteId])))
+  const documents = Object.values(await readAggregates(setup.orgId, 'dailyMetrics'))
+  const days = documents.filter(({ siteId }) => siteId === null).flatMap((metrics) => metrics.days)
+  const totals = sumTotals(days.map((day) => day.totals))
   return { open: totals.pendingAssignmentCount, passed: totals.passedAssignmentCount }
 }
 

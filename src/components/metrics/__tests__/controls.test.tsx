@@ -8,21 +8,17 @@ import { usePeriodStore } from '@/lib/metrics/periodStore'
 import { resolvePeriod } from '@domain/metrics/period'
 import { createReport } from '@domain/metrics/report'
 
-const SITES = [{ id: 'north', timeZone: 'Europe/London' }]
+const TIME_ZONE = 'Europe/London'
 const NOW_MS = Date.UTC(2027, 0, 8, 12)
 
 describe('MetricChart', () => {
-  const createDocument = (date, totals) => ({
-    date,
-    totals: { north: { ana: totals } },
-    userNames: {}
-  })
+  const createDocument = (date, totals) => ({ days: [{ date, timeZone: TIME_ZONE, totals }] })
   const report = createReport(
     [
       createDocument('2027-01-07', { firstTimeRightJobCount: 1, skipOnlyJobCount: 3 }),
       createDocument('2027-01-08', { firstTimeRightJobCount: 6 })
     ],
-    resolvePeriod({ type: 'rolling', dayCount: 7 }, SITES, NOW_MS)
+    resolvePeriod({ type: 'rolling', dayCount: 7 }, [TIME_ZONE], NOW_MS)
   )
 
   async function renderChart() {
@@ -59,7 +55,7 @@ describe('MetricChart', () => {
 
 describe('a custom period', () => {
   async function openCustomPeriod(range) {
-    const period = resolvePeriod({ type: 'custom', range }, SITES, NOW_MS)
+    const period = resolvePeriod({ type: 'custom', range }, [TIME_ZONE], NOW_MS)
     await renderWithServices(<PeriodControl period={period} />)
     await pressControl('radio', 'Custom')
   }

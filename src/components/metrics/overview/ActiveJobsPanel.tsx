@@ -11,12 +11,11 @@ import {
 } from '@/components/metrics/Panel'
 import { describeHistory } from '@/lib/jobs/history/historyFilters'
 import { openLiveJob } from '@/lib/metrics/dashboardRoutes'
-import type { SiteStatus } from '@/lib/metrics/siteStatus'
 import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import type { HelpCall } from '@domain/calls/types'
-import type { Site } from '@domain/equipment/types'
 import type { Job } from '@domain/jobs/types'
+import type { SiteMetrics } from '@domain/metrics/types'
 
 import { ActiveJobRow } from './ActiveJobRow'
 import { JobListSheet } from './JobListSheet'
@@ -31,17 +30,17 @@ function CallJobRow({ jobId, openCalls }: { jobId: string; openCalls: HelpCall[]
 }
 
 interface ActiveJobsPanelProps {
-  site: Site
-  /** Undefined while it loads. */
-  status: SiteStatus | undefined
+  site: SiteMetrics
+  /** The calls at `site`. */
+  openCalls: HelpCall[]
 }
 
-export function ActiveJobsPanel({ site, status }: ActiveJobsPanelProps): ReactNode {
+export function ActiveJobsPanel({ site, openCalls }: ActiveJobsPanelProps): ReactNode {
   const { t } = useTranslation('dashboard')
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const query = describeHistory({ scope: 'active', siteId: site.id }, site.timeZone)
   const jobs = useLiveQuery(query, { maxCount: PREVIEW_ROW_COUNT })
-  const { activeJobCount = 0, openCalls = [] } = status ?? {}
+  const { activeJobCount } = site
   const unlistedCallJobIds = [...new Set(openCalls.map(({ jobId }) => jobId))].filter((jobId) =>
     jobs.data?.every(({ id }) => id !== jobId)
   )

@@ -13,8 +13,8 @@ import {
 } from '@/components/metrics/Panel'
 import { useLayout } from '@/lib/layout/useLayout'
 import { openLiveJob } from '@/lib/metrics/dashboardRoutes'
-import { type SiteStatus, sumJobCounts } from '@/lib/metrics/siteStatus'
-import { useAttentionEntries } from '@/lib/metrics/useAttentionEntries'
+import { useAttention } from '@/lib/metrics/useAttention'
+import { formatCount } from '@/lib/query/useCount'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 import { AttentionRow } from './AttentionRow'
@@ -22,7 +22,6 @@ import { AttentionSheet } from './AttentionSheet'
 
 interface AttentionPanelProps {
   siteId: string | undefined
-  siteStatuses: SiteStatus[]
   nowMs: number
   /** Uses two columns, or three if that fits all entries in one row of a wide layout. */
   hasColumns?: boolean
@@ -30,18 +29,15 @@ interface AttentionPanelProps {
 
 export function AttentionPanel({
   siteId,
-  siteStatuses,
   nowMs,
   hasColumns = false
 }: AttentionPanelProps): ReactNode {
   const { t } = useTranslation('dashboard')
   const { isWide } = useLayout()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const loadable = useAttentionEntries(siteId, nowMs)
+  const { entries: loadable, flaggedCount, overdueCount } = useAttention(siteId, nowMs)
   const entries = loadable.data ?? []
   const isEmpty = loadable.data?.length === 0
-  const flaggedCount = sumJobCounts(siteStatuses, 'flaggedJobCount')
-  const overdueCount = sumJobCounts(siteStatuses, 'overdueJobCount')
   const columnClassName = isWide && entries.length === 3 ? 'w-[33%] grow' : 'w-1/2 grow'
 
   const badges = (
@@ -50,10 +46,10 @@ export function AttentionPanel({
         <Badge tone="success" icon={CheckmarkCircle02Icon} label={t('attention.allClear')} />
       )}
       {flaggedCount > 0 && (
-        <Badge tone="danger" label={t('sites.flagged', { count: flaggedCount })} />
+        <Badge tone="danger" label={t('sites.flagged', { total: formatCount(flaggedCount) })} />
       )}
       {overdueCount > 0 && (
-        <Badge tone="caution" label={t('sites.overdue', { count: overdueCount })} />
+        <Badge tone="caution" label={t('sites.overdue', { total: formatCount(overdueCount) })} />
       )}
     </View>
   )

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { ATTENTION_KINDS, type AttentionKind } from '@/lib/metrics/attention'
-import { describeDueJobs, describeFlaggedJobs } from '@/lib/metrics/metricsQueries'
+import { describeAttentionJobs } from '@/lib/metrics/metricsQueries'
 
 import { AttentionRow } from './AttentionRow'
 import { JobListSheet } from './JobListSheet'
@@ -22,7 +22,7 @@ export function AttentionSheet({ siteId, initialKind, onClose }: AttentionSheetP
   return (
     <JobListSheet
       title={t('attention.title')}
-      query={kind === 'flagged' ? describeFlaggedJobs(siteId) : describeDueJobs(siteId, openedAt)}
+      query={describeAttentionJobs(kind, siteId, openedAt)}
       header={
         <SegmentedControl<AttentionKind>
           label={t('attention.kindLabel')}

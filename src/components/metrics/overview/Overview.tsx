@@ -6,13 +6,13 @@ import { Screen } from '@/components/core/Screen'
 import { ChartPanel } from '@/components/metrics/charts/ChartPanel'
 import { FigureCards } from '@/components/metrics/charts/FigureCards'
 import { Columns, MAIN_AND_SIDE_WEIGHTS } from '@/components/metrics/Columns'
+import { useActiveCalls } from '@/lib/calls/callQueries'
 import { useLayout } from '@/lib/layout/useLayout'
 import { formatDateRange } from '@/lib/metrics/formatMetric'
-import { useReport, useReportPeriod } from '@/lib/metrics/useReport'
-import { useSiteStatuses } from '@/lib/metrics/useSiteStatuses'
+import { useReport } from '@/lib/metrics/useReport'
 import { getTimeZoneCity } from '@/lib/time/siteDate'
 import { useNowMs } from '@/lib/time/useNowMs'
-import type { Site } from '@domain/equipment/types'
+import type { SiteMetrics } from '@domain/metrics/types'
 
 import { ActiveJobsPanel } from './ActiveJobsPanel'
 import { AttentionPanel } from './AttentionPanel'
@@ -27,9 +27,9 @@ const MAIN_PLOT_HEIGHT = 200
 
 interface OverviewProps {
   /** Undefined for all sites. */
-  site?: Site
-  /** The sites that the figures cover. Must be referentially stable. */
-  sites: Site[]
+  site?: SiteMetrics
+  /** `site`, or the busiest sites. Must be referentially stable. */
+  sites: SiteMetrics[]
 }
 
 /** The dashboard of all sites, or of one. */
@@ -38,15 +38,13 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
   const { isTablet, isWide } = useLayout()
   const nowMs = useNowMs()
   const siteId = site?.id
-  const period = useReportPeriod(sites)
-  const report = useReport(siteId, period)
-  const siteStatuses = useSiteStatuses(siteId, sites, nowMs)
+  const { period, report } = useReport({ siteId, sites, nowMs })
+  const openCalls = useActiveCalls().data ?? []
 
   const dates = formatDateRange(period.range)
   const subtitle = site
     ? t('period.atSite', { dates, city: getTimeZoneCity(site.timeZone) })
     : t('period.atAllSites', { dates })
-  const attentionProps = { siteId, nowMs, siteStatuses: siteStatuses.data ?? [] }
   const firstTimeRightChart = <ChartPanel name="firstTimeRight" report={report} />
   const actions = (
     <>
@@ -70,13 +68,16 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
         <FigureCards report={report} />
         {site ? (
           <Columns>
-            <AttentionPanel {...attentionProps} />
-            <ActiveJobsPanel site={site} status={siteStatuses.data?.[0]} />
+            <AttentionPanel siteId={siteId} nowMs={nowMs} />
+            <ActiveJobsPanel
+              site={site}
+              openCalls={openCalls.filter((call) => call.siteId === siteId)}
+            />
           </Columns>
         ) : (
           <>
-            <AttentionPanel {...attentionProps} hasColumns={isTablet} />
-            <SitesSection siteStatuses={siteStatuses} />
+            <AttentionPanel siteId={siteId} nowMs={nowMs} hasColumns={isTablet} />
+            <SitesSection sites={sites} openCalls={openCalls} />
           </>
         )}
         <Columns weights={MAIN_AND_SIDE_WEIGHTS}>
@@ -93,7 +94,11 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
           <ChartPanel name="averageStepTime" report={report} />
           <ChartPanel name="trainingCompletion" report={report} />
         </Columns>
-        <PeoplePanel siteId={siteId} report={report} />
+        <PeoplePanel
+          key={`${period.range.from}/${period.range.to}`}
+          siteId={siteId}
+          period={period}
+        />
       </View>
     </Screen>
   )

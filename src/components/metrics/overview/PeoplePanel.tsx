@@ -24,11 +24,11 @@ import {
   sortPeople,
   VALUE_COLUMNS
 } from '@/lib/metrics/peopleTable'
-import type { Loadable } from '@/lib/query/loadable'
+import { usePeople } from '@/lib/metrics/usePeople'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
-import type { MetricsReport, PersonTotals } from '@domain/metrics/report'
+import type { ReportPeriod } from '@domain/metrics/period'
+import type { PersonTotals } from '@domain/metrics/report'
 
-const PAGE_SIZE = 10
 /** Rows have a fixed height, because the names stay while the values scroll sideways. */
 const MAX_FONT_SCALE = 1.25
 const HEADER_CLASSES = `h-[52px] flex-row bg-surface-muted ${DIVIDER_CLASSES}`
@@ -119,65 +119,72 @@ function ValueRow({ person }: { person: PersonTotals }): ReactNode {
   )
 }
 
-function PeopleTable({ siteId, report }: { siteId?: string; report: MetricsReport }): ReactNode {
-  const { t } = useTranslation('dashboard')
-  const [order, setOrder] = useState<PeopleOrder>({ column: 'jobsCompleted', isDescending: true })
-  const [rowCount, setRowCount] = useState(PAGE_SIZE)
-  const sortedPeople = useMemo(() => sortPeople(report.people, order), [report.people, order])
-  const people = sortedPeople.slice(0, rowCount)
-  if (people.length === 0) return <PanelMessage text={t('people.empty')} />
+interface PeopleTableProps {
+  people: PersonTotals[]
+  onOpenPerson(userId: string): void
+}
 
-  function openHistory(userId: string): void {
-    router.push({ pathname: '/history', params: { userId, siteId, ...report.period.range } })
-  }
+function PeopleTable({ people, onOpenPerson }: PeopleTableProps): ReactNode {
+  const [order, setOrder] = useState<PeopleOrder>({ column: 'jobsCompleted', isDescending: true })
+  const sortedPeople = useMemo(() => sortPeople(people, order), [people, order])
 
   return (
-    <>
-      <View className="flex-row">
-        <View className="w-1/4 min-w-32">
-          <View className={HEADER_CLASSES}>
-            <ColumnHeader column="userName" order={order} onChange={setOrder} />
-          </View>
-          {people.map((person) => (
-            <NameCell
-              key={person.userId}
-              person={person}
-              onPress={() => openHistory(person.userId)}
-            />
-          ))}
+    <View className="flex-row">
+      <View className="w-1/4 min-w-32">
+        <View className={HEADER_CLASSES}>
+          <ColumnHeader column="userName" order={order} onChange={setOrder} />
         </View>
-        <ScrollView horizontal className="flex-1" contentContainerClassName="grow">
-          <View className="grow">
-            <View className={HEADER_CLASSES}>
-              {VALUE_COLUMNS.map((column) => (
-                <ColumnHeader key={column} column={column} order={order} onChange={setOrder} />
-              ))}
-            </View>
-            {people.map((person) => (
-              <ValueRow key={person.userId} person={person} />
+        {sortedPeople.map((person) => (
+          <NameCell
+            key={person.userId}
+            person={person}
+            onPress={() => onOpenPerson(person.userId)}
+          />
+        ))}
+      </View>
+      <ScrollView horizontal className="flex-1" contentContainerClassName="grow">
+        <View className="grow">
+          <View className={HEADER_CLASSES}>
+            {VALUE_COLUMNS.map((column) => (
+              <ColumnHeader key={column} column={column} order={order} onChange={setOrder} />
             ))}
           </View>
-        </ScrollView>
-      </View>
-      {sortedPeople.length > rowCount && (
-        <PanelButton label={t('showMore')} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
-      )}
-      <PanelFootnote text={t('people.definition')} />
-    </>
+          {sortedPeople.map((person) => (
+            <ValueRow key={person.userId} person={person} />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
   )
 }
 
 interface PeoplePanelProps {
   siteId: string | undefined
-  report: Loadable<MetricsReport>
+  period: ReportPeriod
 }
 
-export function PeoplePanel({ siteId, report }: PeoplePanelProps): ReactNode {
+export function PeoplePanel({ siteId, period }: PeoplePanelProps): ReactNode {
   const { t } = useTranslation('dashboard')
+  const loadable = usePeople(siteId, period)
+  const { people = [], hasNextPage = false, loadNextPage } = loadable.data ?? {}
+  const isEmpty = loadable.status === 'ready' && people.length === 0 && !hasNextPage
+
+  function openHistory(userId: string): void {
+    router.push({ pathname: '/history', params: { userId, siteId, ...period.range } })
+  }
+
+  const scopeText = hasNextPage && (
+    <Text variant="caption" color="foreground-muted">
+      {t('people.partial')}
+    </Text>
+  )
   return (
-    <Panel title={t('people.title')}>
-      <PanelLoadState loadable={report} />
-      {report.data && <PeopleTable siteId={siteId} report={report.data} />}
+    <Panel title={t('people.title')} accessory={scopeText}>
+      <PanelLoadState loadable={loadable} />
+      {isEmpty && <PanelMessage text={t('people.empty')} />}
+      {people.length > 0 && <PeopleTable people={people} onOpenPerson={openHistory} />}
+      {hasNextPage && loadNextPage && <PanelButton label={t('showMore')} onPress={loadNextPage} />}
+      {people.length > 0 && <PanelFootnote text={t('people.definition')} />}
     </Panel>
   )
 }

@@ -7,35 +7,39 @@ import { Text } from '@/components/core/Text'
 import { WorldMap, type WorldMapMarker } from '@/components/equipment/WorldMap'
 import { WORLD_SIZE } from '@/lib/equipment/worldProjection'
 import { useViewSize } from '@/lib/layout/useViewSize'
-import {
-  clusterSites,
-  type SiteCluster,
-  type SiteStatus,
-  sumJobCounts
-} from '@/lib/metrics/siteStatus'
+import { clusterSites, type SiteCluster } from '@/lib/metrics/siteLists'
+import type { SiteMetrics } from '@domain/metrics/types'
 
-const MIN_MARKER_DISTANCE = 40
+const MIN_MARKER_DISTANCE = 48
 
 interface SiteMapCardProps {
-  statuses: SiteStatus[]
-  /** Receives every site that the pressed marker stands for. */
-  onSelectSites(siteIds: string[]): void
+  sites: SiteMetrics[]
+  /** True if the organisation has more sites than `sites`. */
+  isPartial: boolean
+  onOpenSite(siteId: string): void
+  /** Receives the sites of a pressed marker that stands for several. */
+  onOpenCluster(siteIds: string[]): void
 }
 
-export function SiteMapCard({ statuses, onSelectSites }: SiteMapCardProps): ReactNode {
+export function SiteMapCard({
+  sites,
+  isPartial,
+  onOpenSite,
+  onOpenCluster
+}: SiteMapCardProps): ReactNode {
   const { t } = useTranslation('dashboard')
   const { size, onLayout } = useViewSize()
   const clusters = size
-    ? clusterSites(statuses, (MIN_MARKER_DISTANCE / size.width) * WORLD_SIZE.width)
+    ? clusterSites(sites, (MIN_MARKER_DISTANCE / size.width) * WORLD_SIZE.width)
     : []
-  const unlocatedCount = statuses.filter(({ site }) => site.lat === null).length
+  const unlocatedCount = sites.filter(({ lat }) => lat === null).length
+  const captions = [
+    isPartial && t('sites.busiest', { limit: sites.length }),
+    unlocatedCount > 0 && t('sites.withoutLocation', { count: unlocatedCount })
+  ].filter((caption) => caption !== false)
 
-  function createMarker({
-    firstSite,
-    coordinates,
-    statuses: members
-  }: SiteCluster): WorldMapMarker {
-    const activeJobCount = sumJobCounts(members, 'activeJobCount')
+  function createMarker({ firstSite, coordinates, sites: members }: SiteCluster): WorldMapMarker {
+    const activeJobCount = members.reduce((sum, site) => sum + site.activeJobCount, 0)
     const accessibilityLabel = t('sites.markerLabel', {
       count: members.length,
       name: firstSite.name,
@@ -45,8 +49,9 @@ export function SiteMapCard({ statuses, onSelectSites }: SiteMapCardProps): Reac
   }
 
   function selectCluster(firstSiteId: string): void {
-    const cluster = clusters.find(({ firstSite }) => firstSite.id === firstSiteId)
-    if (cluster) onSelectSites(cluster.statuses.map(({ site }) => site.id))
+    const members = clusters.find(({ firstSite }) => firstSite.id === firstSiteId)?.sites ?? []
+    if (members.length > 1) onOpenCluster(members.map(({ id }) => id))
+    else onOpenSite(firstSiteId)
   }
 
   return (
@@ -54,11 +59,11 @@ export function SiteMapCard({ statuses, onSelectSites }: SiteMapCardProps): Reac
       <View onLayout={onLayout}>
         <WorldMap markers={clusters.map(createMarker)} onMarkerPress={selectCluster} />
       </View>
-      {unlocatedCount > 0 && (
-        <Text variant="caption" color="foreground-muted" className="text-center">
-          {t('sites.withoutLocation', { count: unlocatedCount })}
+      {captions.map((caption) => (
+        <Text key={caption} variant="caption" color="foreground-muted" className="text-center">
+          {caption}
         </Text>
-      )}
+      ))}
     </Card>
   )
 }

@@ -6,29 +6,37 @@ import { View } from 'react-native'
 import { Badge } from '@/components/core/Badge'
 import { Icon } from '@/components/core/Icon'
 import { ListRow } from '@/components/core/ListRow'
-import type { SiteStatus } from '@/lib/metrics/siteStatus'
+import { useAttentionCount } from '@/lib/metrics/useAttentionCount'
+import { formatCount } from '@/lib/query/useCount'
+import type { HelpCall } from '@domain/calls/types'
+import type { SiteMetrics } from '@domain/metrics/types'
 
 import { CallBadge } from './CallBadge'
 
-interface SiteRowProps {
-  status: SiteStatus
+export interface SiteRowProps {
+  site: SiteMetrics
+  /** The calls at all sites. */
+  openCalls: HelpCall[]
   className?: string
   onOpenSite(siteId: string): void
 }
 
-export function SiteRow({ status, className, onOpenSite }: SiteRowProps): ReactNode {
+export function SiteRow({ site, openCalls, className, onOpenSite }: SiteRowProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const { site, activeJobCount, overdueJobCount, openCalls } = status
+  const overdueJobCount = useAttentionCount('overdue', site.id)
   return (
     <ListRow
       title={site.name}
-      subtitle={t('sites.activeJobs', { count: activeJobCount })}
+      subtitle={t('sites.activeJobs', { count: site.activeJobCount })}
       trailing={
         <View className="flex-row items-center gap-1.5">
           <View className="items-end gap-1">
-            <CallBadge openCalls={openCalls} />
+            <CallBadge openCalls={openCalls.filter(({ siteId }) => siteId === site.id)} />
             {overdueJobCount > 0 && (
-              <Badge tone="caution" label={t('sites.overdue', { count: overdueJobCount })} />
+              <Badge
+                tone="caution"
+                label={t('sites.overdue', { total: formatCount(overdueJobCount) })}
+              />
             )}
           </View>
           <Icon icon={ArrowRight01Icon} size={20} color="foreground-muted" />

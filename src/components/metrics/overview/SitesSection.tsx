@@ -1,89 +1,73 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ListGroup } from '@/components/core/ListGroup'
-import { Sheet } from '@/components/core/Sheet'
 import { Columns, MAIN_AND_SIDE_WEIGHTS } from '@/components/metrics/Columns'
-import {
-  DIVIDER_CLASSES,
-  Panel,
-  PanelButton,
-  PanelFootnote,
-  PanelLoadState
-} from '@/components/metrics/Panel'
+import { DIVIDER_CLASSES, Panel, PanelButton } from '@/components/metrics/Panel'
 import { openSiteDashboard } from '@/lib/metrics/dashboardRoutes'
-import { MAX_SITE_COUNT, type SiteStatus } from '@/lib/metrics/siteStatus'
-import type { Loadable } from '@/lib/query/loadable'
+import { MAX_MAP_SITE_COUNT, selectPreviewSiteIds } from '@/lib/metrics/siteLists'
+import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
+import type { HelpCall } from '@domain/calls/types'
+import type { SiteMetrics } from '@domain/metrics/types'
 
 import { SiteMapCard } from './SiteMapCard'
-import { SiteRow } from './SiteRow'
+import { SiteRow, type SiteRowProps } from './SiteRow'
+import { SitesSheet } from './SitesSheet'
 
-const PREVIEW_ROW_COUNT = 4
+/** Loads a site that has a call but is not among the busiest. */
+function CallSiteRow({
+  siteId,
+  ...props
+}: Omit<SiteRowProps, 'site'> & { siteId: string }): ReactNode {
+  const site = useLiveDocument<SiteMetrics>('siteMetrics', siteId).data
+  return site && <SiteRow site={site} {...props} />
+}
 
-/** Sites with a call come first, so that a live view is never behind "Show all". */
-function selectPreviewStatuses(statuses: SiteStatus[]): SiteStatus[] {
-  if (statuses.length <= PREVIEW_ROW_COUNT) return statuses
-  return [...statuses]
-    .sort((first, second) => second.openCalls.length - first.openCalls.length)
-    .slice(0, PREVIEW_ROW_COUNT)
+interface SitesSectionProps {
+  /** Busiest first. */
+  sites: SiteMetrics[]
+  openCalls: HelpCall[]
 }
 
 /** The world map beside the list of sites. */
-export function SitesSection({
-  siteStatuses
-}: {
-  siteStatuses: Loadable<SiteStatus[]>
-}): ReactNode {
+export function SitesSection({ sites, openCalls }: SitesSectionProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const [sheetSiteIds, setSheetSiteIds] = useState<string[] | null>(null)
-  const statuses = siteStatuses.data ?? []
+  const [sheet, setSheet] = useState<{ siteIds?: string[] } | null>(null)
+  const previewSiteIds = selectPreviewSiteIds(sites, openCalls)
 
-  function openSite(siteId: string): void {
-    setSheetSiteIds(null)
-    openSiteDashboard(siteId)
-  }
-
-  function selectSites(siteIds: string[]): void {
-    if (siteIds.length > 1) setSheetSiteIds(siteIds)
-    else if (siteIds[0]) openSite(siteIds[0])
+  function renderRow(siteId: string): ReactNode {
+    const site = sites.find(({ id }) => id === siteId)
+    const className = mergeClasses(previewSiteIds.length > 2 && 'grow', DIVIDER_CLASSES)
+    const rowProps = { openCalls, className, onOpenSite: openSiteDashboard }
+    return site ? (
+      <SiteRow key={siteId} site={site} {...rowProps} />
+    ) : (
+      <CallSiteRow key={siteId} siteId={siteId} {...rowProps} />
+    )
   }
 
   return (
     <>
       <Columns weights={MAIN_AND_SIDE_WEIGHTS}>
-        <SiteMapCard statuses={statuses} onSelectSites={selectSites} />
+        <SiteMapCard
+          sites={sites.slice(0, MAX_MAP_SITE_COUNT)}
+          isPartial={sites.length > MAX_MAP_SITE_COUNT}
+          onOpenSite={openSiteDashboard}
+          onOpenCluster={(siteIds) => setSheet({ siteIds })}
+        />
         <Panel title={t('sites.title')}>
-          <PanelLoadState loadable={siteStatuses} />
-          {selectPreviewStatuses(statuses).map((status) => (
-            <SiteRow
-              key={status.site.id}
-              status={status}
-              className={mergeClasses(statuses.length > 2 && 'grow', DIVIDER_CLASSES)}
-              onOpenSite={openSite}
-            />
-          ))}
-          {statuses.length > PREVIEW_ROW_COUNT && (
-            <PanelButton
-              label={t('showAll')}
-              onPress={() => selectSites(statuses.map(({ site }) => site.id))}
-            />
-          )}
-          {statuses.length === MAX_SITE_COUNT && (
-            <PanelFootnote text={t('sites.limit', { limit: MAX_SITE_COUNT })} />
+          {previewSiteIds.map(renderRow)}
+          {sites.length > previewSiteIds.length && (
+            <PanelButton label={t('showAll')} onPress={() => setSheet({})} />
           )}
         </Panel>
       </Columns>
-      {sheetSiteIds && (
-        <Sheet title={t('sites.title')} onClose={() => setSheetSiteIds(null)}>
-          <ListGroup>
-            {statuses
-              .filter(({ site }) => sheetSiteIds.includes(site.id))
-              .map((status) => (
-                <SiteRow key={status.site.id} status={status} onOpenSite={openSite} />
-              ))}
-          </ListGroup>
-        </Sheet>
+      {sheet && (
+        <SitesSheet
+          initialSiteIds={sheet.siteIds}
+          openCalls={openCalls}
+          onClose={() => setSheet(null)}
+        />
       )}
     </>
   )

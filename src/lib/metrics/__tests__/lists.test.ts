@@ -2,27 +2,25 @@ import { sumTotals } from '@domain/metrics/totals'
 
 import { selectAttentionEntries } from '../attention'
 import { sortPeople } from '../peopleTable'
-import { clusterSites, getSiteStatus } from '../siteStatus'
+import { clusterSites, selectPreviewSiteIds } from '../siteLists'
 
-it('counts a job as overdue from its due time on', () => {
-  const siteMetrics = [{ siteId: 'north', dueTimes: { past: 999, due: 1000, future: 1001 } }]
+it('lists a site with a call first, even if it is not among the busiest', () => {
+  const sites = ['a', 'b', 'c', 'd', 'e'].map((id) => ({ id }))
 
-  const status = getSiteStatus({ id: 'north' }, { siteMetrics, openCalls: [], nowMs: 1000 })
-
-  expect(status.overdueJobCount).toBe(2)
+  expect(selectPreviewSiteIds(sites, [{ siteId: 'z' }])).toEqual(['z', 'a', 'b', 'c'])
 })
 
 it('groups nearby sites into one marker and omits a site without a location', () => {
-  const statuses = [
+  const sites = [
     { id: 'london', lat: 51.5, lng: 0 },
     { id: 'singapore', lat: 1.3, lng: 103.8 },
     { id: 'paris', lat: 48.9, lng: 2.4 },
     { id: 'unlocated', lat: null, lng: null }
-  ].map((site) => ({ site }))
+  ]
 
-  const clusters = clusterSites(statuses, 20)
+  const clusters = clusterSites(sites, 20)
 
-  expect(clusters.map((cluster) => cluster.statuses.map(({ site }) => site.id))).toEqual([
+  expect(clusters.map((cluster) => cluster.sites.map(({ id }) => id))).toEqual([
     ['london', 'paris'],
     ['singapore']
   ])

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto'
+
+import { readDocument, server } from '@functions/__tests__/support/members'
+
+import { aggregateMetrics, AGGREGATION_INTERVAL_MS } from '../aggregateMetrics'
+import { applyMetricsUpdates, UPDATE_BATCH_SIZE } from '../applyMetricsUpdates'
+import { enqueueMetricsUpdate } from '../writeMetrics'
+
+// The emulator's trigger would apply the updates before the code under test does.
+jest.mock('../references', () => ({
+  ...jest.requireActual('../references'),
+  getMetricsUpdatesCollection: (firestore) => firestore.collection('tests/metrics/metricsUpdates')
+}))
+
+const DATE = '2027-01-08'
+const { firestore } = server
+/** The interval ends 1 ms from now. */
+const dependencies = { firestore, getNowMs: () => 2 * AGGREGATION_INTERVAL_MS - 1 }
+
+let orgId
+
+beforeEach(() => {
+  orgId = randomUUID()
+})
+
+/** Queues one help call for each of `userCount` people. */
+function enqueueCalls(userCount) {
+  return firestore.runTransaction(async (transaction) => {
+    for (let index = 0; index < userCount; index++) {
+      const contribution = {
+        siteId: 'site',
+        date: DATE,
+        timeZone: 'UTC',
+        userId: `user-${index}`,
+        userName: 'Ana',
+        totals: { helpCallCount: 1 }
+      }
+      enqueueMetricsUpdate({ firestore, transaction }, orgId, { before: [], after: [contribution] })
+    }
+  })
+}
+
+function readDailyMetrics() {
+  return readDocument(`dailyMetrics/${orgId}:${DATE}`)
+}
+
+async function readCallCount() {
+  return (await readDailyMetrics())?.days[0].totals.helpCallCount ?? 0
+}
+
+it('changes no aggregate in the transaction that queues an update', async () => {
+  await enqueueCalls(1)
+
+  expect(await readDailyMetrics()).toBeUndefined()
+})
+
+it('keeps one row in the daily document, however many people worked', async () => {
+  await enqueueCalls(3)
+
+  await aggregateMetrics(dependencies, orgId)
+
+  expect((await readDailyMetrics()).days).toEqual([
+    { date: DATE, timeZone: 'UTC', totals: { helpCallCount: 3 } }
+  ])
+})
+
+it('counts an update once when its trigger is delivered twice', async () => {
+  await enqueueCalls(1)
+  await aggregateMetrics(dependencies, orgId)
+
+  await aggregateMetrics(dependencies, orgId)
+
+  expect(await readCallCount()).toBe(1)
+})
+
+it('counts each update once when two runs overlap', async () => {
+  await enqueueCalls(3)
+
+  await Promise.all([applyMetricsUpdates(firestore, orgId), applyMetricsUpdates(firestore, orgId)])
+
+  expect(await readCallCount()).toBe(3)
+})
+
+it('applies a queue that is longer than one batch', async () => {
+  await enqueueCalls(UPDATE_BATCH_SIZE + 1)
+
+  await applyMetricsUpdates(firestore, orgId)
+
+  expect(await readCallCount()).toBe(UPDATE_BATCH_SIZE + 1)
+})
+
+it.each([
+  ["leaves the updates to the holder of this interval's lock", 2, 0],
+  ['ignores a lock that a crashed call of an earlier interval left', 1, 1]
+])('%s', async (_title, lockedIntervalNumber, expectedCount) => {
+  const lockId = `${orgId}:${lockedIntervalNumber * AGGREGATION_INTERVAL_MS}`
+  await firestore.doc(`metricsLocks/${lockId}`).set({ orgId })
+  await enqueueCalls(1)
+
+  await aggregateMetrics(dependencies, orgId)
+
+  expect(await readCallCount()).toBe(expectedCount)
+})

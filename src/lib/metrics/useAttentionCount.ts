@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query'
+
+import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { createOrganisationQuery } from '@/lib/query/organisationQuery'
+import { COUNT_QUERY_KEY, fetchCount } from '@/lib/query/useCount'
+import { useServices } from '@/services/services'
+import { useIsOnline } from '@/state/connectionStore'
+
+import type { AttentionKind } from './attention'
+import { describeAttentionJobs } from './metricsQueries'
+
+const REFRESH_INTERVAL_MS = 30_000
+
+/** Polls, because a job becomes overdue without a write. Returns 0 until the first result. */
+export function useAttentionCount(
+  kind: AttentionKind,
+  siteId: string | undefined,
+  { isEnabled = true }: { isEnabled?: boolean } = {}
+): number {
+  const { firestore } = useServices()
+  const { orgId } = useCurrentUser()
+  const isOnline = useIsOnline()
+  const { data = 0 } = useQuery({
+    queryKey: [COUNT_QUERY_KEY, kind, siteId],
+    queryFn() {
+      const description = describeAttentionJobs(kind, siteId, Date.now())
+      return fetchCount(createOrganisationQuery(firestore, orgId, description))
+    },
+    enabled: isEnabled && isOnline,
+    refetchInterval: REFRESH_INTERVAL_MS
+  })
+  return data
+}
