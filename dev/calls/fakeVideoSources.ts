@@ -1,3 +1,4 @@
+import { COLORS } from '@/lib/theme/tokens'
 import { CAMERA_VIDEO_SIZE, type VideoCapture } from '@/services/callService'
 import { fetchBlob } from '@dev/fakes/fetchBlob'
 import { SAMPLE_FILE_NAMES } from '@dev/fakes/sampleMedia'
@@ -20,6 +21,7 @@ function resizeCanvas({ canvas }: CanvasRenderingContext2D, size: Size): void {
 /** Copies the pump room and the call's strokes from the window. A phone also captures the controls. */
 function drawScreen(context: CanvasRenderingContext2D): void {
   resizeCanvas(context, { width: innerWidth, height: innerHeight })
+  context.fillStyle = COLORS.dark.background
   context.fillRect(0, 0, innerWidth, innerHeight)
   for (const canvas of document.querySelectorAll<HTMLCanvasElement>(
     '[data-testid="pump-room"] canvas'

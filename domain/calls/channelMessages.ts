@@ -20,8 +20,11 @@ export type CallTool = (typeof CALL_TOOLS)[number]
 export type VideoSource = 'screen' | 'camera'
 
 export interface CallerStatus {
-  /** `paused`: the caller has left the app or Job run. `off`: they deny or decline video. */
-  video: VideoSource | 'paused' | 'off'
+  /**
+   * `starting`: the capture is opening or awaits consent. `paused`: the caller has left the app or
+   * Job run. `off`: they deny or decline video.
+   */
+  video: VideoSource | 'starting' | 'paused' | 'off'
   /** Every device crops the video to this aspect ratio, and normalises strokes to the result. */
   videoSize: Size
   stepOrder: number
@@ -47,6 +50,8 @@ export interface SharedState {
   surface: CallSurface
   /** The tool whose surface the caller's device is preparing. */
   requestedTool: CallTool | null
+  /** The point of the frozen frame at which the caller's device is placing a marker. */
+  requestedPoint: NormalizedPoint | null
   /** The visible annotations, oldest first. */
   annotations: Annotation[]
   /** Includes removed annotations, as the call document does. */
@@ -80,7 +85,7 @@ const idListSchema = Joi.array().items(idSchema).max(MAX_ANNOTATION_COUNT)
 const toolSchema = Joi.valid(...CALL_TOOLS)
 
 const callerStatusSchema = Joi.object({
-  video: Joi.valid('screen', 'camera', 'paused', 'off'),
+  video: Joi.valid('screen', 'camera', 'starting', 'paused', 'off'),
   videoSize: sizeSchema,
   stepOrder: stepOrderSchema,
   stepTitle: Joi.string()
@@ -100,6 +105,7 @@ const sharedStateSchema = Joi.object({
   callerStatus: callerStatusSchema.allow(null),
   surface: surfaceSchema,
   requestedTool: toolSchema.allow(null),
+  requestedPoint: normalizedPointSchema.allow(null),
   annotations: annotationListSchema,
   annotationCount: numberSchema.integer().min(0),
   capturedStrokeIds: idListSchema,

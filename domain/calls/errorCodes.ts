@@ -2,6 +2,7 @@
 export const REQUEST_FAILURE_CODES = [
   'calls.no_video',
   'calls.capture_failed',
+  'calls.frame_changed',
   'calls.no_surface',
   'calls.snapshot_refused'
 ] as const
@@ -16,4 +17,7 @@ export type CallErrorCode =
   | 'calls.audio_failed'
   | 'calls.ended'
   | 'calls.full'
+  | 'calls.no_response'
   | 'calls.not_answered'
+  | 'calls.not_connected'
+  | 'calls.surface_pending'

@@ -6,10 +6,14 @@ import type { Annotation, CallRole, MarkerAnnotation, StrokeAnnotation } from '.
 
 export const VIDEO_SURFACE: CallSurface = { type: 'video', tool: 'draw' }
 
+/** Letters let the speakers name a marker, and set it apart from the numbered steps. */
+const MARKER_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ'
+
 export const INITIAL_SHARED_STATE: SharedState = {
   callerStatus: null,
   surface: VIDEO_SURFACE,
   requestedTool: null,
+  requestedPoint: null,
   annotations: [],
   annotationCount: 0,
   capturedStrokeIds: [],
@@ -26,6 +30,15 @@ export function listStrokes({ annotations }: SharedState): StrokeAnnotation[] {
 
 export function listMarkers({ annotations }: SharedState): MarkerAnnotation[] {
   return annotations.filter((annotation) => annotation.type === 'marker')
+}
+
+/** `index` is the marker's index in `listMarkers`. */
+export function getMarkerLabel(index: number): string {
+  return MARKER_LETTERS.charAt(index % MARKER_LETTERS.length)
+}
+
+export function clearRequests(state: SharedState): SharedState {
+  return { ...state, requestedTool: null, requestedPoint: null }
 }
 
 /** A stroke is meaningful only on the picture that it was drawn on. */
@@ -75,10 +88,12 @@ export function applyChannelMessage(
       return setCallerStatus(state, message.status)
     case 'toolRequested':
       return { ...state, requestedTool: message.tool }
+    case 'markerRequested':
+      return { ...state, requestedPoint: message.point }
     case 'surfaceChanged':
-      return { ...removeStrokes(state), surface: message.surface, requestedTool: null }
+      return { ...clearRequests(removeStrokes(state)), surface: message.surface }
     case 'requestFailed':
-      return { ...state, requestedTool: null }
+      return clearRequests(state)
     case 'annotationUpdated':
       return upsertAnnotation(state, message.annotation)
     case 'annotationsRemoved':

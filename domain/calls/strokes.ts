@@ -9,7 +9,7 @@ const COORDINATE_DECIMAL_COUNT = 4
 
 export type StrokeIdentity = Pick<StrokeAnnotation, 'id' | 'authorRole' | 'frameId'>
 
-function normalizeCoordinate(value: number): number {
+export function normalizeCoordinate(value: number): number {
   return Number(clamp(value, 0, 1).toFixed(COORDINATE_DECIMAL_COUNT))
 }
 

@@ -1,14 +1,16 @@
 import { randomUUID } from 'expo-crypto'
 
 import { showError } from '@/lib/feedback/toast'
-import type { CallTool } from '@domain/calls/channelMessages'
+import type { CallTool, ChannelMessage, SharedState } from '@domain/calls/channelMessages'
 import { getFrameId } from '@domain/calls/sharedState'
-import { createStroke, type StrokeIdentity } from '@domain/calls/strokes'
+import { createStroke, normalizeCoordinate, type StrokeIdentity } from '@domain/calls/strokes'
 import { assertAnnotationCount } from '@domain/calls/transitions'
 import type { SpeakerRole } from '@domain/calls/types'
+import { DomainError } from '@domain/common/errors'
 import type { NormalizedPoint, Point3 } from '@domain/spatial/types'
 
 import type { CallChannel } from './CallChannel'
+import { selectIsCallerConnected } from './callSelectors'
 import type { CallStore } from './callStore'
 
 /** As a fraction of the frame. A finger that moves less sends no message. */
@@ -20,7 +22,13 @@ interface AnnotatorOptions {
   role: SpeakerRole
 }
 
-/** The annotation actions of the caller or the expert. */
+function assertCanAnnotate({ requestedTool, annotationCount }: SharedState): void {
+  assertAnnotationCount(annotationCount + 1)
+  if (requestedTool === null) return
+  throw new DomainError('calls.surface_pending', `requestedTool (${requestedTool}) has no surface`)
+}
+
+/** The annotation actions of the caller or the expert. An action that is refused shows its cause. */
 export class Annotator {
   private readonly options: AnnotatorOptions
   private activeStroke: { identity: StrokeIdentity; points: NormalizedPoint[] } | null = null
@@ -30,20 +38,17 @@ export class Annotator {
   }
 
   selectTool(tool: CallTool): void {
-    const { callerStatus, surface, requestedTool } = this.options.store.getState().shared
-    if (!callerStatus || tool === (requestedTool ?? surface.tool)) return
-    this.options.channel.sendMessage({ type: 'toolRequested', tool })
+    const { surface, requestedTool } = this.options.store.getState().shared
+    if (tool !== (requestedTool ?? surface.tool)) this.sendMessage({ type: 'toolRequested', tool })
   }
 
-  beginStroke(point: NormalizedPoint): void {
-    if (!this.checkCapacity()) return
-    const { store, role } = this.options
-    const frameId = getFrameId(store.getState().shared)
-    this.activeStroke = {
-      identity: { id: randomUUID(), authorRole: role, frameId },
-      points: [point]
-    }
-    this.sendStroke({ isFinal: false })
+  /** Requests a marker or begins a stroke, whichever the surface is for. */
+  beginAnnotation(point: NormalizedPoint): void {
+    if (!this.checkCanAnnotate()) return
+    const { surface } = this.options.store.getState().shared
+    const isMarkerFrame = surface.type === 'frame' && surface.tool === 'marker'
+    if (isMarkerFrame) this.requestMarker(surface.frame.id, point)
+    else this.beginStroke(point)
   }
 
   extendStroke(point: NormalizedPoint): void {
@@ -60,47 +65,64 @@ export class Annotator {
     this.activeStroke = null
   }
 
-  /** Asks the caller's device for a marker on the surface that the frozen frame shows at `point`. */
-  requestMarker(frameId: string, point: NormalizedPoint): void {
-    if (!this.checkCapacity()) return
-    this.options.channel.sendMessage({ type: 'markerRequested', frameId, point })
-  }
-
-  /** `position` is in the tag frame. */
+  /** The position is in the tag frame. */
   addMarker({ x, y, z }: Point3): void {
-    if (!this.checkCapacity()) return
-    const { channel, role } = this.options
+    if (!this.checkCanAnnotate()) return
+    const { role } = this.options
     const annotation = { id: randomUUID(), authorRole: role, type: 'marker', x, y, z } as const
-    channel.sendMessage({ type: 'annotationUpdated', annotation, isFinal: true })
+    this.sendMessage({ type: 'annotationUpdated', annotation, isFinal: true })
   }
 
   /** Removes this participant's latest visible annotation. */
   undoAnnotation(): void {
-    const { store, channel, role } = this.options
+    const { store, role } = this.options
     const { annotations } = store.getState().shared
     const ids = annotations.filter(({ authorRole }) => authorRole === role).map(({ id }) => id)
-    channel.sendMessage({ type: 'annotationsRemoved', ids: ids.slice(-1) })
+    this.sendMessage({ type: 'annotationsRemoved', ids: ids.slice(-1) })
   }
 
   clearAnnotations(): void {
-    const { store, channel } = this.options
-    const ids = store.getState().shared.annotations.map(({ id }) => id)
-    channel.sendMessage({ type: 'annotationsRemoved', ids })
+    const ids = this.options.store.getState().shared.annotations.map(({ id }) => id)
+    this.sendMessage({ type: 'annotationsRemoved', ids })
   }
 
   requestSnapshot(): void {
-    this.options.channel.sendMessage({ type: 'snapshotRequested' })
+    this.sendMessage({ type: 'snapshotRequested' })
   }
 
-  /** Returns false, and tells the user, if the call has no room for another annotation. */
-  private checkCapacity(): boolean {
+  /** Returns false, and tells the user why, if the surface is changing or the call is at its limit. */
+  private checkCanAnnotate(): boolean {
     try {
-      assertAnnotationCount(this.options.store.getState().shared.annotationCount + 1)
+      assertCanAnnotate(this.options.store.getState().shared)
       return true
     } catch (error) {
       showError(error)
       return false
     }
+  }
+
+  /** The transport discards a message without an open channel. The caller applies its own locally. */
+  private sendMessage(message: ChannelMessage): void {
+    const { store, channel, role } = this.options
+    if (role === 'caller' || selectIsCallerConnected(store.getState())) channel.sendMessage(message)
+    else showError(new DomainError('calls.not_connected', `No channel for ${message.type}`))
+  }
+
+  /** A frame takes one marker, so a second touch is ignored while the first is pending. */
+  private requestMarker(frameId: string, { x, y }: NormalizedPoint): void {
+    if (this.options.store.getState().shared.requestedPoint !== null) return
+    const point = { x: normalizeCoordinate(x), y: normalizeCoordinate(y) }
+    this.sendMessage({ type: 'markerRequested', frameId, point })
+  }
+
+  private beginStroke(point: NormalizedPoint): void {
+    const { store, role } = this.options
+    const frameId = getFrameId(store.getState().shared)
+    this.activeStroke = {
+      identity: { id: randomUUID(), authorRole: role, frameId },
+      points: [point]
+    }
+    this.sendStroke({ isFinal: false })
   }
 
   private sendStroke({ isFinal }: { isFinal: boolean }): void {

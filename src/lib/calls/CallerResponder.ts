@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto'
 
 import { encodeJpegDataUri } from '@/lib/media/encodeJpeg'
 import { SerialQueue } from '@/lib/sync/SerialQueue'
+import { rejectAfterTimeout } from '@/lib/time/rejectAfterTimeout'
 import type { CallSurface, CallTool, ChannelMessage } from '@domain/calls/channelMessages'
 import { REQUEST_FAILURE_CODES } from '@domain/calls/errorCodes'
 import { getFrameId, VIDEO_SURFACE } from '@domain/calls/sharedState'
@@ -10,15 +11,13 @@ import { DomainError, hasErrorCode } from '@domain/common/errors'
 import type { NormalizedPoint } from '@domain/spatial/types'
 
 import type { CallChannel } from './CallChannel'
-import {
-  type CallStore,
-  type CapturedFrame,
-  type JobRunBinding,
-  selectVideoSource
-} from './callStore'
+import { selectVideoSource } from './callSelectors'
+import type { CallStore, CapturedFrame, JobRunBinding } from './callStore'
 import type { VideoPublisher } from './VideoPublisher'
 
 const FRAME_MAX_SIDE_PX = 1280
+/** An SVG that unmounts never calls back, which would block every later request. */
+const RENDER_TIMEOUT_MS = 5000
 
 interface CallerResponderOptions {
   store: CallStore
@@ -102,6 +101,9 @@ export class CallerResponder {
     if (tool === 'marker' && !isArShared) return this.setSurface({ type: 'map', tool })
 
     const capturedFrame = await this.captureFrame()
+    const isAlignmentLost = tool === 'marker' && !capturedFrame.findSurfacePoint
+    if (isAlignmentLost) return this.setSurface({ type: 'map', tool })
+
     const { width, height } = capturedFrame
     const uri = await encodeJpegDataUri(capturedFrame.uri, FRAME_MAX_SIDE_PX)
     // The caller may have stopped the video during the capture.
@@ -112,8 +114,11 @@ export class CallerResponder {
 
   private async placeMarker(frameId: string, point: NormalizedPoint): Promise<void> {
     const { store, channel } = this.options
-    if (frameId !== getFrameId(store.getState().shared)) return
-    const position = await this.frozenFrame?.findSurfacePoint?.(point)
+    const { shared, jobRun } = store.getState()
+    if (frameId !== getFrameId(shared))
+      throw new DomainError('calls.frame_changed', `frameId (${frameId}) is not the frozen frame`)
+
+    const position = await this.frozenFrame?.findSurfacePoint?.(point, jobRun?.map ?? null)
     if (!position)
       throw new DomainError('calls.no_surface', `No surface at (${point.x}, ${point.y})`)
 
@@ -127,13 +132,19 @@ export class CallerResponder {
     this.setSurface(VIDEO_SURFACE)
   }
 
+  private async captureSnapshot(): Promise<string> {
+    const { renderAnnotatedFrame, frozenFrame } = this
+    if (renderAnnotatedFrame) return rejectAfterTimeout(renderAnnotatedFrame(), RENDER_TIMEOUT_MS)
+    return (frozenFrame ?? (await this.captureFrame())).uri
+  }
+
   private async saveSnapshot(): Promise<void> {
     const jobRun = this.requireJobRun()
-    const annotatedUri = await this.renderAnnotatedFrame?.()
-    const uri = annotatedUri ?? (this.frozenFrame ?? (await this.captureFrame())).uri
-    await jobRun.saveSnapshot(uri).catch((error: unknown) => {
-      throw new DomainError('calls.snapshot_refused', `The step refused the evidence: ${error}`)
-    })
+    try {
+      await jobRun.saveSnapshot(await this.captureSnapshot())
+    } catch (error) {
+      throw new DomainError('calls.snapshot_refused', `The snapshot was not saved: ${error}`)
+    }
     this.options.channel.sendMessage({ type: 'snapshotSaved' })
   }
 }

@@ -12,7 +12,7 @@ import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import type { Size } from '@domain/spatial/types'
 
 import type { CallChannel } from './CallChannel'
-import type { CallStore, CapturedFrame } from './callStore'
+import type { CallState, CallStore, CapturedFrame } from './callStore'
 
 interface VideoPublisherOptions {
   store: CallStore
@@ -27,6 +27,12 @@ function getVideoSize(source: VideoSource | undefined): Size {
   if (source === 'screen') return { width, height }
   if (width > height) return CAMERA_VIDEO_SIZE
   return { width: CAMERA_VIDEO_SIZE.height, height: CAMERA_VIDEO_SIZE.width }
+}
+
+/** The status while no capture runs. */
+function getIdleVideoStatus(state: CallState): CallerStatus['video'] {
+  if (state.isCameraDenied || state.isVideoDeclined) return 'off'
+  return state.jobRun && AppState.currentState !== 'background' ? 'starting' : 'paused'
 }
 
 /** Publishes the video that the caller's state calls for, and tells the peers what it is. */
@@ -126,7 +132,7 @@ export class VideoPublisher {
     const source = this.capture?.source
     const { stepOrder, stepTitle } = state.jobRun ?? state.shared.callerStatus ?? state.call
     const status: CallerStatus = {
-      video: source ?? (state.isCameraDenied || state.isVideoDeclined ? 'off' : 'paused'),
+      video: source ?? getIdleVideoStatus(state),
       videoSize: getVideoSize(source),
       stepOrder,
       stepTitle

@@ -4,12 +4,13 @@ import type { MediaTrack, PeerState } from '@/services/callTransport'
 import type { FrozenFrame, SharedState, VideoSource } from '@domain/calls/channelMessages'
 import { INITIAL_SHARED_STATE } from '@domain/calls/sharedState'
 import type { HelpCall } from '@domain/calls/types'
+import type { MapSurfaces } from '@domain/spatial/rayCast'
 import type { NormalizedPoint, Point3 } from '@domain/spatial/types'
 
 /** `uri` is a temporary file. */
 export interface CapturedFrame extends Omit<FrozenFrame, 'id'> {
   /** Returns the tag-frame position that the frame shows at `point`. Requires an AR alignment. */
-  findSurfacePoint?(point: NormalizedPoint): Promise<Point3 | null>
+  findSurfacePoint?(point: NormalizedPoint, map: MapSurfaces | null): Promise<Point3 | null>
 }
 
 /** What the caller's Job run offers to the call. */
@@ -18,6 +19,8 @@ export interface JobRunBinding {
   stepOrder: number
   stepTitle: string
   isAligned: boolean
+  /** Null until the saved map has loaded. */
+  map: MapSurfaces | null
   captureArFrame(): Promise<CapturedFrame>
   /** Adds an image to the shown step's evidence. */
   saveSnapshot(uri: string): Promise<void>
@@ -61,22 +64,4 @@ export function createCallStore(call: HelpCall): CallStore {
     isVideoDeclined: false,
     isSurfaceHidden: false
   }))
-}
-
-export function selectVideoSource({ shared }: CallState): VideoSource | null {
-  const video = shared.callerStatus?.video
-  return video === 'screen' || video === 'camera' ? video : null
-}
-
-export function selectStepOrder({ shared, call }: CallState): number {
-  return shared.callerStatus?.stepOrder ?? call.stepOrder
-}
-
-export type SurfaceVisibility = 'none' | 'shown' | 'hidden'
-
-/** Of the picture that the caller needs besides Job run: their camera, a frozen frame or the map. */
-export function selectSurfaceVisibility(state: CallState): SurfaceVisibility {
-  const { type, tool } = state.shared.surface
-  if (type !== 'map' && tool !== 'freeze' && selectVideoSource(state) !== 'camera') return 'none'
-  return state.isSurfaceHidden ? 'hidden' : 'shown'
 }

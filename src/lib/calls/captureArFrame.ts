@@ -1,7 +1,7 @@
 import type { ArController } from '@/lib/spatial/ArController'
 import { transformViewToTag, transformWorldToTag } from '@domain/spatial/pose'
 import { createRay } from '@domain/spatial/projection'
-import { castRayAtMap, type MapSurfaces } from '@domain/spatial/rayCast'
+import { castRayAtMap } from '@domain/spatial/rayCast'
 import type { Point3 } from '@domain/spatial/types'
 
 import type { CapturedFrame } from './callStore'
@@ -27,12 +27,9 @@ async function sampleLivePoints(controller: ArController): Promise<Point3[]> {
 }
 
 /** Keeps the photo's pose and the surfaces in view, so a tap resolves after the camera has moved. */
-export async function captureArFrame(
-  controller: ArController,
-  map: MapSurfaces | null
-): Promise<CapturedFrame> {
-  const alignment = controller.getAlignment()
+export async function captureArFrame(controller: ArController): Promise<CapturedFrame> {
   const { uri, ...worldView } = await controller.capturePhoto()
+  const alignment = controller.getAlignment()
   const frame = { uri, width: worldView.width, height: worldView.height }
   if (!alignment) return frame
 
@@ -42,14 +39,15 @@ export async function captureArFrame(
 
   return {
     ...frame,
-    async findSurfacePoint(point) {
+    async findSurfacePoint(point, map) {
       const liveCoordinates = (await livePoints)
         .map((position) => transformWorldToTag(position, originPose))
         .flatMap(({ x, y, z }) => [x, y, z])
       const points = liveCoordinates.concat(map?.points ?? [])
-      // The map's depth rays would override the live points, which are more recent.
-      const surfaces = { points, depthRays: [], planes: map?.planes ?? [] }
-      return castRayAtMap(createRay(view, point), surfaces)
+      const ray = createRay(view, point)
+      // The map's depth rays come second, because they would override the more recent live points.
+      const position = castRayAtMap(ray, { points, depthRays: [], planes: map?.planes ?? [] })
+      return position ?? (map && castRayAtMap(ray, map))
     }
   }
 }

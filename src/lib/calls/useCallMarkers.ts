@@ -1,14 +1,11 @@
 import { useMemo } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 
-import { listMarkers } from '@domain/calls/sharedState'
+import { getMarkerLabel, listMarkers } from '@domain/calls/sharedState'
 import type { Marker } from '@domain/spatial/types'
 
 import type { CallSession } from './CallSession'
 import { useSessionState } from './useSessionState'
-
-/** Letters let the speakers name a marker, and set it apart from the numbered steps. */
-const MARKER_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ'
 
 /** The expert's markers, oldest first. The array keeps its identity while strokes change. */
 export function useCallMarkers(session: CallSession | null): Marker[] {
@@ -21,7 +18,7 @@ export function useCallMarkers(session: CallSession | null): Marker[] {
       annotations.map(({ id, x, y, z }, index) => ({
         id,
         position: { x, y, z },
-        label: MARKER_LETTERS.charAt(index % MARKER_LETTERS.length),
+        label: getMarkerLabel(index),
         variant: 'annotation'
       })),
     [annotations]

@@ -17,7 +17,7 @@ const NOTICE_TONES = {
 
 type NoticeName = keyof typeof NOTICE_TONES
 
-interface CallNotice {
+export interface CallNotice {
   tone: Tone
   title: string
   message: string
@@ -30,7 +30,7 @@ function selectNoticeName({ call, peerState, isCameraDenied }: CallState): Notic
   return isCameraDenied ? 'cameraDenied' : null
 }
 
-/** The most pressing problem of the call, with what the user can do about it. */
+/** The most pressing problem of the call, with what the caller can do about it. */
 export function useCallNotice({ store }: CallSession): CallNotice | null {
   const { t } = useTranslation(['calls', 'common'])
   const { permissions } = useServices()

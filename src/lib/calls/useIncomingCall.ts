@@ -48,7 +48,7 @@ export function useIncomingCall(): IncomingCall | null {
     isAnswering: isJoining,
     async answerCall() {
       setAnsweredCall(call)
-      await manager.answerCall(call.id).catch((error: unknown) => {
+      await manager.answerCall(call).catch((error: unknown) => {
         if (hasErrorCode(error, 'calls.already_answered')) showAnsweredByColleague()
         else showError(error)
       })

@@ -8,8 +8,9 @@ import { useSpatialMap } from '@/lib/spatial/useSpatialMap'
 import type { StepState } from '@domain/jobs/types'
 import type { Marker } from '@domain/spatial/types'
 
+import { selectSurfaceVisibility, type SurfaceVisibility } from './callSelectors'
 import type { CallSession } from './CallSession'
-import { type JobRunBinding, selectSurfaceVisibility, type SurfaceVisibility } from './callStore'
+import type { JobRunBinding } from './callStore'
 import { captureArFrame } from './captureArFrame'
 import { useCallMarkers } from './useCallMarkers'
 import { useCalls, useCallsState } from './useCalls'
@@ -51,7 +52,8 @@ function useJobRunBinding(session: CallSession | null, options: JobCallOptions):
       stepOrder,
       stepTitle,
       isAligned,
-      captureArFrame: () => captureArFrame(controller, map),
+      map,
+      captureArFrame: () => captureArFrame(controller),
       saveSnapshot: (uri) =>
         captureRecorder.addMediaEvidence({ jobId, stepId }, { kind: 'photo', uri })
     }),

@@ -110,6 +110,27 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
+describe("the expert's screen", () => {
+  it('offers only the saved map in an audio-only call', async () => {
+    const { caller, expert } = await connectCall()
+    caller.getSession().setVideoShared(false)
+
+    await renderCallHost(expert, EXPERT)
+
+    expect(screen.getByRole('button', { name: 'Pin on the saved map' })).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Draw')).toBeNull()
+  })
+
+  it('selects no tool while the caller has yet to share their view', async () => {
+    const { expert } = await connectCall({ videoSource: 'screen' })
+
+    await renderCallHost(expert, EXPERT)
+
+    expect(screen.getByText('Waiting for video')).toBeOnTheScreen()
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull()
+  })
+})
+
 describe('the Share video switch', () => {
   async function toggleVideo() {
     fireEvent.press(screen.getByRole('switch', { name: 'Share video' }))

@@ -11,7 +11,6 @@ import { useStore } from 'zustand'
 import { AudioButtons } from '@/components/calls/AudioButtons'
 import { CallButton } from '@/components/calls/CallButton'
 import { IconText } from '@/components/core/IconText'
-import { Notice } from '@/components/core/Notice'
 import type { CallSession } from '@/lib/calls/CallSession'
 import { useCallNotice } from '@/lib/calls/useCallNotice'
 import { useCallStatus } from '@/lib/calls/useCallStatus'
@@ -19,6 +18,7 @@ import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { ThemeScope } from '@/providers/ThemeScope'
 
 import { CallerBarStatus } from './CallerBarStatus'
+import { CallerNotice } from './CallerNotice'
 
 /** In a narrower window, four buttons leave too little width for the status beside them. */
 const SINGLE_ROW_MIN_WIDTH = 375
@@ -63,8 +63,8 @@ export function CallerBar({ session }: { session: CallSession }): ReactNode {
             </View>
           </View>
           {status.viewersText ? <IconText icon={HeadphonesIcon} text={status.viewersText} /> : null}
-          {notice && <Notice {...notice} className="-ml-1 mb-0.5" />}
         </View>
+        {notice && <CallerNotice key={notice.title} {...notice} />}
       </View>
     </ThemeScope>
   )

@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Text } from '@/components/core/Text'
+import { selectVideoSource } from '@/lib/calls/callSelectors'
 import type { CallSession } from '@/lib/calls/CallSession'
-import { selectVideoSource } from '@/lib/calls/callStore'
 import type { CallStatus } from '@/lib/calls/useCallStatus'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { COLORS } from '@/lib/theme/tokens'
@@ -24,11 +24,12 @@ export function CallerBarStatus({ session, status, isFullWidth }: CallerBarStatu
   const { title, timer, color, connectionText, mutedText } = status
   const isJobRunShown = useStore(session.store, ({ jobRun }) => jobRun !== null)
   const isVideoDeclined = useStore(session.store, (state) => state.isVideoDeclined)
+  const isCameraDenied = useStore(session.store, (state) => state.isCameraDenied)
   const videoSource = useStore(session.store, selectVideoSource)
 
   function getVideoText(): string | null {
     if (!isJobRunShown) return t('openJob')
-    if (isVideoDeclined) return t('videoStopped')
+    if (isVideoDeclined || isCameraDenied) return t('videoStopped')
     return videoSource && t('videoShared')
   }
 

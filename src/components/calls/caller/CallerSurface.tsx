@@ -16,6 +16,8 @@ import type { CallSession } from '@/lib/calls/CallSession'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 
 const STATUS_KEYS = { video: 'ownCamera', frame: 'frozen', map: 'mapForCaller' } as const
+/** The collapsed step panel or the frame's buttons, with their margins. */
+const BOTTOM_BAR_HEIGHT = 90
 
 interface CallerSurfaceProps {
   run: JobRun
@@ -30,11 +32,12 @@ function SurfaceLayout({
 }: CallerSurfaceProps & { session: CallSession }): ReactNode {
   const { t } = useTranslation('calls')
   const surfaceType = useStore(session.store, ({ shared }) => shared.surface.type)
+  const coveredHeight = isPane || surfaceType === 'map' ? 0 : BOTTOM_BAR_HEIGHT
 
   return (
     <CameraLayout
       isPane={isPane}
-      camera={<SharedSurface session={session} />}
+      camera={<SharedSurface session={session} coveredHeight={coveredHeight} />}
       status={
         <StatusPill
           color={surfaceType === 'video' ? 'danger' : 'caution'}

@@ -1,6 +1,3 @@
-import Location01Icon from '@hugeicons/core-free-icons/Location01Icon'
-import PauseIcon from '@hugeicons/core-free-icons/PauseIcon'
-import PencilEdit01Icon from '@hugeicons/core-free-icons/PencilEdit01Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,29 +5,23 @@ import { useStore } from 'zustand'
 
 import { AnnotationButtons } from '@/components/calls/AnnotationButtons'
 import { AudioButtons } from '@/components/calls/AudioButtons'
-import type { IconSource } from '@/components/core/Icon'
-import { Notice } from '@/components/core/Notice'
-import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { Text } from '@/components/core/Text'
 import type { CallSession } from '@/lib/calls/CallSession'
-import { useCallNotice } from '@/lib/calls/useCallNotice'
-import { CALL_TOOLS, type CallTool } from '@domain/calls/channelMessages'
 
-const TOOL_ICONS: Record<CallTool, IconSource> = {
-  draw: PencilEdit01Icon,
-  marker: Location01Icon,
-  freeze: PauseIcon
-}
+import { ToolPicker } from './ToolPicker'
+import { useIsPanelNarrow } from './useIsPanelNarrow'
 
 function ViewerControls({ session }: { session: CallSession }): ReactNode {
   const { t } = useTranslation('calls', { keyPrefix: 'viewer' })
   const expertName = useStore(session.store, ({ call }) => call.expertName)
 
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3 p-3">
       <View className="flex-1 gap-0.5 pl-1">
-        <Text variant="heading">{t('title')}</Text>
-        <Text variant="caption" color="foreground-muted" numberOfLines={3}>
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {t('title')}
+        </Text>
+        <Text variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.4}>
           {t('message', { expertName })}
         </Text>
       </View>
@@ -40,36 +31,20 @@ function ViewerControls({ session }: { session: CallSession }): ReactNode {
 }
 
 function ExpertControls({ session }: { session: CallSession }): ReactNode {
-  const { t } = useTranslation('calls', { keyPrefix: 'controls' })
-  const tool = useStore(session.store, ({ shared }) => shared.requestedTool ?? shared.surface.tool)
+  const isNarrow = useIsPanelNarrow()
 
   return (
-    <>
-      <SegmentedControl<CallTool>
-        label={t('tools')}
-        options={CALL_TOOLS.map((value) => ({ value, label: t(value), icon: TOOL_ICONS[value] }))}
-        value={tool}
-        onChange={(value) => session.annotator?.selectTool(value)}
-      />
+    <View className="gap-3 p-3">
+      <ToolPicker session={session} />
       <View className="-mx-3 flex-row justify-evenly">
-        <AnnotationButtons session={session} />
+        <AnnotationButtons session={session} hasUndo={!isNarrow} />
         <AudioButtons session={session} />
       </View>
-    </>
+    </View>
   )
 }
 
 export function CallControls({ session }: { session: CallSession }): ReactNode {
-  const notice = useCallNotice(session)
-
-  return (
-    <View className="gap-3 p-3">
-      {notice && <Notice {...notice} />}
-      {session.role === 'viewer' ? (
-        <ViewerControls session={session} />
-      ) : (
-        <ExpertControls session={session} />
-      )}
-    </View>
-  )
+  if (session.role === 'viewer') return <ViewerControls session={session} />
+  return <ExpertControls session={session} />
 }

@@ -11,12 +11,15 @@ import type { NormalizedPoint, Size } from '@domain/spatial/types'
 interface DrawingAreaProps {
   label: string
   frameSize: Size
-  /** Null turns drawing off. */
+  /** The frame avoids this much of the bottom edge, as far as it can without shrinking. */
+  coveredHeight: number
+  /** Null ignores touches. */
   annotator: Annotator | null
   children(size: Size): ReactNode
 }
 
-function createDrawingGesture(
+/** Markers use it too, because a tap gesture fails on a touch that is long or that slides. */
+function createTouchGesture(
   annotator: Annotator | null,
   size: Size
 ): ReturnType<typeof Gesture.Pan> {
@@ -29,7 +32,7 @@ function createDrawingGesture(
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin((event) => annotator?.beginStroke(normalizePoint(event)))
+    .onBegin((event) => annotator?.beginAnnotation(normalizePoint(event)))
     .onUpdate((event) => annotator?.extendStroke(normalizePoint(event)))
     .onFinalize(() => annotator?.endStroke())
 }
@@ -38,6 +41,7 @@ function createDrawingGesture(
 export function DrawingArea({
   label,
   frameSize,
+  coveredHeight,
   annotator,
   children
 }: DrawingAreaProps): ReactNode {
@@ -47,12 +51,13 @@ export function DrawingArea({
   return (
     <View className="absolute inset-0 items-center justify-center" onLayout={onLayout}>
       {size && (
-        <GestureDetector gesture={createDrawingGesture(annotator, size)}>
+        <GestureDetector gesture={createTouchGesture(annotator, size)}>
           <View accessible role="img" aria-label={label} collapsable={false} style={size}>
             {children(size)}
           </View>
         </GestureDetector>
       )}
+      <View className="shrink" style={{ height: coveredHeight }} />
     </View>
   )
 }

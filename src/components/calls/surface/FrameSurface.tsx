@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next'
 import Svg, { Image } from 'react-native-svg'
 import { useStore } from 'zustand'
 
-import { GestureSurface } from '@/components/core/GestureSurface'
 import type { CallSession } from '@/lib/calls/CallSession'
 import type { FrozenFrame } from '@domain/calls/channelMessages'
 import { listStrokes } from '@domain/calls/sharedState'
 
 import { DrawingArea } from './DrawingArea'
+import { PendingMarker } from './PendingMarker'
 import { StrokePath } from './StrokePath'
 
 function renderDataUri(svg: Svg): Promise<string> {
@@ -21,14 +21,15 @@ function renderDataUri(svg: Svg): Promise<string> {
 interface FrameSurfaceProps {
   session: CallSession
   frame: FrozenFrame
+  coveredHeight: number
 }
 
 /** The picture and its strokes are one SVG, which the caller's device saves as a snapshot. */
-export function FrameSurface({ session, frame }: FrameSurfaceProps): ReactNode {
+export function FrameSurface({ session, frame, coveredHeight }: FrameSurfaceProps): ReactNode {
   const { t } = useTranslation('calls')
-  const { store, annotator, responder } = session
+  const { store, role, annotator, responder } = session
   const shared = useStore(store, (state) => state.shared)
-  const isPlacingMarker = shared.surface.tool === 'marker'
+  const canAnnotate = role === 'expert' || shared.surface.tool === 'freeze'
   const registerSvg = useCallback(
     (svg: Svg | null) => responder?.setFrameRenderer(svg && (() => renderDataUri(svg))),
     [responder]
@@ -38,20 +39,19 @@ export function FrameSurface({ session, frame }: FrameSurfaceProps): ReactNode {
     <DrawingArea
       label={t('surface.frame')}
       frameSize={frame}
-      annotator={isPlacingMarker ? null : annotator}
+      coveredHeight={coveredHeight}
+      annotator={canAnnotate ? annotator : null}
     >
       {(size) => (
-        <GestureSurface
-          size={size}
-          onTap={isPlacingMarker ? (point) => annotator?.requestMarker(frame.id, point) : undefined}
-        >
+        <>
           <Svg ref={registerSvg} {...size}>
             <Image href={frame.uri} preserveAspectRatio="xMidYMid slice" {...size} />
             {listStrokes(shared).map((stroke) => (
               <StrokePath key={stroke.id} stroke={stroke} {...size} />
             ))}
           </Svg>
-        </GestureSurface>
+          {shared.requestedPoint && <PendingMarker point={shared.requestedPoint} size={size} />}
+        </>
       )}
     </DrawingArea>
   )

@@ -10,7 +10,7 @@ import { VideoSurface } from './VideoSurface'
 
 interface SharedSurfaceProps {
   session: CallSession
-  /** The height of controls over the bottom edge, which the map's own buttons stay clear of. */
+  /** The height of controls over the bottom edge, which the surface stays clear of if it can. */
   coveredHeight?: number
 }
 
@@ -25,6 +25,8 @@ export function SharedSurface({ session, coveredHeight = 0 }: SharedSurfaceProps
       </View>
     )
   }
-  if (surface.type === 'frame') return <FrameSurface session={session} frame={surface.frame} />
-  return <VideoSurface session={session} />
+  if (surface.type === 'frame') {
+    return <FrameSurface session={session} frame={surface.frame} coveredHeight={coveredHeight} />
+  }
+  return <VideoSurface session={session} coveredHeight={coveredHeight} />
 }

@@ -4,6 +4,7 @@ import {
   connectCall,
   createFakeCallServer,
   drawStroke,
+  selectTool,
   waitForCapture
 } from './support/fakeCallServer'
 
@@ -17,11 +18,6 @@ const UNREACHABLE_ERROR = new DomainError('common.unreachable', 'The response wa
 function setAppState(appState) {
   AppState.currentState = appState
   for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState)
-}
-
-async function selectTool(device, tool) {
-  device.getSession().annotator.selectTool(tool)
-  await waitForCapture()
 }
 
 beforeEach(() => {

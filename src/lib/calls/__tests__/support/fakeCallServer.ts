@@ -97,9 +97,14 @@ export async function connectCall(jobRunFields = {}) {
   return { server, caller, expert, jobRun }
 }
 
+export async function selectTool(device, tool) {
+  device.getSession().annotator.selectTool(tool)
+  await waitForCapture()
+}
+
 export function drawStroke(device) {
   const { annotator } = device.getSession()
-  annotator.beginStroke({ x: 0.25, y: 0.5 })
+  annotator.beginAnnotation({ x: 0.25, y: 0.5 })
   annotator.extendStroke({ x: 0.75, y: 0.5 })
   annotator.endStroke()
 }

@@ -1,0 +1,12 @@
+import { useWindowDimensions } from 'react-native'
+
+import { useLayout } from '@/lib/layout/useLayout'
+
+const FIVE_BUTTONS_MIN_WINDOW_WIDTH = 375
+
+/** Whether the expert's panel has room for only four buttons. Undo then sits beside Clear. */
+export function useIsPanelNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions()
+  const { isTablet, isLandscape } = useLayout()
+  return !isTablet && (isLandscape || width / fontScale < FIVE_BUTTONS_MIN_WINDOW_WIDTH)
+}
