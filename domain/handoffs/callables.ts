@@ -1,6 +1,6 @@
 import Joi from 'joi'
 
-import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
+import type { CallableDefinition } from '@domain/common/callable'
 import { idSchema, noteSchema, numberSchema } from '@domain/common/schemas'
 import type { JobRequest, JobResponse } from '@domain/jobs/callables'
 import { STEP_HOLDER_ROLES } from '@domain/team/roles'
@@ -51,11 +51,4 @@ export const withdrawHandoffCallable: CallableDefinition<HandoffRequest, JobResp
   name: 'withdrawHandoff',
   access: STEP_HOLDER_ROLES,
   requestSchema: handoffRequestSchema
-}
-
-/** Lets a device with a wrong clock show how long an offer has left. */
-export const getServerTimeCallable: CallableDefinition<EmptyObject, { serverTimeMs: number }> = {
-  name: 'getServerTime',
-  access: 'member',
-  requestSchema: Joi.object({})
 }

@@ -11,6 +11,7 @@ import { createProcedureFunctions } from './procedures/createProcedureFunctions'
 import { createPushFunctions } from './push/createPushFunctions'
 import { createSpatialFunctions } from './spatial/createSpatialFunctions'
 import { createTeamFunctions } from './team/createTeamFunctions'
+import { createTimeFunctions } from './time/createTimeFunctions'
 import { createTrainingFunctions } from './training/createTrainingFunctions'
 
 export function createFunctions(dependencies: ServerDependencies): FunctionGroup {
@@ -26,6 +27,7 @@ export function createFunctions(dependencies: ServerDependencies): FunctionGroup
     ...createPushFunctions(dependencies),
     ...createSpatialFunctions(dependencies),
     ...createTeamFunctions(dependencies),
+    ...createTimeFunctions(dependencies),
     ...createTrainingFunctions(dependencies)
   }
 }

@@ -3,7 +3,6 @@ import { onSchedule } from 'firebase-functions/v2/scheduler'
 import {
   acceptHandoffCallable,
   declineHandoffCallable,
-  getServerTimeCallable,
   offerHandoffCallable,
   withdrawHandoffCallable
 } from '@domain/handoffs/callables'
@@ -29,9 +28,6 @@ export function createHandoffFunctions(dependencies: ServerDependencies): Functi
       withdrawHandoffCallable,
       ({ handoffId }, context) => closeHandoff(context, handoffId, 'handoffWithdrawn')
     ),
-    getServerTime: createCallable(dependencies, getServerTimeCallable, async () => ({
-      serverTimeMs: dependencies.getNowMs()
-    })),
     expireHandoffs: onSchedule('every 1 minutes', () => expireHandoffs(dependencies))
   }
 }

@@ -4,7 +4,7 @@ import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import { useFetchedData } from '@/lib/query/useFetchedData'
 import { useServices } from '@/services/services'
 import { useIsOnline } from '@/state/connectionStore'
-import { getServerTimeCallable } from '@domain/handoffs/callables'
+import { getServerTimeCallable } from '@domain/time/callables'
 
 import { useNowMs } from './useNowMs'
 

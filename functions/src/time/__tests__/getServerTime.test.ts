@@ -1,5 +1,5 @@
 import { createInProcessServer } from '@dev/functions/createInProcessServer'
-import { getServerTimeCallable } from '@domain/handoffs/callables'
+import { getServerTimeCallable } from '@domain/time/callables'
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
 import { createMember } from '@functions/__tests__/support/members'
 
@@ -9,7 +9,7 @@ describeCallableAccess(
   { hasTargetDocument: false }
 )
 
-it('returns the time of the clock that expires offers', async () => {
+it('returns the time of the injected clock', async () => {
   const callFunction = createInProcessServer({ getNowMs: () => 1234 }).createClient(
     await createMember()
   )
