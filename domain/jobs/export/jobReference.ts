@@ -1,6 +1,17 @@
-const REFERENCE_DIGIT_COUNT = 8
+import { formatSiteTime } from '@domain/common/siteTime'
+import type { Job } from '@domain/jobs/types'
 
-/** A short code, such as `J-3F9A21C0`, that ties a job's record to its report and its CSV row. */
-export function getJobReference(jobId: string): string {
-  return `J-${jobId.slice(0, REFERENCE_DIGIT_COUNT).toUpperCase()}`
+/**
+ * Names a job by its tag code and the site time of its creation, such as `P101-20270108-090312`.
+ * Unlike a running number, it needs no counter that every new job would contend for.
+ */
+export function getJobReference({
+  tagCode,
+  createdAt,
+  siteTimeZone
+}: Pick<Job, 'tagCode' | 'createdAt' | 'siteTimeZone'>): string {
+  const assetNumber = tagCode.replace(/[^\p{L}\p{N}]/gu, '')
+  const dateAndTime = formatSiteTime(createdAt, siteTimeZone).replace(/[-:]/g, '').replace('T', '-')
+  const seconds = String(new Date(createdAt).getUTCSeconds()).padStart(2, '0')
+  return `${assetNumber}-${dateAndTime}${seconds}`
 }

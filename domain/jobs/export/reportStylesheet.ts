@@ -45,11 +45,11 @@ figure img, figure div { display: flex; align-items: center; justify-content: ce
 .caution { color: #8a5200; background: #fdf1d6 }
 .danger { color: #b81d2d; background: #fde8ea }`
 
-/** HTML escaping does not apply in a stylesheet, so `reference` is reduced to word characters. */
+/** HTML escaping does not apply in a stylesheet, so `reference` is reduced to letters and digits. */
 export function createReportStylesheet(reference: string): Markup {
   const pageRule = `
 @page { margin: ${REPORT_MARGIN_PT}pt; color: #566375; font: 8pt Roboto, Helvetica, Arial, sans-serif;
-  @bottom-left { content: "${reference.replace(/[^\w-]/g, '')}" }
+  @bottom-left { content: "${reference.replace(/[^\p{L}\p{N}-]/gu, '')}" }
   @bottom-right { content: counter(page) " / " counter(pages) } }`
   return { html: pageRule + RULES }
 }

@@ -5,8 +5,8 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { MessagesButton } from '@/components/messages/MessagesButton'
+import { formatStartDate } from '@/lib/jobs/history/recordTime'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
-import { getJobReference } from '@domain/jobs/export/jobReference'
 
 import { EventLog } from './EventLog'
 import { RecordSections } from './RecordSections'
@@ -23,7 +23,7 @@ export function JobRecordScreen({ jobId }: { jobId: string }): ReactNode {
   if (loadable.status !== 'ready') {
     return (
       <Screen title={t('title')}>
-        <LoadableView loadable={loadable} />
+        <LoadableView loadable={loadable} skeletonLayout="detail" />
       </Screen>
     )
   }
@@ -40,10 +40,7 @@ export function JobRecordScreen({ jobId }: { jobId: string }): ReactNode {
   return (
     <Screen
       title={t('title')}
-      subtitle={t('subtitle', {
-        reference: getJobReference(jobId),
-        version: work.job.procedureVersion
-      })}
+      subtitle={t('subtitle', { tagCode: work.job.tagCode, date: formatStartDate(work.job) })}
       offlineMessage={t('offline')}
       actions={<MessagesButton jobId={jobId} />}
       toolbar={toolbar}

@@ -27,12 +27,13 @@ export function LogSections({ record }: { record: JobRecord }): ReactNode {
     )
   }
   return (
-    <LoadableView loadable={loadable} skeletonRowCount={1}>
+    <LoadableView loadable={loadable} skeletonLayout="rows" skeletonRowCount={1}>
       {(sections) =>
         sections.map(({ name, entries }) => (
           <RecordSection key={name} title={t(`sections.${name}`)}>
+            {/* The section's title already says what an entry's badge would. */}
             {entries.map((entry) => (
-              <EntryRow key={entry.id} entry={describeEntry(entry, record)} />
+              <EntryRow key={entry.id} entry={{ ...describeEntry(entry, record), badge: null }} />
             ))}
           </RecordSection>
         ))

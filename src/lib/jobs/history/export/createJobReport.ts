@@ -135,7 +135,7 @@ export function createJobReport(source: ReportSource): Report {
     language: i18n.language,
     organisationName: author.orgName,
     documentName: t('report.name'),
-    reference: getJobReference(job.id),
+    reference: getJobReference(job),
     title: job.procedureTitle,
     subtitle: `${job.equipmentName} ${job.tagCode} · ${job.siteName}`,
     outcome: describeOutcome(work),

@@ -53,7 +53,7 @@ function formatStepNotes({ state, notes }: RowSource): string {
 }
 
 const COLUMNS: Column[] = [
-  ['reference', ({ job }) => getJobReference(job.id)],
+  ['reference', ({ job }) => getJobReference(job)],
   ['status', ({ job }) => t(`jobs:status.${job.status}`)],
   ['procedure', ({ job }) => job.procedureTitle],
   ['version', ({ job }) => job.procedureVersion],

@@ -40,10 +40,7 @@ export function useReportExport(work: JobWork): ExportControl {
       return createReportHtml(report, { dataUrisByMediaKey, missingLabel: t('media:pendingTitle') })
     },
     shareDocument(html) {
-      const name = t('report.fileName', {
-        tagCode: job.tagCode,
-        reference: getJobReference(job.id)
-      })
+      const name = t('report.fileName', { reference: getJobReference(job) })
       return documentExporter.sharePdf({
         html,
         fileName: `${name}.pdf`,
