@@ -3,7 +3,6 @@ import type { JobChange } from '@domain/jobs/jobChange'
 import { getParticipantName, type JobRecord } from '@domain/jobs/jobDocument'
 import { listAppliedEvents } from '@domain/jobs/jobLog'
 import {
-  isDangerStep,
   listDoneDangerSteps,
   listPendingDangerSteps,
   listStepsInRange
@@ -49,7 +48,7 @@ export function createHandoffStepLists(
     return {
       order: step.order,
       title: step.title,
-      isDanger: isDangerStep(step),
+      warning: step.warning,
       holderName: getParticipantName(job, step.holderId),
       doneByName: getParticipantName(job, step.doneBy),
       doneAt: step.doneAt

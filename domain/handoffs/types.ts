@@ -1,3 +1,5 @@
+import type { Step } from '@domain/procedures/types'
+
 /** Step orders, both inclusive. */
 export interface StepRange {
   fromOrder: number
@@ -20,7 +22,7 @@ export type HandoffExpiryCause = 'timeout' | 'withdrawn' | 'job_changed'
 export interface HandoffStep {
   order: number
   title: string
-  isDanger: boolean
+  warning: Step['warning']
   holderName: string | null
   doneByName: string | null
   /** Null while the step is pending. */

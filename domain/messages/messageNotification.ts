@@ -4,13 +4,13 @@ import type { PushKind, PushNotification } from '@domain/push/types'
 
 import type { Message } from './types'
 
-export const PREVIEW_MAX_LENGTH = 140
+const PREVIEW_MAX_LENGTH = 140
 
 /** Returns `text` on one line, cut between code points so that the result is valid Unicode. */
-export function createPreviewText(text: string): string {
+export function createPreviewText(text: string, maxLength = PREVIEW_MAX_LENGTH): string {
   const characters = Array.from(text.replace(/\s+/g, ' '))
-  const ellipsis = characters.length > PREVIEW_MAX_LENGTH ? '…' : ''
-  return characters.slice(0, PREVIEW_MAX_LENGTH).join('').trimEnd() + ellipsis
+  const ellipsis = characters.length > maxLength ? '…' : ''
+  return characters.slice(0, maxLength).join('').trimEnd() + ellipsis
 }
 
 function getPushKind({ isForExperts, text }: Message): PushKind {

@@ -1,42 +1,20 @@
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Avatar } from '@/components/core/Avatar'
-import { Button } from '@/components/core/Button'
 import { ListGroup } from '@/components/core/ListGroup'
 import { Text } from '@/components/core/Text'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { getRangeParams } from '@/lib/handoffs/getRangeParams'
-import { createPreviewText, PREVIEW_MAX_LENGTH } from '@domain/messages/messageNotification'
 
 import { CountdownBadge } from './CountdownBadge'
 import { OfferButtons, type OfferButtonsProps } from './OfferButtons'
-import { OfferSteps } from './OfferSteps'
+import { OfferDetails } from './OfferDetails'
 
 interface OfferCardProps extends OfferButtonsProps {
   /** A row above the offer, for screens that do not name the job. */
   header?: ReactNode
-}
-
-function OfferNote({ note }: { note: string }): ReactNode {
-  const { t } = useTranslation('handoffs')
-  const [isExpanded, setIsExpanded] = useState(note.length <= PREVIEW_MAX_LENGTH)
-  return (
-    <View>
-      <Text variant="secondary">
-        {t('offer.note', { note: isExpanded ? note : createPreviewText(note) })}
-      </Text>
-      {!isExpanded && (
-        <Button
-          variant="plain"
-          label={t('offer.showNote')}
-          className="-mb-2"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </View>
-  )
 }
 
 /** An offer that the user sent or received. Its height does not change when it closes. */
@@ -63,8 +41,7 @@ export function OfferCard({ offer, header, onAccepted }: OfferCardProps): ReactN
             <CountdownBadge offer={offer} />
           </View>
         </View>
-        {offer.note !== '' && <OfferNote note={offer.note} />}
-        <OfferSteps offer={offer} />
+        <OfferDetails offer={offer} />
         <OfferButtons offer={offer} onAccepted={onAccepted} />
       </View>
     </ListGroup>

@@ -3,18 +3,20 @@ import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon'
 import { isToday } from 'date-fns/isToday'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { Icon } from '@/components/core/Icon'
 import { StepNumber } from '@/components/core/StepNumber'
 import { Text } from '@/components/core/Text'
 import { StepWarningBadge } from '@/components/jobs/StepWarningBadge'
+import { createOfferPreview } from '@/lib/handoffs/createOfferPreview'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { formatClockTime, formatDateTime } from '@/lib/time/formatTime'
 import type { Handoff, HandoffStep } from '@domain/handoffs/types'
 
-const COLLAPSED_STEP_COUNT = 3
+/** In points at the default text size. */
+const REGULAR_MIN_WINDOW_HEIGHT = 740
 
 function OfferedStepRow({ step }: { step: HandoffStep }): ReactNode {
   const isPending = step.doneAt === null
@@ -28,7 +30,7 @@ function OfferedStepRow({ step }: { step: HandoffStep }): ReactNode {
       >
         {step.title}
       </Text>
-      {step.isDanger && <StepWarningBadge warning="danger" />}
+      <StepWarningBadge warning={step.warning} />
     </View>
   )
 }
@@ -65,22 +67,32 @@ function DangerStepRow({ step }: { step: HandoffStep }): ReactNode {
   )
 }
 
-/** The offered steps, and the danger steps that tell the receiver whether the equipment is safe. */
-export function OfferSteps({ offer }: { offer: Handoff }): ReactNode {
+/** The note and the steps can be collapsed, but never the danger steps, on which safety depends. */
+export function OfferDetails({ offer }: { offer: Handoff }): ReactNode {
   const { t } = useTranslation('handoffs')
-  const stepCount = offer.offeredSteps.length
-  const [isExpanded, setIsExpanded] = useState(stepCount <= COLLAPSED_STEP_COUNT + 1)
+  const { height, fontScale } = useWindowDimensions()
+  const [isExpanded, setIsExpanded] = useState(false)
+  const isCompact = height / fontScale < REGULAR_MIN_WINDOW_HEIGHT
+  const preview = isExpanded ? null : createOfferPreview(offer, isCompact)
+  const { note, offeredSteps } = preview ?? offer
 
   return (
     <View className="gap-2">
-      {offer.offeredSteps.slice(0, isExpanded ? stepCount : COLLAPSED_STEP_COUNT).map((step) => (
+      {note !== '' && (
+        <Text variant="secondary" className="mb-1">
+          {t('offer.note', { note })}
+        </Text>
+      )}
+      {offeredSteps.map((step) => (
         <OfferedStepRow key={step.order} step={step} />
       ))}
-      {!isExpanded && (
+      {preview && (
         <Button
           variant="plain"
-          label={t('offer.showAllSteps', { stepCount })}
-          className="-my-1.5"
+          label={t(note === offer.note ? 'offer.showAllSteps' : 'offer.showAll', {
+            stepCount: offer.offeredSteps.length
+          })}
+          className="-my-2"
           onPress={() => setIsExpanded(true)}
         />
       )}
