@@ -26,6 +26,11 @@ function normalizeNumberText(text: string): string {
     .trim()
 }
 
+/** A `unit` that starts with a digit or a separator could be the end of the number. */
+function removeUnit(text: string, unit: string): string {
+  return /^[^\d.,]/.test(unit) && text.endsWith(unit) ? text.slice(0, -unit.length) : text
+}
+
 function getDecimalSeparator(locale: string): string {
   return new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.'
 }
@@ -33,9 +38,10 @@ function getDecimalSeparator(locale: string): string {
 /**
  * Accepts a point or a comma as the decimal separator in every locale. `locale` decides only texts
  * such as `1,500`: a fraction with the locale's own decimal separator, and otherwise ambiguous.
+ * `text` may end in `unit`, as a pasted value often does. Case matters, as in mPa and MPa.
  */
-export function validateReading(text: string, locale: string): ReadingResult {
-  const signedText = normalizeNumberText(text)
+export function validateReading(text: string, locale: string, unit = ''): ReadingResult {
+  const signedText = removeUnit(normalizeNumberText(text), unit).trim()
   if (signedText === '') return { error: 'reading_empty' }
   const unsignedText = signedText.replace(/^[+-]\s*/, '')
 

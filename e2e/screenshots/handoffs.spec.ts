@@ -6,6 +6,7 @@ import { addOffer } from '@dev/seed/builders/handoffs'
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import { declineHandoffCallable, withdrawHandoffCallable } from '@domain/handoffs/callables'
+import { cancelJobCallable } from '@domain/jobs/callables'
 import { sendMessageCallable } from '@domain/messages/callables'
 
 import { InboxPage } from '../pages/InboxPage'
@@ -31,7 +32,7 @@ function waitForBannerEnd(page) {
 }
 
 test('Hand off sheet', async ({ organisation, pump, openApp }) => {
-  const { operator, secondOperator } = organisation.members
+  const { operator, secondOperator, manager } = organisation.members
   const jobId = await addJob(organisation, {
     procedureId: pump.procedureId,
     assigneeId: operator.id
@@ -72,6 +73,15 @@ test('Hand off sheet', async ({ organisation, pump, openApp }) => {
   await page.context().setOffline(true)
   await expect(inbox.getButton('Hand off')).toBeDisabled()
   await captureScreen(page, 'hand-off-offline')
+  await page.context().setOffline(false)
+  await inbox.getButton('Hand off').click()
+  await page
+    .getByRole('textbox', { name: 'Add a note' })
+    .fill('My padlock is still on the isolator.')
+  await manager.callFunction(cancelJobCallable, { jobId, reason: 'The pump is being replaced.' })
+  await expect(inbox.getButton('Use in a message')).toBeVisible()
+  await waitForBannerEnd(page)
+  await captureScreen(page, 'hand-off-cancelled')
 })
 
 test('inbox and thread', async ({ organisation, pump, openApp }) => {
@@ -144,10 +154,10 @@ test('long thread on a small phone', async ({ organisation, pump, openApp }) => 
   await expect(inbox.getButton('Accept')).toBeVisible()
   await waitForBannerEnd(page)
   await captureScreen(page, 'inbox-longest')
-  await inbox.getButton('Accept').scrollIntoViewIfNeeded()
-  await captureScreen(page, 'inbox-danger-pending')
+  await expect(inbox.getButton('Accept')).toBeInViewport({ ratio: 1 })
   await inbox.openThread('Quarterly pump service')
   await captureScreen(page, 'thread-longest')
+  await expect(inbox.getButton('Accept')).toBeInViewport({ ratio: 1 })
   await expect(async () => {
     await inbox
       .getText(/^Bolt \d+ is out/)

@@ -70,3 +70,13 @@ describe('validateReading', () => {
     expect(validateReading(text, locale)).toEqual(expectedResult)
   })
 })
+
+it.each([
+  ['0,4 bar', 'bar', { value: 0.4 }],
+  ['-5°C\n', '°C', { value: -5 }],
+  ['400 mbar', 'bar', { error: 'reading_invalid' }],
+  ['4 mPa', 'MPa', { error: 'reading_invalid' }],
+  ['21', '1', { value: 21 }]
+])('reads %j for a step in %s as %j', (text, unit, expectedResult) => {
+  expect(validateReading(text, 'en', unit)).toEqual(expectedResult)
+})

@@ -7,8 +7,11 @@ import { EmptyState } from '@/components/core/EmptyState'
 import { LoadableView } from '@/components/core/LoadableView'
 import { OfflineBanner } from '@/components/core/OfflineBanner'
 import { Sheet } from '@/components/core/Sheet'
+import { UnsentDraftCard } from '@/components/jobs/UnsentDraftCard'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useOpenJobOffers } from '@/lib/handoffs/useOffers'
+import { useInputDraft } from '@/lib/jobs/offline/useInputDraft'
+import { hasContent } from '@/lib/sync/inputDraft'
 import { useServerNowMs } from '@/lib/time/useServerNowMs'
 import { findUserOffer } from '@domain/handoffs/offers'
 import { createDefaultSelection } from '@domain/handoffs/rangeSelection'
@@ -21,18 +24,20 @@ const EXPIRY_CHECK_INTERVAL_MS = 10_000
 
 interface HandOffSheetProps {
   state: JobState
+  onOpenThread(): void
   onClose(): void
 }
 
 /** Shows the user's open offers on the job if there are any, and otherwise the form for a new one. */
-export function HandOffSheet({ state, onClose }: HandOffSheetProps): ReactNode {
+export function HandOffSheet({ state, onOpenThread, onClose }: HandOffSheetProps): ReactNode {
   const { t } = useTranslation(['handoffs', 'messages'])
   const { id: fromId } = useCurrentUser()
   const context = { state, fromId, nowMs: useServerNowMs(EXPIRY_CHECK_INTERVAL_MS) }
   const offers = useOpenJobOffers(state.jobId)
   const defaultSelection = createDefaultSelection(context)
+  const { draft } = useInputDraft({ jobId: state.jobId, kind: 'handOff', stepId: null })
   const [formSelection, setFormSelection] = useState(
-    findUserOffer(state, fromId) ? null : defaultSelection
+    findUserOffer(state, fromId) && !hasContent(draft) ? null : defaultSelection
   )
 
   if (formSelection)
@@ -49,6 +54,7 @@ export function HandOffSheet({ state, onClose }: HandOffSheetProps): ReactNode {
   return (
     <Sheet title={t('form.title')} footer={footer} onClose={onClose}>
       <OfflineBanner message={t('messages:offline')} />
+      {hasContent(draft) && <UnsentDraftCard draft={draft} onOpenThread={onOpenThread} />}
       <LoadableView loadable={offers} skeletonRowCount={2}>
         {(items) =>
           items.map((offer) => <OfferCard key={offer.id} offer={offer} onAccepted={onClose} />)

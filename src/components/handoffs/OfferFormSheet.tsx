@@ -59,7 +59,7 @@ export function OfferFormSheet({
       title={t('form.title')}
       footer={footer}
       hasUnsavedChanges={form.note.trim() !== ''}
-      onClose={onClose}
+      onClose={form.closeForm}
     >
       <StepRangeField
         steps={listOfferableSteps(context)}

@@ -52,7 +52,7 @@ export function TeammateField({ assigneeIds, teammate, onChange }: TeammateField
       hint={status === 'ready' && members.length === 0 ? t('form.noTeammates') : undefined}
     >
       {status === 'loading' ? (
-        <Skeleton rowCount={2} />
+        <Skeleton layout="rows" rowCount={2} />
       ) : (
         <ListGroup>
           {members.map((member) => (

@@ -7,15 +7,18 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 
 import { ActionSheet } from '@/components/core/ActionSheet'
+import { Badge } from '@/components/core/Badge'
 import { IconButton } from '@/components/core/IconButton'
 import { Notice } from '@/components/core/Notice'
 import { Text } from '@/components/core/Text'
 import { TextBox } from '@/components/core/TextBox'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { UploadNotice } from '@/components/media/UploadNotice'
+import { showError } from '@/lib/feedback/toast'
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import type { CapturePhoto } from '@/lib/jobs/offline/useInputDraft'
 import { useCaptureMedia } from '@/lib/media/useCaptureMedia'
-import { type CapturePhoto, useComposer } from '@/lib/messages/useComposer'
+import { useComposer } from '@/lib/messages/useComposer'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useTheme } from '@/lib/theme/useTheme'
 import { useIsOnline } from '@/state/connectionStore'
@@ -35,7 +38,11 @@ export function MessageComposer({ job, takePhoto }: MessageComposerProps): React
   const captureMedia = useCaptureMedia()
   const composer = useComposer(job)
   const [isChoosingPhoto, setIsChoosingPhoto] = useState(false)
-  const { text, mediaKey } = composer.draft
+  const { kind, text, mediaKey } = composer.draft
+
+  function attachPhoto(capturePhoto: CapturePhoto): void {
+    composer.attachPhoto(capturePhoto).catch(showError)
+  }
 
   return (
     <>
@@ -50,6 +57,7 @@ export function MessageComposer({ job, takePhoto }: MessageComposerProps): React
       {composer.isTooLong && (
         <Notice tone="danger" title={t('common:validation.tooLong', { limit: NOTE_MAX_LENGTH })} />
       )}
+      {kind === 'question' && <Badge tone="info" label={t('question')} className="self-start" />}
       {mediaKey !== null && (
         <View className="flex-row items-center gap-3">
           <Thumbnail mediaKey={mediaKey} className="h-12 w-12" />
@@ -104,12 +112,12 @@ export function MessageComposer({ job, takePhoto }: MessageComposerProps): React
             {
               label: t('composer.takePhoto'),
               icon: Camera01Icon,
-              onPress: () => composer.attachPhoto(takePhoto ?? (() => captureMedia('takePhoto')))
+              onPress: () => attachPhoto(takePhoto ?? (() => captureMedia('takePhoto')))
             },
             {
               label: t('composer.pickFromLibrary'),
               icon: Image01Icon,
-              onPress: () => composer.attachPhoto(() => captureMedia('pickFromLibrary'))
+              onPress: () => attachPhoto(() => captureMedia('pickFromLibrary'))
             }
           ]}
           onClose={() => setIsChoosingPhoto(false)}

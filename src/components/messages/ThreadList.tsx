@@ -106,7 +106,7 @@ export function ThreadList({ record }: { record: JobRecord }): ReactNode {
 
   return (
     <ScrollView contentContainerClassName="grow px-4 pb-4">
-      <LoadableView loadable={thread} skeletonRowCount={3}>
+      <LoadableView loadable={thread} skeletonLayout="thread">
         {() => (
           <EmptyState icon={Message01Icon} title={t('empty.title')} message={t('empty.message')} />
         )}

@@ -42,7 +42,7 @@ export function ThreadScreen({ jobId }: { jobId: string }): ReactNode {
   if (work.status !== 'ready') {
     return (
       <Screen title={t('title')} offlineMessage={t('offline')}>
-        <LoadableView loadable={work} />
+        <LoadableView loadable={work} skeletonLayout="thread" />
       </Screen>
     )
   }

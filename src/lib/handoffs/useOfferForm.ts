@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto'
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { playSuccessHaptic } from '@/lib/feedback/haptics'
 import { showToast } from '@/lib/feedback/toast'
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import { useInputDraft } from '@/lib/jobs/offline/useInputDraft'
 import { useJobCallable } from '@/lib/jobs/offline/useJobCallable'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import { offerHandoffCallable } from '@domain/handoffs/callables'
@@ -21,19 +22,22 @@ interface OfferForm {
   setTeammate(teammate: User): void
   setNote(note: string): void
   submitOffer(): void
+  /** Discards the note. */
+  closeForm(): void
 }
 
 export function useOfferForm(
   context: OfferContext,
   initialSelection: RangeSelection,
-  onSent: () => void
+  onClose: () => void
 ): OfferForm {
   const { t } = useTranslation(['handoffs', 'common'])
   const { jobId, offers } = context.state
   const [handoffId] = useState(randomUUID)
   const [selection, setSelection] = useState(initialSelection)
   const [teammate, setTeammate] = useState<User | null>(null)
-  const [note, setNote] = useState('')
+  const noteInput = useInputDraft({ jobId, kind: 'handOff', stepId: null })
+  const note = noteInput.draft.text
   const [isSubmitted, setIsSubmitted] = useState(false)
   const { mutate, isPending, isSuccess, error } = useJobCallable(offerHandoffCallable, jobId, {
     onSuccess() {
@@ -43,11 +47,17 @@ export function useOfferForm(
     onError: () => undefined
   })
 
+  function closeForm(): void {
+    noteInput.removeDraft()
+    onClose()
+  }
+
   // The job's state decides, because it also shows an offer whose response was lost.
   const isSent = offers.some(({ id }) => id === handoffId)
+  const closeSentForm = useEffectEvent(closeForm)
   useEffect(() => {
-    if (isSent) onSent()
-  }, [isSent, onSent])
+    if (isSent) closeSentForm()
+  }, [isSent])
 
   function getInputError(): string | null {
     if (note.length > NOTE_MAX_LENGTH)
@@ -64,7 +74,8 @@ export function useOfferForm(
     isSubmitting: isPending || isSuccess,
     chooseStep: (order) => setSelection(selectStep(context, selection, order)),
     setTeammate,
-    setNote,
+    setNote: noteInput.setText,
+    closeForm,
     submitOffer() {
       setIsSubmitted(true)
       if (!teammate || inputError) return

@@ -1,41 +1,36 @@
-import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/lib/feedback/toast'
+import { useInputDraft } from '@/lib/jobs/offline/useInputDraft'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
-import { postQuestion } from '@/lib/messages/postMessage'
+import { postMessage } from '@/lib/messages/postMessage'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { createReviewedDictation } from '@/lib/voice/createReviewedDictation'
 import type { VoicePrompt } from '@/lib/voice/voiceScope'
-import type { CapturedMedia } from '@domain/media/types'
-
-interface QuestionDraft {
-  messageId: string
-  /** Null until the user has dictated. */
-  text: string | null
-  photo: CapturedMedia | null
-}
 
 /** After a missed call, offers to call again or to post a dictated question with a photo. */
 export function useMissedCallPrompt({ call, work, takePhoto }: JobRun): VoicePrompt | null {
   const { t } = useTranslation(['calls', 'handsFree', 'voice'])
   const engine = useSyncEngine()
-  const [draft, setDraft] = useState<QuestionDraft | null>(null)
+  const input = useInputDraft({ jobId: work.job.id, kind: 'question', stepId: null })
+  const [isAsking, setIsAsking] = useState(false)
+  const { draft } = input
 
-  function updateDraft(changes: Partial<QuestionDraft>): void {
-    setDraft((openDraft) => openDraft && { ...openDraft, ...changes })
+  function closeQuestion(): void {
+    input.removeDraft()
+    setIsAsking(false)
   }
 
-  async function submitQuestion(question: QuestionDraft & { text: string }): Promise<void> {
-    await postQuestion(engine, work.job, question)
+  async function submitQuestion(): Promise<void> {
+    await postMessage(engine, work.job, draft)
     showToast({ message: t('missed.posted') })
-    setDraft(null)
+    closeQuestion()
     call.dismissMissedCall()
   }
 
   if (call.status !== 'missed') return null
-  if (!draft) {
+  if (!isAsking) {
     return {
       type: 'question',
       title: t('title'),
@@ -45,28 +40,31 @@ export function useMissedCallPrompt({ call, work, takePhoto }: JobRun): VoicePro
       ],
       commands: {
         retry: { run: call.requestExpert },
-        recordNote: { run: () => setDraft({ messageId: randomUUID(), text: null, photo: null }) }
+        recordNote: { run: () => setIsAsking(true) }
       },
       cancel: call.dismissMissedCall
     }
   }
 
-  const { photo } = draft
   return createReviewedDictation({
     title: t('missed.ask'),
     hint: t('missed.questionPlaceholder'),
-    text: draft.text,
-    setText: (text) => updateDraft({ text }),
+    text: draft.text || null,
+    setText: (text) => input.setText(text ?? ''),
     createReview: (text) => ({
       paragraphs: [
         { text: t('voice:quote', { text }), variant: 'title' },
-        { text: photo ? t('voice:run.photoAttached') : '', variant: 'strong', color: 'success' }
+        {
+          text: draft.mediaKey ? t('voice:run.photoAttached') : '',
+          variant: 'strong',
+          color: 'success'
+        }
       ],
       commands: {
-        confirm: { run: () => submitQuestion({ ...draft, text }) },
-        takePhoto: { run: async () => updateDraft({ photo: (await takePhoto()) ?? photo }) }
+        confirm: { run: submitQuestion },
+        takePhoto: { run: () => input.attachPhoto(takePhoto) }
       }
     }),
-    cancel: () => setDraft(null)
+    cancel: closeQuestion
   })
 }

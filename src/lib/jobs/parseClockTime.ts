@@ -2,7 +2,8 @@ const CLOCK_TIME_PATTERN = /^(\d{1,2})(?:[:.,h ]?(\d\d))?(?::00)?\s*(?:h|([ap])\
 
 /** Converts text such as `9`, `0930`, `9.30` or `5 pm` to `HH:mm`. Returns null if it is invalid. */
 export function parseClockTime(text: string): string | null {
-  const match = CLOCK_TIME_PATTERN.exec(text.trim())
+  // Calendars put invisible direction marks around a time.
+  const match = CLOCK_TIME_PATTERN.exec(text.replace(/\p{Cf}/gu, '').trim())
   if (!match) return null
 
   const [, hourText, minuteText = '00', meridiem] = match

@@ -1,5 +1,6 @@
 import Joi from 'joi'
 
+import { INPUT_DRAFT_FORMAT } from '@/lib/sync/inputDraft'
 import { SerialQueue } from '@/lib/sync/SerialQueue'
 import type { RecordFormat, RecordStore } from '@/lib/sync/UserStorage'
 import type { StoredFile } from '@/services/fileStore'
@@ -20,7 +21,7 @@ export const PIN_FORMAT: RecordFormat<string[]> = {
   schema: Joi.array().items(Joi.string().optional())
 }
 
-/** This user's local copies of media. Pinned files and unsent uploads are never evicted. */
+/** This user's local copies of media. Pinned and unsent files are never evicted. */
 export class MediaCache {
   private readonly dependencies: MediaDependencies
   private readonly pins: RecordStore<string[]>
@@ -73,9 +74,14 @@ export class MediaCache {
     }
   }
 
+  /** `task` can import a file and store the reference that retains it. */
+  runWithoutEviction<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.importsAndEvictions.runTask(task)
+  }
+
   /** Adds the result of `importMedia` to the pin of `ownerId`, with no eviction in between. */
   pinImportedMedia(ownerId: string, importMedia: () => Promise<string>): Promise<string> {
-    return this.importsAndEvictions.runTask(async () => {
+    return this.runWithoutEviction(async () => {
       const mediaKey = await importMedia()
       await this.pins.write(ownerId, [...((await this.pins.read(ownerId)) ?? []), mediaKey])
       return mediaKey
@@ -96,14 +102,20 @@ export class MediaCache {
     return this.importsAndEvictions.runTask(() => this.deleteUnpinnedFiles(maxUnpinnedBytes))
   }
 
-  private async deleteUnpinnedFiles(maxUnpinnedBytes: number): Promise<void> {
-    const { fileStore, store } = this.dependencies
-    const files = await this.listFiles()
+  private async listRetainedKeys(): Promise<string[]> {
+    const { storage, store } = this.dependencies
+    // Drafts are read first, because a submitted photo joins the uploads before it leaves its draft.
+    const drafts = await storage.openStore(INPUT_DRAFT_FORMAT).readAll()
     const pinnedKeys = (await this.pins.readAll()).flat()
-    const unsentKeys = store.getState().uploads.map((upload) => upload.mediaKey)
-    const retainedPaths = new Set(
-      [...pinnedKeys, ...unsentKeys].flatMap(listFileKeys).map((key) => this.getPath(key))
-    )
+    const unsentItems = [...drafts, ...store.getState().uploads]
+    return [...pinnedKeys, ...unsentItems.flatMap(({ mediaKey }) => mediaKey ?? [])]
+  }
+
+  private async deleteUnpinnedFiles(maxUnpinnedBytes: number): Promise<void> {
+    const { fileStore } = this.dependencies
+    const files = await this.listFiles()
+    const retainedKeys = (await this.listRetainedKeys()).flatMap(listFileKeys)
+    const retainedPaths = new Set(retainedKeys.map((key) => this.getPath(key)))
     const unpinnedFiles = files.filter((file) => !retainedPaths.has(file.path))
     unpinnedFiles.sort((first, second) => first.sizeBytes - second.sizeBytes)
 

@@ -1,5 +1,4 @@
 import CallMissed01Icon from '@hugeicons/core-free-icons/CallMissed01Icon'
-import { randomUUID } from 'expo-crypto'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,36 +7,33 @@ import { Button } from '@/components/core/Button'
 import { IconTile } from '@/components/core/IconTile'
 import { Sheet } from '@/components/core/Sheet'
 import { Text } from '@/components/core/Text'
-import { TextEntrySheet } from '@/components/core/TextEntrySheet'
-import { PhotoField } from '@/components/jobs/run/sheets/PhotoField'
+import { DraftSheet } from '@/components/jobs/run/sheets/DraftSheet'
 import { showError, showToast } from '@/lib/feedback/toast'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
-import { postQuestion } from '@/lib/messages/postMessage'
+import { postMessage } from '@/lib/messages/postMessage'
+import type { InputDraft } from '@/lib/sync/inputDraft'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
-import type { CapturedMedia } from '@domain/media/types'
 
 function QuestionSheet({ run }: { run: JobRun }): ReactNode {
   const { t } = useTranslation('calls', { keyPrefix: 'missed' })
   const engine = useSyncEngine()
-  const [messageId] = useState(randomUUID)
-  const [photo, setPhoto] = useState<CapturedMedia | null>(null)
+  const { job } = run.work
 
-  async function submitQuestion(text: string): Promise<void> {
-    await postQuestion(engine, run.work.job, { messageId, text, photo })
+  async function submitQuestion(draft: InputDraft): Promise<void> {
+    await postMessage(engine, job, draft)
     showToast({ message: t('posted') })
   }
 
   return (
-    <TextEntrySheet
+    <DraftSheet
+      inputKey={{ jobId: job.id, kind: 'question', stepId: null }}
       title={t('ask')}
       field={{ label: t('questionLabel'), placeholder: t('questionPlaceholder'), autoFocus: false }}
-      hasUnsavedChanges={photo !== null}
+      photoField={{ label: t('photo'), takePhoto: run.takePhoto }}
       submitButton={{ label: t('post') }}
       onSubmit={submitQuestion}
       onClose={run.call.dismissMissedCall}
-    >
-      <PhotoField photo={photo} label={t('photo')} takePhoto={run.takePhoto} onChange={setPhoto} />
-    </TextEntrySheet>
+    />
   )
 }
 

@@ -8,6 +8,7 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
 import { Text } from '@/components/core/Text'
+import { UnsentDraftList } from '@/components/jobs/UnsentDraftList'
 import { MessagesButton } from '@/components/messages/MessagesButton'
 import { PrerequisitesList } from '@/components/procedures/PrerequisitesList'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
@@ -41,6 +42,7 @@ function JobDetailBody({ work }: { work: JobWork }): ReactNode {
             message={job.cancelReason}
           />
         )}
+        <UnsentDraftList state={state} />
         <JobAttentionList job={job} />
         {job.note !== '' && (
           <LabeledGroup label={t('detail.note')}>
@@ -83,7 +85,9 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactNode {
       actions={actions}
       footer={work && <JobMainAction job={work.job} />}
     >
-      <LoadableView loadable={loadable}>{(data) => <JobDetailBody work={data} />}</LoadableView>
+      <LoadableView loadable={loadable} skeletonLayout="detail">
+        {(data) => <JobDetailBody work={data} />}
+      </LoadableView>
     </Screen>
   )
 }

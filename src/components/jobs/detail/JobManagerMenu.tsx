@@ -27,7 +27,7 @@ export function JobManagerMenu({ job, state }: JobRecord): ReactNode {
   const isManager = useHasRole('manager')
   const offlineReason = useOfflineReason()
   const [sheetName, setSheetName] = useState<SheetName | null>(null)
-  if (!isManager || isJobClosed(state)) return null
+  if (!isManager) return null
 
   const isOpen = state.status === 'open'
   const actions: MenuAction[] = [
@@ -76,7 +76,8 @@ export function JobManagerMenu({ job, state }: JobRecord): ReactNode {
 
   return (
     <>
-      <ActionMenu title={t('manage.title')} actions={actions} />
+      {/* An open sheet outlives the menu, so that its typed reason is not lost. */}
+      {!isJobClosed(state) && <ActionMenu title={t('manage.title')} actions={actions} />}
       {sheetName === 'assign' && <AssignJobSheet job={job} onClose={closeSheet} />}
       {sheetName === 'reassign' && (
         <ReassignStepsSheet job={job} state={state} onClose={closeSheet} />

@@ -64,7 +64,7 @@ export function EditJobScreen({ jobId }: { jobId: string }): ReactNode {
 
   return (
     <Screen isNarrow title={t('manage.edit')}>
-      <LoadableView loadable={job} />
+      <LoadableView loadable={job} skeletonLayout="form" />
     </Screen>
   )
 }

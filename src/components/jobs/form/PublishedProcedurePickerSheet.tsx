@@ -8,7 +8,7 @@ import { PagedList } from '@/components/core/PagedList'
 import { SearchField } from '@/components/core/SearchField'
 import { Sheet } from '@/components/core/Sheet'
 import { Thumbnail } from '@/components/media/Thumbnail'
-import { useEquipment, useSite } from '@/lib/equipment/useEquipment'
+import { useEquipment } from '@/lib/equipment/useEquipment'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { type ProcedureListEntry, useProcedureList } from '@/lib/procedures/useProcedureList'
 import { useProcedureSummary } from '@/lib/procedures/useProcedureSummary'
@@ -23,7 +23,6 @@ interface ProcedureOptionProps {
 function ProcedureOption({ entry, ...rowProps }: ProcedureOptionProps): ReactNode {
   const summary = useProcedureSummary(entry.id, entry.procedure, { isPublishedOnly: true }).data
   const equipment = useEquipment(entry.equipmentId).data
-  const site = useSite(equipment?.siteId).data
   if (!summary) return null
 
   return (
@@ -31,7 +30,7 @@ function ProcedureOption({ entry, ...rowProps }: ProcedureOptionProps): ReactNod
       <OptionRow
         role="radio"
         title={summary.title}
-        subtitle={equipment && site && `${equipment.name} ${equipment.tagCode} · ${site.name}`}
+        subtitle={equipment && `${equipment.name} ${equipment.tagCode} · ${equipment.siteName}`}
         leading={<Thumbnail mediaKey={equipment?.coverMediaKey ?? null} className="h-12 w-12" />}
         {...rowProps}
       />

@@ -12,6 +12,8 @@ import type { IllustrationProps } from '@/components/core/Illustration'
 import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
 import { HudInactiveJob, type InactiveNotice } from '@/components/handsFree/jobRun/HudInactiveJob'
+import { UnsentDraftList } from '@/components/jobs/UnsentDraftList'
+import { MessagesButton } from '@/components/messages/MessagesButton'
 import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { getParticipantName } from '@domain/jobs/jobDocument'
@@ -62,6 +64,7 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
       isNarrow
       title={job.procedureTitle}
       subtitle={t('equipment', { name: job.equipmentName, tagCode: job.tagCode })}
+      actions={<MessagesButton jobId={job.id} />}
       footer={
         <Button size="large" label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
       }
@@ -71,6 +74,7 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
         <Notice key={notice.title} {...notice} />
       ))}
       <NotAppliedNotice jobId={job.id} />
+      <UnsentDraftList state={state} />
     </Screen>
   )
 }

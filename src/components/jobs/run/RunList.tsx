@@ -27,7 +27,9 @@ export function RunList({ run }: { run: JobRun }): ReactNode {
           <RunMenu run={run} />
         </>
       }
-      toolbar={run.isFallbackView && <ArUnavailableNotice session={run.arSession} />}
+      toolbar={
+        run.isFallbackView && !run.call.session && <ArUnavailableNotice session={run.arSession} />
+      }
       isScrollable={false}
       footer={
         <>

@@ -9,6 +9,7 @@ import { HudMessageScreen } from '@/components/handsFree/HudMessageScreen'
 import { HudJobSummary } from '@/components/handsFree/jobRun/HudJobSummary'
 import { JobHeading } from '@/components/jobs/JobHeading'
 import { NotAppliedNotice } from '@/components/jobs/run/NotAppliedNotice'
+import { UnsentDraftList } from '@/components/jobs/UnsentDraftList'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
@@ -28,7 +29,7 @@ export function JobSummaryScreen({ jobId }: { jobId: string }): ReactNode {
     if (isHandsFree) return <HudMessageScreen heading={t('summary.title')} loadable={loadable} />
     return (
       <Screen title={t('summary.title')}>
-        <LoadableView loadable={loadable} />
+        <LoadableView loadable={loadable} skeletonLayout="detail" />
       </Screen>
     )
   }
@@ -58,6 +59,7 @@ export function JobSummaryScreen({ jobId }: { jobId: string }): ReactNode {
           <SummaryFigures state={work.state} />
           <NotAppliedNotice jobId={jobId} />
           <UploadNotice ownerId={jobId} />
+          <UnsentDraftList state={work.state} />
         </View>
         <View className={isTablet ? 'flex-1' : undefined}>
           <SummaryStepList work={work} />

@@ -19,3 +19,7 @@ it.each([
 it.each(['', '24:00', '9:60', '9.5', '13 pm', '0 am', '-9', 'noon'])('rejects "%s"', (text) => {
   expect(parseClockTime(text)).toBeNull()
 })
+
+it('ignores the direction marks of a pasted time', () => {
+  expect(parseClockTime('\u200e5:30\u202fPM\u200e')).toBe('17:30')
+})

@@ -3,33 +3,38 @@ import Joi from 'joi'
 import type { MediaCache } from '@/lib/media/MediaCache'
 import type { MediaImporter } from '@/lib/media/MediaImporter'
 import type { UploadQueue } from '@/lib/media/UploadQueue'
+import { INPUT_KINDS, type InputKey } from '@/lib/sync/inputDraft'
 import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStorage'
 import type { MediaCapture } from '@/services/mediaCapture'
 import type { EvidenceContent } from '@domain/jobs/events'
 import type { CapturedMedia } from '@domain/media/types'
 
+import type { InputDraftStore } from './InputDraftStore'
 import type { JobCache } from './JobCache'
 import { getCapturesOwnerId } from './JobDownloader'
 import type { JobEventQueue } from './JobEventQueue'
 import { getJobTitle } from './jobWork'
 
-export interface CaptureTarget {
+interface StepTarget {
   jobId: string
   stepId: string
-  /** Set if the capture is the photo of an unsent problem report, and not evidence. */
-  problemText?: string
 }
+
+/** A step's evidence, or the photo of an unsent input. */
+type CaptureTarget = StepTarget | InputKey
 
 export interface ProblemReport {
   stepId: string | null
   text: string
-  photo: CapturedMedia | null
+  /** From `MediaImporter`. */
+  photoKey: string | null
 }
 
 interface CaptureRecorderDependencies {
   storage: UserStorage
   cache: JobCache
   eventQueue: JobEventQueue
+  inputDrafts: InputDraftStore
   mediaImporter: MediaImporter
   mediaCache: MediaCache
   uploadQueue: UploadQueue
@@ -44,8 +49,8 @@ export const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
   version: 1,
   schema: Joi.object({
     jobId: Joi.string(),
-    stepId: Joi.string(),
-    problemText: Joi.string().allow('').optional()
+    stepId: Joi.string().allow(null),
+    kind: Joi.valid(...INPUT_KINDS).optional()
   })
 }
 
@@ -53,25 +58,26 @@ export const CAPTURE_TARGET_FORMAT: RecordFormat<CaptureTarget> = {
 export class CaptureRecorder {
   private readonly dependencies: CaptureRecorderDependencies
   private readonly targets: RecordStore<CaptureTarget>
-  private recoveredReport: (ProblemReport & { jobId: string }) | null = null
 
   constructor(dependencies: CaptureRecorderDependencies) {
     this.dependencies = dependencies
     this.targets = dependencies.storage.openStore(CAPTURE_TARGET_FORMAT)
   }
 
-  async addMediaEvidence({ jobId, stepId }: CaptureTarget, capture: CapturedMedia): Promise<void> {
-    const fileKey = await this.storeCapture(jobId, capture)
+  async addMediaEvidence({ jobId, stepId }: StepTarget, capture: CapturedMedia): Promise<void> {
+    const { eventQueue, mediaImporter } = this.dependencies
+    const fileKey = await this.enqueueFile(jobId, () =>
+      mediaImporter.importCapture(capture, 'evidence')
+    )
     const evidence: EvidenceContent =
       capture.kind === 'photo'
         ? { kind: 'photo', fileKey }
         : { kind: 'video', fileKey, durationMs: capture.durationMs }
-    const { eventQueue } = this.dependencies
     await eventQueue.recordEvent(jobId, { type: 'evidenceAdded', stepId, evidence })
   }
 
-  async reportProblem(jobId: string, { stepId, text, photo }: ProblemReport): Promise<void> {
-    const photoKey = photo && (await this.storeCapture(jobId, photo))
+  async reportProblem(jobId: string, { stepId, text, photoKey }: ProblemReport): Promise<void> {
+    if (photoKey !== null) await this.enqueueFile(jobId, async () => photoKey)
     const { eventQueue } = this.dependencies
     await eventQueue.recordEvent(jobId, { type: 'problemReported', stepId, text, photoKey })
   }
@@ -90,34 +96,24 @@ export class CaptureRecorder {
     }
   }
 
-  /** Call at launch. Adds an interrupted capture to its step or report, and returns its target. */
-  async recoverCapture(): Promise<(CaptureTarget & { capture: CapturedMedia | null }) | null> {
+  /** Call at launch. Adds an interrupted capture to its step or draft. */
+  async recoverCapture(): Promise<{ target: CaptureTarget; capture: CapturedMedia | null } | null> {
     const target = await this.targets.read(CAPTURE_TARGET_RECORD_ID)
     if (!target) return null
     // The system hands a pending result over only once, so there is no second attempt.
     await this.targets.remove([CAPTURE_TARGET_RECORD_ID])
     const capture = await this.dependencies.mediaCapture.getPendingCapture()
-    const { jobId, stepId, problemText: text } = target
-    if (text !== undefined) this.recoveredReport = { jobId, stepId, text, photo: capture }
-    else if (capture) await this.addMediaEvidence(target, capture)
-    return { ...target, capture }
+    if (!capture) return { target, capture }
+    if (!('kind' in target)) await this.addMediaEvidence(target, capture)
+    else if (capture.kind === 'photo')
+      await this.dependencies.inputDrafts.attachPhoto(target, capture)
+    return { target, capture }
   }
 
-  /** The unsent report on `jobId` that `recoverCapture` found. */
-  getRecoveredReport(jobId: string): ProblemReport | null {
-    return this.recoveredReport?.jobId === jobId ? this.recoveredReport : null
-  }
-
-  clearRecoveredReport(): void {
-    this.recoveredReport = null
-  }
-
-  private async storeCapture(jobId: string, capture: CapturedMedia): Promise<string> {
-    const { cache, mediaImporter, mediaCache, uploadQueue } = this.dependencies
+  private async enqueueFile(jobId: string, importFile: () => Promise<string>): Promise<string> {
+    const { cache, mediaCache, uploadQueue } = this.dependencies
     const { job } = cache.getJob(jobId)
-    const mediaKey = await mediaCache.pinImportedMedia(getCapturesOwnerId(jobId), () =>
-      mediaImporter.importCapture(capture, 'evidence')
-    )
+    const mediaKey = await mediaCache.pinImportedMedia(getCapturesOwnerId(jobId), importFile)
     await uploadQueue.enqueue({ mediaKey, ownerId: jobId, title: job ? getJobTitle(job) : '' })
     return mediaKey
   }

@@ -6,6 +6,7 @@ import type { Services } from '@/services/services'
 import { submitJobEventsCallable } from '@domain/jobs/callables'
 
 import { CaptureRecorder } from './CaptureRecorder'
+import { InputDraftStore } from './InputDraftStore'
 import { type JobClient, loadJobClient } from './jobClient'
 import { JobDownloader } from './JobDownloader'
 
@@ -13,6 +14,7 @@ import { JobDownloader } from './JobDownloader'
 export interface JobsEngine extends JobClient {
   downloader: JobDownloader
   captureRecorder: CaptureRecorder
+  inputDrafts: InputDraftStore
 }
 
 export async function loadJobsEngine(
@@ -34,6 +36,13 @@ export async function loadJobsEngine(
     loadMapMediaKeys: async (spatialMapId) =>
       (await loadSpatialMap(syncEngine, firestore, spatialMapId)).mediaKeys
   })
-  const captureRecorder = new CaptureRecorder({ ...syncEngine, ...client, mediaCapture })
-  return { ...client, downloader, captureRecorder }
+  const inputDrafts = new InputDraftStore(syncEngine)
+  await inputDrafts.load()
+  const captureRecorder = new CaptureRecorder({
+    ...syncEngine,
+    ...client,
+    inputDrafts,
+    mediaCapture
+  })
+  return { ...client, downloader, captureRecorder, inputDrafts }
 }

@@ -2,10 +2,8 @@ import { type CaptureSource, useCaptureMedia } from '@/lib/media/useCaptureMedia
 import type { WorkEventPayload } from '@domain/jobs/events'
 import type { CapturedMedia } from '@domain/media/types'
 
-import type { CaptureTarget, ProblemReport } from './CaptureRecorder'
+import type { ProblemReport } from './CaptureRecorder'
 import { useJobsEngine } from './useJobsEngine'
-
-export type StepCaptureTarget = Omit<CaptureTarget, 'jobId'>
 
 /** No method waits for the network. Each rejects with a `DomainError`. */
 interface JobRecorder {
@@ -14,12 +12,9 @@ interface JobRecorder {
   reportProblem(report: ProblemReport): Promise<void>
   /**
    * Opens the system camera or library, and resolves to null if the user cancels. If the app is
-   * killed meanwhile, the next launch attaches the result to `target`.
+   * killed meanwhile, the next launch attaches the result to `stepId`, unless that is null.
    */
-  captureMedia(
-    source: CaptureSource,
-    target: StepCaptureTarget | null
-  ): Promise<CapturedMedia | null>
+  captureMedia(source: CaptureSource, stepId: string | null): Promise<CapturedMedia | null>
 }
 
 /** Requires a mounted `useJobWork(jobId)` that is ready. */
@@ -32,9 +27,9 @@ export function useJobRecorder(jobId: string): JobRecorder {
     addMediaEvidence: (stepId, capture) =>
       captureRecorder.addMediaEvidence({ jobId, stepId }, capture),
     reportProblem: (report) => captureRecorder.reportProblem(jobId, report),
-    captureMedia: (source, target) =>
-      target === null
+    captureMedia: (source, stepId) =>
+      stepId === null
         ? captureMedia(source)
-        : captureRecorder.runCapture({ ...target, jobId }, () => captureMedia(source))
+        : captureRecorder.runCapture({ jobId, stepId }, () => captureMedia(source))
   }
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { type StepCaptureTarget, useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
+import { useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
 import type { CaptureSource } from '@/lib/media/useCaptureMedia'
 import type { ArSession } from '@/lib/spatial/useArSession'
 import type { CapturedMedia } from '@domain/media/types'
@@ -15,8 +15,6 @@ export interface EvidenceCapture {
   addVideo(): Promise<void>
   /** Opens the system camera for a photo that is not a step's evidence. Null if cancelled. */
   takePhoto(): Promise<CapturedMedia | null>
-  /** As `takePhoto`, but a restart during the capture reopens the report with `problemText`. */
-  takeProblemPhoto(problemText: string): Promise<CapturedMedia | null>
 }
 
 interface EvidenceCaptureOptions {
@@ -40,10 +38,10 @@ export function useEvidenceCapture({
 
   function openSystemCamera(
     source: CaptureSource,
-    target: StepCaptureTarget | null
+    targetStepId: string | null
   ): Promise<CapturedMedia | null> {
-    if (!isArShown) return captureMedia(source, target)
-    return arSession.runWithCameraReleased(() => captureMedia(source, target))
+    if (!isArShown) return captureMedia(source, targetStepId)
+    return arSession.runWithCameraReleased(() => captureMedia(source, targetStepId))
   }
 
   async function addEvidence(createCapture: () => Promise<CapturedMedia | null>): Promise<void> {
@@ -64,10 +62,9 @@ export function useEvidenceCapture({
     isCapturing,
     addPhoto: () =>
       addEvidence(
-        isArRunning ? arSession.capturePhoto : () => openSystemCamera('takePhoto', { stepId })
+        isArRunning ? arSession.capturePhoto : () => openSystemCamera('takePhoto', stepId)
       ),
-    addVideo: () => addEvidence(() => openSystemCamera('recordVideo', { stepId })),
-    takePhoto: () => openSystemCamera('takePhoto', null),
-    takeProblemPhoto: (problemText) => openSystemCamera('takePhoto', { stepId, problemText })
+    addVideo: () => addEvidence(() => openSystemCamera('recordVideo', stepId)),
+    takePhoto: () => openSystemCamera('takePhoto', null)
   }
 }

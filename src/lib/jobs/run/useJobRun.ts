@@ -3,15 +3,18 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { type JobCall, useJobCall } from '@/lib/calls/useJobCall'
 import { showError } from '@/lib/feedback/toast'
+import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
 import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
 import { type ArSession, useArSession } from '@/lib/spatial/useArSession'
+import type { RunInputKind } from '@/lib/sync/inputDraft'
 import { useIsOnline } from '@/state/connectionStore'
 import { getAssigneeRejection } from '@domain/jobs/permissions'
 import { findStep, getCurrentStep, getStepToStart, isDangerStep } from '@domain/jobs/selectors'
 import type { Marker } from '@domain/spatial/types'
 
+import { findInterruptedInput, type InterruptedInput } from './findInterruptedInput'
 import { findUnansweredOffer, getRunStep, hasBriefing, type RunStep } from './runSteps'
 import { canWorkDespite, findStepBlocker, type StepBlocker } from './stepBlocker'
 import { createStepMarkers } from './stepMarkers'
@@ -22,18 +25,7 @@ import { type RunEntry, type RunNavigation, useRunNavigation } from './useRunNav
 
 /** `shutter` replaces the panel over the camera; the others are sheets. */
 export type RunDialog =
-  | 'evidence'
-  | 'shutter'
-  | 'note'
-  | 'reading'
-  | 'skip'
-  | 'reopen'
-  | 'problem'
-  | 'handOff'
-  | 'messages'
-  | 'holders'
-  | 'briefing'
-  | 'tagMoved'
+  'evidence' | 'shutter' | RunInputKind | 'messages' | 'holders' | 'briefing' | 'tagMoved'
 
 export interface JobRun extends RunNavigation, RunActions, EvidenceCapture {
   work: JobWork
@@ -51,6 +43,8 @@ export interface JobRun extends RunNavigation, RunActions, EvidenceCapture {
   /** "Before you start" is shown instead of `step`, until `dismissBriefing`. */
   isBriefingShown: boolean
   dialog: RunDialog | null
+  /** The input that Job run reopens with: as `dialog`, or as a prompt when hands-free. */
+  interruptedInput: InterruptedInput | null
   openDialog(dialog: RunDialog): void
   closeDialog(): void
   dismissBriefing(): void
@@ -71,13 +65,18 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
   const { id: userId } = useCurrentUser()
   const isOnline = useIsOnline()
   const { recordEvent } = useJobRecorder(state.jobId)
-  const { captureRecorder } = useJobsEngine()
+  const { inputDrafts } = useJobsEngine()
+  const isHandsFree = useIsHandsFree()
+  const [interruptedInput] = useState(() =>
+    findInterruptedInput(inputDrafts.listDrafts(state.jobId))
+  )
+  const requestedStepId = interruptedInput?.stepId ?? entry.requestedStepId
   const arSession = useArSession(work.equipment)
-  const navigation = useRunNavigation(state, entry, arSession.isUnavailable)
+  const navigation = useRunNavigation(state, { ...entry, requestedStepId }, arSession.isUnavailable)
   const [isBriefingShown, setIsBriefingShown] = useState(() => isBriefingDue(work, userId))
   const [dismissedOfferIds, setDismissedOfferIds] = useState<string[]>([])
-  const [dialog, setDialog] = useState<RunDialog | null>(() =>
-    captureRecorder.getRecoveredReport(state.jobId) ? 'problem' : null
+  const [dialog, setDialog] = useState<RunDialog | null>(
+    interruptedInput && !isHandsFree ? interruptedInput.kind : null
   )
 
   const { order, goToStep } = navigation
@@ -128,6 +127,7 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
     canReopen: blocker?.type === 'step_not_pending' && step.holderId === userId,
     isBriefingShown,
     dialog,
+    interruptedInput,
     openDialog: setDialog,
     closeDialog: () => setDialog(null),
     readAloud,

@@ -10,7 +10,6 @@ import type { WorkEventPayload } from '@domain/jobs/events'
 import { validateReading } from '@domain/jobs/parseReading'
 import { isStepPending } from '@domain/jobs/selectors'
 import type { JobState, StepState } from '@domain/jobs/types'
-import type { CapturedMedia } from '@domain/media/types'
 
 import { openJobSummary } from './runRoutes'
 import { findFollowingStep } from './runSteps'
@@ -34,7 +33,7 @@ export interface RunActions {
   reopenStep(reason: string): Promise<void>
   addNote(text: string): Promise<void>
   recordReading(text: string): Promise<void>
-  reportProblem(text: string, photo: CapturedMedia | null): Promise<void>
+  reportProblem(text: string, photoKey: string | null): Promise<void>
   pauseJob(): Promise<void>
   resumeJob(): Promise<void>
 }
@@ -99,15 +98,15 @@ export function useRunActions({
       showConfirmation('saved')
     },
     async recordReading(text) {
-      const result = validateReading(text, i18n.language)
+      const result = validateReading(text, i18n.language, step.reading?.unit)
       if ('error' in result) {
         throw new DomainError(`jobs.${result.error}`, `text (${text}) is not a valid reading`)
       }
       await recordEvent({ type: 'readingRecorded', stepId, value: result.value })
       showConfirmation('saved')
     },
-    async reportProblem(text, photo) {
-      await reportProblem({ stepId, text, photo })
+    async reportProblem(text, photoKey) {
+      await reportProblem({ stepId, text, photoKey })
       showConfirmation('reported')
     },
     pauseJob: () => recordEvent({ type: 'jobPaused' }),

@@ -1,7 +1,8 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native'
 
+import { InputDraftStore } from '@/lib/jobs/offline/InputDraftStore'
+import { JobsEngineContext } from '@/lib/jobs/offline/useJobsEngine'
 import { useComposer } from '@/lib/messages/useComposer'
-import { createFakeDevice, PHOTO } from '@/lib/sync/__tests__/support/fakeDevice'
 import { UserStorage } from '@/lib/sync/UserStorage'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { QueryProvider } from '@/providers/QueryProvider'
@@ -11,18 +12,22 @@ import { DomainError } from '@domain/common/errors'
 const TEXT = 'Valve closed.'
 
 let engine
+let jobsEngine
 
 beforeEach(() => {
   engine = {
     storage: new UserStorage(createFakeKeyValueStorage(), 'ana'),
     callFunction: jest.fn().mockResolvedValue({})
   }
+  jobsEngine = { inputDrafts: new InputDraftStore(engine) }
 })
 
 function Providers({ children }) {
   return (
     <QueryProvider>
-      <SyncEngineContext value={engine}>{children}</SyncEngineContext>
+      <SyncEngineContext value={engine}>
+        <JobsEngineContext value={jobsEngine}>{children}</JobsEngineContext>
+      </SyncEngineContext>
     </QueryProvider>
   )
 }
@@ -72,23 +77,21 @@ it('keeps the text that is typed while a message is being sent', async () => {
   await waitFor(() => expect(composer.current.draft.text).toBe('Guard is off.'))
 })
 
-it('restores an unsent draft', async () => {
+it('shares one draft between two composers of a job', async () => {
+  const otherComposer = renderComposer()
+
   await typeMessage()
 
-  const composer = renderComposer()
-
-  await waitFor(() => expect(composer.current.draft.text).toBe(TEXT))
+  expect(otherComposer.current.draft.text).toBe(TEXT)
 })
 
-it('keeps the photo of an unsent draft when the cache is evicted', async () => {
-  jest.useFakeTimers()
-  const device = createFakeDevice()
-  engine = await device.launchApp()
+it('sends an interrupted question to the experts', async () => {
+  const questionKey = { jobId: 'job-1', kind: 'question', stepId: null }
+  await jobsEngine.inputDrafts.updateDraft(questionKey, { text: TEXT })
   const composer = renderComposer()
-  await act(async () => composer.current.attachPhoto(async () => PHOTO))
-  await waitFor(() => expect(composer.current.canSend).toBe(true))
 
-  await engine.mediaCache.evictFiles(0)
+  await act(async () => composer.current.sendDraft())
 
-  expect(device.files.size).toBe(2)
+  await waitFor(() => expect(composer.current.draft.text).toBe(''))
+  expect(engine.callFunction.mock.calls).toMatchObject([[{}, { text: TEXT, isForExperts: true }]])
 })

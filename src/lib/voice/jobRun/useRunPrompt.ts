@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useInputDraft } from '@/lib/jobs/offline/useInputDraft'
 import {
   formatReading,
   formatReadingLimits,
@@ -10,7 +11,6 @@ import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { createReviewedDictation } from '@/lib/voice/createReviewedDictation'
 import type { CommandAction, QuestionPrompt, VoicePrompt } from '@/lib/voice/voiceScope'
 import { useIsOnline } from '@/state/connectionStore'
-import type { CapturedMedia } from '@domain/media/types'
 import type { ReadingRequirement } from '@domain/procedures/types'
 import { parseSpokenReading } from '@domain/voice/parseSpokenReading'
 
@@ -22,15 +22,17 @@ type Review = Pick<QuestionPrompt, 'paragraphs' | 'commands'>
 
 interface PromptState {
   type: RunPromptType
-  stepId: string
-  text: string | null
-  /** The photo of a problem report. */
-  photo: CapturedMedia | null
+  stepId: string | null
 }
 
 interface RunPrompt {
   prompt: VoicePrompt | null
   openPrompt(type: RunPromptType): void
+}
+
+function getInitialState({ interruptedInput, dialog }: JobRun): PromptState | null {
+  if (!interruptedInput || interruptedInput.kind === 'handOff' || dialog !== null) return null
+  return { type: interruptedInput.kind, stepId: interruptedInput.stepId }
 }
 
 /**
@@ -40,14 +42,20 @@ interface RunPrompt {
 export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunPrompt {
   const { t, i18n } = useTranslation(['voice', 'jobRun'])
   const isOnline = useIsOnline()
-  const [state, setState] = useState<PromptState | null>(null)
+  const [state, setState] = useState(() => getInitialState(run))
   const { step, order } = run
-  const closePrompt = (): void => setState(null)
+  const dictationKind = state && state.type !== 'danger' ? state.type : null
+  const input = useInputDraft({
+    jobId: run.work.job.id,
+    kind: dictationKind ?? 'note',
+    stepId: step.id
+  })
   // An answer must never apply to another step than the one that was asked about.
-  if (state && state.stepId !== step.id) closePrompt()
+  if (state && state.stepId !== step.id) setState(null)
 
-  function updateState(changes: Partial<PromptState>): void {
-    setState((openState) => openState && { ...openState, ...changes })
+  function closePrompt(): void {
+    if (dictationKind) input.removeDraft()
+    setState(null)
   }
 
   function createConfirmAction(record: () => Promise<void>): CommandAction {
@@ -74,18 +82,17 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
     }
   }
 
-  function reviewProblem(text: string, photo: CapturedMedia | null): Review {
+  function reviewProblem(text: string): Review {
+    const { mediaKey } = input.draft
     return {
       paragraphs: [
         { text: t('quote', { text }), variant: 'title' },
-        { text: photo ? t('run.photoAttached') : '', variant: 'strong', color: 'success' },
+        { text: mediaKey ? t('run.photoAttached') : '', variant: 'strong', color: 'success' },
         { text: t(isOnline ? 'jobRun:problem.hint' : 'jobRun:problem.offlineHint') }
       ],
       commands: {
-        confirm: createConfirmAction(() => run.reportProblem(text, photo)),
-        takePhoto: {
-          run: async () => updateState({ photo: (await run.takeProblemPhoto(text)) ?? photo })
-        }
+        confirm: createConfirmAction(() => run.reportProblem(text, mediaKey)),
+        takePhoto: { run: () => input.attachPhoto(run.takePhoto) }
       }
     }
   }
@@ -114,15 +121,16 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
     }
   }
 
-  function createPrompt({ type, text, photo }: PromptState): VoicePrompt | null {
+  function createPrompt({ type }: PromptState): VoicePrompt | null {
     if (type === 'danger') return createDangerPrompt()
-    const setText = (nextText: string | null): void => updateState({ text: nextText })
+    const text = input.draft.text || null
+    const setText = (nextText: string | null): void => input.setText(nextText ?? '')
     if (type !== 'reading') {
       return createReviewedDictation({
         title: t(`jobRun:${type}.title`, { order }),
         hint: t(`run.hint.${type}`),
         createReview: (dictatedText) =>
-          type === 'problem' ? reviewProblem(dictatedText, photo) : reviewText(dictatedText, type),
+          type === 'problem' ? reviewProblem(dictatedText) : reviewText(dictatedText, type),
         text,
         setText,
         cancel: closePrompt
@@ -144,6 +152,6 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
 
   return {
     prompt: state && createPrompt(state),
-    openPrompt: (type) => setState({ type, stepId: step.id, text: null, photo: null })
+    openPrompt: (type) => setState({ type, stepId: step.id })
   }
 }

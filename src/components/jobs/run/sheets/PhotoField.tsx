@@ -1,34 +1,34 @@
 import Delete02Icon from '@hugeicons/core-free-icons/Delete02Icon'
-import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { IconButton } from '@/components/core/IconButton'
 import { ListRow } from '@/components/core/ListRow'
 import { EVIDENCE_ICONS } from '@/components/jobs/run/evidenceIcons'
+import { Thumbnail } from '@/components/media/Thumbnail'
 import { showError } from '@/lib/feedback/toast'
-import type { CapturedMedia } from '@domain/media/types'
+import type { CapturePhoto, DraftInput } from '@/lib/jobs/offline/useInputDraft'
 
-interface PhotoFieldProps {
-  photo: CapturedMedia | null
+export interface PhotoFieldProps {
+  input: DraftInput
   /** Names the photo once it is taken. */
   label: string
-  takePhoto(): Promise<CapturedMedia | null>
-  onChange(photo: CapturedMedia | null): void
+  takePhoto: CapturePhoto
 }
 
-export function PhotoField({ photo, label, takePhoto, onChange }: PhotoFieldProps): ReactNode {
+export function PhotoField({ input, label, takePhoto }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation('jobRun')
+  const { mediaKey } = input.draft
 
-  if (!photo) {
+  if (mediaKey === null) {
     return (
       <Button
         variant="secondary"
         icon={EVIDENCE_ICONS.photo}
         label={t('problem.addPhoto')}
-        onPress={() => takePhoto().then(onChange, showError)}
+        isLoading={input.isAttaching}
+        onPress={() => input.attachPhoto(takePhoto).catch(showError)}
       />
     )
   }
@@ -36,16 +36,12 @@ export function PhotoField({ photo, label, takePhoto, onChange }: PhotoFieldProp
     <ListRow
       title={label}
       className="rounded-control border border-border p-1.5"
-      leading={
-        <View className="h-14 w-14 overflow-hidden rounded-lg">
-          <Image alt="" source={photo.uri} style={StyleSheet.absoluteFill} />
-        </View>
-      }
+      leading={<Thumbnail mediaKey={mediaKey} className="h-14 w-14 rounded-lg" />}
       trailing={
         <IconButton
           icon={Delete02Icon}
           label={t('problem.removePhoto')}
-          onPress={() => onChange(null)}
+          onPress={input.removePhoto}
         />
       }
     />

@@ -20,6 +20,7 @@ export function ReadingSheet({ run }: { run: JobRun }): ReactNode {
   return (
     <RunTextSheet
       run={run}
+      kind="reading"
       title={t('reading.enter')}
       initialText={readingValue === null ? '' : formatReadingValue(readingValue)}
       field={{
@@ -38,7 +39,7 @@ export function ReadingSheet({ run }: { run: JobRun }): ReactNode {
         )
       }}
       submitButton={{ label: t('reading.save') }}
-      onSubmit={run.recordReading}
+      onSubmit={({ text }) => run.recordReading(text)}
     />
   )
 }

@@ -18,6 +18,7 @@ import { TagMovedSheet } from './TagMovedSheet'
 export function RunSheet({ run }: { run: JobRun }): ReactNode {
   const { t } = useTranslation(['jobRun', 'jobs'])
   const { dialog, order, closeDialog } = run
+  const textActions = { note: run.addNote, skip: run.skipStep, reopen: run.reopenStep }
 
   switch (dialog) {
     case 'note':
@@ -26,6 +27,7 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
       return (
         <RunTextSheet
           run={run}
+          kind={dialog}
           title={t(`${dialog}.title`, { order })}
           field={{
             label: t(`${dialog}.label`),
@@ -33,7 +35,7 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
             hint: t(`${dialog}.hint`)
           }}
           submitButton={{ label: t(`${dialog}.submit`) }}
-          onSubmit={{ note: run.addNote, skip: run.skipStep, reopen: run.reopenStep }[dialog]}
+          onSubmit={({ text }) => textActions[dialog](text)}
         />
       )
     case 'briefing':
@@ -49,7 +51,13 @@ export function RunSheet({ run }: { run: JobRun }): ReactNode {
     case 'problem':
       return <ProblemSheet run={run} />
     case 'handOff':
-      return <HandOffSheet state={run.work.state} onClose={closeDialog} />
+      return (
+        <HandOffSheet
+          state={run.work.state}
+          onOpenThread={() => run.openDialog('messages')}
+          onClose={closeDialog}
+        />
+      )
     case 'messages':
       return <ThreadSheet run={run} />
     case 'holders':

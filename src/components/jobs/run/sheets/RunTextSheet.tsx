@@ -2,19 +2,23 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Notice } from '@/components/core/Notice'
-import { TextEntrySheet, type TextEntrySheetProps } from '@/components/core/TextEntrySheet'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { ignoreInterruption } from '@/lib/jobs/offline/interruptedWork'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
+import type { RunInputKind } from '@/lib/sync/inputDraft'
 import { getAssigneeRejection, getHolderRejection } from '@domain/jobs/permissions'
 
-interface RunTextSheetProps extends Omit<TextEntrySheetProps, 'onClose'> {
+import { DraftSheet, type DraftSheetProps } from './DraftSheet'
+
+interface RunTextSheetProps extends Omit<DraftSheetProps, 'inputKey' | 'onClose'> {
   run: JobRun
+  kind: RunInputKind
 }
 
 /** A text sheet that stays open, with a warning, if the job is closed or the step reassigned. */
 export function RunTextSheet({
   run,
+  kind,
   children,
   onSubmit,
   ...sheetProps
@@ -23,14 +27,15 @@ export function RunTextSheet({
   const { id: userId } = useCurrentUser()
   const { state } = run.work
   const rejection =
-    run.dialog === 'problem'
+    kind === 'problem'
       ? getAssigneeRejection(state, userId)
       : getHolderRejection(state, run.step, userId)
 
   return (
-    <TextEntrySheet
+    <DraftSheet
       {...sheetProps}
-      onSubmit={(text) => onSubmit(text).catch(ignoreInterruption)}
+      inputKey={{ jobId: state.jobId, kind, stepId: run.step.id }}
+      onSubmit={(draft) => onSubmit(draft).catch(ignoreInterruption)}
       onClose={run.closeDialog}
     >
       {rejection && (
@@ -41,6 +46,6 @@ export function RunTextSheet({
         />
       )}
       {children}
-    </TextEntrySheet>
+    </DraftSheet>
   )
 }

@@ -39,10 +39,12 @@ it('reports a full disk and leaves the step blocked', async () => {
 })
 
 it('uploads the photo of a problem report', async () => {
-  await app.captureRecorder.reportProblem(JOB_ID, { stepId: null, text: '', photo: PHOTO })
+  const photoKey = await app.syncEngine.mediaImporter.importCapture(PHOTO, 'evidence')
+
+  await app.captureRecorder.reportProblem(JOB_ID, { stepId: null, text: '', photoKey })
   await flushPromises()
 
-  const [photoKey] = context.device.mediaStore.put.mock.lastCall
+  expect(context.device.mediaStore.put.mock.lastCall[0]).toBe(photoKey)
   expect(context.server.log).toMatchObject([{ status: 'applied', event: { photoKey } }])
 })
 
@@ -65,7 +67,7 @@ it('attaches the photo to its step after the app was killed during the capture',
 
   app = await context.launchApp()
 
-  expect(await app.captureRecorder.recoverCapture()).toMatchObject(TARGET)
+  expect(await app.captureRecorder.recoverCapture()).toMatchObject({ target: TARGET })
   expect(await app.captureRecorder.recoverCapture()).toBeNull()
   expect(app.getJobWork().evidence).toMatchObject([{ kind: 'photo', stepRunId: TARGET.stepId }])
 })
@@ -76,18 +78,25 @@ it('recovers nothing after a capture that returned', async () => {
   expect(await (await context.launchApp()).captureRecorder.recoverCapture()).toBeNull()
 })
 
-it('restores a problem report, unsent, after the app was killed during its photo', async () => {
-  void app.captureRecorder.runCapture({ ...TARGET, problemText: 'Leak' }, createPendingPromise)
-  await flushPromises()
-  context.device.mediaCapture.getPendingCapture.mockResolvedValue(PHOTO)
+it.each([
+  { jobId: JOB_ID, kind: 'problem', stepId: 'step-2' },
+  { jobId: JOB_ID, kind: 'message', stepId: null }
+])(
+  'attaches the photo to an unsent $kind after the app was killed during the capture',
+  async (key) => {
+    await app.inputDrafts.updateDraft(key, { text: 'Leak' })
+    void app.captureRecorder.runCapture(key, createPendingPromise)
+    await flushPromises()
+    context.device.mediaCapture.getPendingCapture.mockResolvedValue(PHOTO)
 
-  app = await context.launchApp()
-  await app.captureRecorder.recoverCapture()
-  await flushPromises()
+    app = await context.launchApp()
+    await app.captureRecorder.recoverCapture()
+    await flushPromises()
 
-  expect(app.captureRecorder.getRecoveredReport(JOB_ID)).toMatchObject({
-    text: 'Leak',
-    photo: PHOTO
-  })
-  expect(context.server.log).toEqual([])
-})
+    expect(app.inputDrafts.getDraft(key)).toMatchObject({
+      text: 'Leak',
+      mediaKey: expect.any(String)
+    })
+    expect(context.server.log).toEqual([])
+  }
+)

@@ -47,7 +47,7 @@ it('opens the stored clock offset', () => {
 it('opens the stored capture target', async () => {
   context.device.mediaCapture.getPendingCapture.mockResolvedValue(PHOTO)
 
-  expect(await app.captureRecorder.recoverCapture()).toMatchObject({ stepId: 'step-2' })
+  expect(await app.captureRecorder.recoverCapture()).toMatchObject({ target: { stepId: 'step-2' } })
 })
 
 it('keeps the file of a stored pin', async () => {

@@ -43,7 +43,8 @@ export async function renderJobRun({
   steps = 3,
   events = [],
   version = {},
-  stepId = undefined
+  stepId = undefined,
+  expectedText = /^(Step \d+ of|Before you start)/
 } = {}) {
   const { services, engine, callManager, wrapper } = await startDevice()
   services.ar.isSupported.mockResolvedValue(false)
@@ -71,12 +72,13 @@ export async function renderJobRun({
     </CurrentUserContext>,
     { wrapper }
   )
-  await screen.findByText(/^(Step \d+ of|Before you start)/)
+  await screen.findByText(expectedText, { includeHiddenElements: true })
   await waitForConfirmationEnd()
 
   return {
     services,
     callManager,
+    inputDrafts: jobsEngine.inputDrafts,
     listQueuedEvents: (type) =>
       engine.outbox.getPayloads(JOB_EVENT_CHANNEL).filter((event) => event.type === type),
     receiveEvent: (event) => act(() => storeServerState([...events, event]))
