@@ -1,12 +1,15 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { showToast } from '@/lib/feedback/toast'
 import { listCommandCalls } from '@/lib/voice/commandGroups'
+import { useIsSpeaking } from '@/lib/voice/speechOutput'
+import type { VoiceStatus } from '@/lib/voice/useSpeechRecognition'
 import { useSystemVoice } from '@/lib/voice/useSystemVoice'
 import { useVoiceControl, type VoiceControl } from '@/lib/voice/useVoiceControl'
 import type { CommandTable, VoiceScope } from '@/lib/voice/voiceScope'
 import { useServices } from '@/services/services'
-import type { CommandName } from '@domain/voice/types'
+import type { CommandCall, CommandName } from '@domain/voice/types'
 
 import { createPromptContent } from './createPromptContent'
 import { returnToHandsFreeStart, setHandsFree, useHandsFreeStore } from './handsFreeMode'
@@ -14,12 +17,16 @@ import type { HudContent } from './hudContent'
 import { useCallCommands } from './useCallCommands'
 import { type HudPager, useHudPager } from './useHudPager'
 
+const HEARING_STATUSES: VoiceStatus[] = ['starting', 'listening']
+
 export interface Hud {
   voice: VoiceControl
   pager: HudPager
   /** The screen's own content, or the prompt or help that replaces it. */
   content: HudContent
   isHelpShown: boolean
+  /** A danger step awaits its confirmation and the app can hear it, so a press does not count. */
+  isSpeechRequired: boolean
 }
 
 function createListeningCommands(isListening: boolean): CommandTable {
@@ -29,9 +36,10 @@ function createListeningCommands(isListening: boolean): CommandTable {
 
 /** Adds help, paging and the ways out to `scope`, and listens for its commands. */
 export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
-  const { t } = useTranslation('voice')
+  const { t } = useTranslation(['voice', 'handsFree'])
   const { permissions } = useServices()
   const systemVoice = useSystemVoice()
+  const isSpeaking = useIsSpeaking()
   const callCommands = useCallCommands()
   const isListening = useHandsFreeStore((state) => state.isListening)
   const [isHelpOpen, setIsHelpOpen] = useState(false)
@@ -78,5 +86,21 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
       onCommand: closeHelpUnlessPaging
     }
   )
-  return { voice, pager, content: getContent(voice.dictatedText), isHelpShown }
+  const canHear = voice.status === 'paused' ? isSpeaking : HEARING_STATUSES.includes(voice.status)
+  const isDangerPrompt = prompt?.type === 'question' && prompt.isDanger === true
+  // A system engine reports speech as a press.
+  const isSpeechRequired = isDangerPrompt && canHear && !systemVoice
+
+  function pressCommand(call: CommandCall): void {
+    if (!isSpeechRequired || call.name !== 'confirm') return voice.pressCommand(call)
+    showToast({ type: 'warning', message: t('handsFree:refusal.speechRequired') })
+  }
+
+  return {
+    voice: { ...voice, pressCommand },
+    pager,
+    content: getContent(voice.dictatedText),
+    isHelpShown,
+    isSpeechRequired
+  }
 }

@@ -5,7 +5,8 @@ import { pressButton } from '@/__tests__/support/interactions'
 import { renderJobRun } from '@/components/jobs/run/__tests__/support/renderJobRun'
 
 import { createCallStore } from '@/lib/calls/callStore'
-import { postQuestion } from '@/lib/messages/postMessage'
+import { useHandsFreeStore } from '@/lib/handsFree/handsFreeMode'
+import { postMessage } from '@/lib/messages/postMessage'
 import { usePreferencesStore } from '@/state/preferencesStore'
 import { createActiveCall, createRingingCall } from '@domain/calls/__tests__/fixtures'
 import { createEvent, createStepEvent } from '@domain/jobs/__tests__/fixtures'
@@ -22,6 +23,7 @@ const DANGER_STEPS = [{ warning: 'danger' }, {}]
 
 async function renderHudJobRun(options) {
   usePreferencesStore.setState({ handsFreeMode: 'on', isDwellOn: true })
+  useHandsFreeStore.setState({ isListening: true })
   const { services, ...run } = await renderJobRun(options)
   return { ...run, sayText: services.speechRecognizer.sayText }
 }
@@ -38,6 +40,25 @@ describe('a danger step', () => {
     await sayText(...utterances)
 
     expect(listQueuedEvents('stepCompleted')).toHaveLength(expectedCount)
+  })
+
+  it('is not confirmed by a press while the app listens', async () => {
+    const { listQueuedEvents } = await renderHudJobRun({ steps: DANGER_STEPS })
+    await pressButton('Complete step')
+
+    await pressButton('Confirm')
+
+    expect(listQueuedEvents('stepCompleted')).toEqual([])
+  })
+
+  it('is confirmed by a press once the app has stopped listening', async () => {
+    const { listQueuedEvents } = await renderHudJobRun({ steps: DANGER_STEPS })
+    await pressButton('Complete step')
+    await pressButton('Stop listening')
+
+    await pressButton('Confirm')
+
+    expect(listQueuedEvents('stepCompleted')).toHaveLength(1)
   })
 
   it('is not confirmed by holding still', async () => {
@@ -71,6 +92,18 @@ it.each([
   await sayText(command, 'the seal is wet', 'finish dictation', 'confirm')
 
   expect(listQueuedEvents(eventType)).toMatchObject([expectedFields])
+})
+
+it('shows an unconfirmed dictation again after a restart', async () => {
+  await (await renderHudJobRun()).sayText('record note', 'the seal is wet', 'finish dictation')
+  screen.unmount()
+  const { sayText, listQueuedEvents } = await renderHudJobRun({ expectedText: /The seal is wet/ })
+
+  await sayText('confirm')
+
+  expect(listQueuedEvents('evidenceAdded')).toMatchObject([
+    { evidence: { text: 'The seal is wet' } }
+  ])
 })
 
 it('records only the reading that replaces a misheard one', async () => {
@@ -116,7 +149,9 @@ describe('a missed call', () => {
 
     await sayText('record note', 'is this seal worn?', 'finish dictation', 'confirm')
 
-    expect(postQuestion.mock.calls).toMatchObject([[{}, {}, { text: 'Is this seal worn?' }]])
+    expect(postMessage.mock.calls).toMatchObject([
+      [{}, {}, { kind: 'question', text: 'Is this seal worn?' }]
+    ])
   })
 
   it('is dismissed by voice', async () => {

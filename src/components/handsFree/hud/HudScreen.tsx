@@ -41,7 +41,7 @@ interface HudScreenProps {
 }
 
 function listBarCalls(
-  { voice, content, isHelpShown }: Hud,
+  { voice, content, isHelpShown, isSpeechRequired }: Hud,
   names: CommandName[],
   sideNames: CommandName[]
 ): CommandCall[] {
@@ -50,6 +50,7 @@ function listBarCalls(
   if (content.type !== 'card') extraNames.push('nextPage')
   if (voice.status === 'denied') extraNames.push('openSettings')
   if (voice.status === 'off') extraNames.push('startListening')
+  if (isSpeechRequired) extraNames.push('stopListening')
   // Every screen needs a button that ends a call, and the bar has no room for an additional one.
   const lastName = voice.commands.endCall && !sideNames.includes('endCall') ? 'endCall' : 'showHelp'
   return listCommandCalls(
