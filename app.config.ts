@@ -8,6 +8,8 @@ const BRAND_COLOR = '#17335c'
 const PERMISSION_TEXTS = {
   NSCameraUsageDescription:
     'Stepmark uses the camera to find equipment tags, pin steps to the machine and take photos and videos of your work.',
+  NSLocalNetworkUsageDescription:
+    'Stepmark connects a call directly when the expert is on the same network.',
   NSMicrophoneUsageDescription:
     'Stepmark uses the microphone for voice commands, videos and calls with an expert.',
   NSMotionUsageDescription: 'Stepmark uses motion to follow where you look in hands-free mode.',
@@ -21,6 +23,8 @@ const PERMISSION_TEXTS = {
 const SPANISH_PERMISSION_TEXTS: typeof PERMISSION_TEXTS = {
   NSCameraUsageDescription:
     'Stepmark usa la cámara para encontrar etiquetas de equipos, colocar pasos en la máquina y tomar fotos y vídeos de tu trabajo.',
+  NSLocalNetworkUsageDescription:
+    'Stepmark conecta una llamada directamente cuando el experto está en la misma red.',
   NSMicrophoneUsageDescription:
     'Stepmark usa el micrófono para comandos de voz, vídeos y llamadas con un experto.',
   NSMotionUsageDescription:
@@ -107,12 +111,15 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.NFC',
-      'android.permission.SYSTEM_ALERT_WINDOW'
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.oculus.permission.EYE_TRACKING'
     ]
   },
   web: { favicon: './assets/images/favicon.png' },
   plugins: [
     'expo-router',
+    // iOS 27 terminates an app that is built with Xcode 27 and lacks the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',
     'expo-camera',
     'expo-image-picker',

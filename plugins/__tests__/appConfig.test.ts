@@ -20,6 +20,7 @@ function listNames(elements = []) {
 describe('iOS', () => {
   it.each([
     'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
     'NSMicrophoneUsageDescription',
     'NSMotionUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
@@ -35,6 +36,12 @@ describe('iOS', () => {
 
   it("runs in the background only for a call's audio", () => {
     expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio'])
+  })
+
+  it('adopts the scene life cycle that iOS 27 requires', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }]
+    })
   })
 
   it('has the push entitlement', () => {
@@ -66,9 +73,13 @@ describe('Android', () => {
     ])
   })
 
-  it.each(['ACTIVITY_RECOGNITION', 'NFC'])('blocks %s, which a library declares', (name) => {
+  it.each([
+    'android.permission.ACTIVITY_RECOGNITION',
+    'android.permission.NFC',
+    'com.oculus.permission.EYE_TRACKING'
+  ])('blocks %s, which a library declares', (name) => {
     expect(manifest['uses-permission']).toContainEqual({
-      $: { 'android:name': `android.permission.${name}`, 'tools:node': 'remove' }
+      $: { 'android:name': name, 'tools:node': 'remove' }
     })
   })
 
