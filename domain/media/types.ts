@@ -21,5 +21,7 @@ export interface MediaDocument {
   uploadedBy: string
   contentType: MediaContentType
   sizeBytes: number
+  /** Measured from the file of a step's video. Null for other files, and if it is unreadable. */
+  durationMs: number | null
   confirmedAt: number
 }

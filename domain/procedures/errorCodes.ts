@@ -22,6 +22,8 @@ export type ProcedureErrorCode =
   | 'procedures.step_anchor_missing'
   | 'procedures.step_anchor_unconfirmed'
   | 'procedures.step_too_many_media'
+  | 'procedures.step_video_too_long'
+  | 'procedures.step_video_unreadable'
   | 'procedures.step_reading_unit_invalid'
   | 'procedures.step_reading_limits_invalid'
   | 'procedures.step_malformed'

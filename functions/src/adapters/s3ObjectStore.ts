@@ -27,10 +27,20 @@ export function createS3ObjectStore(getConfig: () => S3Config): ObjectStore {
   }
 
   /** Resolves to null if the object does not exist. */
-  async function sendRequest(method: string, key: string): Promise<Response | null> {
-    const response = await fetch(await signUrl(method, key), { method })
+  async function sendRequest(
+    method: string,
+    key: string,
+    headers?: Record<string, string>
+  ): Promise<Response | null> {
+    const response = await fetch(await signUrl(method, key), { method, headers })
     if (response.status === 404) return null
     if (!response.ok) throw new Error(`${method} ${key} failed with status ${response.status}`)
+    return response
+  }
+
+  async function getObject(key: string, headers?: Record<string, string>): Promise<Response> {
+    const response = await sendRequest('GET', key, headers)
+    if (!response) throw new Error(`Object ${key} does not exist`)
     return response
   }
 
@@ -49,10 +59,10 @@ export function createS3ObjectStore(getConfig: () => S3Config): ObjectStore {
         sizeBytes: Number(response.headers.get('Content-Length'))
       }
     },
-    async readText(key) {
-      const response = await sendRequest('GET', key)
-      if (!response) throw new Error(`Object ${key} does not exist`)
-      return response.text()
+    readText: async (key) => (await getObject(key)).text(),
+    async readRange(key, startOffset, endOffset) {
+      const response = await getObject(key, { Range: `bytes=${startOffset}-${endOffset - 1}` })
+      return new Uint8Array(await response.arrayBuffer())
     },
     async deleteObject(key) {
       await sendRequest('DELETE', key)

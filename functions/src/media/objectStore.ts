@@ -11,5 +11,7 @@ export interface ObjectStore {
   signDownload(key: string): Promise<string>
   getMetadata(key: string): Promise<ObjectMetadata | null>
   readText(key: string): Promise<string>
+  /** Returns the bytes from `startOffset` up to, but not including, `endOffset`. */
+  readRange(key: string, startOffset: number, endOffset: number): Promise<Uint8Array>
   deleteObject(key: string): Promise<void>
 }

@@ -2,10 +2,11 @@ import type { EmptyObject } from '@domain/common/callable'
 import { DomainError } from '@domain/common/errors'
 import type { MediaKeyRequest, SignedUpload, SignUploadRequest } from '@domain/media/callables'
 import { assertFileSize } from '@domain/media/limits'
-import { type MediaKeyParts, parseMediaKey } from '@domain/media/mediaKey'
+import { isVideoKey, type MediaKeyParts, parseMediaKey } from '@domain/media/mediaKey'
 import type { User } from '@domain/team/types'
 import type { MemberContext } from '@functions/common/createCallable'
 
+import { readVideoDurationMs } from './readVideoDuration'
 import { getDeletedUploadReference, getMediaReference } from './references'
 
 function parseOwnKey(key: string, caller: User): MediaKeyParts {
@@ -29,15 +30,20 @@ export async function confirmUpload(
   { key }: MediaKeyRequest,
   { caller, firestore, objectStore, getNowMs }: MemberContext
 ): Promise<EmptyObject> {
-  const { contentType } = parseOwnKey(key, caller)
+  const { contentType, purpose } = parseOwnKey(key, caller)
   const reference = getMediaReference(firestore, key)
-  if ((await reference.get()).exists) return {}
+  const [snapshot, metadata] = await Promise.all([reference.get(), objectStore.getMetadata(key)])
+  if (snapshot.exists) return {}
 
-  const metadata = await objectStore.getMetadata(key)
   if (metadata?.contentType !== contentType) {
     throw new DomainError('media.upload_failed', `key (${key}) has no object of ${contentType}`)
   }
   assertFileSize(contentType, metadata.sizeBytes)
+  // Evidence is never refused for its content, because the work cannot be recorded again.
+  const durationMs =
+    purpose === 'step' && isVideoKey(key)
+      ? await readVideoDurationMs(objectStore, key, metadata.sizeBytes)
+      : null
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(getDeletedUploadReference(firestore, key))).exists) {
       throw new DomainError('media.upload_failed', `key (${key}) is deleted`)
@@ -48,6 +54,7 @@ export async function confirmUpload(
       uploadedBy: caller.id,
       contentType,
       sizeBytes: metadata.sizeBytes,
+      durationMs,
       confirmedAt: getNowMs()
     })
   })

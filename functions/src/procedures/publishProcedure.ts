@@ -7,7 +7,6 @@ import type {
   PublishProcedureRequest,
   PublishProcedureResponse
 } from '@domain/procedures/callables'
-import { listProcedureMediaKeys } from '@domain/procedures/draft'
 import { findPublishProblems } from '@domain/procedures/findPublishProblems'
 import {
   prerequisitesSchema,
@@ -18,9 +17,9 @@ import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { requireDocument } from '@functions/common/documents'
 import { getEquipmentCollection } from '@functions/equipment/references'
-import { countUnconfirmedUploads } from '@functions/media/countUnconfirmedUploads'
 
 import { assertAuthor } from './assertAuthor'
+import { assertMediaPublishable } from './assertMediaPublishable'
 import { readDraft } from './readDraft'
 import { getProcedureReference, getProcedureVersionReference } from './references'
 
@@ -59,22 +58,6 @@ async function requireSpatialMapId(
   return spatialMapId
 }
 
-async function assertUploadsConfirmed(
-  transaction: Transaction,
-  mediaKeys: string[],
-  { firestore, caller }: MemberContext
-): Promise<void> {
-  const pendingCount = await countUnconfirmedUploads(
-    { firestore, transaction },
-    caller.orgId,
-    mediaKeys
-  )
-  if (pendingCount > 0) {
-    const message = `${pendingCount} of ${mediaKeys.length} media keys have no confirmed upload`
-    throw new DomainError('procedures.uploads_pending', message, { pendingCount })
-  }
-}
-
 export function publishProcedure(
   { procedureId, expectedDraftRevision, changeNote }: PublishProcedureRequest,
   context: MemberContext
@@ -90,10 +73,12 @@ export function publishProcedure(
     }
     assertCurrentDraft(procedure, expectedDraftRevision)
 
-    const spatialMapId = await requireSpatialMapId(transaction, procedure.equipmentId, context)
-    const draft = await readDraft(transaction, firestore, procedure)
+    const [spatialMapId, draft] = await Promise.all([
+      requireSpatialMapId(transaction, procedure.equipmentId, context),
+      readDraft(transaction, firestore, procedure)
+    ])
     assertPublishable(draft)
-    await assertUploadsConfirmed(transaction, listProcedureMediaKeys(draft), context)
+    await assertMediaPublishable({ firestore, transaction }, caller.orgId, draft)
 
     const version = procedure.version + 1
     const publishedAt = getNowMs()

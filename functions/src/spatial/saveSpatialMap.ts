@@ -9,7 +9,7 @@ import type { SpatialMapFile } from '@domain/spatial/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { findExistingDocument, requireDocument } from '@functions/common/documents'
 import { getEquipmentCollection } from '@functions/equipment/references'
-import { countUnconfirmedUploads } from '@functions/media/countUnconfirmedUploads'
+import { readConfirmedUploads } from '@functions/media/readConfirmedUploads'
 
 import { getSpatialMapsCollection } from './references'
 
@@ -27,7 +27,8 @@ async function assertUploadsConfirmed(
       throw new DomainError('common.invalid_request', `Key ${key} is not a ${expectedPurpose} key`)
     }
   }
-  const pendingCount = await countUnconfirmedUploads({ firestore }, caller.orgId, keys)
+  const uploads = await readConfirmedUploads({ firestore }, caller.orgId, keys)
+  const pendingCount = keys.length - uploads.length
   if (pendingCount > 0) {
     throw new DomainError(
       'spatial.uploads_pending',

@@ -79,6 +79,14 @@ describe('a signed upload URL', () => {
     expect([400, 403]).toContain(await putObject({ headers }))
   })
 
+  it('stores an object of which the server can read a range', async () => {
+    await putObject()
+
+    const bytes = await server.objectStore.readRange(key, 2, 5)
+
+    expect(Buffer.from(bytes).toString()).toBe(FILE_CONTENT.slice(2, 5))
+  })
+
   it('stores an object that cannot be read without a signature', async () => {
     await putObject()
 

@@ -1,7 +1,10 @@
+import { uploadBytes } from '@dev/seed/builders/media'
 import { createKeyframeFixture } from '@domain/procedures/__tests__/support/fixtures'
 import { publishProcedureCallable } from '@domain/procedures/callables'
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
 import { createMember, readDocument } from '@functions/__tests__/support/members'
+import { createVideoFile } from '@functions/media/__tests__/createVideoFile'
+import { createOwnKey } from '@functions/media/__tests__/mediaFixtures'
 
 import {
   createStepMediaKey,
@@ -142,6 +145,33 @@ describe('publishProcedure', () => {
 
     await expect(publishDraft(procedure)).rejects.toMatchObject({
       code: 'procedures.uploads_pending'
+    })
+  })
+})
+
+describe('a draft with a video in step 2', () => {
+  async function publishWithVideo(durationSec, purpose = 'step') {
+    const procedure = await storeProcedure()
+    const key = createOwnKey(procedure.author, { purpose, contentType: 'video/mp4' })
+    await uploadBytes(procedure.author, key, await createVideoFile(durationSec))
+    await updateDocument(`${procedure.path}/steps/step-2`, { mediaKeys: [key] })
+    return publishDraft(procedure)
+  }
+
+  it('is published if the file lasts 60 s', async () => {
+    expect(await publishWithVideo(60)).toEqual({ version: 1 })
+  })
+
+  it('is rejected if the file lasts 61 s', async () => {
+    await expect(publishWithVideo(61)).rejects.toMatchObject({
+      code: 'procedures.step_video_too_long',
+      params: { order: 2, limit: 60 }
+    })
+  })
+
+  it('is rejected if the duration of the file is unknown', async () => {
+    await expect(publishWithVideo(1, 'evidence')).rejects.toMatchObject({
+      code: 'procedures.step_video_unreadable'
     })
   })
 })
