@@ -12,13 +12,16 @@ export interface Account {
   email: string
 }
 
+type TriggerKind = 'callableTrigger' | 'scheduleTrigger'
+
 interface CloudFunction {
   /** The deployment manifest entry, from which the Firebase CLI also reads the trigger. */
-  __endpoint?: { scheduleTrigger?: object }
+  __endpoint?: Partial<Record<TriggerKind, object>>
   run(event: object): unknown
 }
 
 export interface InProcessServer extends ServerDependencies {
+  callableNames: string[]
   scheduledFunctionNames: string[]
   /** Returns a client that calls as `account`, or signed out for null. */
   createClient(account: Account | null): CallFunction
@@ -30,9 +33,10 @@ export interface InProcessServer extends ServerDependencies {
 export function createInProcessServer(overrides?: Partial<ServerDependencies>): InProcessServer {
   const dependencies = { ...createDevDependencies(), ...overrides }
   const functions: Record<string, CloudFunction> = createFunctions(dependencies)
-  const scheduledFunctionNames = Object.keys(functions).filter(
-    (name) => functions[name]?.__endpoint?.scheduleTrigger
-  )
+
+  function listFunctionNames(kind: TriggerKind): string[] {
+    return Object.keys(functions).filter((name) => functions[name]?.__endpoint?.[kind])
+  }
 
   async function runFunction<Result>(name: string, event: object = {}): Promise<Result> {
     const cloudFunction = functions[name]
@@ -53,5 +57,11 @@ export function createInProcessServer(overrides?: Partial<ServerDependencies>): 
     }
   }
 
-  return { ...dependencies, scheduledFunctionNames, createClient, runFunction }
+  return {
+    ...dependencies,
+    callableNames: listFunctionNames('callableTrigger'),
+    scheduledFunctionNames: listFunctionNames('scheduleTrigger'),
+    createClient,
+    runFunction
+  }
 }

@@ -12,9 +12,8 @@ import type { SeedOrganisation } from './organisation'
 
 export async function addSite(
   organisation: SeedOrganisation,
-  site: Partial<SiteForm> = {}
+  { siteId = randomUUID(), ...site }: Partial<SiteForm & { siteId: string }> = {}
 ): Promise<string> {
-  const siteId = randomUUID()
   await organisation.members.admin.callFunction(saveSiteCallable, {
     siteId,
     name: 'Riverside plant',

@@ -1,8 +1,9 @@
-import type { Timestamp } from 'firebase-admin/firestore'
+import type { Firestore, Timestamp } from 'firebase-admin/firestore'
 
 import { isExpertReachable } from '@domain/calls/selectors'
+import { splitFilterValues } from '@domain/common/splitFilterValues'
 import type { ServerDependencies } from '@functions/common/dependencies'
-import { queryPushTokens } from '@functions/push/references'
+import { getPushTokensCollection } from '@functions/push/references'
 import { listExpertIds } from '@functions/team/listExpertIds'
 import { getPresenceCollection } from '@functions/team/references'
 
@@ -11,27 +12,35 @@ interface StoredPresence {
   isAvailableForCalls?: boolean
 }
 
+async function listPushTokenOwnerIds(firestore: Firestore, userIds: string[]): Promise<string[]> {
+  const results = await Promise.all(
+    splitFilterValues(userIds).map((queriedIds) =>
+      getPushTokensCollection(firestore).where('userId', 'in', queriedIds).get()
+    )
+  )
+  return results.flatMap(({ docs }) => docs.map((snapshot) => snapshot.data().userId))
+}
+
 export async function listReachableExpertIds(
   { firestore, getNowMs }: ServerDependencies,
   orgId: string
 ): Promise<string[]> {
-  async function isReachable(expertId: string): Promise<boolean> {
-    const [presenceSnapshot, tokens] = await Promise.all([
-      getPresenceCollection(firestore).doc(expertId).get(),
-      queryPushTokens(firestore, expertId).limit(1).get()
-    ])
-    const { lastSeenAt, isAvailableForCalls = true }: StoredPresence = presenceSnapshot.data() ?? {}
+  const expertIds = await listExpertIds(firestore, orgId)
+  if (expertIds.length === 0) return []
+  const [presenceSnapshots, tokenOwnerIds] = await Promise.all([
+    firestore.getAll(...expertIds.map((id) => getPresenceCollection(firestore).doc(id))),
+    listPushTokenOwnerIds(firestore, expertIds)
+  ])
+
+  return expertIds.filter((id, index) => {
+    const presence: StoredPresence = presenceSnapshots[index]?.data() ?? {}
     return isExpertReachable(
       {
-        isAvailableForCalls,
-        lastSeenAt: lastSeenAt?.toMillis() ?? null,
-        hasPushToken: !tokens.empty
+        isAvailableForCalls: presence.isAvailableForCalls ?? true,
+        lastSeenAt: presence.lastSeenAt?.toMillis() ?? null,
+        hasPushToken: tokenOwnerIds.includes(id)
       },
       getNowMs()
     )
-  }
-
-  const expertIds = await listExpertIds(firestore, orgId)
-  const results = await Promise.all(expertIds.map(isReachable))
-  return expertIds.filter((_, index) => results[index])
+  })
 }

@@ -1,5 +1,7 @@
 import type {
   CollectionReference,
+  DocumentData,
+  DocumentReference,
   DocumentSnapshot,
   Firestore,
   Transaction
@@ -15,6 +17,16 @@ export interface TransactionScope {
 /** Stored documents are validated when they are written, so their type is trusted here. */
 export function getCollection<Data>(firestore: Firestore, path: string): CollectionReference<Data> {
   return firestore.collection(path) as CollectionReference<Data>
+}
+
+/** Takes one round trip. Two parallel `get` calls take two, if the first begins `transaction`. */
+export async function readDocumentPair<First, Second>(
+  transaction: Transaction,
+  first: DocumentReference<First>,
+  second: DocumentReference<Second>
+): Promise<[DocumentSnapshot<First>, DocumentSnapshot<Second>]> {
+  const snapshots = await transaction.getAll<unknown, DocumentData>(first, second)
+  return snapshots as [DocumentSnapshot<First>, DocumentSnapshot<Second>]
 }
 
 /** Reports another organisation's document as missing, so that its existence is not disclosed. */

@@ -8,7 +8,7 @@ import type { JobDecision } from '@domain/jobs/jobLog'
 import type { JobKey } from '@domain/jobs/types'
 import { listJobNotifications } from '@domain/push/jobNotifications'
 import type { ServerDependencies } from '@functions/common/dependencies'
-import { requireDocument } from '@functions/common/documents'
+import { readDocumentPair, requireDocument } from '@functions/common/documents'
 import { writeHandoffs } from '@functions/handoffs/writeHandoffs'
 import { writeJobMetrics } from '@functions/metrics/writeMetrics'
 import { enqueuePush } from '@functions/push/enqueuePush'
@@ -36,10 +36,11 @@ async function readJobRecord(
   transaction: Transaction,
   { orgId, jobId }: JobKey
 ): Promise<JobRecord | null> {
-  const [jobSnapshot, stateSnapshot] = await Promise.all([
-    transaction.get(getJobsCollection(firestore).doc(jobId)),
-    transaction.get(getJobStateReference(firestore, jobId))
-  ])
+  const [jobSnapshot, stateSnapshot] = await readDocumentPair(
+    transaction,
+    getJobsCollection(firestore).doc(jobId),
+    getJobStateReference(firestore, jobId)
+  )
   if (!jobSnapshot.exists) return null
   return { job: requireDocument(jobSnapshot, orgId), state: requireDocument(stateSnapshot, orgId) }
 }

@@ -51,14 +51,13 @@ async function readJobSources(
   return readPublishedSources({ firestore, transaction }, procedure)
 }
 
-async function assignNewJob(
+function assignJob(
   update: JobUpdate,
-  { assigneeId, actor }: { assigneeId: string; actor: User },
-  scope: JobTransaction
-): Promise<JobUpdate> {
-  const receiver = await requireStepHolder(scope, actor.orgId, assigneeId)
-  const payload = { type: 'jobAssigned', assigneeId } as const
-  return applyAction(update, { payload, actor, receiver }, scope.nowMs)
+  { actor, receiver }: Record<'actor' | 'receiver', User>,
+  nowMs: number
+): JobUpdate {
+  const payload = { type: 'jobAssigned', assigneeId: receiver.id } as const
+  return applyAction(update, { payload, actor, receiver }, nowMs)
 }
 
 /** Null if no manager has assigned the job. */
@@ -91,7 +90,9 @@ async function applyRetry(
     )
   }
   const edited = applyJobDetails(existing, { details, actor }, scope.nowMs)
-  return canAssign ? assignNewJob(edited, { assigneeId, actor }, scope) : edited
+  if (!canAssign) return edited
+  const receiver = await requireStepHolder(scope, actor.orgId, assigneeId)
+  return assignJob(edited, { actor, receiver }, scope.nowMs)
 }
 
 export async function createJob(
@@ -101,12 +102,16 @@ export async function createJob(
   const { jobId, procedureId, assigneeId, ...details } = request
   const { caller, firestore } = context
   const { orgId } = caller
-  const recentDurationsSec = await readRecentDurationsSec(firestore, orgId, procedureId)
 
   const { state } = await commitJobChange(context, { orgId, jobId }, async (existing, scope) => {
     if (existing) return applyRetry(existing, { request, actor: caller }, scope)
+    const [sources, recentDurationsSec, receiver] = await Promise.all([
+      readJobSources(scope, orgId, procedureId),
+      readRecentDurationsSec(firestore, orgId, procedureId),
+      assigneeId === null ? null : requireStepHolder(scope, orgId, assigneeId)
+    ])
     const record = createJobRecord({
-      ...(await readJobSources(scope, orgId, procedureId)),
+      ...sources,
       id: jobId,
       details,
       creator: caller,
@@ -114,8 +119,7 @@ export async function createJob(
       recentDurationsSec
     })
     const openJob = { ...record, entries: [] }
-    if (assigneeId === null) return openJob
-    return assignNewJob(openJob, { assigneeId, actor: caller }, scope)
+    return receiver ? assignJob(openJob, { actor: caller, receiver }, scope.nowMs) : openJob
   })
   return { revision: state.revision }
 }

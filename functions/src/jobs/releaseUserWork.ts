@@ -20,6 +20,7 @@ async function listAffectedJobIds(
       .where('orgId', '==', user.orgId)
       .where('assigneeIds', 'array-contains', user.id)
       .where('status', 'in', ACTIVE_JOB_STATUSES)
+      .select()
       .get(),
     getHandoffsCollection(firestore)
       .where('orgId', '==', user.orgId)

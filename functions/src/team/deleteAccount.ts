@@ -42,8 +42,10 @@ export async function deleteAccount(
 ): Promise<EmptyObject> {
   const user = await deactivateCaller(context)
   if (user) {
-    await releaseUserWork(context, user)
-    await withdrawOpenAssignments(context.firestore, user.id)
+    await Promise.all([
+      releaseUserWork(context, user),
+      withdrawOpenAssignments(context.firestore, user.id)
+    ])
     await deleteUserDocuments(context)
   }
   await context.auth.deleteUser(context.userId).catch(ignoreMissingAccount)

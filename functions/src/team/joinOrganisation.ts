@@ -5,6 +5,7 @@ import { DomainError } from '@domain/common/errors'
 import type { JoinOrganisationRequest, MembershipResponse } from '@domain/team/callables'
 import { appendJoinFailure, getJoinRetryDelayMs } from '@domain/team/joinRateLimit'
 import type { SignedInContext } from '@functions/common/createCallable'
+import { readDocumentPair } from '@functions/common/documents'
 
 import { createUserDocument } from './createUserDocument'
 import { getJoinAttemptsCollection, getUsersCollection, queryInvitesByEmail } from './references'
@@ -28,8 +29,13 @@ async function attemptJoin(
   const { firestore, userId, getNowMs } = context
   const userReference = getUsersCollection(firestore).doc(userId)
   const attemptsReference = getJoinAttemptsCollection(firestore).doc(userId)
-  const attempts = (await transaction.get(attemptsReference)).data()
-  const existingUser = (await transaction.get(userReference)).data()
+  const [attemptsSnapshot, userSnapshot] = await readDocumentPair(
+    transaction,
+    attemptsReference,
+    userReference
+  )
+  const attempts = attemptsSnapshot.data()
+  const existingUser = userSnapshot.data()
   if (existingUser) {
     if (attempts?.acceptedCode === request.code) return { orgId: existingUser.orgId }
     throw new DomainError('team.already_in_organisation', `User ${userId} is already a member`)

@@ -12,8 +12,10 @@ export async function setUserActive(
 ): Promise<EmptyObject> {
   const user = await updateMemberAccess(context, userId, { active })
   if (!active) {
-    await releaseUserWork(context, user)
-    await withdrawOpenAssignments(context.firestore, userId)
+    await Promise.all([
+      releaseUserWork(context, user),
+      withdrawOpenAssignments(context.firestore, userId)
+    ])
   }
   return {}
 }

@@ -11,6 +11,6 @@ export async function setUserRoles(
   context: MemberContext
 ): Promise<EmptyObject> {
   const user = await updateMemberAccess(context, userId, { roles })
-  if (!hasAnyRole(user, STEP_HOLDER_ROLES)) await releaseUserWork(context, user)
+  if (user.hadJobRole && !hasAnyRole(user, STEP_HOLDER_ROLES)) await releaseUserWork(context, user)
   return {}
 }

@@ -1,13 +1,11 @@
 import type { QueryDescription } from '@/lib/query/organisationQuery'
 import { type DateRange, shiftDate } from '@domain/common/dateRange'
+import { splitFilterValues } from '@domain/common/splitFilterValues'
 import { ACTIVE_JOB_STATUSES, type Job, NO_DUE_DATE_SORT_AT } from '@domain/jobs/types'
 import { getMonth, listPeriodKeys, type ReportPeriod } from '@domain/metrics/period'
 import type { DailyMetrics, PersonMetrics, SiteMetrics, StepMetrics } from '@domain/metrics/types'
 
 import type { AttentionKind } from './attention'
-
-/** Firestore's limit for the values of an `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30
 
 export const BUSIEST_SITES_QUERY: QueryDescription<SiteMetrics> = {
   collectionPath: 'siteMetrics',
@@ -64,19 +62,16 @@ export function describePersonMetrics(
   range: DateRange,
   userIds: string[]
 ): QueryDescription<PersonMetrics>[] {
-  return Array.from({ length: Math.ceil(userIds.length / MAX_FILTER_VALUE_COUNT) }, (_, index) => {
-    const startIndex = index * MAX_FILTER_VALUE_COUNT
-    return {
-      collectionPath: 'personMetrics',
-      filters: [
-        ['siteId', '==', siteId ?? null],
-        ['userId', 'in', userIds.slice(startIndex, startIndex + MAX_FILTER_VALUE_COUNT)],
-        ['month', '>=', getMonth(range.from)],
-        ['month', '<=', getMonth(range.to)]
-      ],
-      order: [['month', 'asc']]
-    }
-  })
+  return splitFilterValues(userIds).map((queriedIds) => ({
+    collectionPath: 'personMetrics',
+    filters: [
+      ['siteId', '==', siteId ?? null],
+      ['userId', 'in', queriedIds],
+      ['month', '>=', getMonth(range.from)],
+      ['month', '<=', getMonth(range.to)]
+    ],
+    order: [['month', 'asc']]
+  }))
 }
 
 export function describeFlaggedJobs(siteId: string | undefined): QueryDescription<Job> {
