@@ -4,8 +4,8 @@ import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
 import { idSchema } from '@domain/common/schemas'
 import { JOB_READER_ROLES, STEP_HOLDER_ROLES } from '@domain/team/roles'
 
-import { annotationListSchema, stepOrderSchema } from './schemas'
-import type { Annotation, HelpCall, IceServer } from './types'
+import { annotationIdListSchema, annotationListSchema, stepOrderSchema } from './schemas'
+import type { AnnotationBatch, HelpCall, IceServer } from './types'
 
 export interface CallRequest {
   callId: string
@@ -16,9 +16,7 @@ export interface StartHelpCallRequest extends CallRequest {
   stepOrder: number
 }
 
-interface AppendAnnotationsRequest extends CallRequest {
-  annotations: Annotation[]
-}
+type AppendAnnotationsRequest = CallRequest & AnnotationBatch
 
 interface IceServersResponse {
   /** The TURN credentials in it are short-lived, and only participants receive them. */
@@ -55,6 +53,12 @@ export const watchHelpCallCallable: CallableDefinition<CallRequest, JoinCallResp
   requestSchema: callRequestSchema
 }
 
+export const rejoinHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
+  name: 'rejoinHelpCall',
+  access: STEP_HOLDER_ROLES,
+  requestSchema: callRequestSchema
+}
+
 /** A participant's heartbeat. */
 export const renewHelpCallCallable: CallableDefinition<CallRequest, IceServersResponse> = {
   name: 'renewHelpCall',
@@ -72,5 +76,9 @@ export const appendAnnotationsCallable: CallableDefinition<AppendAnnotationsRequ
   {
     name: 'appendAnnotations',
     access: STEP_HOLDER_ROLES,
-    requestSchema: Joi.object({ callId: idSchema, annotations: annotationListSchema })
+    requestSchema: Joi.object({
+      callId: idSchema,
+      annotations: annotationListSchema,
+      removedIds: annotationIdListSchema
+    })
   }

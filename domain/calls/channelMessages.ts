@@ -5,8 +5,8 @@ import { idSchema, numberSchema, parseInput } from '@domain/common/schemas'
 import type { NormalizedPoint, Size } from '@domain/spatial/types'
 
 import { REQUEST_FAILURE_CODES, type RequestFailureCode } from './errorCodes'
-import { MAX_ANNOTATION_COUNT } from './limits'
 import {
+  annotationIdListSchema,
   annotationListSchema,
   annotationSchema,
   normalizedPointSchema,
@@ -81,7 +81,6 @@ export type ChannelMessage =
   | { type: 'requestFailed'; code: RequestFailureCode }
 
 const sizeSchema = Joi.object({ width: numberSchema.positive(), height: numberSchema.positive() })
-const idListSchema = Joi.array().items(idSchema).max(MAX_ANNOTATION_COUNT)
 const toolSchema = Joi.valid(...CALL_TOOLS)
 
 const callerStatusSchema = Joi.object({
@@ -108,7 +107,7 @@ const sharedStateSchema = Joi.object({
   requestedPoint: normalizedPointSchema.allow(null),
   annotations: annotationListSchema,
   annotationCount: numberSchema.integer().min(0),
-  capturedStrokeIds: idListSchema,
+  capturedStrokeIds: annotationIdListSchema,
   isMuted: Joi.object({ caller: Joi.boolean(), expert: Joi.boolean() })
 })
 
@@ -124,7 +123,7 @@ function createMessageSchema(keysByType: MessageKeys): Joi.Schema<ChannelMessage
 
 const SPEAKER_MESSAGE_KEYS: MessageKeys = {
   annotationUpdated: { annotation: annotationSchema, isFinal: Joi.boolean() },
-  annotationsRemoved: { ids: idListSchema },
+  annotationsRemoved: { ids: annotationIdListSchema },
   muteChanged: { isMuted: Joi.boolean() },
   toolRequested: { tool: toolSchema },
   snapshotRequested: {}

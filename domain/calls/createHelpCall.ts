@@ -54,6 +54,8 @@ export function createHelpCall(
     endedAt: null,
     expiresAt: fields.startedAt + RING_TIMEOUT_MS,
     viewerExpiresAt: {},
-    annotations: []
+    rejoinCounts: { caller: 0, expert: 0 },
+    annotations: [],
+    removedMarkerIds: []
   }
 }

@@ -2,7 +2,7 @@ import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 
 import type { CallerStatus, CallSurface, ChannelMessage, SharedState } from './channelMessages'
 import { MAX_ANNOTATION_COUNT } from './limits'
-import type { Annotation, CallRole, MarkerAnnotation, StrokeAnnotation } from './types'
+import type { Annotation, CallRole, HelpCall, MarkerAnnotation, StrokeAnnotation } from './types'
 
 export const VIDEO_SURFACE: CallSurface = { type: 'video', tool: 'draw' }
 
@@ -18,6 +18,17 @@ export const INITIAL_SHARED_STATE: SharedState = {
   annotationCount: 0,
   capturedStrokeIds: [],
   isMuted: { caller: false, expert: false }
+}
+
+/** Restores the recorded markers, for a caller who rejoins. Strokes went with their picture. */
+export function createSharedState({ annotations, removedMarkerIds }: HelpCall): SharedState {
+  return {
+    ...INITIAL_SHARED_STATE,
+    annotations: annotations.filter(
+      ({ id, type }) => type === 'marker' && !removedMarkerIds.includes(id)
+    ),
+    annotationCount: annotations.length
+  }
 }
 
 export function getFrameId({ surface }: SharedState): string | null {

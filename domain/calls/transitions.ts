@@ -3,7 +3,7 @@ import type { User } from '@domain/team/types'
 
 import { CALL_HEARTBEAT_TIMEOUT_MS, MAX_ANNOTATION_COUNT, MAX_PARTICIPANT_COUNT } from './limits'
 import { getCallRole, isCallExpired, isCallOpen, isRingingFor } from './selectors'
-import type { Annotation, CallEndCause, CallRole, HelpCall } from './types'
+import type { AnnotationBatch, CallEndCause, CallRole, HelpCall } from './types'
 
 // A transition returns the same `call` object if it changes nothing, and throws if it is refused.
 
@@ -84,6 +84,17 @@ export function renewCall(call: HelpCall, user: Participant, nowMs: number): Hel
   return { ...setViewerIds(call, viewerIds), expiresAt }
 }
 
+/** For a speaker whose app has restarted. A viewer joins again with `addViewer`. */
+export function rejoinCall(call: HelpCall, user: Participant, nowMs: number): HelpCall {
+  const role = requireRole(call, user)
+  if (role === 'viewer') {
+    throw new DomainError('common.permission_denied', `User ${user.id} is a viewer of ${call.id}`)
+  }
+  assertOpen(call, nowMs)
+  const rejoinCounts = { ...call.rejoinCounts, [role]: call.rejoinCounts[role] + 1 }
+  return renewCall({ ...call, rejoinCounts }, user, nowMs)
+}
+
 export function addViewer(call: HelpCall, viewer: Participant, nowMs: number): HelpCall {
   assertOpen(call, nowMs)
   assertNotSpeaker(call, viewer)
@@ -122,11 +133,11 @@ export function expireCall(call: HelpCall, nowMs: number): HelpCall {
 /** Also accepts a batch shortly after the end, because the last one races with the hang-up. */
 export function appendAnnotations(
   call: HelpCall,
-  { author, batch }: { author: Participant; batch: Annotation[] },
+  { author, batch }: { author: Participant; batch: AnnotationBatch },
   nowMs: number
 ): HelpCall {
   const role = requireRole(call, author)
-  if (batch.some(({ authorRole }) => authorRole !== role)) {
+  if (batch.annotations.some(({ authorRole }) => authorRole !== role)) {
     throw new DomainError('common.permission_denied', `Every authorRole must be ${role}`)
   }
   if (call.endedAt !== null && nowMs - call.endedAt > CALL_HEARTBEAT_TIMEOUT_MS) {
@@ -134,8 +145,15 @@ export function appendAnnotations(
   }
 
   const storedIds = new Set(call.annotations.map(({ id }) => id))
-  const newAnnotations = batch.filter(({ id }) => !storedIds.has(id))
-  if (newAnnotations.length === 0) return call
-  assertAnnotationCount(storedIds.size + newAnnotations.length)
-  return { ...call, annotations: [...call.annotations, ...newAnnotations] }
+  const newAnnotations = batch.annotations.filter(({ id }) => !storedIds.has(id))
+  const annotations = [...call.annotations, ...newAnnotations]
+  assertAnnotationCount(annotations.length)
+
+  const removedIds = new Set([...call.removedMarkerIds, ...batch.removedIds])
+  const removedMarkerIds = annotations
+    .filter(({ id, type }) => type === 'marker' && removedIds.has(id))
+    .map(({ id }) => id)
+  const hasChanged =
+    newAnnotations.length > 0 || removedMarkerIds.length > call.removedMarkerIds.length
+  return hasChanged ? { ...call, annotations, removedMarkerIds } : call
 }

@@ -33,6 +33,12 @@ export interface MarkerAnnotation extends AnnotationIdentity, Point3 {
 
 export type Annotation = StrokeAnnotation | MarkerAnnotation
 
+export interface AnnotationBatch {
+  annotations: Annotation[]
+  /** Annotations of this batch or an earlier one that were undone or cleared. */
+  removedIds: string[]
+}
+
 type CopiedJobFields = Pick<
   Job,
   'siteId' | 'siteName' | 'procedureTitle' | 'equipmentName' | 'tagCode' | 'coverMediaKey'
@@ -72,8 +78,12 @@ export interface HelpCall extends CopiedJobFields {
   expiresAt: number | null
   /** By user id: when a viewer is removed without another heartbeat. */
   viewerExpiresAt: Record<string, number>
+  /** How often each speaker has returned after a restart. A change makes their peers reconnect. */
+  rejoinCounts: Record<SpeakerRole, number>
   /** Append-only: it keeps annotations that were undone or cleared. */
   annotations: Annotation[]
+  /** The markers in `annotations` that were undone or cleared. */
+  removedMarkerIds: string[]
 }
 
 /** An entry of `RTCConfiguration.iceServers`. */

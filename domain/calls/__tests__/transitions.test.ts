@@ -139,18 +139,25 @@ describe('expireCall', () => {
 })
 
 describe('appendAnnotations', () => {
-  const request = { author: EXPERT, batch: [createStrokeFixture()] }
+  const request = {
+    author: EXPERT,
+    batch: { annotations: [createStrokeFixture()], removedIds: [] }
+  }
 
   it('stores a retried batch once', () => {
     const call = appendAnnotations(createActiveCall(), request, STARTED_AT)
 
-    expect(appendAnnotations(call, request, STARTED_AT).annotations).toEqual(request.batch)
+    expect(appendAnnotations(call, request, STARTED_AT).annotations).toEqual(
+      request.batch.annotations
+    )
   })
 
   it('accepts the last batch after a hang-up', () => {
     const call = leaveCall(createActiveCall(), CALLER, STARTED_AT)
 
-    expect(appendAnnotations(call, request, STARTED_AT + 1000).annotations).toEqual(request.batch)
+    expect(appendAnnotations(call, request, STARTED_AT + 1000).annotations).toEqual(
+      request.batch.annotations
+    )
   })
 
   it('refuses a viewer', () => {

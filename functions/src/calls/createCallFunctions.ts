@@ -8,6 +8,7 @@ import {
   declineHelpCallCallable,
   type JoinCallResponse,
   leaveHelpCallCallable,
+  rejoinHelpCallCallable,
   renewHelpCallCallable,
   startHelpCallCallable,
   watchHelpCallCallable
@@ -31,6 +32,7 @@ import type { FunctionGroup } from '@functions/common/functionGroup'
 import { changeCall } from './changeCall'
 import { expireHelpCalls, timeOutHelpCall } from './expireHelpCalls'
 import { createIceServers } from './iceServers'
+import { rejoinHelpCall } from './rejoinHelpCall'
 import { startHelpCall } from './startHelpCall'
 
 /** Covers a task that is dispatched at once and waits for the whole ring timeout. */
@@ -68,6 +70,9 @@ export function createCallFunctions(dependencies: ServerDependencies): FunctionG
     watchHelpCall: createCallable(dependencies, watchHelpCallCallable, (request, context) =>
       issueIceServers(context, () => applyTransition(addViewer, request, context))
     ),
+    rejoinHelpCall: createCallable(dependencies, rejoinHelpCallCallable, (request, context) =>
+      issueIceServers(context, () => rejoinHelpCall(request, context))
+    ),
     renewHelpCall: createCallable(dependencies, renewHelpCallCallable, async (request, context) => {
       const { iceServers } = await issueIceServers(context, () =>
         applyTransition(renewCall, request, context)
@@ -91,7 +96,7 @@ export function createCallFunctions(dependencies: ServerDependencies): FunctionG
       appendAnnotationsCallable,
       async (request, context) => {
         const appendBatch: CallTransition = (call, author, nowMs) =>
-          appendAnnotations(call, { author, batch: request.annotations }, nowMs)
+          appendAnnotations(call, { author, batch: request }, nowMs)
         await applyTransition(appendBatch, request, context)
         return {}
       }

@@ -27,7 +27,11 @@ export class AnnotationRecorder {
     clearTimeout(this.timer)
     this.timer = undefined
     if (this.unsentAnnotations.length === 0) return
-    const request = { callId: this.callId, annotations: this.unsentAnnotations.splice(0) }
+    const request = {
+      callId: this.callId,
+      annotations: this.unsentAnnotations.splice(0),
+      removedIds: []
+    }
     void retryWhileUnreachable(() => this.callFunction(appendAnnotationsCallable, request))
   }
 }

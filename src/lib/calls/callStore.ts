@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand'
 
 import type { MediaTrack, PeerState } from '@/services/callTransport'
 import type { FrozenFrame, SharedState, VideoSource } from '@domain/calls/channelMessages'
-import { INITIAL_SHARED_STATE } from '@domain/calls/sharedState'
+import { createSharedState } from '@domain/calls/sharedState'
 import type { HelpCall } from '@domain/calls/types'
 import type { MapSurfaces } from '@domain/spatial/rayCast'
 import type { NormalizedPoint, Point3 } from '@domain/spatial/types'
@@ -54,7 +54,7 @@ export type CallStore = StoreApi<CallState>
 export function createCallStore(call: HelpCall): CallStore {
   return createStore<CallState>()(() => ({
     call,
-    shared: INITIAL_SHARED_STATE,
+    shared: createSharedState(call),
     peerState: 'connecting',
     videoTrack: null,
     isSpeakerOn: true,

@@ -10,7 +10,8 @@ export const SAMPLE_REQUESTS = {
   answerHelpCall: { callId: 'call' },
   appendAnnotations: {
     callId: 'call',
-    annotations: [createStrokeFixture({ frameId: 'frame' }), createMarkerFixture()]
+    annotations: [createStrokeFixture({ frameId: 'frame' }), createMarkerFixture()],
+    removedIds: ['marker-1']
   },
   assignJob: { jobId: 'job', assigneeId: 'user' },
   assignTraining: {
@@ -50,6 +51,7 @@ export const SAMPLE_REQUESTS = {
   publishProcedure: { procedureId: 'procedure', expectedDraftRevision: 1, changeNote: 'Note' },
   reassignSteps: { jobId: 'job', assigneeId: 'user', stepIds: ['step'] },
   registerPushToken: { token: 'token', platform: 'ios' },
+  rejoinHelpCall: { callId: 'call' },
   renewHelpCall: { callId: 'call' },
   replaceInviteCode: {},
   reportTagMoved: { equipmentId: 'equipment' },

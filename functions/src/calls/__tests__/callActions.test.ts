@@ -3,6 +3,7 @@ import {
   appendAnnotationsCallable,
   declineHelpCallCallable,
   leaveHelpCallCallable,
+  rejoinHelpCallCallable,
   renewHelpCallCallable,
   watchHelpCallCallable
 } from '@domain/calls/callables'
@@ -19,9 +20,10 @@ const ACCESS_CASES = [
   [answerHelpCallCallable, 'expert'],
   [declineHelpCallCallable, 'expert'],
   [watchHelpCallCallable, 'manager'],
+  [rejoinHelpCallCallable, 'operator'],
   [renewHelpCallCallable, 'operator'],
   [leaveHelpCallCallable, 'operator'],
-  [appendAnnotationsCallable, 'expert', { annotations: [createStrokeFixture()] }]
+  [appendAnnotationsCallable, 'expert', { annotations: [createStrokeFixture()], removedIds: [] }]
 ]
 
 for (const [definition, callerName, fields] of ACCESS_CASES) {
@@ -44,6 +46,26 @@ describe('answerHelpCall', () => {
 
     expect([...codes].sort()).toEqual(['calls.already_answered', 'ok'])
     expect((await readCall(setup)).expertId).toBe(experts[codes.indexOf('ok')].id)
+  })
+})
+
+describe('rejoinHelpCall', () => {
+  it('deletes only the signaling messages to the speaker who rejoins', async () => {
+    const { operator, expert, callId } = await setUpActiveCall()
+    const messages = getSignalingCollection(server.firestore, callId)
+    await Promise.all([operator, expert].map(({ id }) => messages.add({ toId: id })))
+
+    await operator.callFunction(rejoinHelpCallCallable, { callId })
+
+    expect((await messages.get()).docs.map((message) => message.get('toId'))).toEqual([expert.id])
+  })
+
+  it('refuses a member who is not in the call', async () => {
+    const { teammate, callId } = await setUpActiveCall()
+
+    const response = teammate.callFunction(rejoinHelpCallCallable, { callId })
+
+    expect(await getResultCode(response)).toBe('common.permission_denied')
   })
 })
 
@@ -79,7 +101,8 @@ describe('appendAnnotations', () => {
 
     await setup.expert.callFunction(appendAnnotationsCallable, {
       callId: setup.callId,
-      annotations
+      annotations,
+      removedIds: []
     })
 
     expect((await readCall(setup)).annotations).toEqual(annotations)
