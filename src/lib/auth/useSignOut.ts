@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
+import { use } from 'react'
 
+import { CallsContext } from '@/lib/calls/useCalls'
 import { showError } from '@/lib/feedback/toast'
 import { useRemovePushToken } from '@/lib/push/useRemovePushToken'
 import { useServices } from '@/services/services'
@@ -15,9 +17,13 @@ interface SignOutAction {
 
 export function useSignOut(): SignOutAction {
   const { auth } = useServices()
+  // Null outside an organisation.
+  const callManager = use(CallsContext)
   const removePushToken = useRemovePushToken()
   const { mutate, isPending } = useMutation({
     async mutationFn() {
+      // The server accepts both requests only while the user is signed in.
+      callManager?.leaveCall()
       await removePushToken()
       await auth.signOut()
     },
