@@ -5,7 +5,7 @@ import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { type Tone, TONE_STYLES } from '@/lib/theme/tokens'
 
 import { Icon, type IconSource } from './Icon'
-import { Text } from './Text'
+import { LABEL_MAX_FONT_SCALE, Text } from './Text'
 
 interface BadgeProps {
   label: string
@@ -25,7 +25,13 @@ export function Badge({ label, tone = 'neutral', icon, className }: BadgeProps):
       )}
     >
       {icon && <Icon icon={icon} size={14} color={color} />}
-      <Text variant="badge" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="badge"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

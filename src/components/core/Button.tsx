@@ -6,7 +6,7 @@ import type { ColorToken } from '@/lib/theme/tokens'
 import { useTheme } from '@/lib/theme/useTheme'
 
 import { Icon, type IconSource } from './Icon'
-import { Text } from './Text'
+import { LABEL_MAX_FONT_SCALE, Text } from './Text'
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'dangerOutline' | 'accent'
 
@@ -61,7 +61,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} size={20} color={color} />}
-      <Text variant="heading" color={color} className="shrink text-center">
+      <Text
+        variant="heading"
+        color={color}
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 import { Icon, type IconSource } from './Icon'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 interface ChipProps {
   label: string
@@ -41,6 +41,7 @@ export function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           className="shrink text-[14px] leading-[20px]"
         >
           {label}

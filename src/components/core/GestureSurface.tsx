@@ -6,6 +6,8 @@ import type { NormalizedPoint, Size } from '@domain/spatial/types'
 
 /** In points. A touch that moves further is a drag. */
 const MAX_TAP_DISTANCE = 10
+/** The default of 500 ms discards the slow tap of a gloved finger. */
+const MAX_TAP_DURATION_MS = 10_000
 
 export interface GestureHandlers {
   onTap?(point: NormalizedPoint): void
@@ -31,6 +33,7 @@ export function GestureSurface({
     .enabled(onTap !== undefined)
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
+    .maxDuration(MAX_TAP_DURATION_MS)
     .onStart(({ x, y }) => size && onTap?.({ x: x / size.width, y: y / size.height }))
   const drag = Gesture.Pan()
     .enabled(onDrag !== undefined)

@@ -2,6 +2,7 @@ import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon'
 import type { ReactNode } from 'react'
 import { Pressable, View, type ViewProps } from 'react-native'
 
+import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import type { ColorToken } from '@/lib/theme/tokens'
 
@@ -33,20 +34,29 @@ export function ListRow({
   className,
   ...props
 }: ListRowProps): ReactNode {
+  const { isTextLarge } = useLayout()
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="label" color={disabled ? 'foreground-muted' : titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="foreground-muted">
-            {subtitle}
+      {/* Beside large text, a wide `trailing` wraps onto a line of its own. */}
+      <View
+        className={mergeClasses(
+          'flex-1 flex-row items-center gap-x-3 gap-y-1',
+          isTextLarge && 'flex-wrap'
+        )}
+      >
+        <View className={mergeClasses('flex-1', isTextLarge && 'min-w-[66%]')}>
+          <Text variant="label" color={disabled ? 'foreground-muted' : titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="foreground-muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   )
 

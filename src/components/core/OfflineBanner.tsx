@@ -7,7 +7,7 @@ import { ThemeScope } from '@/providers/ThemeScope'
 import { useIsOnline } from '@/state/connectionStore'
 
 import { Icon } from './Icon'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 interface OfflineBannerProps {
   /** What being offline means on this screen. */
@@ -29,10 +29,19 @@ export function OfflineBanner({ message, className }: OfflineBannerProps): React
         className="min-h-10 flex-row items-center gap-2.5 rounded-control border border-border bg-surface px-3.5 py-2"
       >
         <Icon icon={WifiDisconnected01Icon} size={18} />
-        <Text variant="heading" className="text-[15px] leading-[21px]">
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="text-[15px] leading-[21px]"
+        >
           {t('offline.title')}
         </Text>
-        <Text variant="caption" color="foreground-muted" className="flex-1">
+        <Text
+          variant="caption"
+          color="foreground-muted"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="flex-1"
+        >
           {message ?? t('offline.banner')}
         </Text>
       </View>

@@ -9,7 +9,7 @@ import { navigateBack } from '@/lib/navigation/navigateBack'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 import { IconButton } from './IconButton'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 export interface ScreenHeaderProps {
   title: string
@@ -50,12 +50,18 @@ export function ScreenHeader({
           role="heading"
           variant="title"
           numberOfLines={2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           className={isTablet && !hasCompactTitle ? undefined : 'text-[18px] leading-[24px]'}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="foreground-muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="foreground-muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
+import { BAR_MAX_FONT_SCALE } from './Text'
 import { TextBox } from './TextBox'
 
 interface SearchFieldProps {
@@ -26,6 +27,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       leading={
         <View className="pl-3">
           <Icon icon={Search01Icon} size={20} color="foreground-muted" />

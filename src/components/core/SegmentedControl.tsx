@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 import { Icon, type IconSource } from './Icon'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 interface SegmentedControlProps<Value extends string> {
   /** Read by screen readers. */
@@ -59,7 +59,8 @@ export function SegmentedControl<Value extends string>({
             <Text
               variant={isSelected ? 'heading' : 'label'}
               color={color}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+
               className="shrink text-center text-[14px] leading-[18px]"
             >
               {option.label}

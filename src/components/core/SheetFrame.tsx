@@ -13,7 +13,7 @@ import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { CollapsibleHeader } from './CollapsibleHeader'
 import { FormScrollView } from './FormScrollView'
 import { IconButton } from './IconButton'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 import { ToastAnchor } from './ToastAnchor'
 
 const ENTER_DISTANCE = 48
@@ -76,7 +76,12 @@ export function SheetFrame({
               <ToastAnchor />
               <CollapsibleHeader>
                 <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2 pt-3">
-                  <Text role="heading" variant="title" className="flex-1">
+                  <Text
+                    role="heading"
+                    variant="title"
+                    maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                    className="flex-1"
+                  >
                     {title}
                   </Text>
                   <IconButton icon={Cancel01Icon} label={t('close')} onPress={onClose} />

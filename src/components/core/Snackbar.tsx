@@ -14,7 +14,7 @@ import { Button } from './Button'
 import { Icon } from './Icon'
 import { TONE_ICONS } from './Notice'
 import { overlayStyles } from './overlayStyles'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 function SnackbarContent({ toast }: { toast: Toast }): ReactNode {
   const { message, description, action } = toast
@@ -28,11 +28,21 @@ function SnackbarContent({ toast }: { toast: Toast }): ReactNode {
       >
         <Icon icon={TONE_ICONS[tone]} size={20} color={TONE_STYLES[tone].color} />
         <View className="flex-1">
-          <Text variant="label" numberOfLines={4} className="text-[15px] leading-[21px]">
+          <Text
+            variant="label"
+            numberOfLines={4}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            className="text-[15px] leading-[21px]"
+          >
             {message}
           </Text>
           {description ? (
-            <Text variant="caption" color="foreground-muted" numberOfLines={4}>
+            <Text
+              variant="caption"
+              color="foreground-muted"
+              numberOfLines={4}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {description}
             </Text>
           ) : null}

@@ -6,7 +6,7 @@ import type { ColorToken } from '@/lib/theme/tokens'
 import { useTheme } from '@/lib/theme/useTheme'
 
 import { Icon, type IconSource } from './Icon'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 interface StatusPillProps {
   label: string
@@ -32,7 +32,12 @@ export function StatusPill({ label, color, icon, className }: StatusPillProps): 
       {!icon && color && (
         <View className="h-2 w-2 rounded-full" style={{ backgroundColor: colors[color] }} />
       )}
-      <Text variant="label" numberOfLines={2} className="shrink text-[14px] leading-[19px]">
+      <Text
+        variant="label"
+        numberOfLines={2}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className="shrink text-[14px] leading-[19px]"
+      >
         {label}
       </Text>
     </View>

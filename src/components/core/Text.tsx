@@ -18,6 +18,15 @@ const VARIANT_CLASSES = {
   mono: 'font-mono text-[13px] leading-[18px]'
 }
 
+export const MAX_FONT_SCALE = 2
+/** For text in headers, toolbars and overlays, which takes its room from the content. */
+export const BAR_MAX_FONT_SCALE = 1.4
+/** For the short labels of buttons, badges and figures, which share a row. */
+export const LABEL_MAX_FONT_SCALE = 1.5
+
+/** Large type grows less than body text, as it does in the system's own text styles. */
+const VARIANT_MAX_FONT_SCALES: Record<string, number> = { display: 1.5, title: 1.7 }
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES
   color?: ColorToken
@@ -33,7 +42,7 @@ export function Text({
   const { colors } = useTheme()
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, style]}
       {...props}

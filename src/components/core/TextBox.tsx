@@ -5,6 +5,8 @@ import { useTypedText } from '@/lib/forms/useTypedText'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useTheme } from '@/lib/theme/useTheme'
 
+import { MAX_FONT_SCALE } from './Text'
+
 export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>
   /** Read by screen readers. */
@@ -43,7 +45,7 @@ export function TextBox({
       <TextInput
         aria-label={label}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors['foreground-muted']}
         // The surrounding border shows the focus.
         style={{ outlineStyle: 'solid', outlineWidth: 0 }}

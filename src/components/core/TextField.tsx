@@ -24,7 +24,11 @@ export function TextField({
   const isTooLong = characterLimit !== undefined && characterCount > characterLimit
   const shownError = isTooLong ? t('validation.tooLong', { limit: characterLimit }) : error
   const counter = characterLimit !== undefined && (
-    <Text variant="captionStrong" color={isTooLong ? 'danger' : 'foreground-muted'}>
+    <Text
+      variant="captionStrong"
+      color={isTooLong ? 'danger' : 'foreground-muted'}
+      className="shrink-0"
+    >
       {characterCount} / {characterLimit}
     </Text>
   )

@@ -3,9 +3,10 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '@/components/core/EmptyState'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import type { Role } from '@domain/team/types'
+
+import { MessageScreen } from './MessageScreen'
 
 interface RoleGuardProps {
   roles: readonly Role[]
@@ -18,7 +19,7 @@ export function RoleGuard({ roles, children }: RoleGuardProps): ReactNode {
   if (useHasRole(...roles)) return children
 
   return (
-    <EmptyState
+    <MessageScreen
       icon={SquareLock02Icon}
       tone="caution"
       title={t('noAccess.title')}

@@ -2,16 +2,24 @@ import { useWindowDimensions } from 'react-native'
 
 const TABLET_MIN_SIDE = 600
 const WIDE_MIN_WIDTH = 1000
+const LARGE_TEXT_MIN_FONT_SCALE = 1.3
 
 export interface Layout {
   isTablet: boolean
   /** A tablet with room for a labelled sidebar and two panes. */
   isWide: boolean
   isLandscape: boolean
+  /** The system's text size leaves no room for two columns of text on a phone. */
+  isTextLarge: boolean
 }
 
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions()
+  const { width, height, fontScale } = useWindowDimensions()
   const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE
-  return { isTablet, isWide: isTablet && width >= WIDE_MIN_WIDTH, isLandscape: width > height }
+  return {
+    isTablet,
+    isWide: isTablet && width >= WIDE_MIN_WIDTH,
+    isLandscape: width > height,
+    isTextLarge: fontScale >= LARGE_TEXT_MIN_FONT_SCALE
+  }
 }
