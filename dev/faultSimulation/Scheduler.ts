@@ -27,6 +27,10 @@ export class Scheduler {
     return this.random() < probability
   }
 
+  drawId(): string {
+    return String(this.random())
+  }
+
   drawItem<Item>(items: readonly Item[]): Item {
     const item = items[Math.floor(this.random() * items.length)]
     if (item === undefined) throw new RangeError('items must not be empty')

@@ -1,12 +1,12 @@
+import { ReferenceModel } from '@dev/faultSimulation/model/ReferenceModel'
 import { DomainError } from '@domain/common/errors'
 import type { SubmitJobEventsResponse } from '@domain/jobs/callables'
 import { decideWorkBatch } from '@domain/jobs/decideWorkBatch'
-import type { ActionEventPayload, JobLogEntry, WorkEvent } from '@domain/jobs/events'
+import type { ActionEvent, ActionEventPayload, JobLogEntry, WorkEvent } from '@domain/jobs/events'
 import { decideAction, type JobDecision } from '@domain/jobs/jobLog'
 import { findStep } from '@domain/jobs/selectors'
 import type { JobState } from '@domain/jobs/types'
 
-import { ReferenceModel } from './ReferenceModel'
 import { ORG_ID, STEPS, USER_IDS } from './scenario'
 
 /** Runs the real event handler on an in-memory job, and gives the model the same inputs. */
@@ -14,11 +14,22 @@ export class SimulatedServer {
   readonly model = new ReferenceModel(STEPS, USER_IDS[0])
   readonly log: JobLogEntry[] = []
   readonly nonHolderCompletionIds: string[] = []
+  readonly mismatchedActionIds: string[] = []
   state: JobState
+  private clockOffsetMs = 0
+  private actionCount = 0
   private readonly listeners: ((state: JobState) => void)[] = []
 
   constructor(state: JobState) {
     this.state = state
+  }
+
+  getNowMs(): number {
+    return Date.now() + this.clockOffsetMs
+  }
+
+  advanceClock(durationMs: number): void {
+    this.clockOffsetMs += durationMs
   }
 
   addStateListener(listener: (state: JobState) => void): void {
@@ -32,7 +43,7 @@ export class SimulatedServer {
       inputs: events,
       loggedEntries: this.log,
       caller: { id: userId, orgId: ORG_ID, roles: ['operator'] },
-      receivedAt: Date.now()
+      receivedAt: this.getNowMs()
     })
     for (const { id, status, event } of decision.entries) {
       if (status !== 'applied' || event?.type !== 'stepCompleted') continue
@@ -43,23 +54,23 @@ export class SimulatedServer {
     return decision.response
   }
 
-  reassignStep(stepId: string, assigneeId: string): void {
-    this.model.reassignStep(stepId, assigneeId)
-    this.commitAction({ type: 'stepsReassigned', stepIds: [stepId], assigneeId })
+  /** Runs an online action. A rejected one changes nothing. */
+  performAction(actorId: string, payload: ActionEventPayload): void {
+    const id = `action-${++this.actionCount}`
+    const event = { ...payload, id, actorId, occurredAt: this.getNowMs() }
+    this.model.receiveEvent(event)
+    if (this.commitAction(event) !== this.model.outcomes.get(id)) this.mismatchedActionIds.push(id)
   }
 
-  cancelJob(): void {
-    this.model.cancelJob()
-    this.commitAction({ type: 'jobCancelled', reason: 'No longer needed' })
-  }
-
-  /** A rejected action changes nothing. */
-  private commitAction(payload: ActionEventPayload): void {
-    const metadata = { id: `action-${this.log.length}`, actorId: 'manager', occurredAt: Date.now() }
+  /** Returns `applied`, `redundant` or the rejection reason. */
+  private commitAction(event: ActionEvent): string {
     try {
-      this.commitDecision(decideAction(this.state, { ...payload, ...metadata }))
+      const decision = decideAction(this.state, event)
+      this.commitDecision(decision)
+      return decision.entries.length > 0 ? 'applied' : 'redundant'
     } catch (error) {
       if (!(error instanceof DomainError)) throw error
+      return error.code.replace('jobs.', '')
     }
   }
 

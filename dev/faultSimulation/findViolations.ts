@@ -1,5 +1,8 @@
 import { isDeepStrictEqual } from 'node:util'
 
+import { JOB_EVENT_CHANNEL } from '@/lib/jobs/offline/JobEventQueue'
+import { omitLoggedEvents } from '@domain/jobs/applyPendingEvents'
+
 import { JOB_ID } from './scenario'
 import type { SimulatedDevice } from './SimulatedDevice'
 import type { SimulatedServer } from './SimulatedServer'
@@ -10,6 +13,8 @@ export const VIOLATION_KINDS = [
   'reorderedEvents',
   'nonHolderCompletion',
   'revertedEvent',
+  'reappliedEvent',
+  'mismatchedAction',
   'unreportedRejection',
   'divergedClient',
   'divergedServer'
@@ -17,24 +22,38 @@ export const VIOLATION_KINDS = [
 
 export interface Violation {
   kind: (typeof VIOLATION_KINDS)[number]
-  /** The id of the event, user or step. */
+  /** The id of the event, user, step or job. */
   subjectId: string
 }
+
+/** These hold no input, so the user is not told of their rejection. */
+const UNREPORTED_EVENT_TYPES = ['stepStarted', 'jobPaused', 'jobResumed']
 
 function createViolations(kind: Violation['kind'], subjectIds: string[]): Violation[] {
   return subjectIds.map((subjectId) => ({ kind, subjectId }))
 }
 
-/** At every moment, each recorded event is either in the outbox or part of the cached state. */
-export function findRevertedEvents(server: SimulatedServer, device: SimulatedDevice): Violation[] {
-  if (!device.app) return []
-  const cachedEntryCount = device.app.cache.getJob(JOB_ID).state?.log.entryCount ?? 0
-  const visibleIds = [
-    ...server.log.filter(({ sequenceNumber }) => sequenceNumber <= cachedEntryCount),
-    ...device.app.syncStore.getState().outboxEntries
-  ].map(({ id }) => id)
-  const revertedIds = [...device.recordedEventIds].filter((id) => !visibleIds.includes(id))
-  return createViolations('revertedEvent', revertedIds)
+/** At every moment, the screen shows each recorded event once: from the cached state or on top. */
+export function findDisplayViolations(
+  server: SimulatedServer,
+  { app, recordedEventIds }: SimulatedDevice
+): Violation[] {
+  if (!app) return []
+  const { state } = app.cache.getJob(JOB_ID)
+  if (!state) return createViolations('revertedEvent', [...recordedEventIds])
+  const cachedIds = server.log
+    .filter(({ sequenceNumber }) => sequenceNumber <= state.log.entryCount)
+    .map(({ id }) => id)
+  const queuedEvents = app.outbox.getPayloads(JOB_EVENT_CHANNEL)
+  const pendingIds = omitLoggedEvents(state, queuedEvents).map(({ id }) => id)
+  const revertedIds = [...recordedEventIds].filter(
+    (id) => !cachedIds.includes(id) && !pendingIds.includes(id)
+  )
+  const reappliedIds = pendingIds.filter((id) => cachedIds.includes(id))
+  return [
+    ...createViolations('revertedEvent', revertedIds),
+    ...createViolations('reappliedEvent', reappliedIds)
+  ]
 }
 
 function isEventLost({ log, model }: SimulatedServer, eventId: string): boolean {
@@ -45,7 +64,9 @@ function isEventLost({ log, model }: SimulatedServer, eventId: string): boolean 
 function findDeviceViolations(server: SimulatedServer, device: SimulatedDevice): Violation[] {
   const { app, userId } = device
   const recordedIds = [...device.recordedEventIds]
-  const entries = server.log.filter(({ actorId }) => actorId === userId)
+  const entries = server.log.filter(
+    ({ actorId, event }) => actorId === userId && !(event && 'offer' in event)
+  )
   const loggedIds = entries.map(({ id }) => id)
   const reportedIds = app?.store.getState().notAppliedWork.map(({ event }) => event.id) ?? []
 
@@ -53,6 +74,7 @@ function findDeviceViolations(server: SimulatedServer, device: SimulatedDevice):
   const duplicatedIds = loggedIds.filter((id, index) => loggedIds.indexOf(id) !== index)
   const unreportedIds = entries
     .filter(({ id, status }) => status === 'rejected' && !reportedIds.includes(id))
+    .filter(({ event }) => !UNREPORTED_EVENT_TYPES.some((type) => type === event?.type))
     .map(({ id }) => id)
   const expectedOrder = recordedIds.filter((id) => loggedIds.includes(id))
   const isInOrder = isDeepStrictEqual(loggedIds, expectedOrder)
@@ -70,13 +92,22 @@ function findDeviceViolations(server: SimulatedServer, device: SimulatedDevice):
 }
 
 function listDivergedStepIds({ state, model }: SimulatedServer): string[] {
-  return model.steps
-    .filter(({ holderId, status, doneBy, noteCount }, index) => {
-      const step = state.steps[index]
-      const actualFields = [step?.holderId, step?.status, step?.doneBy, step?.evidenceCounts.note]
-      return !isDeepStrictEqual(actualFields, [holderId, status, doneBy, noteCount])
+  return state.steps
+    .filter(({ holderId, status, doneBy, readingValue, startedAt, evidenceCounts }, index) => {
+      const expectedStep = model.job.steps[index]
+      const isStarted = startedAt !== null
+      const noteCount = evidenceCounts.note
+      const actualFields = { holderId, status, doneBy, readingValue, isStarted, noteCount }
+      return !isDeepStrictEqual({ ...expectedStep, ...actualFields }, expectedStep)
     })
-    .map(({ id }) => id)
+    .map(({ stepId }) => stepId)
+}
+
+function hasJobDiverged({ state, model: { job } }: SimulatedServer): boolean {
+  return !isDeepStrictEqual(
+    [state.status, state.revision, state.assigneeIds, state.offers],
+    [job.status, job.revision, [...job.assigneeIds], job.offers]
+  )
 }
 
 /** Call once every operation has completed. */
@@ -87,6 +118,8 @@ export function findFinalViolations(
   return [
     ...devices.flatMap((device) => findDeviceViolations(server, device)),
     ...createViolations('nonHolderCompletion', server.nonHolderCompletionIds),
-    ...createViolations('divergedServer', listDivergedStepIds(server))
+    ...createViolations('mismatchedAction', server.mismatchedActionIds),
+    ...createViolations('divergedServer', listDivergedStepIds(server)),
+    ...createViolations('divergedServer', hasJobDiverged(server) ? [JOB_ID] : [])
   ]
 }

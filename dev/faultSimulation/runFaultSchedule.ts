@@ -1,19 +1,20 @@
-import { JOB_EVENT_CHANNEL } from '@/lib/jobs/offline/JobEventQueue'
-import { DomainError } from '@domain/common/errors'
-import { applyPendingEvents } from '@domain/jobs/applyPendingEvents'
-import type { WorkEventPayload } from '@domain/jobs/events'
-import { getCurrentStep } from '@domain/jobs/selectors'
+import type { JobEvent } from '@domain/jobs/events'
+import { listAppliedEvents } from '@domain/jobs/jobLog'
 import type { JobState } from '@domain/jobs/types'
 
-import { findFinalViolations, findRevertedEvents, type Violation } from './findViolations'
+import { findDisplayViolations, findFinalViolations, type Violation } from './findViolations'
+import {
+  performServerActions,
+  performUserActions,
+  reassignStep,
+  rethrowUnexpectedError
+} from './randomActions'
 import { createAcceptedJob, JOB_ID, STEPS, USER_IDS } from './scenario'
 import { type FaultName, Scheduler } from './Scheduler'
 import { SimulatedDevice } from './SimulatedDevice'
 import { SimulatedServer } from './SimulatedServer'
 
 const TICK_COUNT = 150
-/** Per tick. */
-const ACTION_PROBABILITIES = { work: 0.25, retry: 0.1, reassignment: 0.03, cancellation: 0.001 }
 
 interface ScheduleResult {
   seed: string
@@ -21,47 +22,7 @@ interface ScheduleResult {
   injectedFaults: FaultName[]
   /** `applied`, `redundant` or a rejection reason, for each event that reached the server. */
   outcomes: string[]
-}
-
-/** The app shows a `DomainError` to the user; any other error is a defect. */
-function rethrowUnexpectedError(error: unknown): void {
-  if (!(error instanceof DomainError)) throw error
-}
-
-/** Also draws payloads that the user may not record, which the device has to reject. */
-function drawPayload(scheduler: Scheduler, state: JobState, userId: string): WorkEventPayload {
-  const anyStepId = scheduler.drawItem(STEPS).id
-  const stepId = getCurrentStep(state, userId)?.stepId ?? anyStepId
-  return scheduler.drawItem<WorkEventPayload>([
-    { type: 'evidenceAdded', stepId, evidence: { kind: 'note', text: 'Checked' } },
-    { type: 'stepCompleted', stepId },
-    { type: 'stepCompleted', stepId: anyStepId },
-    { type: 'stepSkipped', stepId, reason: 'Not fitted' },
-    { type: 'stepReopened', stepId: anyStepId, reason: 'Check again', isByManager: false },
-    { type: 'jobSignedOff' }
-  ])
-}
-
-function recordRandomEvent(scheduler: Scheduler, { app, userId }: SimulatedDevice): void {
-  const serverState = app?.cache.getJob(JOB_ID).state
-  if (!app || !serverState) return
-  const state = applyPendingEvents(serverState, app.outbox.getPayloads(JOB_EVENT_CHANNEL))
-  const payload = drawPayload(scheduler, state, userId)
-  app.eventQueue.recordEvent(JOB_ID, payload).catch(rethrowUnexpectedError)
-}
-
-function performRandomActions(
-  scheduler: Scheduler,
-  server: SimulatedServer,
-  device: SimulatedDevice
-): void {
-  const { work, retry, reassignment, cancellation } = ACTION_PROBABILITIES
-  if (scheduler.drawBoolean(work)) recordRandomEvent(scheduler, device)
-  if (scheduler.drawBoolean(retry)) device.app?.outbox.flushAll()
-  if (scheduler.drawBoolean(cancellation)) server.cancelJob()
-  if (scheduler.drawBoolean(reassignment)) {
-    server.reassignStep(scheduler.drawItem(STEPS).id, device.userId)
-  }
+  appliedEventTypes: JobEvent['type'][]
 }
 
 function deliverSnapshot({ app }: SimulatedDevice, state: JobState): void {
@@ -74,6 +35,7 @@ export async function runFaultSchedule(seed: string): Promise<ScheduleResult> {
   const record = createAcceptedJob()
   const server = new SimulatedServer(record.state)
   const devices = USER_IDS.map((userId) => new SimulatedDevice(userId, scheduler, server))
+  const simulation = { scheduler, server }
   const violations: Violation[] = []
 
   async function runOnAllDevices(action: (device: SimulatedDevice) => unknown): Promise<void> {
@@ -85,17 +47,18 @@ export async function runFaultSchedule(seed: string): Promise<ScheduleResult> {
     for (const device of devices) scheduler.scheduleOperation(() => deliverSnapshot(device, state))
   })
   await runOnAllDevices((device) => device.restartApp())
-  for (const { id } of STEPS) server.reassignStep(id, scheduler.drawItem(USER_IDS))
+  for (const { id } of STEPS) reassignStep(simulation, id)
   await runOnAllDevices(({ app }) => app?.cache.storeDocuments(JOB_ID, record))
 
   scheduler.areFaultsEnabled = true
   for (let tick = 0; tick < TICK_COUNT; tick++) {
-    performRandomActions(scheduler, server, scheduler.drawItem(devices))
+    performUserActions(simulation, scheduler.drawItem(devices))
+    performServerActions(simulation)
     await scheduler.runNextOperation()
     for (const device of devices) {
       // The seed decides when a retry runs, so the outbox's own timers are cancelled.
       device.app?.outbox.stop()
-      violations.push(...findRevertedEvents(server, device))
+      violations.push(...findDisplayViolations(server, device))
     }
   }
 
@@ -110,7 +73,8 @@ export async function runFaultSchedule(seed: string): Promise<ScheduleResult> {
     seed,
     violations: [...violations, ...findFinalViolations(server, devices)],
     injectedFaults: scheduler.injectedFaults,
-    outcomes: [...server.model.outcomes.values()]
+    outcomes: [...server.model.outcomes.values()],
+    appliedEventTypes: listAppliedEvents(server.log).map(({ type }) => type)
   }
 }
 

@@ -1,31 +1,35 @@
+import type { StepDefinition } from '@dev/faultSimulation/model/modelJob'
 import { createJobRecord, type JobRecord } from '@domain/jobs/jobDocument'
 import { decideAction } from '@domain/jobs/jobLog'
 import { createEmptyDraft, createEmptyStep } from '@domain/procedures/draft'
 import type { PublishedStep } from '@domain/procedures/types'
 import { IDENTITY_POSE } from '@domain/spatial/types'
 
-import type { StepDefinition } from './ReferenceModel'
-
 export const JOB_ID = 'job'
 export const ORG_ID = 'organisation'
+export const MANAGER_ID = 'manager'
 
 /** The first user accepts the job. */
 export const USER_IDS = ['operator-a', 'operator-b', 'operator-c'] as const
 
 export const STEPS: StepDefinition[] = [
-  { id: 'step-1', isDanger: true, requiresNote: false },
-  { id: 'step-2', isDanger: false, requiresNote: true },
-  { id: 'step-3', isDanger: false, requiresNote: false },
-  { id: 'step-4', isDanger: false, requiresNote: false }
+  { id: 'step-1', isDanger: true, requiresNote: false, maxReading: 1 },
+  { id: 'step-2', isDanger: false, requiresNote: true, maxReading: null },
+  { id: 'step-3', isDanger: false, requiresNote: false, maxReading: 1 },
+  { id: 'step-4', isDanger: false, requiresNote: false, maxReading: null }
 ]
 
-function createStep({ id, isDanger, requiresNote }: StepDefinition, index: number): PublishedStep {
+function createStep(
+  { id, isDanger, requiresNote, maxReading }: StepDefinition,
+  index: number
+): PublishedStep {
   return {
     ...createEmptyStep(id),
     order: index + 1,
     anchor: IDENTITY_POSE.position,
     warning: isDanger ? 'danger' : 'none',
-    evidenceRequired: requiresNote ? 'note' : 'none'
+    evidenceRequired: requiresNote ? 'note' : 'none',
+    reading: maxReading === null ? null : { unit: 'bar', min: null, max: maxReading }
   }
 }
 
@@ -49,6 +53,7 @@ export function createAcceptedJob(): JobRecord {
     equipment: {
       ...common,
       id: 'pump',
+      siteName: 'Riverside',
       siteId: 'site',
       name: 'Feed pump',
       model: '',
@@ -63,7 +68,7 @@ export function createAcceptedJob(): JobRecord {
       searchPrefixes: []
     },
     site: { ...common, id: 'site', name: 'Plant', timeZone: 'UTC', lat: null, lng: null },
-    creator: { id: 'manager', displayName: 'Manager' },
+    creator: { id: MANAGER_ID, displayName: 'Manager' },
     createdAt: 0,
     recentDurationsSec: []
   })

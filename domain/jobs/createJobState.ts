@@ -46,6 +46,7 @@ export function createJobState(
     steps: steps.map(createStepState),
     offers: [],
     stepChangeRevisions: {},
+    pauseRevisions: {},
     log: { entryCount: 0, lastOccurredAt: {}, lastWorkEventIds: {} }
   }
 }

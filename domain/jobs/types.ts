@@ -164,6 +164,8 @@ export interface JobState extends JobKey {
   offers: HandoffOffer[]
   /** By user id: the latest revision in which that user worked on or reopened a step. */
   stepChangeRevisions: Record<string, number>
+  /** By user id: the revision of their latest pause or problem report. Empty unless paused. */
+  pauseRevisions: Record<string, number>
   log: LogPosition
 }
 

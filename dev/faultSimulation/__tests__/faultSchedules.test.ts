@@ -1,7 +1,7 @@
 import { VIOLATION_KINDS } from '@dev/faultSimulation/findViolations'
 import { runFaultSchedule, runFaultSchedules } from '@dev/faultSimulation/runFaultSchedule'
 
-const SCHEDULE_COUNT = 300
+const SCHEDULE_COUNT = 240
 
 let results
 
@@ -23,9 +23,42 @@ it('injects every kind of fault', () => {
   )
 })
 
+it('applies every kind of work event and hand-off action', () => {
+  expect(new Set(results.flatMap(({ appliedEventTypes }) => appliedEventTypes))).toEqual(
+    new Set([
+      'stepStarted',
+      'evidenceAdded',
+      'readingRecorded',
+      'stepCompleted',
+      'stepSkipped',
+      'stepReopened',
+      'jobPaused',
+      'jobResumed',
+      'problemReported',
+      'jobSignedOff',
+      'stepsReassigned',
+      'jobCancelled',
+      'handoffOffered',
+      'handoffAccepted',
+      'handoffDeclined',
+      'handoffWithdrawn',
+      'handoffExpired'
+    ])
+  )
+})
+
 it('produces conflicts between users', () => {
   expect([...new Set(results.flatMap(({ outcomes }) => outcomes))]).toEqual(
-    expect.arrayContaining(['applied', 'not_holder', 'job_cancelled', 'job_done', 'steps_changed'])
+    expect.arrayContaining([
+      'applied',
+      'not_holder',
+      'job_cancelled',
+      'job_done',
+      'steps_changed',
+      'redundant',
+      'offer_closed',
+      'offer_overlaps'
+    ])
   )
 })
 

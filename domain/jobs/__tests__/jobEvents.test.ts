@@ -131,6 +131,16 @@ describe('problemReported', () => {
 
     expect(state.status).toBe('paused')
   })
+
+  it('is not overridden by an offline resume of the pause during which it was reported', () => {
+    const state = applyEvents(finishedState, [
+      createEvent('jobPaused'),
+      createEvent('problemReported', AS_TEAMMATE),
+      createEvent('jobResumed', OFFLINE)
+    ])
+
+    expect(state.status).toBe('paused')
+  })
 })
 
 describe('jobSignedOff', () => {

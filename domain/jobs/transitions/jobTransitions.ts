@@ -11,16 +11,31 @@ import {
 import { findStep, isStepPending } from '@domain/jobs/selectors'
 import type { JobState } from '@domain/jobs/types'
 
-import { changeHolder, changeStatus, isUnseenChange, type TransitionResult } from './stateChanges'
+import {
+  changeHolder,
+  changeStatus,
+  createStateChange,
+  isUnseenChange,
+  type TransitionResult
+} from './stateChanges'
 
-function hasUnseenPause(state: JobState, event: WorkEventMetadata): boolean {
-  return state.status === 'paused' && isUnseenChange(state.lastStatusChange, event)
-}
-
-function hasUnseenStepChange(state: JobState, event: WorkEventMetadata): boolean {
-  return Object.entries(state.stepChangeRevisions).some(([actorId, revision]) =>
+function hasUnseenChange(
+  revisionsByUserId: Record<string, number>,
+  event: WorkEventMetadata
+): boolean {
+  return Object.entries(revisionsByUserId).some(([actorId, revision]) =>
     isUnseenChange({ actorId, revision }, event)
   )
+}
+
+function hasUnseenPause(state: JobState, event: WorkEventMetadata): boolean {
+  return state.status === 'paused' && hasUnseenChange(state.pauseRevisions, event)
+}
+
+function addPause(state: JobState, event: EventMetadata): JobState {
+  const { actorId, revision } = createStateChange(state, event)
+  const pausedState = state.status === 'paused' ? state : changeStatus(state, 'paused', event)
+  return { ...pausedState, pauseRevisions: { ...state.pauseRevisions, [actorId]: revision } }
 }
 
 export function assignJob(
@@ -73,10 +88,10 @@ export function pauseJob(state: JobState, event: JobEventOf<'jobPaused'>): Trans
   const rejection = getAssigneeRejection(state, event.actorId)
   if (rejection) return rejection
   if (state.status === 'accepted') return 'job_not_started'
-  return state.status === 'paused' ? state : changeStatus(state, 'paused', event)
+  return state.status === 'paused' ? state : addPause(state, event)
 }
 
-/** A resume that was queued offline does not end a pause that its actor had not seen. */
+/** A resume that was queued offline overrides no pause or problem that its actor had not seen. */
 export function resumeJob(state: JobState, event: JobEventOf<'jobResumed'>): TransitionResult {
   const rejection = getAssigneeRejection(state, event.actorId)
   if (rejection) return rejection
@@ -95,7 +110,7 @@ export function reportProblem(
     (event.photoKey === null ? getNoteRejection(event.text) : getTextLengthRejection(event.text))
   if (rejection) return rejection
   if (event.stepId !== null && !findStep(state, event.stepId)) return 'unknown_step'
-  return state.status === 'in_progress' ? changeStatus(state, 'paused', event) : { ...state }
+  return state.status === 'accepted' ? { ...state } : addPause(state, event)
 }
 
 /** A pause that the signer had not seen does not void the sign-off: the job resumes first. */
@@ -103,7 +118,7 @@ export function signOffJob(state: JobState, event: JobEventOf<'jobSignedOff'>): 
   if (state.status === 'done' && state.lastStatusChange.actorId === event.actorId) return state
   const rejection = getAssigneeRejection(state, event.actorId)
   if (rejection) return rejection
-  if (hasUnseenStepChange(state, event)) return 'steps_changed'
+  if (hasUnseenChange(state.stepChangeRevisions, event)) return 'steps_changed'
   const resumedState = hasUnseenPause(state, event)
     ? changeStatus(state, 'in_progress', event)
     : state

@@ -26,6 +26,7 @@ export function changeStatus(state: JobState, status: JobStatus, event: EventMet
     ...state,
     status,
     lastStatusChange: { ...createStateChange(state, event), occurredAt },
+    pauseRevisions: {},
     workedMs: calculateWorkingMs(state, occurredAt),
     startedAt: state.startedAt ?? (status === 'in_progress' ? occurredAt : null)
   }

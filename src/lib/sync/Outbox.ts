@@ -186,13 +186,23 @@ export class Outbox {
     try {
       const payloads = batch.map((entry) => entry.payload)
       await registration.send(payloads, streamId)
-      await this.records.remove(batch.map(getRecordId))
+      await this.removeRecords(batch)
     } catch (error) {
       this.scheduleRetry(streamId, error)
       throw error
     }
 
     this.dequeueEntries(streamId, batch)
+  }
+
+  /**
+   * The newest record goes last. If the app is killed midway, it shows that the remaining older
+   * entries were sent too, so that they are not displayed on top of their own result.
+   */
+  private async removeRecords(batch: OutboxEntry[]): Promise<void> {
+    const recordIds = batch.map(getRecordId)
+    await this.records.remove(recordIds.slice(0, -1))
+    await this.records.remove(recordIds.slice(-1))
   }
 
   private dequeueEntries(streamId: string, entries: OutboxEntry[]): void {
