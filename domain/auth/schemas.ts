@@ -12,6 +12,9 @@ export interface Credentials {
 
 export type ResetPasswordForm = Pick<Credentials, 'email'>
 
+/** `Ana Silva <ana@example.com>`, as mail apps copy one recipient. */
+const NAMED_ADDRESS_PATTERN = /^[^<>@]*<([^<>]*)>$/
+
 /**
  * Removes the invisible format characters that contact cards add to copied text. `tlds` is off
  * because joi's browser build, which the app bundles, has no TLD list.
@@ -19,6 +22,8 @@ export type ResetPasswordForm = Pick<Credentials, 'email'>
 export const emailSchema = Joi.string()
   .trim()
   .replace(/\s?\p{Cf}\s?/gu, '')
+  .replace(/^mailto:|[;,.]$/g, '')
+  .replace(NAMED_ADDRESS_PATTERN, '$1')
   .lowercase()
   .max(EMAIL_MAX_LENGTH)
   .email({ tlds: false })

@@ -18,7 +18,15 @@ export function createTextSchema(maxLength: number): Joi.StringSchema {
   return Joi.string().trim().max(maxLength)
 }
 
+/** Format characters, except the joiners that some scripts and emoji need. */
+const INVISIBLE_PATTERN = /(?![\u200c\u200d])\p{Cf}/gu
+
+/** One line of text: a pasted tab, line break or run of spaces becomes one space. */
 export const nameSchema = createTextSchema(NAME_MAX_LENGTH)
+  .replace(INVISIBLE_PATTERN, '')
+  .replace(/\s+/g, ' ')
+  .replace(/^ | $/g, '')
+
 export const noteSchema = createTextSchema(NOTE_MAX_LENGTH)
 
 /** Every key is required unless its schema calls `optional()`. */

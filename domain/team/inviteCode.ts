@@ -8,18 +8,26 @@ const INVITE_CODE_LENGTH = 8
 export const INVITE_VALIDITY_DAYS = 7
 export const INVITE_VALIDITY_MS = INVITE_VALIDITY_DAYS * 24 * 60 * 60 * 1000
 
-/** Whitespace, format characters, dash punctuation, and the minus signs outside that category. */
-const SEPARATOR_PATTERN = /[\s\p{Cf}\p{Pd}\u02d7\u2043\u2212\u30fc]/gu
+/** Whitespace, dashes, and the quotes or full stop that are copied with a code. */
+const SEPARATOR_PATTERN = /[^\p{Lu}\p{Nd}]/gu
+const FORMATTED_CODE_PATTERN = new RegExp(
+  `\\b[${INVITE_CODE_ALPHABET}]{4}-[${INVITE_CODE_ALPHABET}]{4}\\b`,
+  'g'
+)
+/** Longer input is rejected first, because normalization can take quadratic time. */
+const INPUT_MAX_LENGTH = 1000
 
-/** Longer input is not normalized, because normalization can take quadratic time. */
-const NORMALIZED_INPUT_MAX_LENGTH = 1000
+/** `text` is a code in any spelling, or a pasted message that contains exactly one. */
+function extractInviteCode(text: string): string | undefined {
+  if (text.length > INPUT_MAX_LENGTH) return undefined
+  const candidate = text.match(FORMATTED_CODE_PATTERN)?.join('') ?? text
+  const code = candidate.normalize('NFKC').toUpperCase().replace(SEPARATOR_PATTERN, '')
+  return code.length === INVITE_CODE_LENGTH ? code : undefined
+}
 
 export const inviteCodeSchema = Joi.string()
-  .when(Joi.string().max(NORMALIZED_INPUT_MAX_LENGTH), { then: Joi.string().normalize('NFKC') })
-  .uppercase()
-  .replace(SEPARATOR_PATTERN, '')
-  .min(INVITE_CODE_LENGTH)
-  .max(INVITE_CODE_LENGTH)
+  .custom((text: string, helpers) => extractInviteCode(text) ?? helpers.error('string.inviteCode'))
+  .messages({ 'string.inviteCode': '{{#label}} must contain one invite code' })
 
 /** `getRandomInteger` returns a cryptographically secure integer in [0, `limit`). */
 export function generateInviteCode(getRandomInteger: (limit: number) => number): string {

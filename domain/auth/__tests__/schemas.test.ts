@@ -9,6 +9,17 @@ describe('emailSchema', () => {
     }
   )
 
+  it.each(['Silva, Ana <Ana@example.com>;', 'mailto:ana@example.com', 'ana@example.com,'])(
+    'extracts the address from %j',
+    (input) => {
+      expect(parseInput(emailSchema, input)).toBe('ana@example.com')
+    }
+  )
+
+  it('rejects several recipients', () => {
+    expect(emailSchema.validate('ben@example.com, Ana <ana@example.com>').error).toBeDefined()
+  })
+
   it('accepts any top-level domain', () => {
     expect(parseInput(emailSchema, 'ana@plant.internal')).toBe('ana@plant.internal')
   })

@@ -6,6 +6,8 @@ describe('inviteCodeSchema', () => {
     'k7mq2xrd',
     ' K7MQ 2XRD\n',
     'K7MQ-2XRD',
+    '“K7MQ-2XRD”.',
+    'Enter this invite code: K7MQ-2XRD\n\nThe code works once.',
     'K7MQ – 2XRD',
     'K7MQ\u20112XRD',
     'K7MQ\u22122XRD',
@@ -15,7 +17,7 @@ describe('inviteCodeSchema', () => {
     expect(parseInput(inviteCodeSchema, input)).toBe('K7MQ2XRD')
   })
 
-  it.each(['', '--', 'K7MQ-2XR', 'K7MQ-2XRDD'])('rejects %j', (input) => {
+  it.each(['', '--', 'K7MQ-2XR', 'K7MQ-2XRDD', 'K7MQ-2XRD or B4TW-9HNE'])('rejects %j', (input) => {
     expect(inviteCodeSchema.validate(input).error).toBeDefined()
   })
 })

@@ -1,5 +1,26 @@
 import { parseInput } from '@domain/common/schemas'
-import { rolesSchema } from '@domain/team/schemas'
+import { createOrganisationFormSchema, rolesSchema } from '@domain/team/schemas'
+
+describe('displayName', () => {
+  function parseDisplayName(displayName) {
+    return parseInput(createOrganisationFormSchema, { displayName, orgName: 'Pumps' }).displayName
+  }
+
+  it.each(['Ana\tSilva\r\n', 'Ana\u00a0 Silva', '\u202a Ana Silva \u202c'])(
+    'normalises %j',
+    (input) => {
+      expect(parseDisplayName(input)).toBe('Ana Silva')
+    }
+  )
+
+  it('keeps a zero-width non-joiner', () => {
+    expect(parseDisplayName('علی\u200cرضا')).toBe('علی\u200cرضا')
+  })
+
+  it('rejects invisible text', () => {
+    expect(() => parseDisplayName('\u200b')).toThrow(/empty/)
+  })
+})
 
 describe('rolesSchema', () => {
   it('adds manager to admin', () => {

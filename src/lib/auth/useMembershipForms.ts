@@ -3,7 +3,10 @@ import type { UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
+import { getErrorCode } from '@/lib/query/getErrorCode'
 import { useCallable } from '@/lib/query/useCallable'
+import type { ErrorCode } from '@domain/common/errors'
 import { createOrganisationCallable, joinOrganisationCallable } from '@domain/team/callables'
 import { resolveLanguage } from '@domain/team/language'
 import {
@@ -12,6 +15,12 @@ import {
   type JoinOrganisationForm,
   joinOrganisationFormSchema
 } from '@domain/team/schemas'
+
+const CODE_FIELD_ERROR_CODES: ErrorCode[] = [
+  'team.invalid_invite_code',
+  'team.invite_email_mismatch',
+  'team.invite_expired'
+]
 
 type MembershipMode = 'join' | 'create'
 
@@ -37,7 +46,12 @@ export function useMembershipForms(): MembershipForms {
     displayName: '',
     orgName: ''
   })
-  const joinRequest = useCallable(joinOrganisationCallable, { onError: setError })
+  const joinRequest = useCallable(joinOrganisationCallable, {
+    onError(joinError) {
+      if (!CODE_FIELD_ERROR_CODES.includes(getErrorCode(joinError))) return setError(joinError)
+      joinForm.setError('code', { message: getErrorMessage(joinError) }, { shouldFocus: true })
+    }
+  })
   const createRequest = useCallable(createOrganisationCallable, { onError: setError })
   const language = resolveLanguage(i18n.language)
   const isSubmitting = [joinRequest, createRequest].some(

@@ -23,6 +23,8 @@ function getValidationMessage({ type, context }: Joi.ValidationErrorItem): strin
       return i18n.t('validation.tooShort', { limit: context?.limit })
     case 'string.email':
       return i18n.t('validation.email')
+    case 'string.inviteCode':
+      return i18n.t('validation.inviteCode')
     case 'array.min':
       return i18n.t('validation.selectOne')
     default:
