@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { hashKey, replaceEqualDeep } from '@tanstack/react-query'
+import { useEffect, useMemo, useRef, useState } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useServices } from '@/services/services'
@@ -6,7 +7,7 @@ import { useIsOnline } from '@/state/connectionStore'
 import { matchesSearchTerms, parseSearchTerms } from '@domain/common/search'
 
 import { listenToPages, type LoadedPages, type PagesListener } from './listenToPages'
-import type { Loadable } from './loadable'
+import { type Loadable, mapLoadable } from './loadable'
 import { createOrganisationQuery, type QueryDescription } from './organisationQuery'
 import { type SubscriptionOptions, useSubscription } from './useSubscription'
 
@@ -36,18 +37,35 @@ export function usePagedQuery<Item extends { id: string; searchPrefixes?: string
     filters: [...filters, ['searchPrefixes', 'array-contains', terms[0]]]
   }
 
-  const pages = useSubscription<LoadedPages<Item>>(
+  const queryKey = ['pages', description]
+  const queryHash = hashKey(queryKey)
+  // Lists with one description share a cache entry, although each has loaded its own number of
+  // pages. A list therefore shows that entry only until its own listener reports.
+  const [ownPages, setOwnPages] = useState<Record<string, LoadedPages<Item>>>({})
+
+  const cachedPages = useSubscription<LoadedPages<Item>>(
     {
-      queryKey: ['pages', description],
+      queryKey,
       ...options,
       isPersisted: isPersisted && terms.length === 0
     },
-    (observer) => {
+    ({ onData, onError }) => {
       const baseQuery = createOrganisationQuery(firestore, orgId, description)
-      listener.current = listenToPages(baseQuery, PAGE_SIZE, observer)
-      return listener.current.unsubscribe
+      const pagesListener = listenToPages(baseQuery, PAGE_SIZE, {
+        onData(nextPages) {
+          onData(nextPages)
+          setOwnPages((previous) => replaceEqualDeep(previous, { [queryHash]: nextPages }))
+        },
+        onError
+      })
+      listener.current = pagesListener
+      return () => {
+        pagesListener.unsubscribe()
+        setOwnPages({})
+      }
     }
   )
+  const pages = mapLoadable(cachedPages, (data) => ownPages[queryHash] ?? data)
 
   const items = useMemo(
     () => pages.data?.items.filter((item) => matchesSearchTerms(item.searchPrefixes ?? [], terms)),
