@@ -1,14 +1,12 @@
-import { setTimeout } from 'node:timers/promises'
-
 import { type DocumentReference, GrpcStatus } from 'firebase-admin/firestore'
 
 import type { ServerDependencies } from '@functions/common/dependencies'
 
 import { applyMetricsUpdates } from './applyMetricsUpdates'
-import { getMetricsLocksCollection } from './references'
+import { getMetricsLocksCollection, queryMetricsUpdates } from './references'
 
-/** Keeps each aggregate below the one write a second that a Firestore document sustains. */
-export const AGGREGATION_INTERVAL_MS = 2000
+/** Shorter than the 10 s after which a crashed trigger is retried. */
+export const LOCK_LIFETIME_MS = 5000
 
 async function acquireLock(lock: DocumentReference, orgId: string): Promise<boolean> {
   try {
@@ -26,20 +24,22 @@ async function acquireLock(lock: DocumentReference, orgId: string): Promise<bool
 }
 
 /**
- * Runs for each new update. The first call of an interval waits for its end and applies the updates
- * of all calls. It releases the lock first, so it sees the update of every call that found it held.
+ * Runs for each new update. One call at a time holds the lock and applies the updates of all calls.
+ * It checks the queue again after releasing the lock, so it misses none whose call found it held.
  */
 export async function aggregateMetrics(
   { firestore, getNowMs }: Pick<ServerDependencies, 'firestore' | 'getNowMs'>,
   orgId: string
 ): Promise<void> {
-  const nowMs = getNowMs()
-  const delayMs = AGGREGATION_INTERVAL_MS - (nowMs % AGGREGATION_INTERVAL_MS)
-  // The id names the interval, so the lock of a crashed call blocks no later one.
-  const lock = getMetricsLocksCollection(firestore).doc(`${orgId}:${nowMs + delayMs}`)
-  if (!(await acquireLock(lock, orgId))) return
-
-  await setTimeout(delayMs)
-  await lock.delete()
-  await applyMetricsUpdates(firestore, orgId)
+  while (!(await queryMetricsUpdates(firestore, orgId).limit(1).get()).empty) {
+    // The id changes with time, so the lock of a crashed call expires.
+    const lockId = `${orgId}:${Math.floor(getNowMs() / LOCK_LIFETIME_MS)}`
+    const lock = getMetricsLocksCollection(firestore).doc(lockId)
+    if (!(await acquireLock(lock, orgId))) return
+    try {
+      await applyMetricsUpdates(firestore, orgId)
+    } finally {
+      await lock.delete()
+    }
+  }
 }

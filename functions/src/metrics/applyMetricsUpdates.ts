@@ -13,8 +13,8 @@ import {
   type Aggregate,
   type AggregateName,
   getAggregateCollection,
-  getMetricsUpdatesCollection,
-  type MetricsUpdate
+  type MetricsUpdate,
+  queryMetricsUpdates
 } from './references'
 
 export const UPDATE_BATCH_SIZE = 100
@@ -73,11 +73,7 @@ async function applyBatch(
 /** Adds the queued updates of `orgId` to its aggregates, oldest first. Runs may overlap. */
 export async function applyMetricsUpdates(firestore: Firestore, orgId: string): Promise<void> {
   // Inside the transaction, this query would lock the range to which job events append.
-  const { docs } = await getMetricsUpdatesCollection(firestore)
-    .where('orgId', '==', orgId)
-    .orderBy('committedAt')
-    .limit(UPDATE_BATCH_SIZE)
-    .get()
+  const { docs } = await queryMetricsUpdates(firestore, orgId).limit(UPDATE_BATCH_SIZE).get()
   if (docs.length === 0) return
 
   const references = docs.map(({ ref }) => ref)

@@ -1,4 +1,4 @@
-import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore'
+import type { CollectionReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore'
 
 import type { MetricsIncrements } from '@domain/metrics/types'
 import { getCollection } from '@functions/common/documents'
@@ -19,7 +19,12 @@ export function getMetricsUpdatesCollection(
   return getCollection(firestore, 'metricsUpdates')
 }
 
-/** A document exists while a function waits to aggregate the updates of one interval. */
+/** Oldest first. */
+export function queryMetricsUpdates(firestore: Firestore, orgId: string): Query<MetricsUpdate> {
+  return getMetricsUpdatesCollection(firestore).where('orgId', '==', orgId).orderBy('committedAt')
+}
+
+/** A document exists while a function applies the updates of an organisation. */
 export function getMetricsLocksCollection(
   firestore: Firestore
 ): CollectionReference<{ orgId: string }> {

@@ -2,22 +2,25 @@ import { randomUUID } from 'node:crypto'
 
 import { readDocument, server } from '@functions/__tests__/support/members'
 
-import { aggregateMetrics, AGGREGATION_INTERVAL_MS } from '../aggregateMetrics'
+import { aggregateMetrics, LOCK_LIFETIME_MS } from '../aggregateMetrics'
 import { applyMetricsUpdates, UPDATE_BATCH_SIZE } from '../applyMetricsUpdates'
 import { enqueueMetricsUpdate } from '../writeMetrics'
 
-// The emulator's trigger would apply the updates before the code under test does.
-jest.mock('../references', () => ({
-  ...jest.requireActual('../references'),
-  getMetricsUpdatesCollection: (firestore) => firestore.collection('tests/metrics/metricsUpdates')
-}))
-
 const DATE = '2027-01-08'
 const { firestore } = server
-/** The interval ends 1 ms from now. */
-const dependencies = { firestore, getNowMs: () => 2 * AGGREGATION_INTERVAL_MS - 1 }
+const dependencies = { firestore, getNowMs: () => 2 * LOCK_LIFETIME_MS }
 
 let orgId
+
+// In the real collection, the emulator's trigger would apply updates before the code under test.
+beforeAll(() => {
+  const getCollection = firestore.collection.bind(firestore)
+  jest
+    .spyOn(firestore, 'collection')
+    .mockImplementation((path) =>
+      getCollection(path === 'metricsUpdates' ? `tests/${orgId}/${path}` : path)
+    )
+})
 
 beforeEach(() => {
   orgId = randomUUID()
@@ -81,6 +84,28 @@ it('counts each update once when two runs overlap', async () => {
   expect(await readCallCount()).toBe(3)
 })
 
+it('applies an update that is queued while it holds the lock', async () => {
+  await enqueueCalls(1)
+  jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (update) => {
+    await enqueueCalls(1)
+    return firestore.runTransaction(update)
+  })
+
+  await aggregateMetrics(dependencies, orgId)
+
+  expect(await readCallCount()).toBe(2)
+})
+
+it('applies the updates of a failed run when it is retried', async () => {
+  await enqueueCalls(1)
+  jest.spyOn(firestore, 'runTransaction').mockRejectedValueOnce(new Error('unavailable'))
+  await expect(aggregateMetrics(dependencies, orgId)).rejects.toThrow('unavailable')
+
+  await aggregateMetrics(dependencies, orgId)
+
+  expect(await readCallCount()).toBe(1)
+})
+
 it('applies a queue that is longer than one batch', async () => {
   await enqueueCalls(UPDATE_BATCH_SIZE + 1)
 
@@ -90,10 +115,10 @@ it('applies a queue that is longer than one batch', async () => {
 })
 
 it.each([
-  ["leaves the updates to the holder of this interval's lock", 2, 0],
-  ['ignores a lock that a crashed call of an earlier interval left', 1, 1]
-])('%s', async (_title, lockedIntervalNumber, expectedCount) => {
-  const lockId = `${orgId}:${lockedIntervalNumber * AGGREGATION_INTERVAL_MS}`
+  ['leaves the updates to the holder of the lock', 2, 0],
+  ['ignores the expired lock of a crashed call', 1, 1]
+])('%s', async (_title, lockNumber, expectedCount) => {
+  const lockId = `${orgId}:${lockNumber}`
   await firestore.doc(`metricsLocks/${lockId}`).set({ orgId })
   await enqueueCalls(1)
 
