@@ -68,6 +68,18 @@ it('deploys the dependency versions that the tests use', () => {
   expect(readJson('package.json').devDependencies).toMatchObject(functionsPackage.dependencies)
 })
 
+it('locks only packages that are in the lockfile of the project', () => {
+  const listHashes = (directory) =>
+    Object.values(readJson(path.join(directory, 'package-lock.json')).packages).flatMap(
+      ({ integrity }) => integrity ?? []
+    )
+
+  execFileSync('npx', ['tsx', 'dev/scripts/writeFunctionsLockfile.ts', packageDirectory])
+
+  expect(listHashes(packageDirectory)).not.toEqual([])
+  expect(listHashes('.')).toEqual(expect.arrayContaining(listHashes(packageDirectory)))
+})
+
 it('deploys every callable, trigger, schedule and task to REGION', () => {
   expect(listDistinctValues(({ region }) => String(region))).toEqual(['{{ params.REGION }}'])
 })
