@@ -66,7 +66,10 @@ export function measureSurface(sensors: Sensors, point: NormalizedPoint): Point3
 }
 
 /** Walks once around the skid and feeds the sensors' output to the app's own scan session. */
-export function scanRoom({ camera, sensors, alignment }: AlignedDevice): RoomScan {
+export function scanRoom(
+  { camera, sensors, alignment }: AlignedDevice,
+  { hasDepth = true } = {}
+): RoomScan {
   camera.setViewpoint(getPartViewpoint('couplingGuard'))
   const center = measureSurface(sensors, VIEW_CENTER)
   if (!center) throw new Error('The hit test for the scan center found no surface')
@@ -90,8 +93,10 @@ export function scanRoom({ camera, sensors, alignment }: AlignedDevice): RoomSca
     for (const plane of planes) session.updatePlane(plane)
 
     if ((frameIndex * FRAME_INTERVAL_MS) % HIT_TEST_INTERVAL_MS === 0) {
-      const viewPoints = session.createHitTestPoints()
-      session.addHitTestResults(viewPoints.map((point) => sensors.performHitTest(point)))
+      const results = session.createHitTestPoints().map((point) => sensors.performHitTest(point))
+      session.addHitTestResults(
+        results.map((hits) => hits.filter(({ source }) => hasDepth || source !== 'depth'))
+      )
     }
 
     const sectorIndex = session.getPendingKeyframeSector()

@@ -39,7 +39,7 @@ const planeSchema = Joi.object({
   vertices: Joi.array().items(point3Schema).min(3).max(MAX_PLANE_VERTICES)
 })
 
-const mapFileSchema = Joi.object<SpatialMapFile>({
+export const mapFileSchema = Joi.object<SpatialMapFile>({
   formatVersion: Joi.valid(MAP_FORMAT_VERSION),
   scanMode: Joi.valid('all_round', 'against_wall'),
   center: point3Schema,
@@ -47,6 +47,7 @@ const mapFileSchema = Joi.object<SpatialMapFile>({
   planes: Joi.array().items(planeSchema).max(MAX_MAP_PLANES),
   points: createCoordinatesSchema(3, MAX_MAP_POINTS),
   depthRays: createCoordinatesSchema(DEPTH_RAY_STRIDE, MAX_MAP_DEPTH_RAYS),
+  raySource: Joi.valid('depth', 'feature_point').optional(),
   keyframes: Joi.array().items(keyframeSchema).min(1).max(MAX_MAP_KEYFRAMES)
 })
 
@@ -54,7 +55,7 @@ const newerFormatSchema = Joi.object({
   formatVersion: numberSchema.integer().greater(MAP_FORMAT_VERSION)
 }).unknown()
 
-function roundToMillimeter(valueM: number): number {
+export function roundToMillimeter(valueM: number): number {
   return Math.round(valueM * 1000) / 1000
 }
 

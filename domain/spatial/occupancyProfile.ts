@@ -2,24 +2,33 @@ import { Vector3 } from 'three/src/math/Vector3.js'
 
 import { calculateKernelWeight } from './kernel'
 import { DEPTH_RAY_STRIDE } from './mapFile'
-import type { Ray } from './types'
+import type { Ray, RaySource } from './types'
 
 const STEP_M = 0.01
-/** A depth ray is evidence for the space within these distances of its line. */
-const OCCUPIED_RADIUS_M = 0.05
-const FREE_RADIUS_M = 0.035
 /** The occupied layer is centred behind a depth ray's end, because parts are solid. */
 const LAYER_CENTER_M = 0.028
 const LAYER_HALF_DEPTH_M = 0.05
 /** Free evidence fades over this last part of a depth ray, where its length is uncertain. */
 const FREE_FADE_M = 0.08
-const FREE_WEIGHT = 2
 /** Free evidence that every step starts with, so that the fringe of a kernel is not a surface. */
 const PRIOR_FREE_WEIGHT = 0.015
 /** The probability that a fully occupied step stops the ray. */
 const MAX_STEP_OPACITY = 0.5
 const MODE_RADIUS_M = 0.09
 const MIN_SURFACE_PROBABILITY = 0.1
+
+/** A depth ray is evidence for the space within these distances of its line. */
+interface Kernel {
+  occupiedRadiusM: number
+  freeRadiusM: number
+  freeWeight: number
+}
+
+/** Feature points lie on edges and bolts, so their kernel has to span the plain surface between. */
+const KERNELS: Record<RaySource, Kernel> = {
+  depth: { occupiedRadiusM: 0.05, freeRadiusM: 0.035, freeWeight: 2 },
+  feature_point: { occupiedRadiusM: 0.11, freeRadiusM: 0.06, freeWeight: 4 }
+}
 
 interface Evidence {
   occupiedWeight: number
@@ -45,14 +54,15 @@ interface Stop {
   probability: number
 }
 
-function addEvidence(profile: OccupancyProfile, crossing: Crossing): void {
+function addEvidence(profile: OccupancyProfile, crossing: Crossing, kernel: Kernel): void {
+  const { occupiedRadiusM, freeRadiusM, freeWeight } = kernel
   const { rangeM, offset, offsetSlope } = crossing
   const squaredSlope = Math.max(offsetSlope.lengthSq(), Number.EPSILON)
   const closestDistanceM = -offset.dot(offsetSlope) / squaredSlope
   const squaredGap = offset.lengthSq() - squaredSlope * closestDistanceM ** 2
-  if (squaredGap >= OCCUPIED_RADIUS_M ** 2) return
+  if (squaredGap >= occupiedRadiusM ** 2) return
 
-  const halfSpanM = Math.sqrt((OCCUPIED_RADIUS_M ** 2 - squaredGap) / squaredSlope)
+  const halfSpanM = Math.sqrt((occupiedRadiusM ** 2 - squaredGap) / squaredSlope)
   // Parallel rays never diverge, so the span is also limited to the depth ray's extent.
   const endM = Math.min(closestDistanceM + halfSpanM, Math.abs(crossing.depthM) + rangeM)
   const firstStep = Math.max(1, Math.ceil((closestDistanceM - halfSpanM) / STEP_M))
@@ -61,18 +71,22 @@ function addEvidence(profile: OccupancyProfile, crossing: Crossing): void {
     if (depthM < -rangeM || depthM > LAYER_CENTER_M + LAYER_HALF_DEPTH_M) continue
     const squaredOffset = squaredGap + squaredSlope * (step * STEP_M - closestDistanceM) ** 2
     const layerWeight = calculateKernelWeight((depthM - LAYER_CENTER_M) ** 2, LAYER_HALF_DEPTH_M)
-    const fadeWeight = depthM < 0 ? FREE_WEIGHT * Math.min(1, -depthM / FREE_FADE_M) : 0
+    const fadeWeight = depthM < 0 ? freeWeight * Math.min(1, -depthM / FREE_FADE_M) : 0
 
     const evidence = profile.get(step) ?? { occupiedWeight: 0, freeWeight: 0 }
     evidence.occupiedWeight +=
-      layerWeight * calculateKernelWeight(squaredOffset, OCCUPIED_RADIUS_M) ** 2
-    evidence.freeWeight += fadeWeight * calculateKernelWeight(squaredOffset, FREE_RADIUS_M) ** 2
+      layerWeight * calculateKernelWeight(squaredOffset, occupiedRadiusM) ** 2
+    evidence.freeWeight += fadeWeight * calculateKernelWeight(squaredOffset, freeRadiusM) ** 2
     profile.set(step, evidence)
   }
 }
 
 /** `depthRays` has the layout of `SpatialMapFile.depthRays`. */
-export function createOccupancyProfile(ray: Ray, depthRays: number[]): OccupancyProfile {
+export function createOccupancyProfile(
+  ray: Ray,
+  depthRays: number[],
+  raySource: RaySource = 'depth'
+): OccupancyProfile {
   const profile: OccupancyProfile = new Map()
   const origin = new Vector3()
   const end = new Vector3()
@@ -89,7 +103,7 @@ export function createOccupancyProfile(ray: Ray, depthRays: number[]): Occupancy
     const depthSlope = direction.dot(ray.direction)
     offset.addScaledVector(direction, -depthM)
     offsetSlope.copy(ray.direction).addScaledVector(direction, -depthSlope)
-    addEvidence(profile, { rangeM, depthM, depthSlope, offset, offsetSlope })
+    addEvidence(profile, { rangeM, depthM, depthSlope, offset, offsetSlope }, KERNELS[raySource])
   }
   return profile
 }

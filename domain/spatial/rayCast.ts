@@ -7,11 +7,11 @@ import type { Point3, Ray, SpatialMapFile } from './types'
 /** Points this near to a plane are noisy samples of it, and the plane is the better estimate. */
 const PLANE_TOLERANCE_M = 0.025
 
-export type MapSurfaces = Pick<SpatialMapFile, 'points' | 'depthRays' | 'planes'>
+export type MapSurfaces = Pick<SpatialMapFile, 'points' | 'depthRays' | 'raySource' | 'planes'>
 
-/** Depth rays decide wherever they reach. Points cover what the phone measured no depth for. */
+/** Depth rays decide wherever they reach. Points cover the rest. */
 function intersectMeasurements(ray: Ray, map: MapSurfaces): number | null {
-  const profile = createOccupancyProfile(ray, map.depthRays)
+  const profile = createOccupancyProfile(ray, map.depthRays, map.raySource)
   const depthDistanceM = findSurfaceDistance(profile)
   const pointDistanceM = intersectPointCloud(ray, map.points)
   if (depthDistanceM === null) return pointDistanceM

@@ -11,13 +11,21 @@ export interface Sector {
   keyframe: Keyframe | null
 }
 
-export function createSectors(): Sector[] {
-  return Array.from({ length: SECTOR_COUNT }, (_, index) => ({
+export function createSector(index: number): Sector {
+  return {
     index,
     voxelKeys: new Set(),
     depthRays: createDepthRayReservoir(MAX_MAP_DEPTH_RAYS / SECTOR_COUNT),
     keyframe: null
-  }))
+  }
+}
+
+export function createSectors(): Sector[] {
+  return Array.from({ length: SECTOR_COUNT }, (_, index) => createSector(index))
+}
+
+export function clearDepthRays(sectors: Sector[]): void {
+  for (const sector of sectors) sector.depthRays = createSector(sector.index).depthRays
 }
 
 export function isSectorCovered(sector: Sector): boolean {

@@ -1,21 +1,20 @@
 import { createSeededRandom } from '@domain/common/random'
 
-import type { Alignment } from './alignment'
 import {
   calculateAzimuthDeg,
   calculateCoverage,
   findSectorIndex,
-  MIN_SAVE_COVERAGE,
-  type SectorLayout
+  MIN_SAVE_COVERAGE
 } from './coverage'
-import { createDepthRay, smoothDepthRays } from './depthRays'
+import { createDepthRay } from './depthRays'
 import { isInHitRange, selectBestHit } from './hitTest'
-import { MAP_FORMAT_VERSION, MAX_MAP_POINTS, packPoints } from './mapFile'
-import { calculatePlaneHeight, selectMapPlanes } from './planes'
-import { calculateDistance, invertPose, transformPoint, transformViewToTag } from './pose'
+import { calculatePlaneHeight } from './planes'
+import { transformViewToTag } from './pose'
+import { createMapFile, createScan, type Scan, type ScanOptions } from './scan'
 import { findCameraProblem, getWalkGuidance, type ScanGuidance } from './scanGuidance'
 import { createHitTestPass } from './scanHitTests'
-import { createSectors, isSectorCovered, type Sector } from './scanSectors'
+import { clearDepthRays, createSectors, isSectorCovered, type Sector } from './scanSectors'
+import { createScanSnapshot, restoreScan, restoreSectors, type ScanSnapshot } from './scanSnapshot'
 import type {
   CameraView,
   HitTestResult,
@@ -26,16 +25,6 @@ import type {
   SurfacePlane,
   TrackingState
 } from './types'
-import { createVoxelFilter, type VoxelFilter } from './voxelFilter'
-
-const MIN_DETAIL_RADIUS_M = 2
-
-export interface ScanOptions {
-  alignment: Pick<Alignment, 'originPose' | 'gravity'>
-  scanMode: ScanMode
-  /** The world position that the expert tapped on the equipment. */
-  center: Point3
-}
 
 export interface ScanStatus {
   /** A percentage. */
@@ -61,6 +50,8 @@ export interface ScanSession {
   removePlane(planeId: string): void
   /** Needs a camera view. A second call discards the points, coverage and keyframes. */
   startScan(options: ScanOptions): void
+  /** Replaces `startScan`. Later input must be in the world frame of `snapshot`. */
+  resumeScan(snapshot: ScanSnapshot): void
   /** Returns new view points to hit-test. Call it every `HIT_TEST_INTERVAL_MS`. */
   createHitTestPoints(): NormalizedPoint[]
   /** Takes the hits of each hit test of one pass. */
@@ -71,30 +62,8 @@ export interface ScanSession {
   getPendingKeyframeSector(): number | null
   addKeyframe(sectorIndex: number, photo: CameraView, mediaKey: string): void
   getStatus(): ScanStatus
+  createSnapshot(): ScanSnapshot
   buildMapFile(): SpatialMapFile
-}
-
-interface Scan extends ScanOptions, SectorLayout {
-  voxelFilter: VoxelFilter
-}
-
-function createMapFile(scan: Scan, planes: SurfacePlane[], sectors: Sector[]): SpatialMapFile {
-  const worldPose = invertPose(scan.alignment.originPose)
-  const transformToTag = (point: Point3): Point3 => transformPoint(point, worldPose)
-  const rays = smoothDepthRays(sectors.flatMap(({ depthRays }) => depthRays.getRays()))
-  return {
-    formatVersion: MAP_FORMAT_VERSION,
-    scanMode: scan.scanMode,
-    center: transformToTag(scan.center),
-    gravity: scan.alignment.gravity,
-    planes: selectMapPlanes(planes).map(({ id, vertices }) => ({
-      id,
-      vertices: vertices.map(transformToTag)
-    })),
-    points: packPoints(scan.voxelFilter.getPoints().map(transformToTag)),
-    depthRays: packPoints(rays.flatMap(({ origin, end }) => [origin, end]).map(transformToTag)),
-    keyframes: sectors.flatMap(({ keyframe }) => keyframe ?? [])
-  }
 }
 
 export function createScanSession(): ScanSession {
@@ -122,9 +91,19 @@ export function createScanSession(): ScanSession {
     return getCurrentSector()
   }
 
-  function addPoints(points: Point3[]): void {
+  function updatePlane(plane: SurfacePlane): void {
+    planes.set(plane.id, plane)
+    const heightM = calculatePlaneHeight(plane)
+    if (heightM !== null) horizontalPlaneHeightsM.set(plane.id, heightM)
+  }
+
+  function getFloorHeightM(): number {
+    return Math.min(...horizontalPlaneHeightsM.values())
+  }
+
+  function addVoxels(points: Point3[]): void {
     if (!scan || !view || tracking !== 'normal') return
-    scan.voxelFilter.setFloorHeight(Math.min(...horizontalPlaneHeightsM.values()))
+    scan.voxelFilter.setFloorHeight(getFloorHeightM())
     const sector = getObservingSector()
     for (const point of points) {
       if (!isInHitRange(point, view.pose.position)) continue
@@ -151,11 +130,7 @@ export function createScanSession(): ScanSession {
       tracking = state
     },
 
-    updatePlane(plane) {
-      planes.set(plane.id, plane)
-      const heightM = calculatePlaneHeight(plane)
-      if (heightM !== null) horizontalPlaneHeightsM.set(plane.id, heightM)
-    },
+    updatePlane,
 
     removePlane(planeId) {
       planes.delete(planeId)
@@ -164,17 +139,14 @@ export function createScanSession(): ScanSession {
 
     startScan(options) {
       if (!view) throw new Error('setCameraView must be called before startScan')
-      const { center } = options
-      const startPosition = view.pose.position
-      // The expert stands further back from larger equipment.
-      const detailRadiusM = Math.max(MIN_DETAIL_RADIUS_M, calculateDistance(startPosition, center))
-      const voxelFilter = createVoxelFilter({
-        center,
-        detailRadiusM,
-        maxVoxelCount: MAX_MAP_POINTS
-      })
-      scan = { ...options, startPosition, voxelFilter }
+      scan = createScan({ ...options, startPosition: view.pose.position })
       sectors = createSectors()
+    },
+
+    resumeScan(snapshot) {
+      snapshot.planes.forEach(updatePlane)
+      scan = restoreScan(snapshot, getFloorHeightM())
+      sectors = restoreSectors(snapshot)
     },
 
     createHitTestPoints() {
@@ -183,16 +155,26 @@ export function createScanSession(): ScanSession {
     },
 
     addHitTestResults(results) {
-      if (!view || tracking !== 'normal') return
+      if (!scan || !view || tracking !== 'normal') return
       const origin = view.pose.position
       const sector = getCurrentSector()
-      addPoints(results.flatMap((hits) => selectBestHit(hits, origin) ?? []))
+      addVoxels(results.flatMap((hits) => selectBestHit(hits, origin) ?? []))
       for (const ray of results.flatMap((hits) => createDepthRay(hits, origin) ?? [])) {
+        if (scan.raySource !== 'depth') clearDepthRays(sectors)
+        scan.raySource = 'depth'
         sector?.depthRays.addRay(ray)
       }
     },
 
-    addPoints,
+    addPoints(points) {
+      addVoxels(points)
+      if (scan?.raySource !== 'feature_point' || !view || tracking !== 'normal') return
+      const origin = view.pose.position
+      const sector = getCurrentSector()
+      for (const end of points) {
+        if (isInHitRange(end, origin)) sector?.depthRays.addRay({ origin, end })
+      }
+    },
 
     getPendingKeyframeSector() {
       const sector = getObservingSector()
@@ -220,6 +202,11 @@ export function createScanSession(): ScanSession {
         canSave: coverage >= MIN_SAVE_COVERAGE && keyframeCount > 0,
         guidance: getGuidance()
       }
+    },
+
+    createSnapshot() {
+      if (!scan) throw new Error('startScan must be called before createSnapshot')
+      return createScanSnapshot(scan, [...planes.values()], sectors)
     },
 
     buildMapFile() {

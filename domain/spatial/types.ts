@@ -62,6 +62,9 @@ export interface SpatialMap {
   createdAt: number
 }
 
+/** What measured the end of a ray: a depth hit, or a feature point on a phone without depth. */
+export type RaySource = 'depth' | 'feature_point'
+
 /** The content of a map file. All geometry is in the tag frame. */
 export interface SpatialMapFile {
   formatVersion: 1
@@ -74,6 +77,8 @@ export interface SpatialMapFile {
   points: number[]
   /** Consecutive pairs of triples: a camera position, then the surface point that it measured. */
   depthRays: number[]
+  /** Defaults to `depth`. */
+  raySource?: RaySource
   /** Ordered by azimuth around `center`. */
   keyframes: Keyframe[]
 }

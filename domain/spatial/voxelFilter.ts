@@ -38,7 +38,7 @@ interface VoxelFilterOptions {
 
 export interface VoxelFilter {
   /** Returns the key of the point's voxel, or null if it is beyond `MAX_SCAN_RADIUS_M`. */
-  addPoint(point: Point3): number | null
+  addPoint(point: Point3, observationCount?: number): number | null
   /** Voxels on the floor are also coarser, because a plane describes it. Infinity is no floor. */
   setFloorHeight(heightM: number): void
   /** Returns a random fine voxel off the floor. Sparse and dense regions are equally likely. */
@@ -46,6 +46,8 @@ export interface VoxelFilter {
   getPointCount(): number
   /** Returns the mean position of each voxel, without the scatter around well-observed points. */
   getPoints(): Point3[]
+  /** Includes the voxels that `getPoints` omits. */
+  getVoxels(): readonly Readonly<Voxel>[]
 }
 
 interface Voxel extends Point3 {
@@ -53,12 +55,13 @@ interface Voxel extends Point3 {
   observationCount: number
 }
 
-function addObservation(voxel: Voxel, point: Point3): void {
-  voxel.observationCount++
+function addObservations(voxel: Voxel, point: Point3, observationCount: number): void {
+  voxel.observationCount += observationCount
   if (voxel.observationCount > MAX_AVERAGED_OBSERVATIONS) return
-  voxel.x += (point.x - voxel.x) / voxel.observationCount
-  voxel.y += (point.y - voxel.y) / voxel.observationCount
-  voxel.z += (point.z - voxel.z) / voxel.observationCount
+  const weight = observationCount / voxel.observationCount
+  voxel.x += (point.x - voxel.x) * weight
+  voxel.y += (point.y - voxel.y) * weight
+  voxel.z += (point.z - voxel.z) * weight
 }
 
 /**
@@ -111,15 +114,14 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     targets.push(point)
   }
 
-  function insertVoxel(point: Point3, key: number, isDetail: boolean): void {
-    const blockKey = getCellKey(point, isDetail, BLOCK_SIZE_VOXELS)
+  function insertVoxel(voxel: Voxel, isDetail: boolean): void {
+    const blockKey = getCellKey(voxel, isDetail, BLOCK_SIZE_VOXELS)
     const block = blocks.get(blockKey) ?? []
     if (voxels.size >= maxVoxelCount) {
       if (block.length >= maxBlockSize * ADMISSION_DENSITY_RATIO) return
       evictVoxel()
     }
-    const voxel = { x: point.x, y: point.y, z: point.z, key, observationCount: 1 }
-    voxels.set(key, voxel)
+    voxels.set(voxel.key, voxel)
     blocks.set(blockKey, block)
     if (isDetail) addTarget(voxel)
     block.push(voxel)
@@ -134,15 +136,15 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
   }
 
   return {
-    addPoint(point) {
+    addPoint(point, observationCount = 1) {
       const distanceM = calculateDistance(point, center)
       if (distanceM > MAX_SCAN_RADIUS_M) return null
       const isOnFloor = Math.abs(point.y - floorHeightM) < FLOOR_TOLERANCE_M
       const isDetail = distanceM <= detailRadiusM && !isOnFloor
       const key = getCellKey(point, isDetail, 1)
       const voxel = voxels.get(key)
-      if (voxel) addObservation(voxel, point)
-      else insertVoxel(point, key, isDetail)
+      if (voxel) addObservations(voxel, point, observationCount)
+      else insertVoxel({ x: point.x, y: point.y, z: point.z, key, observationCount }, isDetail)
       return key
     },
     setFloorHeight(heightM) {
@@ -150,6 +152,7 @@ export function createVoxelFilter(options: VoxelFilterOptions): VoxelFilter {
     },
     sampleDetailPoint: (random) => targets[Math.floor(random() * targets.length)] ?? null,
     getPointCount: () => voxels.size,
-    getPoints: () => [...voxels.values()].filter((voxel) => !isNoise(voxel)).map(toPoint3)
+    getPoints: () => [...voxels.values()].filter((voxel) => !isNoise(voxel)).map(toPoint3),
+    getVoxels: () => [...voxels.values()]
   }
 }

@@ -15,6 +15,10 @@ function createPhone(seed, gravity = null) {
   return createAlignedDevice(model, { seed, gravity, size: PORTRAIT_SIZE })
 }
 
+function calculateAccurateRatio(errorsM) {
+  return errorsM.filter((errorM) => errorM <= 0.05).length / errorsM.length
+}
+
 it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
   'shows a valve anchor within 3 cm on a second phone (seed %i)',
   (seed) => {
@@ -46,8 +50,7 @@ describe.each([
   beforeAll(() => {
     const phone = createAlignedDevice(model, { seed: 'expert', gravity: null, size })
     scan = scanRoom(phone)
-    const errorsM = measureMapTapErrors(model, phone, scan)
-    accurateTapRatio = errorsM.filter((errorM) => errorM <= 0.05).length / errorsM.length
+    accurateTapRatio = calculateAccurateRatio(measureMapTapErrors(model, phone, scan))
   })
 
   it('has a keyframe for every sector', () => {
@@ -57,4 +60,13 @@ describe.each([
   it(`resolves ${minPercent}% of taps on the pump to within 5 cm`, () => {
     expect(accurateTapRatio).toBeGreaterThanOrEqual(minPercent / 100)
   })
+})
+
+// Scans average 75%. The point cloud alone gives about 50%.
+it('resolves 70% of taps on the pump to within 5 cm in a scan without depth', () => {
+  const phone = createPhone('expert')
+
+  const errorsM = measureMapTapErrors(model, phone, scanRoom(phone, { hasDepth: false }))
+
+  expect(calculateAccurateRatio(errorsM)).toBeGreaterThanOrEqual(0.7)
 })

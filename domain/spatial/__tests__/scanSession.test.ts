@@ -1,3 +1,4 @@
+import { parseInput } from '@domain/common/schemas'
 import { SECTOR_COUNT } from '@domain/spatial/coverage'
 import {
   MAX_MAP_DEPTH_RAYS,
@@ -7,6 +8,7 @@ import {
 } from '@domain/spatial/mapFile'
 import { WORLD_GRAVITY } from '@domain/spatial/pose'
 import { createScanSession } from '@domain/spatial/scanSession'
+import { scanSnapshotSchema } from '@domain/spatial/scanSnapshot'
 
 import { createFloorPlane, createPoint, createPose, createView } from './support/fixtures'
 import { createWalkView, PUMP_CENTER, startPumpScan } from './support/pumpScene'
@@ -151,6 +153,16 @@ describe('addHitTestResults', () => {
     expect(session.buildMapFile()).toMatchObject({ points: [0, 0.5, 0], depthRays: [] })
   })
 
+  it('replaces the rays to feature points at the first depth hit', () => {
+    const session = startPumpScan()
+    session.addPoints(POINTS)
+
+    session.addHitTestResults([DEPTH_HITS])
+    session.addPoints(POINTS)
+
+    expect(unpackPoints(session.buildMapFile().depthRays)).toHaveLength(2)
+  })
+
   it('stores no ray while tracking is limited', () => {
     const session = startPumpScan()
     session.setTrackingState('excessive_motion')
@@ -263,5 +275,44 @@ describe('buildMapFile', () => {
     for (let index = 0; index < 70; index++) session.updatePlane({ id: `plane-${index}`, vertices })
 
     expect(parseMapFile(serializeMapFile(session.buildMapFile())).planes).toHaveLength(64)
+  })
+})
+
+describe('a resumed scan', () => {
+  function resumeFromJson(session) {
+    const json = JSON.parse(JSON.stringify(session.createSnapshot()))
+    const resumedSession = createScanSession()
+    resumedSession.setTrackingState('normal')
+    resumedSession.resumeScan(parseInput(scanSnapshotSchema, json))
+    return resumedSession
+  }
+
+  it('builds the same map as an uninterrupted scan', () => {
+    // Keeps `POINTS` off the voxel boundaries, which the snapshot's rounding to 1 mm can cross.
+    const session = scanArc(startPumpScan({ center: createPoint(0.002, 0.502, 0.002) }), 0, 90)
+    session.addHitTestResults([[{ source: 'depth', position: PUMP_CENTER }]])
+    const resumedSession = resumeFromJson(session)
+
+    const [map, expectedMap] = [resumedSession, session].map((scan) =>
+      serializeMapFile(scanArc(scan, 92, 240).buildMapFile())
+    )
+
+    expect(map).toBe(expectedMap)
+  })
+
+  it('has its coverage before the camera reports a view', () => {
+    const session = scanArc(startPumpScan(), 0, 240)
+
+    expect(resumeFromJson(session).getStatus()).toMatchObject({ coverage: 70, canSave: true })
+  })
+
+  it('keeps a plane whose id the next AR session reuses', () => {
+    const session = startPumpScan()
+    session.updatePlane(createFloorPlane(2))
+    const resumedSession = resumeFromJson(session)
+
+    resumedSession.removePlane(createFloorPlane(2).id)
+
+    expect(resumedSession.getStatus().planeCount).toBe(1)
   })
 })

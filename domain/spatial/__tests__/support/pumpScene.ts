@@ -7,7 +7,8 @@ import { Vector3 } from 'three/src/math/Vector3.js'
 import type { RandomSource } from '@domain/common/random'
 import { toPoint3, toVector3, WORLD_GRAVITY } from '@domain/spatial/pose'
 import { createRay } from '@domain/spatial/projection'
-import { createScanSession, type ScanOptions, type ScanSession } from '@domain/spatial/scanSession'
+import type { ScanOptions } from '@domain/spatial/scan'
+import { createScanSession, type ScanSession } from '@domain/spatial/scanSession'
 import {
   type CameraView,
   IDENTITY_POSE,

@@ -35,7 +35,7 @@ function createSectorPath(scanMode: ScanMode, sectorIndex: number): string {
 
 interface CoverageRingProps {
   scanMode: ScanMode
-  progress: ScanProgress
+  progress: Pick<ScanProgress, 'coverage' | 'coveredSectors' | 'currentSectorIndex' | 'keyframes'>
 }
 
 export function CoverageRing({ scanMode, progress }: CoverageRingProps): ReactNode {

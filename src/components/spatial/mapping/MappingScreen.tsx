@@ -1,8 +1,6 @@
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon'
 import Target02Icon from '@hugeicons/core-free-icons/Target02Icon'
 import { useKeepAwake } from 'expo-keep-awake'
-import { useNavigation } from 'expo-router'
-import { usePreventRemove } from 'expo-router/react-navigation'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -25,19 +23,23 @@ import type { Equipment } from '@domain/equipment/types'
 import { VIEW_CENTER } from '@domain/spatial/projection'
 
 import { GuidancePill } from './GuidancePill'
+import { LeaveScanGuard } from './LeaveScanGuard'
+import { NoArPanel } from './NoArPanel'
+import { ResumeScanPanel } from './ResumeScanPanel'
 import { ScanModePanel } from './ScanModePanel'
 import { ScanPanel } from './ScanPanel'
 
-interface DiscardRequest {
-  reason: 'leave' | 'restart'
-  onConfirm(): void
+interface MappingPanelProps {
+  session: ArSession
+  mapping: Mapping
+  onRestart(): void
 }
 
-function MappingPanel({ session, mapping }: { session: ArSession; mapping: Mapping }): ReactNode {
+function MappingPanel({ session, mapping, onRestart }: MappingPanelProps): ReactNode {
   const { t } = useTranslation('spatial')
   const { id, spatialMapId } = session.equipment
   const hasMap = useUnsentMap(id) !== null || spatialMapId !== null
-  const { scanMode, progress } = mapping
+  const { storedScan, scanMode, progress } = mapping
   const saveButton = progress && (
     <Button
       size="large"
@@ -51,7 +53,14 @@ function MappingPanel({ session, mapping }: { session: ArSession; mapping: Mappi
     <ArStatusPanel session={session}>{progress?.canSave && saveButton}</ArStatusPanel>
   )
 
+  if (session.status.type === 'unsupported') return <NoArPanel equipmentId={id} hasMap={hasMap} />
   if (session.isUnavailable) return statusPanel
+  if (storedScan === undefined) return null
+  if (storedScan) {
+    return (
+      <ResumeScanPanel snapshot={storedScan} onResume={mapping.resumeScan} onRestart={onRestart} />
+    )
+  }
   if (!scanMode) return <ScanModePanel hasMap={hasMap} onStart={mapping.selectScanMode} />
   if (!session.isAligned) return statusPanel
   if (progress) return <ScanPanel scanMode={scanMode} progress={progress} saveButton={saveButton} />
@@ -71,29 +80,24 @@ function MappingPanel({ session, mapping }: { session: ArSession; mapping: Mappi
 
 function MappingCamera({ equipment }: { equipment: Equipment }): ReactNode {
   const { t } = useTranslation('spatial')
-  const navigation = useNavigation()
   const session = useArSession(equipment)
   const mapping = useMapping(session)
-  const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(null)
-  const { scanMode, progress, isSaved } = mapping
-  const coverage = progress?.coverage ?? 0
+  const [isConfirmingRestart, setIsConfirmingRestart] = useState(false)
+  const { scanMode, progress, coverage, isSaved } = mapping
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  usePreventRemove(coverage > 0 && !isSaved, ({ data }) =>
-    setDiscardRequest({ reason: 'leave', onConfirm: () => navigation.dispatch(data.action) })
-  )
   useEffect(() => {
     if (isSaved) navigateBack()
   }, [isSaved])
 
   function requestRestart(): void {
     if (coverage === 0) mapping.discardScan()
-    else setDiscardRequest({ reason: 'restart', onConfirm: mapping.discardScan })
+    else setIsConfirmingRestart(true)
   }
 
-  function confirmDiscard(): void {
-    setDiscardRequest(null)
-    discardRequest?.onConfirm()
+  function confirmRestart(): void {
+    setIsConfirmingRestart(false)
+    mapping.discardScan()
   }
 
   const camera = (
@@ -126,18 +130,19 @@ function MappingCamera({ equipment }: { equipment: Equipment }): ReactNode {
       status={<ArStatusPill session={session} alignedLabel={alignedLabel} />}
       trailing={restartButton}
     >
-      <MappingPanel session={session} mapping={mapping} />
-      {discardRequest && (
+      <MappingPanel session={session} mapping={mapping} onRestart={requestRestart} />
+      <LeaveScanGuard mapping={mapping} />
+      {isConfirmingRestart && (
         <ConfirmSheet
-          title={t(`mapping.${discardRequest.reason}.title`)}
+          title={t('mapping.restart.title')}
           message={t('mapping.discardMessage', { coverage })}
           confirm={{
-            label: t(`mapping.${discardRequest.reason}.confirm`),
+            label: t('mapping.restart.confirm'),
             variant: 'danger',
-            onPress: confirmDiscard
+            onPress: confirmRestart
           }}
           cancelLabel={t('mapping.keepScanning')}
-          onClose={() => setDiscardRequest(null)}
+          onClose={() => setIsConfirmingRestart(false)}
         />
       )}
     </CameraLayout>

@@ -41,7 +41,7 @@ function RealignFlow({ equipment }: { equipment: Equipment }): ReactNode {
   return (
     <Screen {...header}>
       {spatialMapId ? (
-        <LoadableView loadable={map} />
+        <LoadableView loadable={map} skeletonLayout="viewer" />
       ) : (
         <EmptyState
           icon={CubeIcon}
@@ -64,7 +64,7 @@ export function RealignScreen({ equipmentId }: { equipmentId: string }): ReactNo
     return <RealignFlow key={equipmentId} equipment={equipment.data} />
   return (
     <Screen title={t('realign.title')}>
-      <LoadableView loadable={equipment} />
+      <LoadableView loadable={equipment} skeletonLayout="viewer" />
     </Screen>
   )
 }

@@ -1,9 +1,11 @@
 import type { MediaImporter } from '@/lib/media/MediaImporter'
-import type { ArController } from '@/lib/spatial/ArController'
+import { type ArController, selectAlignment } from '@/lib/spatial/ArController'
 import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import { composePoses, invertPose, transformPoint } from '@domain/spatial/pose'
+import type { ScanOptions } from '@domain/spatial/scan'
 import { HIT_TEST_INTERVAL_MS } from '@domain/spatial/scanHitTests'
-import { createScanSession, type ScanOptions, type ScanStatus } from '@domain/spatial/scanSession'
+import { createScanSession, type ScanStatus } from '@domain/spatial/scanSession'
+import { type ScanSnapshot, summarizeSnapshot } from '@domain/spatial/scanSnapshot'
 import type {
   CameraView,
   HitTestResult,
@@ -42,17 +44,21 @@ export class ScanRecorder {
   private isHitTestRunning = false
   private isTakingPhoto = false
 
-  /** Requires an aligned `controller`. */
-  constructor({ controller, mediaImporter }: ScanRecorderDependencies, options: ScanOptions) {
+  /** A new scan requires an aligned `controller`; a snapshot continues once it is aligned. */
+  constructor(
+    { controller, mediaImporter }: ScanRecorderDependencies,
+    source: ScanOptions | ScanSnapshot
+  ) {
     this.controller = controller
     this.mediaImporter = mediaImporter
-    this.originPose = options.alignment.originPose
+    this.originPose = source.alignment.originPose
 
     const view = controller.getWorldView()
     if (view) this.setCameraView(view)
-    for (const plane of controller.getWorldPlanes()) this.updatePlane(plane)
+    this.addKnownPlanes()
     this.scan.setTrackingState(controller.store.getState().trackingState)
-    this.scan.startScan(options)
+    if ('sectors' in source) this.resumeScan(source)
+    else this.scan.startScan(source)
   }
 
   /** Records until the returned function is called. `onProgress` receives only changed values. */
@@ -67,6 +73,9 @@ export class ScanRecorder {
       onPlaneRemove: (planeId) => this.scan.removePlane(planeId),
       onTrackingChange: (state) => this.scan.setTrackingState(state)
     })
+    const unsubscribe = this.controller.store.subscribe((state, previousState) => {
+      if (selectAlignment(state) !== selectAlignment(previousState)) this.addKnownPlanes()
+    })
     const timer = setInterval(() => {
       void this.runHitTests()
       const progress = this.getProgress()
@@ -77,6 +86,7 @@ export class ScanRecorder {
 
     return () => {
       removeListener()
+      unsubscribe()
       clearInterval(timer)
     }
   }
@@ -85,6 +95,20 @@ export class ScanRecorder {
   async buildMap(): Promise<{ map: SpatialMapFile; coverage: number }> {
     await Promise.all(this.runningCaptures.values())
     return { map: this.scan.buildMapFile(), coverage: this.scan.getStatus().coverage }
+  }
+
+  createSnapshot(): ScanSnapshot {
+    return this.scan.createSnapshot()
+  }
+
+  private resumeScan(snapshot: ScanSnapshot): void {
+    this.scan.resumeScan(snapshot)
+    this.keyframes = summarizeSnapshot(snapshot).keyframes
+  }
+
+  /** The camera reports a plane again only if it changes, so those from before the lock are read. */
+  private addKnownPlanes(): void {
+    for (const plane of this.controller.getWorldPlanes()) this.updatePlane(plane)
   }
 
   /**

@@ -1,6 +1,10 @@
 import { ArController } from '@/lib/spatial/ArController'
 import { KEYFRAME_RETRY_DELAY_MS, ScanRecorder } from '@/lib/spatial/mapping/ScanRecorder'
-import { createPoint, createPose } from '@domain/spatial/__tests__/support/fixtures'
+import {
+  createFloorPlane,
+  createPoint,
+  createPose
+} from '@domain/spatial/__tests__/support/fixtures'
 import {
   castRayAtScene,
   createWalkView,
@@ -91,4 +95,31 @@ it('continues in the same tag frame after the camera remounts with another origi
   const { map } = await recorder.buildMap()
   const expectedPosition = createWalkView(90).pose.position
   expect(calculateDistance(map.keyframes[1].pose.position, expectedPosition)).toBeCloseTo(0)
+})
+
+it('continues a snapshot in the same tag frame in a new AR session', async () => {
+  const { recorder: firstRecorder, importCapture } = startRecorder()
+  await jest.advanceTimersByTimeAsync(2000)
+  const controller = new ArController({ gravity: null, tagPose: IDENTITY_POSE })
+  const dependencies = { controller, mediaImporter: { importCapture } }
+  const recorder = new ScanRecorder(dependencies, firstRecorder.createSnapshot())
+  recorder.start(jest.fn())
+
+  mountCamera(controller, createPose(createPoint(3, -1, 2), { yawDeg: 130 }))(90)
+  await jest.advanceTimersByTimeAsync(2000)
+
+  const { map, coverage } = await recorder.buildMap()
+  const expectedPosition = createWalkView(90).pose.position
+  expect(coverage).toBe(10)
+  expect(calculateDistance(map.keyframes[1].pose.position, expectedPosition)).toBeCloseTo(0)
+})
+
+it('adds a plane that the remounted camera found before the tag', async () => {
+  const { controller, recorder } = startRecorder()
+  controller.cameraProps.ref(null)
+
+  controller.cameraProps.onPlaneUpdate(createFloorPlane(2))
+  mountCamera(controller, IDENTITY_POSE)
+
+  expect((await recorder.buildMap()).map.planes).toHaveLength(1)
 })

@@ -1,0 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query'
+
+import { useFetchedData } from '@/lib/query/useFetchedData'
+import { useSyncEngine } from '@/lib/sync/useSyncEngine'
+import type { ScanSnapshot } from '@domain/spatial/scanSnapshot'
+
+import {
+  listCheckpointIds,
+  readCheckpoint,
+  removeCheckpoint,
+  writeCheckpoint
+} from './scanCheckpoints'
+
+const IDS_QUERY = { queryKey: ['scanCheckpointIds'] }
+
+interface ScanCheckpoint {
+  read(): Promise<ScanSnapshot | null>
+  write(snapshot: ScanSnapshot): Promise<void>
+  remove(): Promise<void>
+}
+
+export function useHasScanCheckpoint(equipmentId: string): boolean {
+  const engine = useSyncEngine()
+  const { data: equipmentIds = [] } = useFetchedData({ ...IDS_QUERY, staleTimeMs: Infinity }, () =>
+    listCheckpointIds(engine)
+  )
+  return equipmentIds.includes(equipmentId)
+}
+
+/** The device's copy of the unsaved scan of one equipment item. */
+export function useScanCheckpoint(equipmentId: string): ScanCheckpoint {
+  const engine = useSyncEngine()
+  const queryClient = useQueryClient()
+  const refreshIds = (): Promise<void> => queryClient.invalidateQueries(IDS_QUERY)
+  return {
+    read: () => readCheckpoint(engine, equipmentId).finally(refreshIds),
+    write: (snapshot) => writeCheckpoint(engine, equipmentId, snapshot).then(refreshIds),
+    remove: () => removeCheckpoint(engine, equipmentId).then(refreshIds)
+  }
+}
