@@ -53,8 +53,8 @@ export function createAcceptedJob(): JobRecord {
     equipment: {
       ...common,
       id: 'pump',
-      siteName: 'Riverside',
       siteId: 'site',
+      siteName: 'Riverside',
       name: 'Feed pump',
       model: '',
       tagCode: 'P-101',

@@ -3,6 +3,7 @@
  * They are listed because the emulator reports `a == 1, b == 2` and `a == 1, order by b` alike.
  */
 export const EQUALITY_SHAPES = [
+  'equipment(isTagMoved, orgId)',
   'events(event.type, orgId, status)',
   'events(orgId, status)',
   'evidence(jobId, kind, orgId, rejectionReason)',

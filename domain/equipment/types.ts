@@ -15,6 +15,8 @@ export interface Equipment {
   id: string
   orgId: string
   siteId: string
+  /** A copy of the site's name, so that a list costs one read per row. */
+  siteName: string
   name: string
   model: string
   /** The readable asset number, such as P-101. */

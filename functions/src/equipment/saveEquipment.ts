@@ -4,7 +4,7 @@ import type { EmptyObject } from '@domain/common/callable'
 import { DomainError } from '@domain/common/errors'
 import { createSearchPrefixes } from '@domain/common/search'
 import type { SaveEquipmentRequest } from '@domain/equipment/callables'
-import { createTagCodeKey } from '@domain/equipment/tagCodeKey'
+import { createTagCodeKey, listTagCodeSpellings } from '@domain/equipment/tagCodeKey'
 import type { Equipment } from '@domain/equipment/types'
 import { IDENTITY_POSE } from '@domain/spatial/types'
 import type { MemberContext } from '@functions/common/createCallable'
@@ -47,17 +47,27 @@ export async function saveEquipment(
 ): Promise<EmptyObject> {
   const { orgId } = caller
   const reference = getEquipmentCollection(firestore).doc(equipmentId)
-  requireDocument(await getSitesCollection(firestore).doc(fields.siteId).get(), orgId)
+  const siteReference = getSitesCollection(firestore).doc(fields.siteId)
 
   await firestore.runTransaction(async (transaction) => {
-    const existingEquipment = findExistingDocument(await transaction.get(reference), orgId)
+    const [siteSnapshot, snapshot] = await Promise.all([
+      transaction.get(siteReference),
+      transaction.get(reference)
+    ])
+    const site = requireDocument(siteSnapshot, orgId)
+    const existingEquipment = findExistingDocument(snapshot, orgId)
     const equipment: Equipment = {
       ...(existingEquipment ?? { ...UNMAPPED_EQUIPMENT_FIELDS, createdAt: getNowMs() }),
       ...fields,
       id: equipmentId,
       orgId,
+      siteName: site.name,
       tagCodeKey: createTagCodeKey(fields.tagCode),
-      searchPrefixes: createSearchPrefixes([fields.name, fields.model, fields.tagCode])
+      searchPrefixes: createSearchPrefixes([
+        fields.name,
+        fields.model,
+        ...listTagCodeSpellings(fields.tagCode)
+      ])
     }
     await assertTagCodeIsUnique(transaction, firestore, equipment)
     transaction.set(reference, equipment)

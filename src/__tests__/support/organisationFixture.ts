@@ -59,6 +59,7 @@ export function createEquipmentFixture(fields = {}) {
   return {
     id: equipmentId,
     siteId,
+    siteName: 'Riverside plant',
     name: 'Feed pump',
     model: '',
     tagCode: 'P-101',

@@ -5,15 +5,9 @@ import { type PickerProps, PickerSheet } from '@/components/core/PickerSheet'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { describeEquipment } from '@/lib/equipment/equipmentQueries'
 import { useCacheEquipment } from '@/lib/equipment/useCacheEquipment'
-import { useSite } from '@/lib/equipment/useEquipment'
 import type { Equipment } from '@domain/equipment/types'
 
-/** Names the site, because a tag code is unique only within its site. */
-function EquipmentSubtitle({ equipment }: { equipment: Equipment }): ReactNode {
-  const site = useSite(equipment.siteId).data
-  return [site?.name, equipment.model].filter(Boolean).join(' · ')
-}
-
+/** Rows name the site, because a tag code is unique only within its site. */
 export function EquipmentPickerSheet({ onSelect, ...props }: PickerProps<Equipment>): ReactNode {
   const { t } = useTranslation('equipment')
   const cacheEquipment = useCacheEquipment()
@@ -24,7 +18,7 @@ export function EquipmentPickerSheet({ onSelect, ...props }: PickerProps<Equipme
       emptyMessage={t('picker.noEquipment')}
       describeItem={(equipment) => ({
         title: `${equipment.name} ${equipment.tagCode}`,
-        subtitle: <EquipmentSubtitle equipment={equipment} />,
+        subtitle: [equipment.siteName, equipment.model].filter(Boolean).join(' · '),
         leading: <Thumbnail mediaKey={equipment.coverMediaKey} className="h-12 w-12" />
       })}
       onSelect={(equipment) => {

@@ -7,6 +7,11 @@ export const SITES_QUERY: QueryDescription<Site> = {
   order: [['name', 'asc']]
 }
 
+export const MOVED_TAGS_QUERY: QueryDescription<Equipment> = {
+  collectionPath: 'equipment',
+  filters: [['isTagMoved', '==', true]]
+}
+
 /** The list and the picker share this description, and so share one offline copy. */
 export function describeEquipment(siteId?: string): QueryDescription<Equipment> {
   return {

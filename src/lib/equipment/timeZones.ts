@@ -35,8 +35,8 @@ export function formatTimeZone(timeZone: string): string {
   return [getTimeZoneCity(timeZone), zone?.alternativeName].filter(Boolean).join(' · ')
 }
 
-/** Returns null if the device reports no IANA name, as with a fixed offset. */
+/** Returns null if the device reports a fixed offset, or a name that the server would refuse. */
 export function getDeviceTimeZone(): string | null {
-  const { timeZone } = getCalendars()[0]
-  return timeZoneSchema.validate(timeZone).error ? null : timeZone
+  const { error, value: timeZone } = timeZoneSchema.required().validate(getCalendars()[0].timeZone)
+  return error ? null : timeZone
 }

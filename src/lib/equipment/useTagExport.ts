@@ -6,8 +6,6 @@ import { useServices } from '@/services/services'
 import { createTagSheetHtml } from '@domain/equipment/tag/tagSheet'
 import type { Equipment } from '@domain/equipment/types'
 
-import { useSite } from './useEquipment'
-
 interface TagExport {
   pendingAction: 'print' | 'share' | null
   exportTag(action: 'print' | 'share'): void
@@ -18,7 +16,7 @@ const PLACEMENT_TOPICS = ['surface', 'visibility', 'finish'] as const
 export function useTagExport(equipment: Equipment): TagExport {
   const { t } = useTranslation('equipment', { keyPrefix: 'tag' })
   const { documentExporter } = useServices()
-  const siteName = useSite(equipment.siteId).data?.name ?? ''
+  const { siteName } = equipment
 
   const { mutate, isPending, variables } = useMutation({
     mutationFn(action: 'print' | 'share') {

@@ -4,6 +4,7 @@ import { saveEquipmentCallable, saveSiteCallable } from '@domain/equipment/calla
 import { IDENTITY_POSE } from '@domain/spatial/types'
 import { describeCallableAccess } from '@functions/__tests__/support/describeCallableAccess'
 import { createMember, readDocument, server } from '@functions/__tests__/support/members'
+import { syncSiteName } from '@functions/equipment/syncSiteName'
 
 async function createSite(caller) {
   const request = {
@@ -118,5 +119,22 @@ describe('saveEquipment', () => {
     const { siteId } = await createSite(await createMember())
 
     await expect(saveEquipment({ siteId })).rejects.toMatchObject({ code: 'common.not_found' })
+  })
+})
+
+describe('siteName', () => {
+  it('is copied from the site', async () => {
+    const { path } = await createEquipmentCase()
+
+    expect((await readDocument(path)).siteName).toBe('Rotterdam')
+  })
+
+  it('follows a renamed site', async () => {
+    const { admin, request, path } = await createEquipmentCase()
+    await server.firestore.doc(`sites/${request.siteId}`).update({ name: 'Europoort' })
+
+    await syncSiteName(server, { id: request.siteId, orgId: admin.orgId })
+
+    expect((await readDocument(path)).siteName).toBe('Europoort')
   })
 })

@@ -7,6 +7,7 @@ import { Screen } from '@/components/core/Screen'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { describeClosedJobs, describeUnfinishedJobs } from '@/lib/equipment/equipmentQueries'
 import { useEquipment } from '@/lib/equipment/useEquipment'
+import { useHasScanCheckpoint } from '@/lib/spatial/mapping/useScanCheckpoint'
 import { JOB_READER_ROLES } from '@domain/team/roles'
 
 import { EquipmentFacts } from './EquipmentFacts'
@@ -23,11 +24,12 @@ export function EquipmentDetailScreen({ equipmentId }: { equipmentId: string }):
   const canReadJobs = useHasRole(...JOB_READER_ROLES)
   const loadable = useEquipment(equipmentId)
   const equipment = loadable.data
+  const hasUnfinishedScan = useHasScanCheckpoint(equipmentId)
 
   if (!equipment) {
     return (
       <Screen title={t('detail.title')}>
-        <LoadableView loadable={loadable} />
+        <LoadableView loadable={loadable} skeletonLayout="photoDetail" />
       </Screen>
     )
   }
@@ -45,6 +47,9 @@ export function EquipmentDetailScreen({ equipmentId }: { equipmentId: string }):
           title={t('tagMoved.noticeTitle')}
           message={t('tagMoved.noticeMessage')}
         />
+      )}
+      {isExpert && hasUnfinishedScan && (
+        <Notice title={t('mapStatus.unfinished')} message={t('map.unfinishedMessage')} />
       )}
       <MapSection equipment={equipment} />
       <EquipmentFacts equipment={equipment} />

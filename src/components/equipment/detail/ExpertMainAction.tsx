@@ -6,14 +6,16 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/core/Button'
 import { NewProcedureButton } from '@/components/procedures/list/NewProcedureButton'
+import { useHasScanCheckpoint } from '@/lib/spatial/mapping/useScanCheckpoint'
 import { useUnsentMap } from '@/lib/spatial/useSpatialMap'
 import type { Equipment } from '@domain/equipment/types'
 
 /** The expert's next task on this equipment: re-align it, map it or write a procedure for it. */
 export function ExpertMainAction({ equipment }: { equipment: Equipment }): ReactNode {
-  const { t } = useTranslation('equipment')
+  const { t } = useTranslation(['equipment', 'spatial'])
   const { id, isTagMoved, spatialMapId } = equipment
   const unsentMap = useUnsentMap(id)
+  const hasUnfinishedScan = useHasScanCheckpoint(id)
 
   if (isTagMoved) {
     return (
@@ -25,12 +27,12 @@ export function ExpertMainAction({ equipment }: { equipment: Equipment }): React
       />
     )
   }
-  if (!spatialMapId && !unsentMap) {
+  if (hasUnfinishedScan || (!spatialMapId && !unsentMap)) {
     return (
       <Button
         size="large"
         icon={CubeIcon}
-        label={t('map.start')}
+        label={t(hasUnfinishedScan ? 'spatial:mapping.resume.action' : 'map.start')}
         onPress={() => router.push(`/equipment/${id}/map`)}
       />
     )

@@ -1,4 +1,5 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon'
+import Clock01Icon from '@hugeicons/core-free-icons/Clock01Icon'
 import CloudUploadIcon from '@hugeicons/core-free-icons/CloudUploadIcon'
 import Location01Icon from '@hugeicons/core-free-icons/Location01Icon'
 import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon'
@@ -10,19 +11,24 @@ import { Badge } from '@/components/core/Badge'
 import { IconText } from '@/components/core/IconText'
 import { Text } from '@/components/core/Text'
 import { CatalogCard } from '@/components/media/CatalogCard'
-import { useSite } from '@/lib/equipment/useEquipment'
+import { useHasScanCheckpoint } from '@/lib/spatial/mapping/useScanCheckpoint'
 import { useUnsentMap } from '@/lib/spatial/useSpatialMap'
 import type { Equipment } from '@domain/equipment/types'
 
 const MAP_STATUS_STYLES = {
   mapped: { tone: 'success', icon: Tick02Icon },
   notMapped: { tone: 'neutral' },
+  unfinished: { tone: 'info', icon: Clock01Icon },
   unsent: { tone: 'info', icon: CloudUploadIcon },
   tagMoved: { tone: 'caution', icon: Alert02Icon }
 } as const
 
-function getMapStatus(equipment: Equipment, hasUnsentMap: boolean): keyof typeof MAP_STATUS_STYLES {
+function getMapStatus(
+  equipment: Equipment,
+  { hasUnsentMap, hasUnfinishedScan }: { hasUnsentMap: boolean; hasUnfinishedScan: boolean }
+): keyof typeof MAP_STATUS_STYLES {
   if (equipment.isTagMoved) return 'tagMoved'
+  if (hasUnfinishedScan) return 'unfinished'
   if (hasUnsentMap) return 'unsent'
   return equipment.spatialMapId ? 'mapped' : 'notMapped'
 }
@@ -35,9 +41,9 @@ interface EquipmentCardProps {
 
 export function EquipmentCard({ equipment, ...cardProps }: EquipmentCardProps): ReactNode {
   const { t } = useTranslation('equipment')
-  const site = useSite(equipment.siteId).data
   const unsentMap = useUnsentMap(equipment.id)
-  const mapStatus = getMapStatus(equipment, unsentMap !== null)
+  const hasUnfinishedScan = useHasScanCheckpoint(equipment.id)
+  const mapStatus = getMapStatus(equipment, { hasUnsentMap: unsentMap !== null, hasUnfinishedScan })
 
   return (
     <CatalogCard
@@ -52,7 +58,7 @@ export function EquipmentCard({ equipment, ...cardProps }: EquipmentCardProps): 
       <View className="mt-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         <Badge label={t(`mapStatus.${mapStatus}`)} {...MAP_STATUS_STYLES[mapStatus]} />
         <View className="max-w-full">
-          {site && <IconText icon={Location01Icon} text={site.name} />}
+          <IconText icon={Location01Icon} text={equipment.siteName} />
         </View>
       </View>
     </CatalogCard>

@@ -33,6 +33,9 @@ it('formats a zone as its city and its common name', () => {
 it.each([
   ['Asia/Calcutta', 'Asia/Calcutta'],
   ['GMT+01:00', null],
+  ['Etc/GMT+5', null],
+  ['Antarctica/New_Station', null],
+  [undefined, null],
   [null, null]
 ])('converts the device zone %j to %j', (timeZone, expectedTimeZone) => {
   jest.mocked(getCalendars).mockReturnValue([{ timeZone }])
