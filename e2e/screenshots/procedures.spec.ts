@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 
+import { addEquipment, addSite } from '@dev/seed/builders/equipment'
 import type { SeedOrganisation } from '@dev/seed/builders/organisation'
 import { addDraft, addPublishedProcedure } from '@dev/seed/builders/procedures'
 import { WALK_ROUND } from '@dev/seed/procedures/inspections'
@@ -78,6 +79,10 @@ test('procedures: empty list and form', async ({ organisation, openApp }) => {
   const page = await openApp(organisation.members.expert, { path: '/procedures' })
   const procedures = new ProceduresPage(page)
   await procedures.getHeading('No procedures yet').waitFor()
+  await procedures.getButton('Add equipment first').waitFor()
+  await captureScreen(page, 'procedures-no-equipment')
+  await addEquipment(organisation, { siteId: await addSite(organisation) })
+  await procedures.getButton('New procedure').waitFor()
   await captureScreen(page, 'procedures-empty')
   await procedures.getButton('New procedure').click()
   await procedures.getButton('Start writing').click()

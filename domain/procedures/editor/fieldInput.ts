@@ -14,7 +14,8 @@ import type { Step } from '@domain/procedures/types'
 
 import type { StepChanges } from './types'
 
-export type StepField = 'title' | 'body' | 'unit' | 'min' | 'max'
+export const STEP_FIELDS = ['title', 'body', 'unit', 'min', 'max'] as const
+export type StepField = (typeof STEP_FIELDS)[number]
 type FieldValue = string | number | null
 
 /** What the author typed into a field, where the draft cannot store it literally. */
@@ -82,12 +83,15 @@ export function getFieldText(
   return typeof value === 'number' ? formatDecimal(value, locale) : value
 }
 
-/** Drops inputs that `steps` store literally, and those that an undo or another edit replaced. */
+/**
+ * Drops inputs that `steps` store literally, and those that an undo or another edit replaced. The
+ * input of a deleted step is kept, because an undo restores the step.
+ */
 export function pruneFieldInputs(inputs: FieldInput[], steps: Step[]): FieldInput[] {
   return inputs.filter(({ stepId, field, text, value }) => {
     if (text === (value ?? '')) return false
     const step = steps.find(({ id }) => id === stepId)
-    return step !== undefined && getFieldValue(step, field) === value
+    return step === undefined || getFieldValue(step, field) === value
   })
 }
 

@@ -72,7 +72,7 @@ function VoiceState({ voice, hint }: { voice: VoiceControl; hint: string }): Rea
     <Pressable
       role="button"
       className="min-h-12 max-w-full justify-center self-center active:opacity-70"
-      onPress={() => pressCommand({ name: status === 'off' ? 'startListening' : 'showHelp' })}
+      onPress={() => pressCommand({ name: 'showHelp' })}
     >
       <StatusPill label={label} icon={icon} color={color} />
     </Pressable>
@@ -81,16 +81,14 @@ function VoiceState({ voice, hint }: { voice: VoiceControl; hint: string }): Rea
 
 interface VoicePillProps {
   screenName: 'editor' | 'phoneEditor' | 'run' | 'briefing'
-  /** Invites the user to turn voice on. Otherwise the pill is absent while voice is off. */
-  isShownWhenOff?: boolean
   className?: string
 }
 
 /** What to say, what was heard, the dictation in progress, or why voice cannot run. */
-export function VoicePill({ screenName, isShownWhenOff, className }: VoicePillProps): ReactNode {
+export function VoicePill({ screenName, className }: VoicePillProps): ReactNode {
   const { t } = useTranslation('voice')
   const voice = useVoice()
-  if (useSystemVoice() || (voice.status === 'off' && !isShownWhenOff)) return null
+  if (useSystemVoice() || voice.status === 'off') return null
   return (
     <View className={className} style={overlayStyles.touchChildrenOnly}>
       <VoiceState voice={voice} hint={t(`hint.${screenName}`)} />

@@ -5,6 +5,7 @@ import type { User } from '@domain/team/types'
 export interface ProcedurePermissions {
   canEdit: boolean
   canCreateJob: boolean
+  canTrain: boolean
   canDuplicate: boolean
   canTransfer: boolean
   canArchive: boolean
@@ -24,6 +25,7 @@ export function getProcedurePermissions(
   return {
     canEdit: isAuthor && !isArchived,
     canCreateJob: hasAnyRole(user, ['manager']) && status === 'published',
+    canTrain: status === 'published',
     canDuplicate: isExpert,
     canTransfer: isAdmin,
     canArchive: (isAuthor || isAdmin) && !isArchived,

@@ -61,7 +61,8 @@ export function ProcedureBody({
   function renderSection(): ReactNode {
     if (section === 'versions')
       return <VersionHistory summary={summary} selection={selection} onSelect={showVersion} />
-    if (!content.data) return <LoadableView loadable={content} skeletonRowCount={3} />
+    if (!content.data)
+      return <LoadableView loadable={content} skeletonLayout="rows" skeletonRowCount={3} />
     if (section === 'details')
       return <ProcedureFacts summary={summary} prerequisites={content.data.prerequisites} />
     if (steps.length > 0) return null

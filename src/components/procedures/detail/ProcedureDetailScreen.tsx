@@ -24,7 +24,7 @@ function LoadedProcedure({ summary }: { summary: ProcedureSummary }): ReactNode 
     summary.version > 0 ? summary.version : 'draft'
   )
   const content = useProcedureContent(summary, selection)
-  const hasFooter = permissions.canEdit || permissions.canCreateJob || permissions.canRestore
+  const hasFooter = permissions.canEdit || permissions.canTrain || permissions.canRestore
 
   return (
     <Screen
@@ -57,7 +57,7 @@ export function ProcedureDetailScreen({ procedureId }: { procedureId: string }):
 
   return (
     <Screen title={t('title')}>
-      <LoadableView loadable={loadable}>
+      <LoadableView loadable={loadable} skeletonLayout="photoDetail">
         {() => (
           <EmptyState
             icon={BookOpen01Icon}

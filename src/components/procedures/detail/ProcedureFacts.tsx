@@ -8,7 +8,7 @@ import { ListGroup } from '@/components/core/ListGroup'
 import { ListRow } from '@/components/core/ListRow'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { PrerequisitesList } from '@/components/procedures/PrerequisitesList'
-import { useEquipment, useSite } from '@/lib/equipment/useEquipment'
+import { useEquipment } from '@/lib/equipment/useEquipment'
 import type { ProcedureSummary } from '@/lib/procedures/procedureSummary'
 import { useAuthorName } from '@/lib/procedures/useAuthorName'
 import type { Prerequisites } from '@domain/procedures/types'
@@ -21,7 +21,6 @@ interface ProcedureFactsProps {
 export function ProcedureFacts({ summary, prerequisites }: ProcedureFactsProps): ReactNode {
   const { t } = useTranslation('procedures')
   const equipment = useEquipment(summary.equipmentId).data
-  const site = useSite(equipment?.siteId).data
   const authorName = useAuthorName(summary.authorId)
 
   return (
@@ -31,7 +30,7 @@ export function ProcedureFacts({ summary, prerequisites }: ProcedureFactsProps):
         {equipment && (
           <ListRow
             title={`${equipment.name} ${equipment.tagCode}`}
-            subtitle={site?.name}
+            subtitle={equipment.siteName}
             leading={<Thumbnail mediaKey={equipment.coverMediaKey} className="h-10 w-10" />}
             onPress={() => router.push(`/equipment/${equipment.id}`)}
           />

@@ -8,6 +8,7 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { OnlineButton } from '@/components/core/OnlineButton'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 import type { ProcedurePermissions } from '@/lib/procedures/getProcedurePermissions'
 import { useArchiveProcedure } from '@/lib/procedures/useArchiveProcedure'
 
@@ -18,7 +19,7 @@ interface ProcedureFooterProps {
 
 export function ProcedureFooter({
   procedureId,
-  permissions: { canEdit, canCreateJob, canRestore }
+  permissions: { canEdit, canCreateJob, canTrain, canRestore }
 }: ProcedureFooterProps): ReactNode {
   const { t } = useTranslation(['procedures', 'common'])
   const { setArchived, isPending } = useArchiveProcedure(procedureId)
@@ -36,6 +37,15 @@ export function ProcedureFooter({
 
   return (
     <View className="flex-row flex-wrap gap-2">
+      {canTrain && !canEdit && !canCreateJob && (
+        <Button
+          size="large"
+          icon={DESTINATIONS.training.icon}
+          label={t('detail.practise')}
+          className="grow"
+          onPress={() => router.push(`/training/${procedureId}`)}
+        />
+      )}
       {canEdit && (
         <Button
           variant={canCreateJob ? 'secondary' : 'primary'}

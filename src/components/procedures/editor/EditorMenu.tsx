@@ -19,13 +19,13 @@ import type { EditorPaneProps } from './editorProps'
 
 export function EditorMenu({ session, navigation: { openSheet } }: EditorPaneProps): ReactNode {
   const { t } = useTranslation(['editor', 'procedures', 'jobs', 'errors'])
-  const { isTablet, isWide } = useLayout()
+  const { isWide } = useLayout()
   const offlineReason = useOfflineReason()
   const title = useEditorState(session.store, ({ draft }) => draft.title)
   const hasSteps = useEditorState(session.store, selectHasSteps)
 
   const actions: MenuAction[] = [
-    { label: t('saveDraft'), icon: FloppyDiskIcon, isHidden: isTablet, onPress: session.saveDraft },
+    { label: t('saveDraft'), icon: FloppyDiskIcon, isHidden: isWide, onPress: session.saveDraft },
     { ...createHandsFreeAction(), isHidden: isWide },
     {
       label: t('preview.action'),

@@ -8,7 +8,6 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { Screen } from '@/components/core/Screen'
 import { HudEditor } from '@/components/handsFree/HudEditor'
 import { HudMessageScreen } from '@/components/handsFree/HudMessageScreen'
-import { LeaveGuard } from '@/components/procedures/editor/sheets/LeaveGuard'
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import { useIsHudView } from '@/lib/handsFree/useIsHudView'
@@ -28,12 +27,7 @@ interface LoadedEditorProps {
 function LoadedEditor({ openDraft, equipment }: LoadedEditorProps): ReactNode {
   const session = useEditorSession(openDraft, equipment)
   const isHudView = useIsHudView(session.arSession)
-  return (
-    <>
-      {isHudView ? <HudEditor session={session} /> : <TouchEditor session={session} />}
-      <LeaveGuard store={session.store} />
-    </>
-  )
+  return isHudView ? <HudEditor session={session} /> : <TouchEditor session={session} />
 }
 
 export function EditorScreen({ procedureId }: { procedureId: string }): ReactNode {
@@ -65,7 +59,7 @@ export function EditorScreen({ procedureId }: { procedureId: string }): ReactNod
           }}
         />
       ) : (
-        <LoadableView loadable={loadable} />
+        <LoadableView loadable={loadable} skeletonLayout="editor" />
       )}
     </Screen>
   )

@@ -9,6 +9,8 @@ export interface EditorPaneProps {
 
 export interface EditorSheetProps {
   session: EditorSession
+  /** Closes the sheet and keeps its text. */
+  onHide(): void
   onClose(): void
 }
 

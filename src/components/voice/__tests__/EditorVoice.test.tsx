@@ -83,14 +83,22 @@ describe('dictation', () => {
     expect(await readStepsAfterSilence()).toMatchObject([{ body: '' }])
   })
 
-  it('stays on screen when the step has no room for it', async () => {
-    const { speechRecognizer } = await renderListeningEditor([
-      { body: 'x'.repeat(STEP_BODY_MAX_LENGTH) }
-    ])
+  it('continues in a new step when the body has no room for it', async () => {
+    const body = 'x'.repeat(STEP_BODY_MAX_LENGTH)
+    const { speechRecognizer, readStepsAfterSilence } = await renderListeningEditor([{ body }])
 
-    await speechRecognizer.sayText('record note', 'one more thing', 'next step')
+    await speechRecognizer.sayText('record note', 'one more thing')
 
-    expect(screen.getByText('One more thing')).toBeOnTheScreen()
+    expect(await readStepsAfterSilence()).toMatchObject([{ body }, { body: 'One more thing' }])
+  })
+
+  it('is split between steps when it is longer than a body', async () => {
+    const note = 'Turn the wheel. '.repeat(200).trim()
+    const { speechRecognizer, readStepsAfterSilence } = await renderListeningEditor(1)
+
+    await speechRecognizer.sayText('record note', note)
+
+    expect((await readStepsAfterSilence()).map(({ body }) => body).join(' ')).toBe(note)
   })
 })
 

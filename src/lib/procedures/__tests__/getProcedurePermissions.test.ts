@@ -9,11 +9,11 @@ const USERS = {
 }
 
 it.each([
-  ['author', 'published', ['canEdit', 'canDuplicate', 'canArchive']],
+  ['author', 'published', ['canEdit', 'canTrain', 'canDuplicate', 'canArchive']],
   ['author', 'archived', ['canDuplicate', 'canRestore']],
-  ['demotedAuthor', 'published', []],
-  ['otherExpert', 'published', ['canDuplicate']],
-  ['manager', 'published', ['canCreateJob']],
+  ['demotedAuthor', 'published', ['canTrain']],
+  ['otherExpert', 'published', ['canTrain', 'canDuplicate']],
+  ['manager', 'published', ['canCreateJob', 'canTrain']],
   ['admin', 'draft', ['canTransfer', 'canArchive']],
   ['admin', 'archived', ['canTransfer', 'canRestore']]
 ])('grants %s, for status %s, %j', (userName, status, expectedNames) => {

@@ -8,10 +8,12 @@ import { assertWithinLimit } from '@domain/procedures/errors'
 import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
 
 import type { ConflictReason, DraftServer } from './draftServer'
+import { hasEditorInput } from './editorInput'
 import {
   applyAcknowledgement,
   applyEdit,
   createLocalDraft,
+  type DraftEdit,
   hasUnsyncedChanges,
   LOCAL_DRAFT_FORMAT,
   type LocalDraft,
@@ -19,7 +21,7 @@ import {
 } from './localDraft'
 
 export const AUTOSAVE_DELAY_MS = 700
-/** Drafts with unsynced changes are kept in addition to these. */
+/** Drafts with unsynced changes or editor input are kept in addition to these. */
 export const MAX_SYNCED_DRAFT_COUNT = 20
 
 /** An entry only names its draft, so that any number of edits are sent as one save. */
@@ -69,7 +71,7 @@ export class DraftRepository {
   private readonly dependencies: DraftRepositoryDependencies
   private readonly records: RecordStore<LocalDraft>
   /** Edits that are not on the device's storage yet, by `procedureId`. */
-  private readonly pendingEdits = new Map<string, ProcedureDraft>()
+  private readonly pendingEdits = new Map<string, DraftEdit>()
   /** Drafts with an outbox entry that has not started to send. */
   private readonly queuedIds = new Set<string>()
   private readonly listeners = new Set<(replacement: DraftReplacement) => void>()
@@ -84,7 +86,9 @@ export class DraftRepository {
   async load(): Promise<void> {
     const localDrafts = sortByRecency(await this.records.readAll())
     for (const localDraft of localDrafts) this.setLocalDraft(localDraft)
-    const syncedDrafts = localDrafts.filter((localDraft) => !hasUnsyncedChanges(localDraft))
+    const syncedDrafts = localDrafts.filter(
+      (localDraft) => !hasUnsyncedChanges(localDraft) && !hasEditorInput(localDraft.input)
+    )
     const evictions = syncedDrafts
       .slice(MAX_SYNCED_DRAFT_COUNT)
       .map(({ procedureId }) => this.removeLocalDraft(procedureId))
@@ -123,8 +127,8 @@ export class DraftRepository {
   }
 
   /** Takes constant time, so it can run on every keystroke. The save follows the next pause. */
-  scheduleSave(procedureId: string, draft: ProcedureDraft): void {
-    this.pendingEdits.set(procedureId, draft)
+  scheduleSave(procedureId: string, edit: DraftEdit): void {
+    this.pendingEdits.set(procedureId, edit)
     clearTimeout(this.autosaveTimer)
     this.autosaveTimer = setTimeout(() => this.saveInBackground(), AUTOSAVE_DELAY_MS)
   }
@@ -163,9 +167,8 @@ export class DraftRepository {
     const draft = await this.dependencies.server.fetchDraft(procedure)
     if (!draft || !this.isBehindServer(procedure)) return
     this.notifyListeners({ procedureId, nextProcedureId: procedureId, draft, reason: 'downloaded' })
-    await this.storeLocalDraft(
-      createLocalDraft({ procedureId, equipmentId, draft, baseRevision, saveId: null })
-    )
+    const fields = { procedureId, equipmentId, draft, baseRevision, saveId: null }
+    await this.storeLocalDraft(createLocalDraft(fields, this.findLocalDraft(procedureId)?.input))
   }
 
   /** Deletes this device's copy with its unsynced changes. */
@@ -195,12 +198,12 @@ export class DraftRepository {
     }
   }
 
-  private async saveEdit(procedureId: string, draft: ProcedureDraft): Promise<void> {
+  private async saveEdit(procedureId: string, edit: DraftEdit): Promise<void> {
     const saveId = this.dependencies.createId()
-    const localDraft = applyEdit(this.requireLocalDraft(procedureId), draft, saveId)
+    const localDraft = applyEdit(this.requireLocalDraft(procedureId), edit, saveId)
     await this.storeLocalDraft(localDraft)
     await this.enqueueSave(localDraft)
-    if (this.pendingEdits.get(procedureId) === draft) this.pendingEdits.delete(procedureId)
+    if (this.pendingEdits.get(procedureId) === edit) this.pendingEdits.delete(procedureId)
   }
 
   private async enqueueSave(localDraft: LocalDraft): Promise<void> {
@@ -223,11 +226,10 @@ export class DraftRepository {
     const copy = await this.storeNewDraft(equipmentId, { ...original.draft, title })
 
     // Read after the write, because the author may have kept typing.
-    const latestDraft =
-      this.pendingEdits.get(procedureId) ?? this.requireLocalDraft(procedureId).draft
-    const draft = { ...latestDraft, title }
+    const latestEdit = this.pendingEdits.get(procedureId) ?? this.requireLocalDraft(procedureId)
+    const draft = { ...latestEdit.draft, title }
     this.pendingEdits.delete(procedureId)
-    this.pendingEdits.set(copy.procedureId, draft)
+    this.pendingEdits.set(copy.procedureId, { draft, input: latestEdit.input })
     this.notifyListeners({ procedureId, nextProcedureId: copy.procedureId, draft, reason })
     await Promise.all([this.savePendingEdits(), this.removeLocalDraft(procedureId)])
   }

@@ -10,11 +10,19 @@ import {
   WARNING_LEVELS
 } from '@domain/procedures/types'
 
+import {
+  type EditorInput,
+  editorInputSchema,
+  EMPTY_EDITOR_INPUT,
+  selectStorableInput
+} from './editorInput'
+
 /** The device's copy of a working draft, with what a sync has to send. */
 export interface LocalDraft {
   procedureId: string
   equipmentId: string
   draft: ProcedureDraft
+  input: EditorInput
   /** When `draft` was last edited or downloaded on this device. */
   updatedAt: number
   /** The server's `draftRevision` that `draft` derives from; 0 until the first save is acknowledged. */
@@ -26,6 +34,8 @@ export interface LocalDraft {
   /** Steps that were added, edited or deleted since `baseRevision`. */
   dirtyStepIds: string[]
 }
+
+export type DraftEdit = Pick<LocalDraft, 'draft' | 'input'>
 
 const textSchema = Joi.string().allow('')
 const textListSchema = Joi.array().items(textSchema.optional())
@@ -60,6 +70,7 @@ export const LOCAL_DRAFT_FORMAT: RecordFormat<LocalDraft> = {
       }),
       steps: Joi.array().items(storedStepSchema.optional())
     }),
+    input: editorInputSchema,
     updatedAt: Joi.number(),
     baseRevision: Joi.number().integer(),
     saveId: Joi.string().allow(null),
@@ -84,10 +95,11 @@ export function hasUnpublishedChanges(localDraft: LocalDraft, procedure: Procedu
 }
 
 export function createLocalDraft(
-  fields: Pick<LocalDraft, 'procedureId' | 'equipmentId' | 'draft' | 'baseRevision' | 'saveId'>
+  fields: Pick<LocalDraft, 'procedureId' | 'equipmentId' | 'draft' | 'baseRevision' | 'saveId'>,
+  input = EMPTY_EDITOR_INPUT
 ): LocalDraft {
   const dirtyStepIds = fields.saveId === null ? [] : fields.draft.steps.map((step) => step.id)
-  return { ...fields, updatedAt: Date.now(), unacknowledgedSaveIds: [], dirtyStepIds }
+  return { ...fields, input, updatedAt: Date.now(), unacknowledgedSaveIds: [], dirtyStepIds }
 }
 
 function listDirtyStepIds(baseDraft: ProcedureDraft, draft: ProcedureDraft): string[] {
@@ -95,16 +107,14 @@ function listDirtyStepIds(baseDraft: ProcedureDraft, draft: ProcedureDraft): str
   return [...changedSteps.map((step) => step.id), ...deletedStepIds]
 }
 
-/** Returns `localDraft` itself if `draft` equals its content. */
-export function applyEdit(
-  localDraft: LocalDraft,
-  draft: ProcedureDraft,
-  saveId: string
-): LocalDraft {
-  if (isDeepEqual(localDraft.draft, draft)) return localDraft
+/** An edit of only `input` leaves nothing to sync. */
+export function applyEdit(localDraft: LocalDraft, edit: DraftEdit, saveId: string): LocalDraft {
+  const { draft } = edit
+  const input = selectStorableInput(edit.input, draft.steps)
+  if (isDeepEqual(localDraft.draft, draft)) return { ...localDraft, input }
   const editedStepIds = listDirtyStepIds(localDraft.draft, draft)
   const dirtyStepIds = [...new Set([...localDraft.dirtyStepIds, ...editedStepIds])]
-  return { ...localDraft, draft, saveId, dirtyStepIds, updatedAt: Date.now() }
+  return { ...localDraft, draft, input, saveId, dirtyStepIds, updatedAt: Date.now() }
 }
 
 /** Rebases `localDraft` on `sentDraft`. Edits made while the save was in flight stay unsynced. */

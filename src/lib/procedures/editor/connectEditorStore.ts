@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow'
+
 import type { DraftRepository } from '@/lib/procedures/drafts/DraftRepository'
 import type { ProcedureDraft } from '@domain/procedures/types'
 
@@ -7,10 +9,13 @@ import type { EditorStore } from './editorStore'
 export function connectEditorStore(store: EditorStore, repository: DraftRepository): () => void {
   let knownDraft: ProcedureDraft = store.getState().draft
 
-  const unsubscribeEdits = store.subscribe(({ procedureId, draft }) => {
-    if (draft === knownDraft) return
+  const unsubscribeEdits = store.subscribe((state, previousState) => {
+    const { procedureId, draft, fieldInputs, sheetTexts } = state
+    const isInputUnchanged =
+      sheetTexts === previousState.sheetTexts && shallow(fieldInputs, previousState.fieldInputs)
+    if (draft === knownDraft && isInputUnchanged) return
     knownDraft = draft
-    repository.scheduleSave(procedureId, draft)
+    repository.scheduleSave(procedureId, { draft, input: { fieldInputs, sheetTexts } })
   })
   const unsubscribeReplacements = repository.subscribeToReplacements((replacement) => {
     if (replacement.procedureId !== store.getState().procedureId) return

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi, useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
+import { type EditorInput, EMPTY_EDITOR_INPUT } from '@/lib/procedures/drafts/editorInput'
 import { applyEditorCommand } from '@domain/procedures/editor/applyEditorCommand'
 import { createEditorMarkers } from '@domain/procedures/editor/createEditorMarkers'
 import {
@@ -25,12 +26,11 @@ import {
 import type { ProcedureDraft, Step } from '@domain/procedures/types'
 import type { Marker } from '@domain/spatial/types'
 
-export interface EditorStoreState extends EditorState {
+export interface EditorStoreState extends EditorState, EditorInput {
   /** Changes when a sync conflict moves the draft to a copy. */
   procedureId: string
   /** Keeps its identity while the author types, so that a keystroke does not redraw the scene. */
   markers: Marker[]
-  fieldInputs: FieldInput[]
   /** What is still wrong with the steps that blocked the last publish, in step order. */
   stepProblems: PublishProblem[]
 }
@@ -40,19 +40,26 @@ export interface EditorStore extends StoreApi<EditorStoreState> {
   applyCommand(command: EditorCommand): void
   /** Accepts any text. What the draft cannot store stays in `fieldInputs` and blocks publishing. */
   setFieldText(input: Pick<FieldInput, 'stepId' | 'field' | 'text'>, locale: string): void
+  /** Changes the given texts; `undefined` removes one. */
+  setSheetTexts(changes: EditorInput['sheetTexts']): void
   /** Returns every problem, highlights the invalid steps and selects the first of them. */
   validateDraft(): PublishProblem[]
   /** Clears the history, because an undo would overwrite the replacement. */
   replaceDraft(procedureId: string, draft: ProcedureDraft): void
 }
 
-export function createEditorStore(procedureId: string, draft: ProcedureDraft): EditorStore {
+export function createEditorStore(
+  procedureId: string,
+  draft: ProcedureDraft,
+  storedInput = EMPTY_EDITOR_INPUT
+): EditorStore {
   const initialState = createEditorState(draft)
   const store = createStore<EditorStoreState>()(() => ({
     ...initialState,
     procedureId,
     markers: createEditorMarkers(initialState),
-    fieldInputs: [],
+    fieldInputs: pruneFieldInputs(storedInput.fieldInputs, draft.steps),
+    sheetTexts: storedInput.sheetTexts,
     stepProblems: []
   }))
   const problemsByStep = new WeakMap<Step, PublishProblem[]>()
@@ -83,6 +90,18 @@ export function createEditorStore(procedureId: string, draft: ProcedureDraft): E
     commitState(applyEditorCommand(store.getState(), command))
   }
 
+  /** Highlights the invalid ones of `steps`, and selects the first. */
+  function showStepProblems(steps: Step[]): PublishProblem[] {
+    const stepProblems = listStepProblems(steps, store.getState().fieldInputs)
+    store.setState({ stepProblems })
+    const stepId = stepProblems[0]?.stepId
+    if (stepId) applyCommand({ type: 'selectStep', stepId })
+    return stepProblems
+  }
+
+  const restoredStepIds = store.getState().fieldInputs.map(({ stepId }) => stepId)
+  showStepProblems(draft.steps.filter(({ id }) => restoredStepIds.includes(id)))
+
   return {
     ...store,
     applyCommand,
@@ -98,12 +117,13 @@ export function createEditorStore(procedureId: string, draft: ProcedureDraft): E
       ])
     },
 
+    setSheetTexts(changes) {
+      store.setState(({ sheetTexts }) => ({ sheetTexts: { ...sheetTexts, ...changes } }))
+    },
+
     validateDraft() {
       const state = store.getState()
-      const stepProblems = listStepProblems(state.draft.steps, state.fieldInputs)
-      store.setState({ stepProblems })
-      const stepId = stepProblems[0]?.stepId
-      if (stepId) applyCommand({ type: 'selectStep', stepId })
+      const stepProblems = showStepProblems(state.draft.steps)
       const draftProblems = findPublishProblems(state.draft).filter((problem) => !problem.stepId)
       return [...draftProblems, ...stepProblems]
     },

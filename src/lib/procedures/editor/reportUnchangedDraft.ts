@@ -12,7 +12,8 @@ export function reportUnchangedDraft(
 ): boolean {
   repository.saveInBackground()
   const localDraft = repository.requireLocalDraft(store.getState().procedureId)
-  if (!procedure || hasUnpublishedChanges(localDraft, procedure)) return false
+  const hasInvalidText = localDraft.input.fieldInputs.length > 0
+  if (!procedure || hasInvalidText || hasUnpublishedChanges(localDraft, procedure)) return false
   const message = i18n.t('editor:publish.unchanged', { version: procedure.version })
   showToast({ type: 'info', message })
   return true

@@ -21,7 +21,9 @@ export function useDraftStatus({ store, procedure }: EditorSession): {
 
   function getSaveStatus(): SaveStatus {
     if (hasSaveFailed) return 'failed'
-    return localDraft && hasUnsyncedChanges(localDraft) ? 'local' : 'synced'
+    if (!localDraft) return 'synced'
+    const hasInvalidText = localDraft.input.fieldInputs.length > 0
+    return hasUnsyncedChanges(localDraft) || hasInvalidText ? 'local' : 'synced'
   }
 
   return { publishStatus: getPublishStatus(), saveStatus: getSaveStatus() }

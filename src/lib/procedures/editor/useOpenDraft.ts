@@ -36,8 +36,8 @@ export function useOpenDraft(initialProcedureId: string): Loadable<OpenDraft | n
   }))
 
   if (!editor && hasLocalDraft) {
-    const { equipmentId, draft } = repository.requireLocalDraft(procedureId)
-    setEditor({ equipmentId, store: createEditorStore(procedureId, draft) })
+    const { equipmentId, draft, input } = repository.requireLocalDraft(procedureId)
+    setEditor({ equipmentId, store: createEditorStore(procedureId, draft, input) })
   }
 
   const store = editor?.store

@@ -45,6 +45,7 @@ export function usePublishActions(store: EditorStore, equipmentId: string): Publ
       const expectedDraftRevision = repository.requireLocalDraft(procedureId).baseRevision
       const request = { procedureId, expectedDraftRevision, changeNote }
       const { version } = await callFunction(publishProcedureCallable, request)
+      store.setSheetTexts({ changeNote: undefined })
       playSuccessHaptic()
       showToast({ message: t('publish.done', { version }) })
     }

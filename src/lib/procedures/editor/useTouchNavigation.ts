@@ -4,14 +4,27 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 
 import { showToast } from '@/lib/feedback/toast'
+import type { SheetField } from '@/lib/procedures/drafts/editorInput'
 import { useDraftRepository } from '@/lib/procedures/drafts/useDrafts'
+import { PREREQUISITE_CATEGORIES } from '@domain/procedures/types'
 
+import type { EditorStore } from './editorStore'
 import { reportUnchangedDraft } from './reportUnchangedDraft'
 import type { EditorSession } from './useEditorSession'
 
 export const EDITOR_PANES = ['list', 'form', 'scene'] as const
 export type EditorPane = (typeof EDITOR_PANES)[number]
 export type EditorSheetName = 'rename' | 'prerequisites' | 'paste' | 'preview' | 'publish'
+
+const SHEET_FIELDS: Record<EditorSheetName, readonly SheetField[]> = {
+  rename: ['title'],
+  prerequisites: PREREQUISITE_CATEGORIES,
+  paste: ['pastedSteps'],
+  preview: [],
+  publish: ['changeNote']
+}
+/** The publish sheet opens only after the draft is validated. */
+const RESTORABLE_SHEET_NAMES: EditorSheetName[] = ['rename', 'prerequisites', 'paste']
 
 /** The active pane, sheet and field of the touch view. */
 export interface TouchNavigation {
@@ -22,7 +35,10 @@ export interface TouchNavigation {
   newStepId: string | null
   showPane(pane: EditorPane): void
   openSheet(sheetName: EditorSheetName): void
+  /** Discards the sheet's texts. */
   closeSheet(): void
+  /** Keeps the sheet's texts for the next time that it opens. */
+  hideSheet(): void
   /** Keeps its identity, for the memoised rows. */
   openStep(stepId: string): void
   addStep(): void
@@ -30,11 +46,17 @@ export interface TouchNavigation {
   requestPublish(): void
 }
 
+function findInterruptedSheet(store: EditorStore): EditorSheetName | null {
+  const { sheetTexts } = store.getState()
+  const hasText = (field: SheetField): boolean => sheetTexts[field] !== undefined
+  return RESTORABLE_SHEET_NAMES.find((name) => SHEET_FIELDS[name].some(hasText)) ?? null
+}
+
 export function useTouchNavigation({ store, procedure, dispatch }: EditorSession): TouchNavigation {
   const { t } = useTranslation(['editor', 'errors'])
   const repository = useDraftRepository()
   const [pane, setPane] = useState<EditorPane>('list')
-  const [sheetName, setSheetName] = useState<EditorSheetName | null>(null)
+  const [sheetName, setSheetName] = useState(() => findInterruptedSheet(store))
   const [newStepId, setNewStepId] = useState<string | null>(null)
 
   const openStep = useCallback(
@@ -76,7 +98,12 @@ export function useTouchNavigation({ store, procedure, dispatch }: EditorSession
     })
   }
 
-  const closeSheet = (): void => setSheetName(null)
+  function closeSheet(): void {
+    const fields = sheetName ? SHEET_FIELDS[sheetName] : []
+    for (const field of fields) store.setSheetTexts({ [field]: undefined })
+    setSheetName(null)
+  }
+
   return {
     pane,
     sheetName,
@@ -84,6 +111,7 @@ export function useTouchNavigation({ store, procedure, dispatch }: EditorSession
     showPane,
     openSheet,
     closeSheet,
+    hideSheet: () => setSheetName(null),
     openStep,
     addStep,
     requestPublish

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/lib/feedback/toast'
+import { appendDictatedNote } from '@/lib/procedures/editor/appendDictatedNote'
 import { selectStepCount, useEditorState } from '@/lib/procedures/editor/editorStore'
 import { ensureSelectedStepId } from '@/lib/procedures/editor/ensureSelectedStepId'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
@@ -47,7 +48,8 @@ export function useEditorVoiceScope(session: EditorSession): VoiceScope {
       title: t(`editor.${target.type}`, { order: target.order }),
       hint: t(`editor.${target.type}Hint`),
       submit(text) {
-        store.applyCommand({ type: target.type, stepId: target.stepId, text })
+        if (target.type === 'dictateNote') appendDictatedNote(store, target.stepId, text)
+        else store.applyCommand({ type: target.type, stepId: target.stepId, text })
         setDictationTarget(null)
       },
       cancel: () => setDictationTarget(null)

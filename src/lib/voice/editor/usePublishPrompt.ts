@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { hasUploadFailed } from '@/lib/media/UploadQueue'
 import { useDraftRepository } from '@/lib/procedures/drafts/useDrafts'
+import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import { reportUnchangedDraft } from '@/lib/procedures/editor/reportUnchangedDraft'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { type PublishBlocker, usePublishBlockers } from '@/lib/procedures/editor/usePublishBlockers'
@@ -14,7 +15,6 @@ interface PublishRequest {
   /** Fixed on opening, because the listener reports the new version before the prompt closes. */
   version: number
   problems: PublishProblem[]
-  changeNote: string
   isDictating: boolean
 }
 
@@ -33,17 +33,18 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
   const { blockers, uploads, pendingFileCount } = usePublishBlockers(session, request !== null)
   const failedUploads = uploads.filter(hasUploadFailed)
   const { store, procedure } = session
+  const changeNote = useEditorState(store, ({ sheetTexts }) => sheetTexts.changeNote ?? '')
   const closePrompt = (): void => setRequest(null)
 
   function requestPublish(): boolean {
     if (reportUnchangedDraft(session, repository)) return false
     const problems = store.validateDraft()
     const version = (procedure?.version ?? 0) + 1
-    setRequest({ version, problems, changeNote: '', isDictating: false })
+    setRequest({ version, problems, isDictating: false })
     return problems.length === 0
   }
 
-  async function publishDraft(changeNote: string): Promise<void> {
+  async function publishDraft(): Promise<void> {
     setIsPublishing(true)
     await session.publishDraft(changeNote).finally(() => setIsPublishing(false))
     closePrompt()
@@ -75,7 +76,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
   }
 
   function createConfirmationPrompt(openRequest: PublishRequest): VoicePrompt {
-    const { version, changeNote } = openRequest
+    const { version } = openRequest
     const { title, steps } = store.getState().draft
     const reasons = isPublishing ? [t('publish.running')] : blockers.map(describeBlocker)
     const retry = { run: () => void uploadQueue.retryUploads(failedUploads) }
@@ -92,7 +93,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
         }
       ],
       commands: {
-        confirm: { run: () => publishDraft(changeNote), disabledReason: reasons[0] },
+        confirm: { run: publishDraft, disabledReason: reasons[0] },
         recordNote: { run: () => setRequest({ ...openRequest, isDictating: true }) },
         retry: failedUploads.length > 0 ? retry : undefined
       },
@@ -107,7 +108,10 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
       type: 'dictation',
       title: t('publish.noteTitle'),
       hint: t('editor:publish.changeNotePlaceholder'),
-      submit: (changeNote) => setRequest({ ...openRequest, changeNote, isDictating: false }),
+      submit(text) {
+        store.setSheetTexts({ changeNote: text })
+        setRequest({ ...openRequest, isDictating: false })
+      },
       cancel: () => setRequest({ ...openRequest, isDictating: false })
     }
   }

@@ -6,6 +6,7 @@ import { PROCEDURE_ID, renderEditor } from './support/renderEditor'
 
 import { showToast } from '@/lib/feedback/toast'
 import { AUTOSAVE_DELAY_MS } from '@/lib/procedures/drafts/DraftRepository'
+import { MAX_STORED_TEXT_LENGTH } from '@/lib/procedures/drafts/editorInput'
 import { useConnectionStore } from '@/state/connectionStore'
 
 const PHOTO = { kind: 'photo', uri: 'file:///photo.jpg' }
@@ -37,6 +38,75 @@ describe('autosave', () => {
     await act(async () => triggerSave())
 
     expect((await readStoredSteps())[0].title).toBe('Close the valve')
+  })
+})
+
+describe('after a restart', () => {
+  const OVERLONG_TITLE = 'Loosen the bolts '.repeat(6)
+
+  async function restartEditor() {
+    await advanceTime(AUTOSAVE_DELAY_MS)
+    await act(async () => screen.unmount())
+    await renderEditor()
+  }
+
+  async function typeInSheet(actionName, fieldLabel, text) {
+    await pressButton('More actions')
+    await pressButton(actionName)
+    fireEvent.changeText(screen.getByLabelText(fieldLabel), text)
+  }
+
+  it('flags the step with a title past its limit, and shows the whole title', async () => {
+    await renderEditor()
+    await typeFirstTitle(OVERLONG_TITLE)
+
+    await restartEditor()
+    await pressButton(/^Step 1: .*needs fixing$/)
+
+    expect(screen.getByLabelText('Title').props.value).toBe(OVERLONG_TITLE)
+  })
+
+  it.each([
+    ['Before you start', 'Tools'],
+    ['Paste steps', 'Your list'],
+    ['Rename', 'Procedure title']
+  ])('reopens the %s sheet with its text', async (actionName, fieldLabel) => {
+    await renderEditor()
+    await typeInSheet(actionName, fieldLabel, 'Torque wrench')
+
+    await restartEditor()
+
+    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('Torque wrench')
+  })
+
+  it('keeps the change note', async () => {
+    await renderEditor()
+    await pressButton('Publish')
+    fireEvent.changeText(screen.getByLabelText('Change note (optional)'), 'New torque')
+
+    await restartEditor()
+    await pressButton('Publish')
+
+    expect(screen.getByLabelText('Change note (optional)')).toHaveDisplayValue('New torque')
+  })
+
+  it('does not reopen a submitted sheet', async () => {
+    await renderEditor()
+    await typeInSheet('Before you start', 'Tools', 'Torque wrench')
+    await pressButton('Save')
+
+    await restartEditor()
+
+    expect(screen.queryByLabelText('Tools')).toBeNull()
+  })
+
+  it('does not restore a paste that is longer than MAX_STORED_TEXT_LENGTH', async () => {
+    await renderEditor()
+    await typeInSheet('Paste steps', 'Your list', 'a'.repeat(MAX_STORED_TEXT_LENGTH + 1))
+
+    await restartEditor()
+
+    expect(screen.queryByLabelText('Your list')).toBeNull()
   })
 })
 

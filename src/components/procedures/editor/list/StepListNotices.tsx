@@ -8,10 +8,43 @@ import { ArchivedNotice } from '@/components/procedures/editor/ArchivedNotice'
 import { type EditorStore, useEditorState } from '@/lib/procedures/editor/editorStore'
 import { useDraftStatus } from '@/lib/procedures/editor/useDraftStatus'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
+import type { PublishProblem } from '@domain/procedures/findPublishProblems'
+
+function isUnconfirmedAnchor({ code }: PublishProblem): boolean {
+  return code === 'procedures.step_anchor_unconfirmed'
+}
+
+function CopiedAnchorsNotice({
+  session: { store, dispatch }
+}: {
+  session: EditorSession
+}): ReactNode {
+  const { t } = useTranslation('editor', { keyPrefix: 'list' })
+  const count = useEditorState(
+    store,
+    ({ draft }) => draft.steps.filter((step) => !step.isAnchorConfirmed).length
+  )
+  const hasBlockedPublish = useEditorState(store, (state) =>
+    state.stepProblems.some(isUnconfirmedAnchor)
+  )
+  if (count === 0) return null
+
+  return (
+    <Notice
+      tone={hasBlockedPublish ? 'danger' : 'info'}
+      title={t('copiedPins', { count })}
+      message={t('copiedPinsMessage')}
+      action={{ label: t('confirmAll'), onPress: () => dispatch({ type: 'confirmAllAnchors' }) }}
+      className="mb-2"
+    />
+  )
+}
 
 function PublishProblemNotice({ store }: { store: EditorStore }): ReactNode {
   const { t } = useTranslation(['editor', 'errors'])
-  const problems = useEditorState(store, (state) => state.stepProblems)
+  const problems = useEditorState(store, ({ stepProblems }) =>
+    stepProblems.filter((problem) => !isUnconfirmedAnchor(problem))
+  )
   const [problem] = problems
   if (!problem) return null
 
@@ -34,10 +67,6 @@ function PublishProblemNotice({ store }: { store: EditorStore }): ReactNode {
 export function StepListNotices({ session }: { session: EditorSession }): ReactNode {
   const { t } = useTranslation(['editor', 'common'])
   const { publishStatus, saveStatus } = useDraftStatus(session)
-  const unconfirmedCount = useEditorState(
-    session.store,
-    ({ draft }) => draft.steps.filter((step) => !step.isAnchorConfirmed).length
-  )
 
   return (
     <View className="px-3">
@@ -51,17 +80,7 @@ export function StepListNotices({ session }: { session: EditorSession }): ReactN
         />
       )}
       {publishStatus === 'archived' && <ArchivedNotice session={session} className="mb-2" />}
-      {unconfirmedCount > 0 && (
-        <Notice
-          title={t('list.copiedPins', { count: unconfirmedCount })}
-          message={t('list.copiedPinsMessage')}
-          action={{
-            label: t('list.confirmAll'),
-            onPress: () => session.dispatch({ type: 'confirmAllAnchors' })
-          }}
-          className="mb-2"
-        />
-      )}
+      <CopiedAnchorsNotice session={session} />
       <PublishProblemNotice store={session.store} />
     </View>
   )

@@ -15,6 +15,7 @@ import { PublishSheet } from './PublishSheet'
 function RenameSheet({ session: { store }, onClose }: EditorSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'common'])
   const currentTitle = useEditorState(store, ({ draft }) => draft.title)
+  const typedTitle = useEditorState(store, ({ sheetTexts }) => sheetTexts.title) ?? currentTitle
   return (
     <TextEntrySheet
       title={t('rename.title')}
@@ -23,8 +24,10 @@ function RenameSheet({ session: { store }, onClose }: EditorSheetProps): ReactNo
         multiline: false,
         characterLimit: PROCEDURE_TITLE_MAX_LENGTH
       }}
-      initialText={currentTitle}
+      initialText={typedTitle}
+      hasUnsavedChanges={typedTitle !== currentTitle}
       submitButton={{ label: t('common:save') }}
+      onTextChange={(title) => store.setSheetTexts({ title })}
       onSubmit={async (title) => store.applyCommand({ type: 'setTitle', title })}
       onClose={onClose}
     />
@@ -42,5 +45,7 @@ const SHEETS: Record<EditorSheetName, (props: EditorSheetProps) => ReactNode> = 
 export function EditorSheets({ session, navigation }: EditorPaneProps): ReactNode {
   if (!navigation.sheetName) return null
   const OpenSheet = SHEETS[navigation.sheetName]
-  return <OpenSheet session={session} onClose={navigation.closeSheet} />
+  return (
+    <OpenSheet session={session} onHide={navigation.hideSheet} onClose={navigation.closeSheet} />
+  )
 }

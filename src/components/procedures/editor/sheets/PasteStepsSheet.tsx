@@ -25,7 +25,7 @@ export function PasteStepsSheet({ session, onClose }: EditorSheetProps): ReactNo
   const { t } = useTranslation('editor')
   const freeCount = STEP_MAX_COUNT - useEditorState(session.store, selectStepCount)
   const order = useEditorState(session.store, (state) => getSelectedStep(state)?.order)
-  const [text, setText] = useState('')
+  const text = useEditorState(session.store, ({ sheetTexts }) => sheetTexts.pastedSteps ?? '')
   const [errorMessage, setErrorMessage] = useState<string>()
   const [pastedSteps, setPastedSteps] = useState<PastedStep[]>([])
   const includedSteps = pastedSteps.filter((step) => step.isIncluded)
@@ -33,7 +33,7 @@ export function PasteStepsSheet({ session, onClose }: EditorSheetProps): ReactNo
   const sheetProps = { title: t('paste.title'), hasUnsavedChanges: text.trim() !== '', onClose }
 
   function changeText(nextText: string): void {
-    setText(nextText)
+    session.store.setSheetTexts({ pastedSteps: nextText })
     setErrorMessage(undefined)
   }
 

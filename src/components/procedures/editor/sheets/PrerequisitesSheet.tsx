@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/core/Button'
@@ -8,12 +8,12 @@ import { TextField } from '@/components/core/TextField'
 import type { EditorSheetProps } from '@/components/procedures/editor/editorProps'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import { parsePrerequisiteList } from '@domain/procedures/editor/parsePrerequisiteList'
-import { PREREQUISITE_CATEGORIES, type Prerequisites } from '@domain/procedures/types'
+import { PREREQUISITE_CATEGORIES } from '@domain/procedures/types'
 
 export function PrerequisitesSheet({ session, onClose }: EditorSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'jobs', 'common'])
   const prerequisites = useEditorState(session.store, ({ draft }) => draft.prerequisites)
-  const [editedTexts, setEditedTexts] = useState<Partial<Record<keyof Prerequisites, string>>>({})
+  const editedTexts = useEditorState(session.store, ({ sheetTexts }) => sheetTexts)
   const lists = PREREQUISITE_CATEGORIES.map((category) => {
     const text = editedTexts[category] ?? prerequisites[category].join('\n')
     return { category, text, ...parsePrerequisiteList(text) }
@@ -29,7 +29,7 @@ export function PrerequisitesSheet({ session, onClose }: EditorSheetProps): Reac
   return (
     <Sheet
       title={t('jobs:prerequisites.title')}
-      hasUnsavedChanges={Object.keys(editedTexts).length > 0}
+      hasUnsavedChanges={lists.some(({ category }) => editedTexts[category] !== undefined)}
       footer={
         <Button
           size="large"
@@ -51,7 +51,7 @@ export function PrerequisitesSheet({ session, onClose }: EditorSheetProps): Reac
           placeholder={t(`prerequisites.placeholder.${category}`)}
           value={text}
           error={error ? t(`prerequisites.${error.type}`, { replace: error }) : undefined}
-          onChangeText={(nextText) => setEditedTexts({ ...editedTexts, [category]: nextText })}
+          onChangeText={(nextText) => session.store.setSheetTexts({ [category]: nextText })}
         />
       ))}
     </Sheet>

@@ -10,17 +10,19 @@ import { TextEntrySheet } from '@/components/core/TextEntrySheet'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import { ArchivedNotice } from '@/components/procedures/editor/ArchivedNotice'
 import type { EditorSheetProps } from '@/components/procedures/editor/editorProps'
+import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import { usePublishBlockers } from '@/lib/procedures/editor/usePublishBlockers'
 
-export function PublishSheet({ session, onClose }: EditorSheetProps): ReactNode {
+export function PublishSheet({ session, onHide, onClose }: EditorSheetProps): ReactNode {
   const { t } = useTranslation(['editor', 'errors'])
   const { blockers, uploads, pendingFileCount } = usePublishBlockers(session)
   // Fixed on opening, because the listener reports the new version before the sheet closes.
   const [version] = useState((session.procedure?.version ?? 0) + 1)
+  const typedNote = useEditorState(session.store, ({ sheetTexts }) => sheetTexts.changeNote ?? '')
   const uploadOwnerIds = [...new Set(uploads.map((upload) => upload.ownerId))]
 
   function openMapping(): void {
-    onClose()
+    onHide()
     router.push(`/equipment/${session.equipment.id}/map`)
   }
 
@@ -33,7 +35,10 @@ export function PublishSheet({ session, onClose }: EditorSheetProps): ReactNode 
         placeholder: t('publish.changeNotePlaceholder'),
         autoFocus: blockers.length === 0
       }}
+      initialText={typedNote}
+      hasUnsavedChanges={typedNote !== ''}
       submitButton={{ label: t('publish.confirm', { version }), disabled: blockers.length > 0 }}
+      onTextChange={(changeNote) => session.store.setSheetTexts({ changeNote })}
       onSubmit={session.publishDraft}
       onClose={onClose}
     >

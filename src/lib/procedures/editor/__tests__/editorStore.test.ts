@@ -40,6 +40,16 @@ describe('text past a limit', () => {
     expect(store.validateDraft()).toMatchObject([{ code: 'procedures.step_title_too_long' }])
   })
 
+  it('returns when the deletion of its step is undone', () => {
+    const store = createStore()
+    typeInFirstStep(store, 'title', OVERLONG_TITLE)
+    store.applyCommand({ type: 'deleteStep', stepId: 'step-1' })
+
+    store.applyCommand({ type: 'undo' })
+
+    expect(getFirstStepText(store, 'title')).toBe(OVERLONG_TITLE)
+  })
+
   it('is removed by undo', () => {
     const store = createStore()
     typeInFirstStep(store, 'title', OVERLONG_TITLE)

@@ -22,7 +22,7 @@ jest.mock('@/lib/procedures/drafts/draftServer', () => ({
   createDraftServer: () => ({ saveDraft: async () => ({ draftRevision: 2 }) })
 }))
 jest.mock('@/lib/query/documents')
-jest.mock('@/lib/query/listeners', () => ({ listenToDocument: () => () => undefined }))
+jest.mock('@/lib/query/listeners', () => ({ listenToRequiredDocument: () => () => undefined }))
 jest.mock('@/lib/query/useLiveQuery', () => ({ useLiveQuery: () => ({ status: 'loading' }) }))
 jest.mock('@/lib/spatial/loadSpatialMap', () => ({
   loadSpatialMap: async () => ({
@@ -60,7 +60,7 @@ export async function renderEditor({ steps = 2, mediaCapture = {}, isArSupported
     </DraftsProvider>,
     { wrapper }
   )
-  await screen.findByRole('button', { name: 'Publish' })
+  await screen.findByRole('button', { name: 'Publish', includeHiddenElements: true })
   await advanceTime(0)
   return { services, readStoredSteps: async () => (await records.read(PROCEDURE_ID)).draft.steps }
 }
