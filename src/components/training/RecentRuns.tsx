@@ -53,7 +53,7 @@ export function RecentRuns({
           </Text>
         </Card>
       ) : (
-        <LoadableView loadable={runs} skeletonRowCount={1}>
+        <LoadableView loadable={runs} skeletonLayout="rows" skeletonRowCount={1}>
           {(loadedRuns) => (
             <ListGroup>
               {loadedRuns.map((run) => (

@@ -29,16 +29,15 @@ export function ViewerLayout({
   footer,
   children
 }: ViewerLayoutProps): ReactNode {
-  const { isLandscape } = useLayout()
+  const { isLandscape, isTextLarge } = useLayout()
   const insets = useSafeAreaInsets()
   const variants = Array.from({ length: stepCount }, (_, index) => getStepVariant(index, stepIndex))
+  const heightClassName = isTextLarge ? 'h-1/2' : 'h-[40%] max-h-[340px] min-h-[230px]'
 
   return (
     <View className={isLandscape ? 'flex-1 flex-row border-t border-border' : 'flex-1'}>
       {viewer}
-      <View
-        className={isLandscape ? 'w-[42%] max-w-[400px]' : 'h-[40%] max-h-[340px] min-h-[230px]'}
-      >
+      <View className={isLandscape ? 'w-[42%] max-w-[400px]' : heightClassName}>
         <View className="px-4 pt-4">
           <StepProgress variants={variants} />
         </View>

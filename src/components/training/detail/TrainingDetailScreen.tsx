@@ -62,7 +62,7 @@ export function TrainingDetailScreen({ procedureId }: { procedureId: string }): 
   const { id: userId } = useCurrentUser()
   const content = useMappedTrainingContent(procedureId)
   const equipment = useEquipment(content.data?.version.equipmentId).data
-  if (!content.data) return <ContentFallbackScreen content={content} />
+  if (!content.data) return <ContentFallbackScreen content={content} skeletonLayout="photoDetail" />
 
   const { version, assignment, map, isArchived } = content.data
   const stepCountFigure = <Figure value={String(version.steps.length)} label={t('stepsLabel')} />

@@ -5,37 +5,32 @@ import { Button } from '@/components/core/Button'
 import { Screen } from '@/components/core/Screen'
 import { StepInstructions } from '@/components/jobs/run/StepInstructions'
 import { PrerequisitesList } from '@/components/procedures/PrerequisitesList'
-import { EquipmentViewer } from '@/components/spatial/EquipmentViewer'
 import { ContentFallbackScreen } from '@/components/training/ContentFallbackScreen'
+import { StepViewer } from '@/components/training/StepViewer'
 import { ViewerLayout } from '@/components/training/ViewerLayout'
 import { navigateBack } from '@/lib/navigation/navigateBack'
 import { useMappedTrainingContent } from '@/lib/training/useTrainingContent'
-import { createEditorMarkers } from '@domain/procedures/editor/createEditorMarkers'
+
+interface ViewStepsScreenProps {
+  procedureId: string
+  initialStepId?: string
+}
 
 /** Shows each step on the saved map, for study. Nothing is scored or recorded. */
-export function ViewStepsScreen({ procedureId }: { procedureId: string }): ReactNode {
+export function ViewStepsScreen({ procedureId, initialStepId }: ViewStepsScreenProps): ReactNode {
   const { t } = useTranslation(['training', 'common'])
   const content = useMappedTrainingContent(procedureId)
-  const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
+  const [selectedStepId, setSelectedStepId] = useState(initialStepId)
   const steps = content.data?.version.steps ?? []
   const step = steps.find(({ id }) => id === selectedStepId) ?? steps[0]
-  if (!content.data || !step) return <ContentFallbackScreen content={content} />
+  if (!content.data || !step)
+    return <ContentFallbackScreen content={content} skeletonLayout="viewer" />
 
-  const { version, map } = content.data
+  const { version } = content.data
   const selectedIndex = steps.indexOf(step)
   const previousStep = steps[selectedIndex - 1]
   const nextStep = steps[selectedIndex + 1]
 
-  const viewer = (
-    <EquipmentViewer
-      map={map}
-      modes={['photo', '3d']}
-      markers={createEditorMarkers({ draft: version, selectedIndex })}
-      focusedMarkerId={step.id}
-      closeUp={step.keyframe}
-      onMarkerPress={setSelectedStepId}
-    />
-  )
   const footer = (
     <>
       <Button
@@ -44,7 +39,7 @@ export function ViewStepsScreen({ procedureId }: { procedureId: string }): React
         label={t('steps.previous')}
         disabled={!previousStep}
         className="flex-1"
-        onPress={() => setSelectedStepId(previousStep?.id ?? null)}
+        onPress={() => setSelectedStepId(previousStep?.id)}
       />
       <Button
         size="large"
@@ -63,7 +58,7 @@ export function ViewStepsScreen({ procedureId }: { procedureId: string }): React
       isScrollable={false}
     >
       <ViewerLayout
-        viewer={viewer}
+        viewer={<StepViewer content={content.data} step={step} onStepPress={setSelectedStepId} />}
         stepIndex={selectedIndex}
         stepCount={steps.length}
         footer={footer}

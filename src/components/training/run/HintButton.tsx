@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/core/Button'
 import { Card } from '@/components/core/Card'
 import { Icon } from '@/components/core/Icon'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import { PENALTY_POINTS } from '@domain/training/score'
 
 interface HintButtonProps {
@@ -26,8 +26,12 @@ export function HintButton({ isHintShown, onPress }: HintButtonProps): ReactNode
       onPress={onPress}
     >
       <Icon icon={Idea01Icon} size={20} />
-      <Text variant="heading">{t('hint')}</Text>
-      <Text color="foreground-muted">{t('hintCost', { points: PENALTY_POINTS.hint })}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {t('hint')}
+      </Text>
+      <Text color="foreground-muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        {t('hintCost', { points: PENALTY_POINTS.hint })}
+      </Text>
     </Card>
   )
 }

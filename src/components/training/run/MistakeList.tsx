@@ -10,7 +10,17 @@ import { Thumbnail } from '@/components/media/Thumbnail'
 import { MISTAKE_STYLES, PenaltyBadge } from '@/components/training/PenaltyBadge'
 import type { Mistake } from '@domain/training/attempt'
 
-function MistakeRow({ type, expectedStep, tappedStep }: Mistake): ReactNode {
+interface MistakeListProps {
+  mistakes: Mistake[]
+  onStepPress(stepId: string): void
+}
+
+function MistakeRow({
+  type,
+  expectedStep,
+  tappedStep,
+  onPress
+}: Mistake & { onPress(): void }): ReactNode {
   const { t } = useTranslation('training', { keyPrefix: 'result' })
   const { order, title, keyframe } = expectedStep
   const leading = keyframe ? (
@@ -26,11 +36,12 @@ function MistakeRow({ type, expectedStep, tappedStep }: Mistake): ReactNode {
       }
       leading={leading}
       trailing={<PenaltyBadge type={type} />}
+      onPress={onPress}
     />
   )
 }
 
-export function MistakeList({ mistakes }: { mistakes: Mistake[] }): ReactNode {
+export function MistakeList({ mistakes, onStepPress }: MistakeListProps): ReactNode {
   const { t } = useTranslation('training', { keyPrefix: 'result' })
   return (
     <LabeledGroup label={t('mistakes')}>
@@ -42,7 +53,11 @@ export function MistakeList({ mistakes }: { mistakes: Mistake[] }): ReactNode {
           />
         )}
         {mistakes.map((mistake, index) => (
-          <MistakeRow key={index} {...mistake} />
+          <MistakeRow
+            key={index}
+            {...mistake}
+            onPress={() => onStepPress(mistake.expectedStep.id)}
+          />
         ))}
       </ListGroup>
     </LabeledGroup>

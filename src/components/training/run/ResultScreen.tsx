@@ -1,47 +1,62 @@
 import RepeatIcon from '@hugeicons/core-free-icons/RepeatIcon'
-import type { ReactNode } from 'react'
+import { router } from 'expo-router'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
-import { Figure } from '@/components/core/Figure'
-import { ListGroup } from '@/components/core/ListGroup'
+import { Card } from '@/components/core/Card'
 import { Screen } from '@/components/core/Screen'
 import { TapGuard } from '@/components/core/TapGuard'
-import { Text } from '@/components/core/Text'
+import { StepInstructions } from '@/components/jobs/run/StepInstructions'
+import { StepViewer } from '@/components/training/StepViewer'
 import { useLayout } from '@/lib/layout/useLayout'
 import { navigateBack } from '@/lib/navigation/navigateBack'
-import type { ColorToken } from '@/lib/theme/tokens'
-import { formatTimer } from '@/lib/time/formatTime'
 import type { AttemptSession } from '@/lib/training/useAttempt'
-import { getRunOutcome, type RunOutcome } from '@domain/training/assignment'
-import type { TrainingAssignment } from '@domain/training/types'
+import type { MappedTrainingContent } from '@/lib/training/useTrainingContent'
+import { getRunOutcome } from '@domain/training/assignment'
 
 import { MistakeList } from './MistakeList'
 import { SaveErrorNotice } from './SaveErrorNotice'
-import { ScoreRing } from './ScoreRing'
-
-const OUTCOME_COLORS: Record<RunOutcome, ColorToken> = {
-  passed: 'success',
-  failed: 'caution',
-  practice: 'primary',
-  unfinished: 'foreground-muted'
-}
+import { ScoreCard } from './ScoreCard'
 
 interface ResultScreenProps {
   session: AttemptSession
   /** As it was when the run started. */
-  assignment: TrainingAssignment | null
+  content: MappedTrainingContent
   onRestart(): void
 }
 
-export function ResultScreen({ session, assignment, onRestart }: ResultScreenProps): ReactNode {
+/** A mistake opens its step: beside the result on a tablet, and in "View steps" on a phone. */
+export function ResultScreen({ session, content, onRestart }: ResultScreenProps): ReactNode {
   const { t } = useTranslation(['training', 'common'])
   const { isTablet } = useLayout()
   const { run, attempt } = session
-  const outcome = getRunOutcome(run, assignment)
+  const { procedureId, title, steps } = attempt.version
+  const [selectedStepId, setSelectedStepId] = useState(attempt.mistakes[0]?.expectedStep.id)
+  const selectedStep = steps.find(({ id }) => id === selectedStepId) ?? steps[0]
+  const outcome = getRunOutcome(run, content.assignment)
   const shouldRetry = outcome === 'failed'
 
+  function openStep(stepId: string): void {
+    if (isTablet) setSelectedStepId(stepId)
+    else router.push(`/training/${procedureId}/steps?stepId=${stepId}`)
+  }
+
+  const summary = (
+    <>
+      <SaveErrorNotice session={session} />
+      <ScoreCard
+        run={run}
+        outcome={outcome}
+        passScore={content.assignment?.passScore}
+        stepCount={steps.length}
+      />
+      <TapGuard>
+        <MistakeList mistakes={attempt.mistakes} onStepPress={openStep} />
+      </TapGuard>
+    </>
+  )
   const footer = (
     <TapGuard>
       <View className={isTablet ? 'w-[420px] flex-row gap-2 self-end' : 'flex-row gap-2'}>
@@ -67,36 +82,28 @@ export function ResultScreen({ session, assignment, onRestart }: ResultScreenPro
   return (
     <Screen
       title={t('result.title')}
-      subtitle={attempt.version.title}
+      subtitle={title}
       offlineMessage={t('offlineMessage')}
+      isScrollable={!isTablet}
       footer={footer}
     >
-      <SaveErrorNotice session={session} />
-      <View className={isTablet ? 'flex-row items-start gap-5' : 'gap-4'}>
-        <ListGroup className={isTablet ? 'flex-[2]' : undefined}>
-          <View className="items-center gap-1 px-4 pb-5 pt-6">
-            <ScoreRing score={run.score} color={OUTCOME_COLORS[outcome]} />
-            <Text role="heading" variant="title" className="mt-3 text-center">
-              {t(`result.${outcome}.title`)}
-            </Text>
-            <Text variant="secondary" color="foreground-muted" className="text-center">
-              {t(`result.${outcome}.message`, {
-                passScore: assignment?.passScore,
-                order: run.completedStepCount + 1,
-                stepCount: attempt.version.steps.length
-              })}
-            </Text>
+      {isTablet && selectedStep ? (
+        <View className="flex-1 flex-row gap-4 px-4">
+          <View className="w-[44%] max-w-[400px]">
+            <ScrollView contentContainerClassName="gap-4 pb-4">{summary}</ScrollView>
           </View>
-          <View className="flex-row flex-wrap gap-3 px-4 py-3">
-            <Figure value={formatTimer(run.durationSec)} label={t('result.time')} />
-            <Figure value={String(run.wrongTapCount)} label={t('result.wrongTaps')} />
-            <Figure value={String(run.hintCount)} label={t('result.hints')} />
-          </View>
-        </ListGroup>
-        <View className={isTablet ? 'flex-[3]' : undefined}>
-          <MistakeList mistakes={attempt.mistakes} />
+          <Card className="mb-4 flex-1 overflow-hidden p-0">
+            <StepViewer content={content} step={selectedStep} onStepPress={setSelectedStepId} />
+            <View className="h-40">
+              <ScrollView key={selectedStep.id} contentContainerClassName="px-4 pb-4">
+                <StepInstructions step={selectedStep} stepCount={steps.length} />
+              </ScrollView>
+            </View>
+          </Card>
         </View>
-      </View>
+      ) : (
+        summary
+      )}
     </Screen>
   )
 }

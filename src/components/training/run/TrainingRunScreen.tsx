@@ -18,7 +18,7 @@ interface StartedRunProps {
 function StartedRun({ content, onRestart }: StartedRunProps): ReactNode {
   const session = useAttempt(content)
   if (!session.hasEnded) return <AttemptScreen session={session} content={content} />
-  return <ResultScreen session={session} assignment={content.assignment} onRestart={onRestart} />
+  return <ResultScreen session={session} content={content} onRestart={onRestart} />
 }
 
 export function TrainingRunScreen({ procedureId }: { procedureId: string }): ReactNode {
@@ -33,6 +33,6 @@ export function TrainingRunScreen({ procedureId }: { procedureId: string }): Rea
     setRestartCount(restartCount + 1)
   }
 
-  if (!content) return <ContentFallbackScreen content={liveContent} />
+  if (!content) return <ContentFallbackScreen content={liveContent} skeletonLayout="viewer" />
   return <StartedRun key={restartCount} content={content} onRestart={restartRun} />
 }

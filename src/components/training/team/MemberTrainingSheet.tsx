@@ -110,7 +110,7 @@ export function MemberTrainingSheet({
       {subject && (
         <Text color="foreground-muted">{`${subject.procedureTitle} · ${subject.tagCode}`}</Text>
       )}
-      <LoadableView loadable={assignments} skeletonRowCount={1}>
+      <LoadableView loadable={assignments} skeletonLayout="rows" skeletonRowCount={1}>
         {() => assignment && <AssignmentSummary assignment={assignment} />}
       </LoadableView>
       <RecentRuns userId={member.id} procedureId={procedureId} />

@@ -21,7 +21,8 @@ import { MatrixHeader } from './MatrixHeader'
 import { MatrixRow } from './MatrixRow'
 import { type MatrixPosition, MemberTrainingSheet } from './MemberTrainingSheet'
 
-function getMaxColumnCount({ isTablet, isWide }: Layout): number {
+function getMaxColumnCount({ isTablet, isWide, isTextLarge }: Layout): number {
+  if (isTextLarge) return isWide ? 4 : 2
   if (isWide) return 6
   return isTablet ? 4 : 3
 }
@@ -49,7 +50,8 @@ export function TeamTrainingScreen(): ReactNode {
     entries.length > 0 ? page : { ...page, items: [] }
   )
 
-  const assignButton = (
+  const hasNoProcedures = columns.data?.entries.length === 0 && procedureSearchText === ''
+  const assignButton = !hasNoProcedures && (
     <Button
       size={layout.isTablet ? 'regular' : 'large'}
       icon={UserAdd01Icon}
@@ -82,7 +84,7 @@ export function TeamTrainingScreen(): ReactNode {
       isScrollable={false}
       title={t('team.title')}
       offlineMessage={t('team.offlineMessage')}
-      toolbar={toolbar}
+      toolbar={!hasNoProcedures && toolbar}
       actions={layout.isTablet && assignButton}
       footer={!layout.isTablet && assignButton}
     >

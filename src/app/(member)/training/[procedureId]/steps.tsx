@@ -4,6 +4,6 @@ import type { ReactNode } from 'react'
 import { ViewStepsScreen } from '@/components/training/detail/ViewStepsScreen'
 
 export default function ViewStepsRoute(): ReactNode {
-  const { procedureId } = useLocalSearchParams<{ procedureId: string }>()
-  return <ViewStepsScreen key={procedureId} procedureId={procedureId} />
+  const { procedureId, stepId } = useLocalSearchParams<{ procedureId: string; stepId?: string }>()
+  return <ViewStepsScreen key={procedureId} procedureId={procedureId} initialStepId={stepId} />
 }
