@@ -11,6 +11,7 @@ import type { ReactNode } from 'react'
 import { PermissionsAndroid, Platform, StyleSheet, Vibration } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
 
+import { scheduleWakeLockRenewal } from '@/lib/lifecycle/screenWakeLock'
 import type { CallMedia, CallService } from '@/services/callService'
 import type { MediaTrack } from '@/services/callTransport'
 
@@ -52,6 +53,7 @@ async function openMedia(hasMicrophone: boolean, streams: StreamsByTrack): Promi
 
   function closeAudioSession(): void {
     InCallManager.stop()
+    scheduleWakeLockRenewal()
     factory.dispose().catch(console.warn)
   }
 

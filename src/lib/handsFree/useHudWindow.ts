@@ -1,6 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import { useIsFocused, useNavigation } from 'expo-router'
 import { useLayoutEffect } from 'react'
+
+import { useScreenWakeLock } from '@/lib/lifecycle/screenWakeLock'
 
 import { useHandsFreeStore } from './handsFreeMode'
 
@@ -14,7 +15,7 @@ function changeFocusedHudCount(change: number): void {
 export function useHudWindow(): void {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useScreenWakeLock()
 
   useLayoutEffect(() => {
     navigation.setOptions({ orientation: 'landscape' })

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { PixelRatio } from 'react-native'
 
 import { advanceTime } from '@/__tests__/support/interactions'
+import { ViroArCamera } from '@/adapters/viro/ViroArCamera'
 import { renderTagPng } from '@domain/equipment/tag/tagPng'
 import { VIEW_CENTER } from '@domain/spatial/projection'
 
@@ -35,6 +36,18 @@ it('turns off the hosted anchor provider', async () => {
   await renderArCamera()
 
   expect(screen.UNSAFE_getByType(ViroARSceneNavigator).props.provider).toBe('none')
+})
+
+it('leaves every touch to the enclosing views', async () => {
+  await renderArCamera()
+
+  expect(screen.root).toHaveStyle({ pointerEvents: 'none' })
+})
+
+it('creates the native view after the commit in which its screen locks the orientation', () => {
+  render(<ViroArCamera />)
+
+  expect(screen.UNSAFE_queryByType(ViroARSceneNavigator)).toBeNull()
 })
 
 describe('tag detection', () => {

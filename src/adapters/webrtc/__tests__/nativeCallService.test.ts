@@ -3,8 +3,11 @@ import { requireNativeModule } from 'expo'
 import { PermissionsAndroid, Platform } from 'react-native'
 import InCallManager from 'react-native-incall-manager'
 
+import { scheduleWakeLockRenewal } from '@/lib/lifecycle/screenWakeLock'
+
 import { createNativeCallService } from '../nativeCallService'
 
+jest.mock('@/lib/lifecycle/screenWakeLock', () => ({ scheduleWakeLockRenewal: jest.fn() }))
 jest.mock('firebase/firestore', () => ({}))
 jest.mock('@stream-io/react-native-webrtc', () => ({
   CallFactory: { create: jest.fn() },
@@ -67,6 +70,14 @@ it('closes the audio session and the factory if the microphone fails', async () 
 
   expect(InCallManager.stop).toHaveBeenCalled()
   expect(factory.dispose).toHaveBeenCalled()
+})
+
+it('renews the wake lock that InCallManager releases at the end of a call', async () => {
+  const media = await openMedia()
+
+  media.close()
+
+  expect(scheduleWakeLockRenewal).toHaveBeenCalledTimes(1)
 })
 
 describe('screen capture on Android', () => {

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake'
 import { type ReactNode, useEffect } from 'react'
 
 import { CallerSurface } from '@/components/calls/caller/CallerSurface'
@@ -12,6 +11,7 @@ import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { type JobRun, type RunDialog, useJobRun } from '@/lib/jobs/run/useJobRun'
 import type { RunEntry } from '@/lib/jobs/run/useRunNavigation'
 import { useLayout } from '@/lib/layout/useLayout'
+import { useScreenWakeLock } from '@/lib/lifecycle/screenWakeLock'
 
 import { BriefingScreen } from './BriefingScreen'
 import { EquipmentPane } from './EquipmentPane'
@@ -38,8 +38,7 @@ function TouchView({ run }: { run: JobRun }): ReactNode {
 export function ActiveJobRun({ work, entry, onTextEntryChange }: ActiveJobRunProps): ReactNode {
   const run = useJobRun(work, entry)
   const isHudView = useIsHudView(run.arSession)
-  // Deactivation rejects on Android once the activity is gone.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useScreenWakeLock()
 
   const isTextEntryOpen = !isHudView && run.dialog !== null && TEXT_DIALOGS.includes(run.dialog)
   useEffect(() => {

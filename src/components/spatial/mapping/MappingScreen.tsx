@@ -1,6 +1,5 @@
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon'
 import Target02Icon from '@hugeicons/core-free-icons/Target02Icon'
-import { useKeepAwake } from 'expo-keep-awake'
 import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -85,7 +84,6 @@ function MappingCamera({ equipment }: { equipment: Equipment }): ReactNode {
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false)
   const { scanMode, progress, coverage, isSaved } = mapping
 
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   useEffect(() => {
     if (isSaved) navigateBack()
   }, [isSaved])

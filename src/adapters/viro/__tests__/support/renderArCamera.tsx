@@ -3,6 +3,7 @@ import { createRef } from 'react'
 import { PixelRatio } from 'react-native'
 
 import { advanceTime } from '@/__tests__/support/interactions'
+import { MOUNT_DELAY_MS } from '@/adapters/viro/ViroArCamera'
 import { viroArService } from '@/adapters/viro/viroArService'
 import type { ArCameraHandle, ArCameraProps } from '@/services/arCamera'
 import { IDENTITY_POSE } from '@domain/spatial/types'
@@ -55,6 +56,7 @@ export async function renderArCamera(overrides: Partial<ArCameraProps> = {}) {
   )
   render(createCamera(overrides))
   resizeView(400, 800)
+  await advanceTime(MOUNT_DELAY_MS)
   await emitFrames(2)
 
   const setProps = (props: Partial<ArCameraProps>) => screen.rerender(createCamera(props))
