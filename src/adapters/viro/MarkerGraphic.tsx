@@ -19,6 +19,8 @@ const SYMBOL_OFFSET_X = 8.5
 /** Viro rasterises glyphs at `fontSize` and draws one font point as 0.01 units. */
 const RASTER_FONT_SIZE = 64
 const UNITS_PER_FONT_POINT = 0.01
+/** Viro 3.0 centres a line on its baseline, so the label is lowered by half of its cap height. */
+const CAP_HEIGHT_RATIO = 0.71
 
 const LABEL_STYLE = {
   color: MARKER_LABEL_COLOR,
@@ -39,6 +41,7 @@ export const MarkerGraphic = memo(function MarkerGraphic({
   const glyphCount = label.length + (symbol ? 1 : 0)
   const fontSize = discRadius * Math.min(1, 2.3 / glyphCount)
   const labelScale = fontSize / (RASTER_FONT_SIZE * UNITS_PER_FONT_POINT)
+  const baselineY = discCenterY - (fontSize * CAP_HEIGHT_RATIO) / 2
   const baseOrder = zIndex * LAYER_COUNT
 
   return (
@@ -63,7 +66,7 @@ export const MarkerGraphic = memo(function MarkerGraphic({
         style={LABEL_STYLE}
         textClipMode="None"
         textLineBreakMode="None"
-        position={[symbol ? LABEL_OFFSET_X : 0, discCenterY, 0]}
+        position={[symbol ? LABEL_OFFSET_X : 0, baselineY, 0]}
         scale={[labelScale, labelScale, labelScale]}
         renderingOrder={baseOrder + 3}
       />

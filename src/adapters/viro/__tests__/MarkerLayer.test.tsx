@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import { getMarkerShape } from '@/adapters/viro/markerShapes'
 import { IDENTITY_POSE, type Marker, type MarkerVariant } from '@domain/spatial/types'
 
 import { ViroMaterials, ViroNode, ViroPolygon, ViroText } from './support/fakeViro'
@@ -45,6 +46,14 @@ it.each([0.3, 1, 5])('draws one unit as one screen point at %d m', async (distan
 
   const pointsPerMetre = 400 / distanceM
   expect(getNodes().markerNodes[0].props.scale[0] * pointsPerMetre).toBeCloseTo(1, 1)
+})
+
+it("puts the label's baseline half a digit's height below the centre of its disc", async () => {
+  await renderArCamera({ markers: [createMarker('1')] })
+
+  const digitHeight = 12.8
+  const [, baselineY] = screen.UNSAFE_getByType(ViroText).props.position
+  expect(baselineY + digitHeight / 2).toBeCloseTo(getMarkerShape('pending').discCenterY, 1)
 })
 
 it('appends a node when a marker is inserted before another', async () => {

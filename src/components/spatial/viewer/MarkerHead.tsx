@@ -82,7 +82,8 @@ export function MarkerHead({ marker, center, radius, onPress }: MarkerHeadProps)
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress(id)}
-      className="absolute items-center justify-center active:opacity-70"
+      // A radius gives the Android view a background. Without one, the surface below takes the tap.
+      className="absolute items-center justify-center rounded-full active:opacity-70"
       style={frame}
     >
       {disc}
