@@ -7,6 +7,7 @@ import { getReactNativePersistence } from 'firebase/auth'
 import { createElement } from 'react'
 
 import { readBackendConfig } from '@/adapters/appConfig'
+import { configureAudioSession } from '@/adapters/configureAudioSession'
 import { deleteStaleTemporaryFiles } from '@/adapters/deleteStaleTemporaryFiles'
 import { detectHeadset } from '@/adapters/detectHeadset'
 import { expoDocumentExporter } from '@/adapters/expoDocumentExporter'
@@ -43,6 +44,7 @@ const services: Services = {
   speechRecognizer: createExpoSpeechRecognizer()
 }
 
+configureAudioSession().catch(console.warn)
 deleteStaleTemporaryFiles(Date.now()).catch(console.warn)
 
 registerRootComponent(() => createElement(Root, { services }))
