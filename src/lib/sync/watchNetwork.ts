@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query'
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
+import { AppState } from 'react-native'
 
 import { selectIsOnline, useConnectionStore } from '@/state/connectionStore'
 
@@ -8,11 +9,22 @@ function storeNetworkState({ isConnected }: NetworkState): void {
   useConnectionStore.setState({ hasNetwork: isConnected !== false })
 }
 
+function refreshNetworkState(): void {
+  void getNetworkStateAsync().then(storeNetworkState)
+}
+
 export function watchNetwork(): () => void {
   onlineManager.setEventListener((setOnline) =>
     useConnectionStore.subscribe((state) => setOnline(selectIsOnline(state)))
   )
-  void getNetworkStateAsync().then(storeNetworkState)
-  const subscription = addNetworkStateListener(storeNetworkState)
-  return () => subscription.remove()
+  refreshNetworkState()
+  const networkSubscription = addNetworkStateListener(storeNetworkState)
+  // Android reports no network while it blocks a background app, and sends no event when that ends.
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') refreshNetworkState()
+  })
+  return () => {
+    networkSubscription.remove()
+    appStateSubscription.remove()
+  }
 }
