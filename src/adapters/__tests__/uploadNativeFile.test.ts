@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system'
+import { AppState } from 'react-native'
 
 import { STALL_TIMEOUT_MS } from '@/adapters/runTransfer'
 import { uploadNativeFile } from '@/adapters/uploadNativeFile'
@@ -16,7 +17,14 @@ function getUploadOptions() {
   return uploadSpy.mock.lastCall[1]
 }
 
+function changeAppState(state) {
+  const [, listener] = AppState.addEventListener.mock.lastCall
+  AppState.currentState = state
+  listener(state)
+}
+
 beforeEach(() => {
+  AppState.currentState = 'active'
   uploadSpy.mockReturnValue(new Promise(() => {}))
 })
 afterEach(() => jest.clearAllTimers())
@@ -64,4 +72,23 @@ it('does not abort a slow transfer that makes progress', () => {
   }
 
   expect(getUploadOptions().signal.aborted).toBe(false)
+})
+
+it('does not count time in the background as a stall', () => {
+  void uploadNativeFile(UPLOAD)
+
+  changeAppState('background')
+  jest.advanceTimersByTime(STALL_TIMEOUT_MS)
+
+  expect(getUploadOptions().signal.aborted).toBe(false)
+})
+
+it('aborts a transfer that makes no progress after a return to the foreground', async () => {
+  const result = uploadNativeFile(UPLOAD)
+  changeAppState('background')
+
+  changeAppState('active')
+  jest.advanceTimersByTime(STALL_TIMEOUT_MS)
+
+  await expect(result).rejects.toMatchObject({ code: 'common.unreachable' })
 })
