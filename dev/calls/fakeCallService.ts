@@ -23,14 +23,18 @@ function createFakeTransport(
   let member: JoinOptions | null = null
 
   return {
-    join(_roomName, options) {
-      const earlierMembers = [...room]
+    async join(_roomName, options) {
       member = options
-      room.add(options)
       openResources.add('transport')
+      return []
+    },
+    async connectPeers() {
+      if (!member) throw new Error('connectPeers requires a joined room')
+      const earlierMembers = [...room]
+      room.add(member)
       for (const earlierMember of earlierMembers) {
-        connectPeer(options, earlierMember)
-        connectPeer(earlierMember, options)
+        connectPeer(member, earlierMember)
+        connectPeer(earlierMember, member)
       }
     },
     // Every peer receives `CANNED_VIDEO_TRACK` instead.

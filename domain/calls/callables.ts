@@ -4,8 +4,9 @@ import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
 import { idSchema } from '@domain/common/schemas'
 import { JOB_READER_ROLES, STEP_HOLDER_ROLES } from '@domain/team/roles'
 
+import { MAX_PARTICIPANT_COUNT, MAX_SIGNALING_PAYLOAD_LENGTH } from './limits'
 import { annotationIdListSchema, annotationListSchema, stepOrderSchema } from './schemas'
-import type { AnnotationBatch, HelpCall, IceServer } from './types'
+import type { AnnotationBatch, HelpCall, IceServer, OutgoingSignalingMessage } from './types'
 
 export interface CallRequest {
   callId: string
@@ -14,6 +15,11 @@ export interface CallRequest {
 export interface StartHelpCallRequest extends CallRequest {
   jobId: string
   stepOrder: number
+}
+
+export interface JoinCallRequest extends CallRequest {
+  /** Stored by the transaction that admits the sender, which saves a signaling round trip. */
+  offers?: OutgoingSignalingMessage[]
 }
 
 type AppendAnnotationsRequest = CallRequest & AnnotationBatch
@@ -29,16 +35,28 @@ export interface JoinCallResponse extends IceServersResponse {
 
 const callRequestSchema = Joi.object<CallRequest>({ callId: idSchema })
 
+const joinCallRequestSchema = Joi.object<JoinCallRequest>({
+  callId: idSchema,
+  offers: Joi.array()
+    .max(MAX_PARTICIPANT_COUNT)
+    .items({
+      toId: idSchema,
+      sequenceNumber: Joi.number().integer(),
+      payload: Joi.string().max(MAX_SIGNALING_PAYLOAD_LENGTH)
+    })
+    .optional()
+})
+
 export const startHelpCallCallable: CallableDefinition<StartHelpCallRequest, JoinCallResponse> = {
   name: 'startHelpCall',
   access: STEP_HOLDER_ROLES,
   requestSchema: Joi.object({ callId: idSchema, jobId: idSchema, stepOrder: stepOrderSchema })
 }
 
-export const answerHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
+export const answerHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCallResponse> = {
   name: 'answerHelpCall',
   access: ['expert'],
-  requestSchema: callRequestSchema
+  requestSchema: joinCallRequestSchema
 }
 
 export const declineHelpCallCallable: CallableDefinition<CallRequest, EmptyObject> = {
@@ -47,10 +65,10 @@ export const declineHelpCallCallable: CallableDefinition<CallRequest, EmptyObjec
   requestSchema: callRequestSchema
 }
 
-export const watchHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
+export const watchHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCallResponse> = {
   name: 'watchHelpCall',
   access: ['manager'],
-  requestSchema: callRequestSchema
+  requestSchema: joinCallRequestSchema
 }
 
 export const rejoinHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {

@@ -92,3 +92,18 @@ export interface IceServer {
   username?: string
   credential?: string
 }
+
+export interface OutgoingSignalingMessage {
+  toId: string
+  sequenceNumber: number
+  /** JSON that only the transport interprets. */
+  payload: string
+}
+
+/** The `helpCalls/{callId}/signalingMessages` document. */
+export interface SignalingMessage extends OutgoingSignalingMessage {
+  orgId: string
+  fromId: string
+  /** The rules check it against the call. */
+  fromRole: CallRole
+}

@@ -1,4 +1,4 @@
-import type { CallRole, IceServer } from '@domain/calls/types'
+import type { CallRole, IceServer, OutgoingSignalingMessage } from '@domain/calls/types'
 
 export type TrackKind = 'audio' | 'video'
 
@@ -36,7 +36,10 @@ export interface JoinOptions {
 
 /** One device's connections in one call. */
 export interface CallTransport {
-  join(roomName: string, options: JoinOptions): void
+  /** Resolves to an offer for each of `remotePeers`, which the request to join must carry. */
+  join(roomName: string, options: JoinOptions): Promise<OutgoingSignalingMessage[]>
+  /** Call it once that request has succeeded. It resolves without waiting for the network. */
+  connectPeers(): Promise<void>
   /** Replaces the track that current and later peers receive. Null sends nothing. */
   publish(kind: TrackKind, track: MediaTrack | null): void
   /** The annotation channel: reliable and ordered. Without `toUserId`, every open peer gets `text`. */

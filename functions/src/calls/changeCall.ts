@@ -26,12 +26,12 @@ export function writeCall(
 export async function changeCall(
   { firestore, getNowMs }: ServerDependencies,
   { id, orgId }: Pick<HelpCall, 'id' | 'orgId'>,
-  getNextCall: (call: HelpCall, nowMs: number) => HelpCall
+  getNextCall: (call: HelpCall, nowMs: number, transaction: Transaction) => HelpCall
 ): Promise<HelpCall> {
   const reference = getHelpCallsCollection(firestore).doc(id)
   const call = await firestore.runTransaction(async (transaction) => {
     const storedCall = requireDocument(await transaction.get(reference), orgId)
-    const nextCall = getNextCall(storedCall, getNowMs())
+    const nextCall = getNextCall(storedCall, getNowMs(), transaction)
     return nextCall === storedCall ? storedCall : writeCall(transaction, reference, nextCall)
   })
   if (!isCallOpen(call)) await deleteSignalingMessages(firestore, id)

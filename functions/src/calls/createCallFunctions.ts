@@ -14,8 +14,6 @@ import {
   watchHelpCallCallable
 } from '@domain/calls/callables'
 import {
-  addViewer,
-  answerCall,
   appendAnnotations,
   type CallTransition,
   declineCall,
@@ -32,6 +30,7 @@ import type { FunctionGroup } from '@functions/common/functionGroup'
 import { changeCall } from './changeCall'
 import { expireHelpCalls, timeOutHelpCall } from './expireHelpCalls'
 import { createIceServers } from './iceServers'
+import { joinHelpCall } from './joinHelpCall'
 import { rejoinHelpCall } from './rejoinHelpCall'
 import { startHelpCall } from './startHelpCall'
 
@@ -65,10 +64,10 @@ export function createCallFunctions(dependencies: ServerDependencies): FunctionG
       issueIceServers(context, () => startHelpCall(request, context))
     ),
     answerHelpCall: createCallable(dependencies, answerHelpCallCallable, (request, context) =>
-      issueIceServers(context, () => applyTransition(answerCall, request, context))
+      issueIceServers(context, () => joinHelpCall('expert', request, context))
     ),
     watchHelpCall: createCallable(dependencies, watchHelpCallCallable, (request, context) =>
-      issueIceServers(context, () => applyTransition(addViewer, request, context))
+      issueIceServers(context, () => joinHelpCall('viewer', request, context))
     ),
     rejoinHelpCall: createCallable(dependencies, rejoinHelpCallCallable, (request, context) =>
       issueIceServers(context, () => rejoinHelpCall(request, context))

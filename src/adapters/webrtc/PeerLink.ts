@@ -14,8 +14,8 @@ import type {
 import { PeerStateMonitor } from './PeerStateMonitor'
 import type { Signal } from './signaling'
 
-/** Lets candidates that are found together share one Firestore write. */
-const CANDIDATE_BATCH_DELAY_MS = 10
+/** Lets a description and its first candidates share a write, because Firestore sends one at a time. */
+const SIGNAL_BATCH_DELAY_MS = 10
 /** The time that an ICE restart gets to succeed before the next one. */
 export const ICE_RESTART_INTERVAL_MS = 8000
 
@@ -46,13 +46,14 @@ export class PeerLink {
   private readonly channel: DataChannel
   private readonly monitor: PeerStateMonitor
   private readonly operations = new SerialQueue()
-  private readonly unsentCandidates: Signal[] = []
+  private readonly unsentSignals: Signal[] = []
   private batchTimer: ReturnType<typeof setTimeout> | undefined
+  private firstOffer: SessionDescription | null = null
   private answeredAt = 0
   private isClosed = false
 
   constructor(options: PeerLinkOptions) {
-    const { connection, peer, isInitiator, listener } = options
+    const { connection, peer, listener } = options
     const readChunk = createChunkReader((text) => listener.onMessage(peer, text))
     this.options = options
     this.channel = connection.createDataChannel('annotations', { negotiated: true, id: 0 })
@@ -68,7 +69,26 @@ export class PeerLink {
     connection.ontrack = ({ track }) => {
       if (track.kind === 'video' && peer.role === 'caller') listener.onVideoTrack(track)
     }
-    if (isInitiator) this.enqueueOperation(() => this.sendFirstOffer())
+  }
+
+  /** For the initiator. It needs neither ICE servers nor the network. */
+  async createFirstOffer(): Promise<SessionDescription> {
+    const { connection } = this.options
+    for (const kind of TRACK_KINDS) {
+      connection.addTransceiver(kind, { direction: this.getDirection(kind) })
+    }
+    await this.attachTracks()
+    const { sdp = '' } = await connection.createOffer({ iceRestart: false })
+    this.firstOffer = { type: 'offer', sdp }
+    return this.firstOffer
+  }
+
+  /** Starts to gather candidates, with the ICE servers that have arrived since `createFirstOffer`. */
+  async applyFirstOffer(): Promise<void> {
+    const { connection, getConfiguration } = this.options
+    if (!this.firstOffer) throw new Error('applyFirstOffer must follow createFirstOffer')
+    connection.setConfiguration(getConfiguration())
+    await connection.setLocalDescription(this.firstOffer)
   }
 
   receiveSignals(signals: Signal[]): void {
@@ -116,15 +136,6 @@ export class PeerLink {
     }
   }
 
-  private async sendFirstOffer(): Promise<void> {
-    const { connection } = this.options
-    for (const kind of TRACK_KINDS) {
-      connection.addTransceiver(kind, { direction: this.getDirection(kind) })
-    }
-    await this.attachTracks()
-    await this.sendDescription('offer', await connection.createOffer({ iceRestart: false }))
-  }
-
   /** An unanswered offer is never repeated, because Firestore delivers it once both are online. */
   private async restartIce(): Promise<void> {
     const { connection, isInitiator, getConfiguration } = this.options
@@ -147,20 +158,20 @@ export class PeerLink {
     await this.sendDescription('answer', await connection.createAnswer())
   }
 
-  /** Sends the description before setting it, so that the peer processes it meanwhile. */
   private async sendDescription(
     type: SessionDescription['type'],
     { sdp = '' }: { sdp?: string }
   ): Promise<void> {
-    if (this.isClosed) return
-    this.options.sendSignals([{ description: { type, sdp } }])
+    // It is queued first, because a candidate can be gathered before `setLocalDescription` resolves.
+    this.unsentSignals.push({ description: { type, sdp } })
     await this.options.connection.setLocalDescription({ type, sdp })
+    this.scheduleBatch()
   }
 
   private sendCandidate(iceCandidate: IceCandidate | null): void {
     if (!iceCandidate?.candidate) return
     const { candidate, sdpMid, sdpMLineIndex } = iceCandidate
-    this.unsentCandidates.push({ candidate: { candidate, sdpMid, sdpMLineIndex } })
+    this.unsentSignals.push({ candidate: { candidate, sdpMid, sdpMLineIndex } })
     this.scheduleBatch()
   }
 
@@ -168,7 +179,7 @@ export class PeerLink {
     if (this.isClosed) return
     this.batchTimer ??= setTimeout(() => {
       this.batchTimer = undefined
-      this.options.sendSignals(this.unsentCandidates.splice(0))
-    }, CANDIDATE_BATCH_DELAY_MS)
+      this.options.sendSignals(this.unsentSignals.splice(0))
+    }, SIGNAL_BATCH_DELAY_MS)
   }
 }

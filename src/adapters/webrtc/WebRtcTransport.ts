@@ -8,10 +8,11 @@ import type {
   MediaTrack,
   TrackKind
 } from '@/services/callTransport'
+import type { OutgoingSignalingMessage } from '@domain/calls/types'
 
 import type { PeerConfiguration, PeerConnection } from './peerConnection'
 import { type LocalTracks, PeerLink } from './PeerLink'
-import { openSignaling, type SignalBatch, type Signaling } from './signaling'
+import { createSignaling, type SignalBatch, type Signaling } from './signaling'
 
 interface TransportDependencies {
   firestore: Firestore
@@ -39,17 +40,29 @@ export class WebRtcTransport implements CallTransport {
     this.dependencies = dependencies
   }
 
-  join(roomName: string, options: JoinOptions): void {
+  join(roomName: string, options: JoinOptions): Promise<OutgoingSignalingMessage[]> {
     const { orgId, localPeer, remotePeers } = options
-    this.signaling = openSignaling(this.dependencies.firestore, {
+    const signaling = createSignaling(this.dependencies.firestore, {
       roomName,
       orgId,
       localPeer,
       onBatch: (peer, batch) => this.receiveBatch(peer, batch, options)
     })
-    for (const peer of remotePeers) {
-      this.openLink({ peer, connectionId: randomUUID(), isInitiator: true }, options)
-    }
+    this.signaling = signaling
+
+    return Promise.all(
+      remotePeers.map(async (peer) => {
+        const connectionId = randomUUID()
+        const link = this.openLink({ peer, connectionId, isInitiator: true }, options)
+        const signals = [{ description: await link.createFirstOffer() }]
+        return signaling.createMessage(peer.userId, { connectionId, signals })
+      })
+    )
+  }
+
+  async connectPeers(): Promise<void> {
+    await Promise.all([...this.linksByUserId.values()].map(({ link }) => link.applyFirstOffer()))
+    this.signaling?.startListening()
   }
 
   publish(kind: TrackKind, track: MediaTrack | null): void {
@@ -64,10 +77,14 @@ export class WebRtcTransport implements CallTransport {
   }
 
   leave(): void {
-    this.signaling?.close()
+    this.signaling?.stopListening()
     this.signaling = null
     for (const { link } of this.linksByUserId.values()) link.close()
     this.linksByUserId.clear()
+  }
+
+  private sendBatch(toId: string, batch: SignalBatch): void {
+    this.signaling?.sendMessage(this.signaling.createMessage(toId, batch))
   }
 
   /** An offer for a new connection replaces the peer's link. Other unknown batches are stale. */
@@ -98,7 +115,7 @@ export class WebRtcTransport implements CallTransport {
       listener,
       getConfiguration,
       getTracks: () => this.tracks,
-      sendSignals: (signals) => this.signaling?.sendBatch(peer.userId, { connectionId, signals })
+      sendSignals: (signals) => this.sendBatch(peer.userId, { connectionId, signals })
     })
     this.linksByUserId.set(peer.userId, { connectionId, link })
     return link

@@ -1,9 +1,17 @@
-import { addDoc, type Firestore, onSnapshot, query, where } from 'firebase/firestore'
+import {
+  addDoc,
+  type Firestore,
+  onSnapshot,
+  query,
+  type QuerySnapshot,
+  type Unsubscribe,
+  where
+} from 'firebase/firestore'
 import Joi from 'joi'
 
 import { getCollection } from '@/lib/query/documents'
 import type { CallPeer } from '@/services/callTransport'
-import type { CallRole } from '@domain/calls/types'
+import type { OutgoingSignalingMessage, SignalingMessage } from '@domain/calls/types'
 import { parseInput } from '@domain/common/schemas'
 
 import type { IceCandidate, SessionDescription } from './peerConnection'
@@ -16,21 +24,12 @@ export interface SignalBatch {
   signals: Signal[]
 }
 
-/** The `helpCalls/{callId}/signalingMessages` document. */
-interface SignalingMessage {
-  orgId: string
-  fromId: string
-  /** The rules check it against the call. */
-  fromRole: CallRole
-  toId: string
-  sequenceNumber: number
-  /** A `SignalBatch` as JSON. */
-  payload: string
-}
-
 export interface Signaling {
-  sendBatch(toId: string, batch: SignalBatch): void
-  close(): void
+  createMessage(toId: string, batch: SignalBatch): OutgoingSignalingMessage
+  sendMessage(message: OutgoingSignalingMessage): void
+  /** The rules deny it until the user is a participant. */
+  startListening(): void
+  stopListening(): void
 }
 
 interface SignalingOptions {
@@ -55,7 +54,7 @@ const batchSchema = Joi.object<SignalBatch>({
   )
 })
 
-export function openSignaling(
+export function createSignaling(
   firestore: Firestore,
   { roomName, orgId, localPeer, onBatch }: SignalingOptions
 ): Signaling {
@@ -66,6 +65,7 @@ export function openSignaling(
   const sender = { orgId, fromId: localPeer.userId, fromRole: localPeer.role }
   // Starting from the time keeps the order when this device joins the same call again.
   let sequenceNumber = Date.now()
+  let unsubscribe: Unsubscribe | undefined
 
   function deliverMessage({ fromId, fromRole, payload }: SignalingMessage): void {
     try {
@@ -75,25 +75,28 @@ export function openSignaling(
     }
   }
 
-  const close = onSnapshot(query(messages, where('toId', '==', localPeer.userId)), {
-    next: (snapshot) =>
-      snapshot
-        .docChanges()
-        .filter(({ type }) => type === 'added')
-        .map(({ doc }) => doc.data())
-        .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
-        .forEach(deliverMessage),
-    error: console.warn
-  })
+  function deliverSnapshot(snapshot: QuerySnapshot<SignalingMessage>): void {
+    snapshot
+      .docChanges()
+      .filter(({ type }) => type === 'added')
+      .map(({ doc }) => doc.data())
+      .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
+      .forEach(deliverMessage)
+  }
 
   return {
-    close,
-    sendBatch(toId, batch) {
+    createMessage(toId, batch) {
       sequenceNumber += 1
+      return { toId, sequenceNumber, payload: JSON.stringify(batch) }
+    },
+    sendMessage(message) {
       // The SDK keeps the write while offline. The rules deny it once the call has ended.
-      addDoc(messages, { ...sender, toId, sequenceNumber, payload: JSON.stringify(batch) }).catch(
-        console.warn
-      )
-    }
+      addDoc(messages, { ...sender, ...message }).catch(console.warn)
+    },
+    startListening() {
+      const ownMessages = query(messages, where('toId', '==', localPeer.userId))
+      unsubscribe = onSnapshot(ownMessages, { next: deliverSnapshot, error: console.warn })
+    },
+    stopListening: () => unsubscribe?.()
   }
 }

@@ -11,7 +11,7 @@ import {
   startHelpCallCallable,
   watchHelpCallCallable
 } from '@domain/calls/callables'
-import type { CallRole, HelpCall } from '@domain/calls/types'
+import type { CallRole, HelpCall, OutgoingSignalingMessage } from '@domain/calls/types'
 import { DomainError, hasErrorCode } from '@domain/common/errors'
 
 import { type CallServices, CallSession } from './CallSession'
@@ -36,7 +36,9 @@ interface CallManagerOptions {
 interface JoinAttempt {
   callId: string
   role: CallRole
-  sendRequest(): Promise<JoinCallResponse>
+  /** Null for the caller, whose request creates the call. */
+  existingCall: HelpCall | null
+  sendRequest(offers: OutgoingSignalingMessage[]): Promise<JoinCallResponse>
 }
 
 /** Runs at most one call at a time. Its asynchronous methods reject with a `DomainError`. */
@@ -60,6 +62,7 @@ export class CallManager {
     return this.joinCall({
       callId,
       role: 'caller',
+      existingCall: null,
       async sendRequest() {
         await flushJob(jobId)
         return services.callFunction(startHelpCallCallable, { callId, jobId, stepOrder })
@@ -67,21 +70,25 @@ export class CallManager {
     })
   }
 
-  answerCall(callId: string): Promise<void> {
+  answerCall(call: HelpCall): Promise<void> {
     const { callFunction } = this.options.services
+    const callId = call.id
     return this.joinCall({
       callId,
       role: 'expert',
-      sendRequest: () => callFunction(answerHelpCallCallable, { callId })
+      existingCall: call,
+      sendRequest: (offers) => callFunction(answerHelpCallCallable, { callId, offers })
     })
   }
 
-  joinAsViewer(callId: string): Promise<void> {
+  joinAsViewer(call: HelpCall): Promise<void> {
     const { callFunction } = this.options.services
+    const callId = call.id
     return this.joinCall({
       callId,
       role: 'viewer',
-      sendRequest: () => callFunction(watchHelpCallCallable, { callId })
+      existingCall: call,
+      sendRequest: (offers) => callFunction(watchHelpCallCallable, { callId, offers })
     })
   }
 
@@ -129,31 +136,50 @@ export class CallManager {
     })
   }
 
-  private async startSession(
-    { callId, role, sendRequest }: JoinAttempt,
-    media: CallMedia
-  ): Promise<void> {
-    const { services, userId } = this.options
-    const response = await sendRequest().catch((error: unknown) => {
-      media.close()
-      // The server may have committed the request, and others would then wait for this device.
-      if (hasErrorCode(error, 'common.unreachable')) this.sendLeaveRequest(callId)
-      throw error
-    })
+  private async startSession(attempt: JoinAttempt, media: CallMedia): Promise<void> {
+    // Rendering the call screen occupies the JavaScript thread, so negotiation starts before it.
+    const session = await this.connectSession(attempt, media)
     if (this.isJoinCancelled) {
-      media.close()
-      return this.sendLeaveRequest(callId)
+      session.close()
+      return this.sendLeaveRequest(attempt.callId)
     }
+    this.store.setState({ session })
+    session.start()
+  }
 
-    const session = new CallSession({
-      ...response,
+  /** Closes `media` if it fails. */
+  private async connectSession(
+    { callId, role, existingCall, sendRequest }: JoinAttempt,
+    media: CallMedia
+  ): Promise<CallSession> {
+    let session = existingCall && this.createSession(existingCall, role, media)
+    let response: JoinCallResponse | undefined
+    try {
+      response = await sendRequest(session ? await session.joinRoom() : [])
+      if (!session) {
+        session = this.createSession(response.call, role, media)
+        await session.joinRoom()
+      }
+      await session.connectPeers(response)
+      return session
+    } catch (error) {
+      if (session) session.close()
+      else media.close()
+      // The server may have committed the request, and others would then wait for this device.
+      if (response || hasErrorCode(error, 'common.unreachable')) this.sendLeaveRequest(callId)
+      throw error
+    }
+  }
+
+  private createSession(call: HelpCall, role: CallRole, media: CallMedia): CallSession {
+    const { services, userId } = this.options
+    return new CallSession({
+      call,
       services,
       media,
       localPeer: { userId, role },
-      onRemoteClose: (call) => this.handleRemoteClose(call)
+      onRemoteClose: (closedCall) => this.handleRemoteClose(closedCall)
     })
-    this.store.setState({ session })
-    session.start()
   }
 
   private handleRemoteClose(call: HelpCall): void {

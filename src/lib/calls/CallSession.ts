@@ -7,7 +7,7 @@ import { type JoinCallResponse, renewHelpCallCallable } from '@domain/calls/call
 import type { ChannelMessage } from '@domain/calls/channelMessages'
 import { CALL_HEARTBEAT_INTERVAL_MS } from '@domain/calls/limits'
 import { isCallOpen } from '@domain/calls/selectors'
-import type { CallRole, HelpCall, IceServer } from '@domain/calls/types'
+import type { CallRole, HelpCall, IceServer, OutgoingSignalingMessage } from '@domain/calls/types'
 
 import { AnnotationRecorder } from './AnnotationRecorder'
 import { Annotator } from './Annotator'
@@ -19,7 +19,8 @@ import { VideoPublisher } from './VideoPublisher'
 
 export type CallServices = Pick<Services, 'calls' | 'callFunction' | 'firestore' | 'permissions'>
 
-interface CallSessionOptions extends JoinCallResponse {
+interface CallSessionOptions {
+  call: HelpCall
   services: CallServices
   localPeer: CallPeer
   media: CallMedia
@@ -34,7 +35,7 @@ function listEarlierPeers({ callerId, expertId }: HelpCall, role: CallRole): Cal
   return role === 'viewer' && expertId ? [caller, { userId: expertId, role: 'expert' }] : [caller]
 }
 
-/** This device's part in one call, from `start` to `close`. */
+/** This device's part in one call. Its life cycle is `joinRoom`, `connectPeers`, `start`, `close`. */
 export class CallSession {
   readonly role: CallRole
   readonly jobId: string
@@ -48,7 +49,7 @@ export class CallSession {
   private readonly transport: CallTransport
   private readonly channel: CallChannel
   private readonly recorder: AnnotationRecorder
-  private iceServers: IceServer[]
+  private iceServers: IceServer[] = []
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined
   private unsubscribeFromCall: (() => void) | undefined
 
@@ -66,7 +67,6 @@ export class CallSession {
     this.options = options
     this.transport = transport
     this.channel = channel
-    this.iceServers = options.iceServers
     this.recorder = new AnnotationRecorder(services.callFunction, call.id)
     this.annotator = role === 'viewer' ? null : new Annotator({ store, channel, role })
     if (role !== 'caller') return
@@ -76,16 +76,26 @@ export class CallSession {
     this.responder = new CallerResponder({ store, channel, videoPublisher: this.videoPublisher })
   }
 
-  start(): void {
-    const { services, localPeer, call, media, onRemoteClose } = this.options
+  joinRoom(): Promise<OutgoingSignalingMessage[]> {
+    const { localPeer, call, media } = this.options
     this.transport.publish('audio', media.microphone)
-    this.transport.join(call.roomName, {
+    return this.transport.join(call.roomName, {
       orgId: call.orgId,
       localPeer,
       remotePeers: listEarlierPeers(call, this.role),
       listener: this.createTransportListener(),
       getIceServers: () => this.iceServers
     })
+  }
+
+  connectPeers({ call, iceServers }: JoinCallResponse): Promise<void> {
+    this.iceServers = iceServers
+    this.store.setState({ call })
+    return this.transport.connectPeers()
+  }
+
+  start(): void {
+    const { services, call, onRemoteClose } = this.options
     this.videoPublisher?.start()
     this.heartbeatTimer = setInterval(
       () => this.sendHeartbeat().catch(console.warn),

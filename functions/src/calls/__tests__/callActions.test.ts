@@ -33,6 +33,15 @@ for (const [definition, callerName, fields] of ACCESS_CASES) {
   })
 }
 
+function createOffer(receiver) {
+  return { toId: receiver.id, sequenceNumber: 1, payload: '{}' }
+}
+
+async function listSignalingMessages(callId) {
+  const snapshot = await getSignalingCollection(server.firestore, callId).get()
+  return snapshot.docs.map((message) => message.data())
+}
+
 describe('answerHelpCall', () => {
   it('has one winner when two experts answer at once', async () => {
     const setup = await setUpRingingCall()
@@ -46,6 +55,36 @@ describe('answerHelpCall', () => {
 
     expect([...codes].sort()).toEqual(['calls.already_answered', 'ok'])
     expect((await readCall(setup)).expertId).toBe(experts[codes.indexOf('ok')].id)
+  })
+
+  it('stores the offer once when the request is repeated', async () => {
+    const { operator, expert, callId } = await setUpRingingCall()
+    const offer = createOffer(operator)
+
+    await expert.callFunction(answerHelpCallCallable, { callId, offers: [offer] })
+    await expert.callFunction(answerHelpCallCallable, { callId, offers: [offer] })
+
+    expect(await listSignalingMessages(callId)).toMatchObject([
+      { ...offer, fromId: expert.id, fromRole: 'expert' }
+    ])
+  })
+
+  it('stores no offer from an expert who answers second', async () => {
+    const setup = await setUpActiveCall()
+    const lateExpert = await addExpert(setup)
+    const request = { callId: setup.callId, offers: [createOffer(setup.operator)] }
+
+    await getResultCode(lateExpert.callFunction(answerHelpCallCallable, request))
+
+    expect(await listSignalingMessages(setup.callId)).toEqual([])
+  })
+
+  it('stores no offer to a member who is not in the call', async () => {
+    const { teammate, expert, callId } = await setUpRingingCall()
+
+    await expert.callFunction(answerHelpCallCallable, { callId, offers: [createOffer(teammate)] })
+
+    expect(await listSignalingMessages(callId)).toEqual([])
   })
 })
 

@@ -172,7 +172,7 @@ describe('the Share video switch', () => {
 it('gives a viewer no microphone and no annotation tools', async () => {
   const { server } = await connectCall()
   const viewer = server.createDevice(VIEWER)
-  await viewer.manager.joinAsViewer(server.call.id)
+  await viewer.manager.joinAsViewer(server.call)
 
   await renderCallHost(viewer, VIEWER)
 

@@ -22,7 +22,7 @@ function CallCard({ call }: { call: HelpCall }): ReactNode {
   const isOnline = useIsOnline()
   // A device clock that runs behind the server's must not show a start in the future.
   const nowMs = Math.max(useNowMs(1000), call.startedAt)
-  const joining = useMutation({ mutationFn: () => calls.joinAsViewer(call.id), onError: showError })
+  const joining = useMutation({ mutationFn: () => calls.joinAsViewer(call), onError: showError })
   const status = call.status === 'active' ? 'active' : 'ringing'
   const detail = t(`call.${status}Detail`, {
     order: call.stepOrder,
