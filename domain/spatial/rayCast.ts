@@ -6,6 +6,8 @@ import type { Point3, Ray, SpatialMapFile } from './types'
 
 /** Points this near to a plane are noisy samples of it, and the plane is the better estimate. */
 const PLANE_TOLERANCE_M = 0.025
+/** Estimates from feature rays and from points that are this close are of one surface. */
+const SAME_SURFACE_TOLERANCE_M = 0.1
 
 export type MapSurfaces = Pick<SpatialMapFile, 'points' | 'depthRays' | 'raySource' | 'planes'>
 
@@ -15,7 +17,12 @@ function intersectMeasurements(ray: Ray, map: MapSurfaces): number | null {
   const depthDistanceM = findSurfaceDistance(profile)
   const pointDistanceM = intersectPointCloud(ray, map.points)
   if (depthDistanceM === null) return pointDistanceM
-  if (pointDistanceM === null || isDistanceObserved(profile, pointDistanceM)) return depthDistanceM
+  if (pointDistanceM === null) return depthDistanceM
+  const isSameSurface = Math.abs(depthDistanceM - pointDistanceM) < SAME_SURFACE_TOLERANCE_M
+  // The wide kernel of feature rays blurs a textured part, which its points resolve.
+  if (map.raySource === 'feature_point' && isSameSurface)
+    return (depthDistanceM + pointDistanceM) / 2
+  if (isDistanceObserved(profile, pointDistanceM)) return depthDistanceM
   return Math.min(depthDistanceM, pointDistanceM)
 }
 

@@ -62,7 +62,7 @@ describe.each([
   })
 })
 
-// Scans average 75%. The point cloud alone gives about 50%.
+// Scans average 73%. The point cloud alone gives 47%.
 it('resolves 70% of taps on the pump to within 5 cm in a scan without depth', () => {
   const phone = createPhone('expert')
 
