@@ -41,7 +41,7 @@ export function HudEditor({ session }: { session: EditorSession }): ReactNode {
   return (
     <HudScreen
       scope={{ ...scope, commands }}
-      content={createEditorCard(step, stepCount)}
+      content={createEditorCard(step, { stepCount, isMapped: map.data !== null })}
       primaryName="placeAnchor"
       barNames={['recordNote', 'nextStep', 'undo', 'saveDraft']}
       sideNames={

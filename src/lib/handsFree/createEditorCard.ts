@@ -22,9 +22,11 @@ function describeRequirements({ warning, evidenceRequired, reading, mediaKeys }:
   return { text: facts.filter(Boolean).join(' · '), variant: 'strong', color }
 }
 
-function getAdvice(step: Step | null): string {
+function getAdvice(step: Step | null, isMapped: boolean): string {
   if (step?.title.trim()) return ''
-  return i18n.t(step?.anchor ? 'handsFree:editor.noteAdvice' : 'handsFree:editor.placeAdvice')
+  return i18n.t(
+    step?.anchor || !isMapped ? 'handsFree:editor.noteAdvice' : 'handsFree:editor.placeAdvice'
+  )
 }
 
 function describeStep(step: Step): Paragraph[] {
@@ -37,7 +39,10 @@ function describeStep(step: Step): Paragraph[] {
 }
 
 /** `step` is null for a draft without steps, whose first step appears with the first command. */
-export function createEditorCard(step: Step | null, stepCount: number): HudTextContent {
+export function createEditorCard(
+  step: Step | null,
+  { stepCount, isMapped }: { stepCount: number; isMapped: boolean }
+): HudTextContent {
   const position = { order: step?.order ?? 1, total: Math.max(stepCount, 1) }
   return {
     type: 'card',
@@ -45,6 +50,6 @@ export function createEditorCard(step: Step | null, stepCount: number): HudTextC
     heading: i18n.t('editor:stepPosition', position),
     status: describeAnchor(step),
     tone: step?.warning === 'danger' ? 'danger' : undefined,
-    paragraphs: [{ text: getAdvice(step) }, ...(step ? describeStep(step) : [])]
+    paragraphs: [{ text: getAdvice(step, isMapped) }, ...(step ? describeStep(step) : [])]
   }
 }
