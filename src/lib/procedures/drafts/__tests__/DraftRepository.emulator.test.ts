@@ -4,6 +4,7 @@ import { doc, getDoc } from 'firebase/firestore'
 
 import { DRAFT_SAVE_CHANNEL, MAX_SYNCED_DRAFT_COUNT } from '@/lib/procedures/drafts/DraftRepository'
 import { createDraftServer } from '@/lib/procedures/drafts/draftServer'
+import { EMPTY_EDITOR_INPUT } from '@/lib/procedures/drafts/editorInput'
 import { hasUnsyncedChanges } from '@/lib/procedures/drafts/localDraft'
 import { STEP_MAX_COUNT } from '@domain/procedures/limits'
 import { clients, ORG_ID, seedDocuments, USERS } from '@functions/__tests__/rules/rulesEnvironment'
@@ -239,15 +240,23 @@ describe('loading', () => {
     expect(await readServerTitles(procedureId)).toEqual(['Check the pressure'])
   })
 
-  it('evicts the oldest synced draft and never an unsynced one', async () => {
-    const syncedItems = Array.from({ length: MAX_SYNCED_DRAFT_COUNT + 1 }, (_, index) =>
-      createStoredItem({ procedureId: `synced-${index}`, saveId: null, updatedAt: index + 1 })
+  it.each([
+    ['unsynced changes', { input: EMPTY_EDITOR_INPUT }],
+    ['editor input', { saveId: null }]
+  ])('evicts the oldest synced draft and never one with %s', async (_, retainedFields) => {
+    const syncedFields = { saveId: null, input: EMPTY_EDITOR_INPUT }
+    const syncedItems = Array.from({ length: MAX_SYNCED_DRAFT_COUNT + 1 }, (_item, index) =>
+      createStoredItem({ ...syncedFields, procedureId: `synced-${index}`, updatedAt: index + 1 })
     )
-    const unsyncedItem = createStoredItem({ procedureId: 'unsynced', updatedAt: 0 })
+    const retainedItem = createStoredItem({
+      ...retainedFields,
+      procedureId: 'retained',
+      updatedAt: 0
+    })
 
-    const device = await startDevice(new Map([...syncedItems, unsyncedItem]))
+    const device = await startDevice(new Map([...syncedItems, retainedItem]))
 
-    expect(listLocalIds(device)).toContain('unsynced')
+    expect(listLocalIds(device)).toContain('retained')
     expect(listLocalIds(device)).not.toContain('synced-0')
   })
 })

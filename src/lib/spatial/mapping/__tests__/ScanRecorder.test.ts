@@ -5,36 +5,11 @@ import {
   createPoint,
   createPose
 } from '@domain/spatial/__tests__/support/fixtures'
-import {
-  castRayAtScene,
-  createWalkView,
-  PUMP_CENTER
-} from '@domain/spatial/__tests__/support/pumpScene'
-import { ALIGNMENT_POSE_COUNT } from '@domain/spatial/alignment'
-import { calculateDistance, composePoses, transformPoint } from '@domain/spatial/pose'
+import { createWalkView, PUMP_CENTER } from '@domain/spatial/__tests__/support/pumpScene'
+import { calculateDistance } from '@domain/spatial/pose'
 import { IDENTITY_POSE } from '@domain/spatial/types'
 
-/** Mounts and aligns a camera whose world has the room at `roomPose`; returns its move function. */
-function mountCamera(controller, roomPose) {
-  const { ref, onCameraView, onTagPose, onTrackingChange } = controller.cameraProps
-  let roomView
-  function moveCamera(azimuthDeg) {
-    roomView = createWalkView(azimuthDeg)
-    onCameraView({ ...roomView, pose: composePoses(roomPose, roomView.pose) })
-  }
-
-  ref({
-    capturePhoto: async () => ({ ...controller.getWorldView(), uri: 'file:///photo.jpg' }),
-    async performHitTest(point) {
-      const position = transformPoint(castRayAtScene(roomView, point).position, roomPose)
-      return [{ source: 'depth', position }]
-    }
-  })
-  onTrackingChange('normal')
-  for (let index = 0; index < ALIGNMENT_POSE_COUNT; index++) onTagPose(roomPose)
-  moveCamera(0)
-  return moveCamera
-}
+import { mountCamera } from './support/mountCamera'
 
 function startRecorder() {
   const controller = new ArController({ gravity: null, tagPose: IDENTITY_POSE })
