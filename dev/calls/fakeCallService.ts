@@ -1,5 +1,6 @@
+import { waitForDuration } from '@/lib/time/waitForDuration'
 import type { CallService } from '@/services/callService'
-import type { CallTransport, JoinOptions, MediaTrack } from '@/services/callTransport'
+import type { CallPeer, CallTransport, JoinOptions, MediaTrack } from '@/services/callTransport'
 import type { VideoSource } from '@domain/calls/channelMessages'
 
 const CANNED_VIDEO_TRACK: MediaTrack = { kind: 'video', enabled: true }
@@ -22,6 +23,13 @@ function createFakeTransport(
 ): CallTransport {
   let member: JoinOptions | null = null
 
+  function openLink({ userId }: CallPeer): void {
+    const remoteMember = [...room].find(({ localPeer }) => localPeer.userId === userId)
+    if (!member || !remoteMember) return
+    connectPeer(member, remoteMember)
+    connectPeer(remoteMember, member)
+  }
+
   return {
     async join(_roomName, options) {
       member = options
@@ -30,12 +38,13 @@ function createFakeTransport(
     },
     async connectPeers() {
       if (!member) throw new Error('connectPeers requires a joined room')
-      const earlierMembers = [...room]
       room.add(member)
-      for (const earlierMember of earlierMembers) {
-        connectPeer(member, earlierMember)
-        connectPeer(earlierMember, member)
-      }
+      member.remotePeers.forEach(openLink)
+    },
+    async reconnectPeer(peer) {
+      // The peer enters `room` only after the response to its request.
+      await waitForDuration(0)
+      openLink(peer)
     },
     // Every peer receives `CANNED_VIDEO_TRACK` instead.
     publish: () => undefined,

@@ -71,10 +71,10 @@ export const watchHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCall
   requestSchema: joinCallRequestSchema
 }
 
-export const rejoinHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
+export const rejoinHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCallResponse> = {
   name: 'rejoinHelpCall',
   access: STEP_HOLDER_ROLES,
-  requestSchema: callRequestSchema
+  requestSchema: joinCallRequestSchema
 }
 
 /** A participant's heartbeat. */

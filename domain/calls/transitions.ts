@@ -16,7 +16,7 @@ function assertOpen(call: HelpCall, nowMs: number): void {
   throw new DomainError('calls.ended', `Call ${call.id} is closed or expired`)
 }
 
-function requireRole(call: HelpCall, user: Participant): CallRole {
+export function requireRole(call: HelpCall, user: Participant): CallRole {
   const role = getCallRole(call, user.id)
   if (role) return role
   throw new DomainError('common.permission_denied', `User ${user.id} is not in call ${call.id}`)

@@ -63,6 +63,12 @@ export class CallPage {
     await expect(this.callScreen).toBeVisible()
   }
 
+  /** For the prompt that follows a restart. */
+  async rejoinCall(): Promise<void> {
+    await this.trackConnections()
+    await this.getButton('Rejoin').click()
+  }
+
   async endCall(): Promise<void> {
     await this.getButton('End').click()
   }

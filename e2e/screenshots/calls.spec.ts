@@ -35,9 +35,11 @@ test('a call in AR', async ({ organisation, jobId, openCaller, openParticipant }
   await expert.getButton('Answer').waitFor()
   await captureScreen(expert.page, 'call-incoming')
   await captureScreen(caller.page, 'call-screen-capture')
+  await expert.answerCall()
+  await expert.page.getByText('Waiting for video').waitFor()
+  await captureScreen(expert.page, 'call-expert-waiting')
   await caller.shareView()
   await new PumpRoom(caller.page).aimAtPart('casingBolts')
-  await expert.answerCall()
   await expert.expectReceiving('video')
 
   await expert.selectTool('Pin')
@@ -96,6 +98,8 @@ test('a call without AR', async ({ organisation, defaultDevice, openCaller, open
   await expert.drawStroke(CIRCLE_POINTS)
   await captureScreen(caller.page, 'call-operator-camera')
   await captureScreen(expert.page, 'call-expert-camera')
+  await captureAtSize(expert.page, 'call-expert-camera', otherDevice)
+  await captureAtSize(caller.page, 'call-operator-camera', otherDevice)
 
   await expert.selectTool('Pin')
   const stepMarker = expert.page.getByRole('img', { name: /^Pin 2/ })
@@ -103,6 +107,7 @@ test('a call without AR', async ({ organisation, defaultDevice, openCaller, open
   await expert.page.mouse.click(x + width / 2 - 70, y + height / 2 + 64)
   await captureScreen(expert.page, 'call-expert-map')
   await captureScreen(caller.page, 'call-operator-map')
+  await captureAtSize(expert.page, 'call-expert-map', otherDevice)
   if (defaultDevice !== 'phone') return
 
   await expert.selectTool('Draw')
@@ -131,9 +136,35 @@ test('a manager listens', async ({ organisation, jobId, openCaller, openParticip
   await captureScreen(expert.page, 'call-expert-watched')
 })
 
+test('both apps restart', async ({ organisation, openCaller, openParticipant, readCalls }) => {
+  const expert = await openParticipant(organisation.members.expert)
+  const caller = await openCaller()
+  await caller.requestExpert()
+  await expert.answerCall()
+  await expert.expectReceiving('video')
+  await expert.drawStroke(CIRCLE_POINTS)
+  await expect.poll(readCalls).toMatchObject([{ annotations: [{ type: 'stroke' }] }])
+
+  await expert.page.reload()
+  await expert.rejoinCall()
+  await expect(expert.strokes).toHaveCount(1)
+
+  await caller.page.reload()
+  await caller.getButton('Rejoin').waitFor()
+  await captureScreen(caller.page, 'call-rejoin')
+  await expert.page.getByText('Reconnecting').waitFor()
+  await captureScreen(expert.page, 'call-expert-reconnecting')
+  await caller.rejoinCall()
+  await expert.expectReceiving('video')
+  await caller.expectReceiving('audio')
+  expect(await readCalls()).toMatchObject([{ status: 'active' }])
+})
+
 test('a missed call', async ({ organisation, openCaller, openParticipant, readCalls }) => {
   const caller = await openCaller({ devSettings: { isMicrophoneDenied: true } })
+  await caller.page.getByRole('img', { name: 'Photo of the equipment' }).waitFor()
   await caller.requestExpert()
+  await caller.page.getByText('Calls need the microphone').waitFor()
   await captureScreen(caller.page, 'call-microphone')
   await caller.getButton('Open settings').click()
   await caller.requestExpert()

@@ -40,6 +40,8 @@ export interface CallTransport {
   join(roomName: string, options: JoinOptions): Promise<OutgoingSignalingMessage[]>
   /** Call it once that request has succeeded. It resolves without waiting for the network. */
   connectPeers(): Promise<void>
+  /** Replaces the connection to one of `remotePeers`, whose app has restarted. */
+  reconnectPeer(peer: CallPeer): Promise<void>
   /** Replaces the track that current and later peers receive. Null sends nothing. */
   publish(kind: TrackKind, track: MediaTrack | null): void
   /** The annotation channel: reliable and ordered. Without `toUserId`, every open peer gets `text`. */

@@ -14,6 +14,8 @@ import {
   watchHelpCallCallable
 } from '@domain/calls/callables'
 import {
+  addViewer,
+  answerCall,
   appendAnnotations,
   type CallTransition,
   declineCall,
@@ -64,10 +66,10 @@ export function createCallFunctions(dependencies: ServerDependencies): FunctionG
       issueIceServers(context, () => startHelpCall(request, context))
     ),
     answerHelpCall: createCallable(dependencies, answerHelpCallCallable, (request, context) =>
-      issueIceServers(context, () => joinHelpCall('expert', request, context))
+      issueIceServers(context, () => joinHelpCall(answerCall, request, context))
     ),
     watchHelpCall: createCallable(dependencies, watchHelpCallCallable, (request, context) =>
-      issueIceServers(context, () => joinHelpCall('viewer', request, context))
+      issueIceServers(context, () => joinHelpCall(addViewer, request, context))
     ),
     rejoinHelpCall: createCallable(dependencies, rejoinHelpCallCallable, (request, context) =>
       issueIceServers(context, () => rejoinHelpCall(request, context))

@@ -35,6 +35,7 @@ export class WebRtcTransport implements CallTransport {
   private readonly linksByUserId = new Map<string, { connectionId: string; link: PeerLink }>()
   private readonly tracks: LocalTracks = { audio: null, video: null }
   private signaling: Signaling | null = null
+  private joinOptions: JoinOptions | null = null
 
   constructor(dependencies: TransportDependencies) {
     this.dependencies = dependencies
@@ -49,6 +50,7 @@ export class WebRtcTransport implements CallTransport {
       onBatch: (peer, batch) => this.receiveBatch(peer, batch, options)
     })
     this.signaling = signaling
+    this.joinOptions = options
 
     return Promise.all(
       remotePeers.map(async (peer) => {
@@ -65,6 +67,15 @@ export class WebRtcTransport implements CallTransport {
     this.signaling?.startListening()
   }
 
+  async reconnectPeer(peer: CallPeer): Promise<void> {
+    if (!this.joinOptions) throw new Error('reconnectPeer requires a joined room')
+    const connectionId = randomUUID()
+    const link = this.openLink({ peer, connectionId, isInitiator: true }, this.joinOptions)
+    const signals = [{ description: await link.createFirstOffer() }]
+    this.sendBatch(peer.userId, { connectionId, signals })
+    await link.applyFirstOffer()
+  }
+
   publish(kind: TrackKind, track: MediaTrack | null): void {
     this.tracks[kind] = track
     for (const { link } of this.linksByUserId.values()) link.updateTracks()
@@ -79,6 +90,7 @@ export class WebRtcTransport implements CallTransport {
   leave(): void {
     this.signaling?.stopListening()
     this.signaling = null
+    this.joinOptions = null
     for (const { link } of this.linksByUserId.values()) link.close()
     this.linksByUserId.clear()
   }

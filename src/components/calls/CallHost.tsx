@@ -6,12 +6,14 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { ConfirmSheet } from '@/components/core/ConfirmSheet'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { useCalls, useCallsState } from '@/lib/calls/useCalls'
+import { useInterruptedCall } from '@/lib/calls/useInterruptedCall'
 import { useIsHudShown } from '@/lib/handsFree/handsFreeMode'
 import { useServices } from '@/services/services'
 
 import { CallerBar } from './caller/CallerBar'
 import { ScreenSharing } from './caller/ScreenSharing'
 import { IncomingCallHost } from './incoming/IncomingCallHost'
+import { RejoinCallScreen } from './incoming/RejoinCallScreen'
 import { CallScreen } from './screen/CallScreen'
 
 function MicrophonePrompt(): ReactNode {
@@ -34,10 +36,17 @@ function MicrophonePrompt(): ReactNode {
   )
 }
 
+/** An expert's interrupted call comes before any that rings. */
+function JoinPrompt(): ReactNode {
+  const isExpert = useHasRole('expert')
+  const interruptedCall = useInterruptedCall()
+  if (interruptedCall) return <RejoinCallScreen {...interruptedCall} />
+  return isExpert && <IncomingCallHost />
+}
+
 /** Shows calls over `children`, which fill the window. They are overlays, so AR keeps tracking. */
 export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets()
-  const isExpert = useHasRole('expert')
   const isHudShown = useIsHudShown()
   const { session, isMicrophonePromptShown } = useCallsState()
   const isCaller = session?.role === 'caller'
@@ -51,7 +60,7 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
       </SafeAreaInsetsContext>
       {isCaller && <ScreenSharing session={session} />}
       {session && !isCaller && <CallScreen session={session} />}
-      {isExpert && <IncomingCallHost />}
+      <JoinPrompt />
       {isMicrophonePromptShown && <MicrophonePrompt />}
     </View>
   )

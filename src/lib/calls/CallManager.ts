@@ -8,6 +8,7 @@ import {
   answerHelpCallCallable,
   type JoinCallResponse,
   leaveHelpCallCallable,
+  rejoinHelpCallCallable,
   startHelpCallCallable,
   watchHelpCallCallable
 } from '@domain/calls/callables'
@@ -19,7 +20,7 @@ import { retryWhileUnreachable } from './retryWhileUnreachable'
 
 export interface CallsState {
   session: CallSession | null
-  /** True from a request to start, answer or watch a call until its response. */
+  /** True from a request to start, answer, watch or rejoin a call until its response. */
   isJoining: boolean
   /** The user's latest call if nobody answered it, until they dismiss it. */
   missedCall: HelpCall | null
@@ -36,8 +37,10 @@ interface CallManagerOptions {
 interface JoinAttempt {
   callId: string
   role: CallRole
-  /** Null for the caller, whose request creates the call. */
+  /** Null for the caller, who makes no offers and takes the call from the response. */
   existingCall: HelpCall | null
+  /** The user is a participant already, and stays one if the attempt fails. */
+  isRejoin?: boolean
   sendRequest(offers: OutgoingSignalingMessage[]): Promise<JoinCallResponse>
 }
 
@@ -92,6 +95,20 @@ export class CallManager {
     })
   }
 
+  /** For a call that the user was a speaker in when the app stopped. */
+  rejoinCall(call: HelpCall): Promise<void> {
+    const { services, userId } = this.options
+    const callId = call.id
+    const isCaller = call.callerId === userId
+    return this.joinCall({
+      callId,
+      role: isCaller ? 'caller' : 'expert',
+      existingCall: isCaller ? null : call,
+      isRejoin: true,
+      sendRequest: (offers) => services.callFunction(rejoinHelpCallCallable, { callId, offers })
+    })
+  }
+
   /** Leaves at once, also offline or while joining, and tells the server in the background. */
   leaveCall(): void {
     this.isJoinCancelled = true
@@ -99,6 +116,12 @@ export class CallManager {
     if (!session) return
     this.closeSession()
     this.sendLeaveRequest(session.store.getState().call.id)
+  }
+
+  /** Ends the user's part in a call that has no session on this device. */
+  sendLeaveRequest(callId: string): void {
+    const { callFunction } = this.options.services
+    void retryWhileUnreachable(() => callFunction(leaveHelpCallCallable, { callId }))
   }
 
   dismissMissedCall(): void {
@@ -149,7 +172,7 @@ export class CallManager {
 
   /** Closes `media` if it fails. */
   private async connectSession(
-    { callId, role, existingCall, sendRequest }: JoinAttempt,
+    { callId, role, existingCall, isRejoin, sendRequest }: JoinAttempt,
     media: CallMedia
   ): Promise<CallSession> {
     let session = existingCall && this.createSession(existingCall, role, media)
@@ -166,7 +189,8 @@ export class CallManager {
       if (session) session.close()
       else media.close()
       // The server may have committed the request, and others would then wait for this device.
-      if (response || hasErrorCode(error, 'common.unreachable')) this.sendLeaveRequest(callId)
+      const mayHaveJoined = response !== undefined || hasErrorCode(error, 'common.unreachable')
+      if (mayHaveJoined && !isRejoin) this.sendLeaveRequest(callId)
       throw error
     }
   }
@@ -194,10 +218,5 @@ export class CallManager {
   private closeSession(): void {
     this.store.getState().session?.close()
     this.store.setState({ session: null })
-  }
-
-  private sendLeaveRequest(callId: string): void {
-    const { callFunction } = this.options.services
-    void retryWhileUnreachable(() => callFunction(leaveHelpCallCallable, { callId }))
   }
 }

@@ -7,7 +7,13 @@ import { type JoinCallResponse, renewHelpCallCallable } from '@domain/calls/call
 import type { ChannelMessage } from '@domain/calls/channelMessages'
 import { CALL_HEARTBEAT_INTERVAL_MS } from '@domain/calls/limits'
 import { isCallOpen } from '@domain/calls/selectors'
-import type { CallRole, HelpCall, IceServer, OutgoingSignalingMessage } from '@domain/calls/types'
+import type {
+  CallRole,
+  HelpCall,
+  IceServer,
+  OutgoingSignalingMessage,
+  SpeakerRole
+} from '@domain/calls/types'
 
 import { AnnotationRecorder } from './AnnotationRecorder'
 import { Annotator } from './Annotator'
@@ -28,10 +34,14 @@ interface CallSessionOptions {
   onRemoteClose(call: HelpCall): void
 }
 
+interface SpeakerPeer extends CallPeer {
+  role: SpeakerRole
+}
+
 /** The expert connects to the caller, and a viewer to both of them. */
-function listEarlierPeers({ callerId, expertId }: HelpCall, role: CallRole): CallPeer[] {
+function listEarlierPeers({ callerId, expertId }: HelpCall, role: CallRole): SpeakerPeer[] {
   if (role === 'caller') return []
-  const caller: CallPeer = { userId: callerId, role: 'caller' }
+  const caller: SpeakerPeer = { userId: callerId, role: 'caller' }
   return role === 'viewer' && expertId ? [caller, { userId: expertId, role: 'expert' }] : [caller]
 }
 
@@ -67,7 +77,7 @@ export class CallSession {
     this.options = options
     this.transport = transport
     this.channel = channel
-    this.recorder = new AnnotationRecorder(services.callFunction, call.id)
+    this.recorder = new AnnotationRecorder({ store, role, callFunction: services.callFunction })
     this.annotator = role === 'viewer' ? null : new Annotator({ store, channel, role })
     if (role !== 'caller') return
 
@@ -151,18 +161,33 @@ export class CallSession {
 
   private handleMessage(message: ChannelMessage): void {
     if (this.role === 'viewer') return
-    showMessageFeedback(message, this.role)
+    showMessageFeedback(message, this.store.getState().shared, this.role)
     this.responder?.handleMessage(message)
-    if (message.type !== 'annotationUpdated' || !message.isFinal) return
-    if (message.annotation.authorRole === this.role) this.recorder.addAnnotation(message.annotation)
+    this.recorder.handleMessage(message)
   }
 
   private updateCall(call: HelpCall): void {
     const { localPeer, onRemoteClose } = this.options
-    if (call.revision <= this.store.getState().call.revision) return
-    if (isCallOpen(call) && call.participantIds.includes(localPeer.userId))
-      this.store.setState({ call })
-    else onRemoteClose(call)
+    const { revision, rejoinCounts } = this.store.getState().call
+    if (call.revision <= revision) return
+    const isParticipant = isCallOpen(call) && call.participantIds.includes(localPeer.userId)
+    if (!isParticipant) return onRemoteClose(call)
+
+    this.store.setState({ call })
+    for (const peer of listEarlierPeers(call, this.role)) {
+      if (call.rejoinCounts[peer.role] > rejoinCounts[peer.role]) this.reconnectPeer(peer)
+    }
+  }
+
+  private reconnectPeer(peer: CallPeer): void {
+    if (peer.role === 'caller') {
+      // Requests are refused until the new channel has delivered the caller's state.
+      this.store.setState(({ shared }) => ({
+        peerState: 'reconnecting',
+        shared: { ...shared, callerStatus: null }
+      }))
+    }
+    this.transport.reconnectPeer(peer).catch(console.warn)
   }
 
   private async sendHeartbeat(): Promise<void> {

@@ -3,6 +3,8 @@ import { useEffect } from 'react'
 import { Keyboard } from 'react-native'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { showToast } from '@/lib/feedback/toast'
+import { i18n } from '@/lib/i18n/i18n'
 import { getDocument } from '@/lib/query/documents'
 import { useServices } from '@/services/services'
 import type { HelpCall } from '@domain/calls/types'
@@ -10,7 +12,13 @@ import type { HelpCall } from '@domain/calls/types'
 import { useCalls } from './useCalls'
 import { type IncomingCall, showAnsweredByColleague } from './useIncomingCall'
 
-/** Rings while mounted, and afterwards tells the expert if a colleague took the call. */
+function showOutcome({ expertId, endCause, callerName: name }: HelpCall, userId: string): void {
+  if (expertId !== null && expertId !== userId) return showAnsweredByColleague()
+  if (endCause !== 'cancelled' && endCause !== 'timeout') return
+  showToast({ type: 'info', message: i18n.t(`calls:incoming.${endCause}`, { name }) })
+}
+
+/** Rings while mounted, and afterwards tells the expert why it stopped, unless they stopped it. */
 export function useRinging({ call, isAnswering }: IncomingCall): void {
   const { calls, firestore } = useServices()
   const { id: userId } = useCurrentUser()
@@ -24,8 +32,8 @@ export function useRinging({ call, isAnswering }: IncomingCall): void {
       const snapshot = await getDocFromServer(
         getDocument<HelpCall>(firestore, 'helpCalls', call.id)
       )
-      const expertId = snapshot.data()?.expertId
-      if (expertId && expertId !== userId) showAnsweredByColleague()
+      const storedCall = snapshot.data()
+      if (storedCall) showOutcome(storedCall, userId)
     }
 
     // An open keyboard would cover Answer and Decline.

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import { pressButton } from '@/__tests__/support/interactions'
 import { CallHost } from '@/components/calls/CallHost'
@@ -11,11 +12,15 @@ import {
 } from '@/lib/calls/__tests__/support/fakeCallServer'
 import { useRingingCalls } from '@/lib/calls/callQueries'
 import { CallsContext } from '@/lib/calls/useCalls'
+import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useCallAvailability } from '@/lib/settings/useCallAvailability'
+import { createFakeDevice } from '@/lib/sync/__tests__/support/fakeDevice'
+import { UserStorage } from '@/lib/sync/UserStorage'
+import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { ServicesContext } from '@/services/services'
 import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
 
-jest.mock('expo-router', () => ({}))
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }))
 jest.mock('firebase/firestore', () => ({
   getDocFromServer: async () => ({ data: () => undefined })
 }))
@@ -26,6 +31,14 @@ jest.mock('@/lib/query/listeners')
 jest.mock('@/lib/time/useServerNowMs', () => ({ useServerNowMs: () => 0 }))
 jest.mock('@/lib/jobs/offline/useJobWork', () => ({ useJobWork: () => ({ status: 'loading' }) }))
 jest.mock('@/lib/settings/useCallAvailability', () => ({ useCallAvailability: jest.fn() }))
+jest.mock('@/lib/query/useLiveDocument', () => ({ useLiveDocument: jest.fn() }))
+jest.mock('@/lib/sync/useSyncEngine', () => ({ useSyncEngine: jest.fn() }))
+
+beforeEach(() => {
+  const storage = new UserStorage(createFakeDevice().keyValueStorage, 'user')
+  useSyncEngine.mockReturnValue({ storage })
+  useLiveDocument.mockReturnValue({ status: 'loading' })
+})
 
 async function renderCallHost({ services, manager }, user) {
   render(
@@ -108,6 +121,43 @@ it.each([
   await renderCallHost(caller, CALLER)
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
+describe('a restart during a call', () => {
+  async function restartCaller({ isCallEnded = false } = {}) {
+    const { server, caller, expert } = await connectCall()
+    await renderCallHost(caller, CALLER)
+    await act(() => jest.advanceTimersByTimeAsync(2000))
+    act(() => caller.killApp())
+    if (isCallEnded) expert.manager.leaveCall()
+    useLiveDocument.mockImplementation((_path, id) => ({ data: id ? server.call : undefined }))
+    await renderCallHost(server.createDevice(CALLER), CALLER)
+    await act(waitForCapture)
+    return server
+  }
+
+  it("offers to rejoin, which opens the caller's job", async () => {
+    const server = await restartCaller()
+
+    await pressButton('Rejoin')
+
+    expect(router.navigate).toHaveBeenCalledWith(`/jobs/${server.call.jobId}/run`)
+    expect(screen.queryByText('Your call is still open')).toBeNull()
+  })
+
+  it('offers to end the call', async () => {
+    const server = await restartCaller()
+
+    await pressButton('End call')
+
+    expect(server.call.status).toBe('ended')
+  })
+
+  it('offers nothing once the call has ended', async () => {
+    await restartCaller({ isCallEnded: true })
+
+    expect(screen.queryByText('Your call is still open')).toBeNull()
+  })
 })
 
 describe("the expert's screen", () => {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import { selectVideoSource } from '@/lib/calls/callSelectors'
 import type { CallSession } from '@/lib/calls/CallSession'
 import type { CallStatus } from '@/lib/calls/useCallStatus'
@@ -49,19 +49,24 @@ export function CallerBarStatus({ session, status, isFullWidth }: CallerBarStatu
         className={mergeClasses('flex-row items-center gap-2', isFullWidth && 'min-w-24 flex-1')}
       >
         <View className="h-2 w-2 rounded-full" style={{ backgroundColor: COLORS.dark[color] }} />
-        <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
+        <Text
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="shrink"
+        >
           {title}
         </Text>
       </View>
       <View className="max-w-full flex-row flex-wrap gap-x-2">
-        <Text variant="mono" color="foreground-muted" maxFontSizeMultiplier={1.4}>
+        <Text variant="mono" color="foreground-muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {timer}
         </Text>
         <Text
           aria-live="polite"
           variant="captionStrong"
           color={connectionText ? color : 'foreground-muted'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {connectionText ?? mutedText ?? getVideoText()}
         </Text>

@@ -4,14 +4,13 @@ import { type ReactNode, useState } from 'react'
 import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { Icon } from '@/components/core/Icon'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import type { CallNotice } from '@/lib/calls/useCallNotice'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { TONE_STYLES } from '@/lib/theme/tokens'
 
 /** At a font scale of 1. In a lower window, the message would push the step out of view. */
 const EXPANDED_MIN_WINDOW_HEIGHT = 740
-const MAX_FONT_SCALE = 1.4
 
 /** One row of the caller's bar. A press runs its action, or else shows or hides its message. */
 export function CallerNotice({ tone, title, message, action }: CallNotice): ReactNode {
@@ -31,17 +30,17 @@ export function CallerNotice({ tone, title, message, action }: CallNotice): Reac
       )}
     >
       <View role={tone === 'danger' ? 'alert' : 'status'} className="flex-1">
-        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="captionStrong" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {action ? message : title}
         </Text>
         {isExpanded && !action && (
-          <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="caption" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {message}
           </Text>
         )}
       </View>
       {action ? (
-        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="captionStrong" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {action.label}
         </Text>
       ) : (

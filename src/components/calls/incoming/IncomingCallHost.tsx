@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useCallsState } from '@/lib/calls/useCalls'
 import { getRemainingRingSec } from '@/lib/calls/useCallStatus'
 import { type IncomingCall, useIncomingCall } from '@/lib/calls/useIncomingCall'
 import { showToast } from '@/lib/feedback/toast'
+import { useScreenWakeLock } from '@/lib/lifecycle/screenWakeLock'
 import { useCallAvailability } from '@/lib/settings/useCallAvailability'
 import { useServerNowMs } from '@/lib/time/useServerNowMs'
 
@@ -30,7 +32,20 @@ function AvailabilityGuard({ incomingCall }: { incomingCall: IncomingCall }): Re
   )
 }
 
+function ScreenWakeLock(): ReactNode {
+  useScreenWakeLock()
+  return null
+}
+
+/** Also keeps the screen on until the call ends, because watching video involves no touches. */
 export function IncomingCallHost(): ReactNode {
   const incomingCall = useIncomingCall()
-  return incomingCall && <AvailabilityGuard incomingCall={incomingCall} />
+  const { session } = useCallsState()
+
+  return (
+    <>
+      {(incomingCall ?? session) && <ScreenWakeLock />}
+      {incomingCall && <AvailabilityGuard incomingCall={incomingCall} />}
+    </>
+  )
 }

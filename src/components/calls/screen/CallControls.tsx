@@ -5,8 +5,9 @@ import { useStore } from 'zustand'
 
 import { AnnotationButtons } from '@/components/calls/AnnotationButtons'
 import { AudioButtons } from '@/components/calls/AudioButtons'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import type { CallSession } from '@/lib/calls/CallSession'
+import { useScreenWakeLock } from '@/lib/lifecycle/screenWakeLock'
 
 import { ToolPicker } from './ToolPicker'
 import { useIsPanelNarrow } from './useIsPanelNarrow'
@@ -14,14 +15,15 @@ import { useIsPanelNarrow } from './useIsPanelNarrow'
 function ViewerControls({ session }: { session: CallSession }): ReactNode {
   const { t } = useTranslation('calls', { keyPrefix: 'viewer' })
   const expertName = useStore(session.store, ({ call }) => call.expertName)
+  useScreenWakeLock()
 
   return (
     <View className="flex-row items-center gap-3 p-3">
       <View className="flex-1 gap-0.5 pl-1">
-        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {t('title')}
         </Text>
-        <Text variant="caption" color="foreground-muted" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="foreground-muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {t('message', { expertName })}
         </Text>
       </View>

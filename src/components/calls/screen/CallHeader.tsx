@@ -8,15 +8,13 @@ import { useStore } from 'zustand'
 
 import { Icon } from '@/components/core/Icon'
 import { overlayStyles } from '@/components/core/overlayStyles'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import type { CallSession } from '@/lib/calls/CallSession'
 import { useCallStatus } from '@/lib/calls/useCallStatus'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 const PILL_CLASSES =
   'min-h-10 max-w-full flex-row items-center gap-2 rounded-full border border-border bg-panel px-3 py-1.5'
-/** Larger pills would cover most of the video. */
-const MAX_FONT_SCALE = 1.4
 
 interface CallHeaderProps {
   session: CallSession
@@ -29,7 +27,7 @@ function PillLabel({ text }: { text: string }): ReactNode {
     <Text
       variant="label"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       className="shrink text-[14px] leading-[19px]"
     >
       {text}
@@ -55,7 +53,7 @@ export function CallHeader({ session, stepAction }: CallHeaderProps): ReactNode 
             <View className="h-2 w-2 rounded-full bg-danger" />
           )}
           <PillLabel text={title} />
-          <Text variant="mono" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-[14px]">
+          <Text variant="mono" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} className="text-[14px]">
             {timer}
           </Text>
         </View>

@@ -4,12 +4,14 @@ import { useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Avatar } from '@/components/core/Avatar'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import { selectSurfaceBlocker } from '@/lib/calls/callSelectors'
 import type { CallSession } from '@/lib/calls/CallSession'
 
 /** At a font scale of 1. In a lower window, the avatar would push the text under the controls. */
 const AVATAR_MIN_WINDOW_HEIGHT = 620
+/** Two rows of pills. */
+const HEADER_HEIGHT = 112
 
 interface SurfaceMessageProps {
   session: CallSession
@@ -31,15 +33,15 @@ export function SurfaceMessage({
   return (
     <View
       role={isFailure ? 'alert' : 'status'}
-      className="absolute inset-0 items-center justify-center gap-1.5 bg-background px-6 pt-28"
-      style={{ paddingBottom: coveredHeight }}
+      className="absolute inset-0 items-center justify-center gap-1.5 bg-background px-6"
+      style={{ paddingTop: HEADER_HEIGHT, paddingBottom: coveredHeight }}
     >
       {height / fontScale >= AVATAR_MIN_WINDOW_HEIGHT && <Avatar name={callerName} size={96} />}
       <Text
         role="heading"
         variant="title"
         color={isFailure ? 'danger' : 'foreground'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         className="mt-3 text-center"
       >
         {t(`${blocker}.title`)}
@@ -47,7 +49,7 @@ export function SurfaceMessage({
       <Text
         variant="secondary"
         color="foreground-muted"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         className="max-w-80 text-center"
       >
         {t(`${blocker}.message`, { name: callerName })}

@@ -12,6 +12,7 @@ import { selectIsCallerConnected, selectSurfaceBlocker } from '@/lib/calls/callS
 import type { CallSession } from '@/lib/calls/CallSession'
 import type { CallState } from '@/lib/calls/callStore'
 import { useRequestTimeout } from '@/lib/calls/useRequestTimeout'
+import { useLayout } from '@/lib/layout/useLayout'
 import { CALL_TOOLS, type CallTool } from '@domain/calls/channelMessages'
 
 const TOOL_ICONS: Record<CallTool, IconSource> = {
@@ -37,6 +38,7 @@ export function ToolPicker({ session }: { session: CallSession }): ReactNode {
   const { store, annotator } = session
   const activeTool = useStore(store, selectActiveTool)
   const isMapOnly = useStore(store, selectIsMapOnly)
+  const { isTextLarge } = useLayout()
   useRequestTimeout(session)
 
   if (isMapOnly) {
@@ -54,7 +56,11 @@ export function ToolPicker({ session }: { session: CallSession }): ReactNode {
   return (
     <SegmentedControl<CallTool | 'none'>
       label={t('tools')}
-      options={CALL_TOOLS.map((value) => ({ value, label: t(value), icon: TOOL_ICONS[value] }))}
+      options={CALL_TOOLS.map((value) => ({
+        value,
+        label: t(value),
+        icon: isTextLarge ? undefined : TOOL_ICONS[value]
+      }))}
       value={activeTool}
       onChange={(tool) => tool !== 'none' && annotator?.selectTool(tool)}
     />

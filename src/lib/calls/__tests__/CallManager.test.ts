@@ -72,7 +72,7 @@ describe('joining', () => {
     const { server } = await connectCall()
     const lateExpert = server.createDevice({ id: 'late', displayName: 'Lars' })
 
-    await expect(lateExpert.manager.answerCall(server.call.id)).rejects.toMatchObject({
+    await expect(lateExpert.manager.answerCall(server.call)).rejects.toMatchObject({
       code: 'calls.already_answered'
     })
 
@@ -95,7 +95,7 @@ describe('joining', () => {
     drawStroke(expert)
     const viewer = server.createDevice(VIEWER)
 
-    await viewer.manager.joinAsViewer(server.call.id)
+    await viewer.manager.joinAsViewer(server.call)
 
     expect(viewer.getShared()).toMatchObject({
       surface: { frame: { uri: CANNED_FRAME_URI } },

@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native'
 import { connectCall, selectTool, waitForCapture } from './support/fakeCallServer'
 
 import { REQUEST_TIMEOUT_MS, useRequestTimeout } from '@/lib/calls/useRequestTimeout'
-import { showError } from '@/lib/feedback/toast'
+import { showError, showToast } from '@/lib/feedback/toast'
 import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
 
 const FRAME = { uri: CANNED_FRAME_URI, width: 390, height: 844 }
@@ -41,6 +41,16 @@ it('places a marker at the tapped surface and resumes the video', async () => {
   await tapSurface(expert)
 
   expect(expert.getShared()).toMatchObject({ annotations: [POSITION], surface: { type: 'video' } })
+})
+
+it('confirms a marker to both speakers by its letter', async () => {
+  const { expert } = await connectArCall()
+  await selectTool(expert, 'marker')
+
+  await tapSurface(expert)
+
+  const messages = showToast.mock.calls.map(([{ message }]) => message)
+  expect(messages).toEqual(['Pin A placed', 'The expert placed pin A'])
 })
 
 it('places one marker for a double tap', async () => {

@@ -7,6 +7,7 @@ import {
   answerCall,
   appendAnnotations,
   leaveCall,
+  rejoinCall,
   renewCall
 } from '@domain/calls/transitions'
 
@@ -22,9 +23,10 @@ const TRANSITIONS = {
   startHelpCall: (call) => call,
   answerHelpCall: answerCall,
   watchHelpCall: addViewer,
+  rejoinHelpCall: rejoinCall,
   renewHelpCall: renewCall,
   leaveHelpCall: leaveCall,
-  appendAnnotations: (call, author, nowMs, { annotations: batch }) =>
+  appendAnnotations: (call, author, nowMs, batch) =>
     appendAnnotations(call, { author, batch }, nowMs)
 }
 
@@ -68,6 +70,10 @@ export function createFakeCallServer() {
     return {
       services,
       manager,
+      killApp() {
+        services.callFunction.mockReturnValue(new Promise(() => undefined))
+        manager.store.getState().session.close()
+      },
       getSession: () => manager.store.getState().session,
       getShared: () => manager.store.getState().session.store.getState().shared,
       listOpenResources: () => [...services.calls.openResources].sort()
@@ -92,7 +98,7 @@ export async function connectCall(jobRunFields = {}) {
   }
   await caller.manager.requestExpert(server.call.jobId, 1)
   caller.getSession().store.setState({ jobRun })
-  await expert.manager.answerCall(server.call.id)
+  await expert.manager.answerCall(server.call)
   await waitForCapture()
   return { server, caller, expert, jobRun }
 }
