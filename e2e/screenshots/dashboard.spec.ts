@@ -9,8 +9,11 @@ import { addPublishedProcedure } from '@dev/seed/builders/procedures'
 import { PUMP_SERVICE } from '@dev/seed/procedures/pumpService'
 import { seedOrganisation } from '@dev/seed/seedOrganisation'
 import { answerHelpCallCallable, startHelpCallCallable } from '@domain/calls/callables'
+import { getDateInZone } from '@domain/common/dateRange'
 import { submitJobEventsCallable } from '@domain/jobs/callables'
 import { getJobsCollection, getJobStateReference } from '@functions/jobs/references'
+import { applyMetricsUpdates } from '@functions/metrics/applyMetricsUpdates'
+import { enqueueMetricsUpdate } from '@functions/metrics/writeMetrics'
 
 import { DashboardPage } from '../pages/DashboardPage'
 import { captureScreen } from '../support/captureScreen'
@@ -71,6 +74,7 @@ test('dashboard with the sample data', async ({ organisation, openApp, defaultDe
   const page = await openApp(manager, { path: '/dashboard' })
   const dashboard = new DashboardPage(page)
 
+  await applyMetricsUpdates(organisation.server.firestore, organisation.id)
   await expect(dashboard.getFigure('First time right')).toContainText('%')
   await captureDevices(dashboard, 'dashboard-loaded', { devices: ALL_DEVICES })
   await captureDevices(dashboard, 'dashboard-sites', {
@@ -96,6 +100,44 @@ test('dashboard with the sample data', async ({ organisation, openApp, defaultDe
   await dashboard.getSiteRow('Riverside plant').click()
   await dashboard.getJobRow(PUMP_SERVICE.title).waitFor()
   await captureDevices(dashboard, 'dashboard-site')
+})
+
+test('dashboard with more sites and people than it opens with', async ({
+  organisation,
+  openApp,
+  defaultDevice
+}) => {
+  test.skip(defaultDevice === 'tablet', 'The phone run captures every device')
+  const { firestore } = organisation.server
+  const timeZone = 'Europe/London'
+  const after = []
+  for (let index = 1; index <= 16; index++) {
+    const location = { lat: 55 - (index % 4) * 25, lng: index * 16 - 130 }
+    after.push({
+      siteId: await addSite(organisation, { name: `Works ${index}`, timeZone, ...location }),
+      date: getDateInZone(Date.now(), timeZone),
+      timeZone,
+      userId: `user-${index}`,
+      userName: `Technician ${index}`,
+      totals: { firstTimeRightJobCount: index, finishedStepCount: 6 * index, stepDurationMs: 6e6 }
+    })
+  }
+  await firestore.runTransaction(async (transaction) =>
+    enqueueMetricsUpdate({ firestore, transaction }, organisation.id, { before: [], after })
+  )
+  const page = await openApp(organisation.members.manager, { path: '/dashboard' })
+  const dashboard = new DashboardPage(page)
+
+  await page.getByText('The 12 sites with the most active jobs').waitFor()
+  await captureDevices(dashboard, 'dashboard-many-sites', { topPanel: 'Needs attention' })
+  await dashboard.getButton('Show all').click()
+  await captureDevices(dashboard, 'dashboard-sites-sheet')
+  await dashboard.getButton('Close').click()
+
+  await page.getByText('Only the most active are shown').waitFor()
+  await captureDevices(dashboard, 'dashboard-many-people', { topPanel: 'People' })
+  await dashboard.getButton('Show more').click()
+  await expect(page.getByRole('button', { name: /^Technician/ })).toHaveCount(16)
 })
 
 test('live job with a call', async ({

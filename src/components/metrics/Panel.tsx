@@ -29,8 +29,8 @@ export function Panel({ title, accessory, className, children }: PanelProps): Re
       aria-label={title}
       className={mergeClasses('grow overflow-hidden p-0', className)}
     >
-      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-2 px-4">
-        <Text role="heading" variant="heading" className="shrink py-3">
+      <View className="min-h-12 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 px-4 py-3">
+        <Text role="heading" variant="heading" className="shrink">
           {title}
         </Text>
         {accessory}

@@ -70,7 +70,7 @@ function FigureSkeleton(): ReactNode {
 /** The four figures. A tap on one opens its chart. */
 export function FigureCards({ report }: { report: Loadable<MetricsReport> }): ReactNode {
   const { t } = useTranslation('dashboard')
-  const { isTablet, isWide } = useLayout()
+  const { isTablet, isWide, isTextLarge } = useLayout()
   const [openName, setOpenName] = useState<MetricName | null>(null)
 
   if (report.status === 'offline' || report.status === 'error') {
@@ -88,7 +88,8 @@ export function FigureCards({ report }: { report: Loadable<MetricsReport> }): Re
           accessibilityHint={t('chart.openHint')}
           className={mergeClasses(
             'grow gap-1 py-3',
-            isTablet ? 'basis-1/5' : 'basis-2/5',
+            isTablet && !isTextLarge ? 'basis-1/5' : 'basis-2/5',
+            !isTablet && isTextLarge && 'basis-full',
             !isWide && 'px-3'
           )}
           onPress={() => setOpenName(name)}

@@ -77,7 +77,7 @@ function TabletLayout({ work, selectedStep, onSelectStep }: LayoutProps): ReactN
     <Button
       variant="plain"
       label={t('job.allEvidence')}
-      className="-mr-4"
+      className="-my-3 -mr-4"
       onPress={() => onSelectStep(null)}
     />
   )

@@ -41,7 +41,7 @@ export function AttentionPanel({
   const columnClassName = isWide && entries.length === 3 ? 'w-[33%] grow' : 'w-1/2 grow'
 
   const badges = (
-    <View className="flex-row gap-1.5">
+    <View className="shrink flex-row flex-wrap gap-1.5">
       {isEmpty && (
         <Badge tone="success" icon={CheckmarkCircle02Icon} label={t('attention.allClear')} />
       )}
