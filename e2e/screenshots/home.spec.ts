@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
 
 import { addJob, workOnJob } from '@dev/seed/builders/jobs'
+import { assignTraining } from '@dev/seed/builders/training'
 import { NAME_MAX_LENGTH } from '@domain/common/schemas'
 import { formatSiteTime } from '@domain/common/siteTime'
 import { getUsersCollection } from '@functions/team/references'
@@ -49,3 +50,14 @@ test('home of a member who awaits a role', async ({ organisation, openApp }) => 
   await expect(page.getByText('None published')).toBeVisible()
   await captureScreen(page, 'home-awaiting-role')
 })
+
+for (const accountName of ['trainee', 'operator', 'expert', 'manager'] as const) {
+  test(`home of the ${accountName}`, async ({ organisation, pump, openApp }) => {
+    const { trainee } = organisation.members
+    await assignTraining(organisation, { procedureId: pump.procedureId, members: [trainee] })
+
+    const page = await openApp(organisation.members[accountName])
+    await expect(page.getByText('1 published')).toBeVisible()
+    await captureScreen(page, `home-${accountName}`)
+  })
+}

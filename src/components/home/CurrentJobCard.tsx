@@ -1,27 +1,15 @@
-import ArrowRight01Icon from '@hugeicons/core-free-icons/ArrowRight01Icon'
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { Button } from '@/components/core/Button'
 import { StepProgress } from '@/components/core/StepProgress'
-import { Text } from '@/components/core/Text'
-import { Thumbnail } from '@/components/media/Thumbnail'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { getOwnStepOrder } from '@/lib/home/homeJobs'
 import type { MyJob } from '@/lib/jobs/offline/jobWork'
-import { useLayout } from '@/lib/layout/useLayout'
-import { ThemeScope } from '@/providers/ThemeScope'
 import type { Job } from '@domain/jobs/types'
 
-interface JobPrompt {
-  statusText: string
-  actionLabel: string
-  path: string
-}
+import { type NextAction, NextActionCard } from './NextActionCard'
 
-function useJobPrompt({ id, status, stepCount }: Job, order: number | null): JobPrompt {
+function useJobAction({ id, status, stepCount }: Job, order: number | null): NextAction {
   const { t } = useTranslation(['home', 'jobs'])
   if (order === null) {
     return {
@@ -47,26 +35,11 @@ function useJobPrompt({ id, status, stepCount }: Job, order: number | null): Job
 
 export function CurrentJobCard({ myJob }: { myJob: MyJob }): ReactNode {
   const { job, state } = myJob
-  const { isTablet } = useLayout()
   const currentOrder = getOwnStepOrder(myJob, useCurrentUser().id)
-  const { statusText, actionLabel, path } = useJobPrompt(job, currentOrder)
+  const action = useJobAction(job, currentOrder)
 
   return (
-    <ThemeScope scheme="dark" className="grow justify-between gap-3 rounded-card bg-brand p-4">
-      <View className="flex-row items-center gap-3">
-        <Thumbnail mediaKey={job.coverMediaKey} className={isTablet ? 'h-24 w-24' : 'h-14 w-14'} />
-        <View className="flex-1">
-          <Text variant="caption" color="primary">
-            {statusText}
-          </Text>
-          <Text variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
-            {job.procedureTitle}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {job.equipmentName} <Text variant="mono">{job.tagCode}</Text>
-          </Text>
-        </View>
-      </View>
+    <NextActionCard subject={job} {...action}>
       {state && (
         <StepProgress
           variants={state.steps.map(({ order, status }) =>
@@ -74,15 +47,6 @@ export function CurrentJobCard({ myJob }: { myJob: MyJob }): ReactNode {
           )}
         />
       )}
-      <ThemeScope scheme="light">
-        <Button
-          variant="plain"
-          icon={ArrowRight01Icon}
-          label={actionLabel}
-          className="flex-row-reverse bg-surface"
-          onPress={() => router.push(path)}
-        />
-      </ThemeScope>
-    </ThemeScope>
+    </NextActionCard>
   )
 }

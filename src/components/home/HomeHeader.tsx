@@ -5,7 +5,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native'
 
 import { Avatar } from '@/components/core/Avatar'
 import { IconButton } from '@/components/core/IconButton'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import { HandsFreeButton } from '@/components/handsFree/HandsFreeButton'
 import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { getDayPeriod } from '@/lib/home/getDayPeriod'
@@ -45,7 +45,12 @@ export function HomeHeader(): ReactNode {
   return (
     <View className="min-h-20 flex-row items-center gap-2 px-4 py-2">
       <View className="flex-1">
-        <Text variant="caption" color="foreground-muted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="foreground-muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {orgName}
         </Text>
         <Text role="heading" variant={greetingVariant} maxFontSizeMultiplier={1.2}>

@@ -5,6 +5,8 @@ import { View } from 'react-native'
 
 import { ListGroup } from '@/components/core/ListGroup'
 import { ListRow } from '@/components/core/ListRow'
+import { Notice } from '@/components/core/Notice'
+import { Skeleton } from '@/components/core/Skeleton'
 import { Text } from '@/components/core/Text'
 import { JobPriorityBadge } from '@/components/jobs/JobPriorityBadge'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
@@ -13,10 +15,12 @@ import { formatDue } from '@/lib/jobs/formatDue'
 import { getJobTitle, type MyJob } from '@/lib/jobs/offline/jobWork'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
 import { useLayout } from '@/lib/layout/useLayout'
+import type { Loadable } from '@/lib/query/loadable'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useNowMs } from '@/lib/time/useNowMs'
 
 import { CurrentJobCard } from './CurrentJobCard'
+import { NextTrainingCard } from './NextTrainingCard'
 
 const MAX_OTHER_JOB_COUNT = 3
 
@@ -41,12 +45,33 @@ function OtherJobList({ myJobs }: { myJobs: MyJob[] }): ReactNode {
   )
 }
 
-/** The job to continue, and on a tablet the user's other jobs. */
+/** Smaller than the states of `LoadableView`, so that the tiles below stay in view. */
+function JobsPlaceholder({ loadable }: { loadable: Loadable<unknown> }): ReactNode {
+  const { t } = useTranslation(['home', 'common'])
+  if (loadable.status === 'error') {
+    const action = { label: t('common:retry'), onPress: loadable.retry }
+    return <Notice tone="danger" title={t('jobsFailed')} action={action} />
+  }
+  if (loadable.status === 'offline') {
+    return (
+      <Notice
+        tone="caution"
+        title={t('common:offline.notLoadedTitle')}
+        message={t('jobsOffline')}
+      />
+    )
+  }
+  return <Skeleton rowCount={1} />
+}
+
+/** The job to continue, or else the next training. A tablet also lists the user's other jobs. */
 export function HomeJobs(): ReactNode {
   const { isTablet, isWide } = useLayout()
-  const myJobs = useMyJobs().data ?? []
+  const loadable = useMyJobs()
+  const myJobs = loadable.data ?? []
   const currentJob = selectCurrentJob(myJobs, useCurrentUser().id)
-  if (!currentJob) return null
+  if (loadable.status !== 'ready') return <JobsPlaceholder loadable={loadable} />
+  if (!currentJob) return <NextTrainingCard />
 
   const otherJobs = myJobs.filter((myJob) => myJob !== currentJob && !myJob.isSignOffPending)
   const columnClassName = isWide ? 'flex-1' : undefined

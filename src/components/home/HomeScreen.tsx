@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { Notice } from '@/components/core/Notice'
 import { OfflineBanner } from '@/components/core/OfflineBanner'
 import { ToastAnchor } from '@/components/core/ToastAnchor'
+import { MovedTagNotices } from '@/components/equipment/MovedTagNotices'
 import { HandsFreeButton } from '@/components/handsFree/HandsFreeButton'
 import { NotificationPrompt } from '@/components/push/NotificationPrompt'
 import { SyncStatusNotice } from '@/components/sync/SyncStatusNotice'
@@ -16,6 +17,7 @@ import { DESTINATIONS } from '@/lib/navigation/destinations'
 
 import { HomeHeader } from './HomeHeader'
 import { HomeJobs } from './HomeJobs'
+import { NextTrainingCard } from './NextTrainingCard'
 import { ScanTagButton } from './ScanTagButton'
 import { SetupChecklistCard } from './SetupChecklistCard'
 import { TileGrid } from './TileGrid'
@@ -34,10 +36,11 @@ export function HomeScreen(): ReactNode {
       <OfflineBanner className="px-4 pb-2.5" />
       <ScrollView contentContainerClassName="gap-2.5 px-4 pb-4">
         <SyncStatusNotice />
+        <MovedTagNotices />
         {isAwaitingRole && (
           <Notice title={t('awaitingRole.title')} message={t('awaitingRole.message')} />
         )}
-        {canHoldJobs && <HomeJobs />}
+        {canHoldJobs ? <HomeJobs /> : <NextTrainingCard />}
         <SetupChecklistCard />
         {canReadJobs && <NotificationPrompt />}
         <TileGrid />

@@ -7,10 +7,9 @@ import { Badge } from '@/components/core/Badge'
 import { Card } from '@/components/core/Card'
 import { IconTile } from '@/components/core/IconTile'
 import { Text } from '@/components/core/Text'
+import type { TileName } from '@/lib/home/arrangeTiles'
 import { useLayout } from '@/lib/layout/useLayout'
-import { type DestinationName, DESTINATIONS } from '@/lib/navigation/destinations'
-
-export type TileName = Exclude<DestinationName, 'home' | 'inbox' | 'settings'>
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 
 interface HomeTileProps {
   name: TileName
@@ -21,8 +20,32 @@ interface HomeTileProps {
 
 export function HomeTile({ name, subtitle, badgeLabel }: HomeTileProps): ReactNode {
   const { t } = useTranslation(['home', 'common'])
-  const { isTablet } = useLayout()
+  const { isTablet, isTextLarge } = useLayout()
   const { icon, path } = DESTINATIONS[name]
+  const badge = badgeLabel ? <Badge tone="danger" label={badgeLabel} className="shrink" /> : null
+  const text = (
+    <>
+      {/* The margin keeps "Procedimientos" on one line at a width of 320. */}
+      <Text variant="heading" className="-mr-3">
+        {t(`common:destinations.${name}`)}
+      </Text>
+      <Text variant={isTablet ? 'secondary' : 'caption'} color="foreground-muted">
+        {subtitle ?? t(`descriptions.${name}`)}
+      </Text>
+    </>
+  )
+
+  if (isTextLarge) {
+    return (
+      <Card className="grow flex-row items-center gap-3 p-3.5" onPress={() => router.push(path)}>
+        <IconTile icon={icon} />
+        <View className="flex-1">
+          {text}
+          {badge && <View className="flex-row pt-1">{badge}</View>}
+        </View>
+      </Card>
+    )
+  }
 
   return (
     <Card
@@ -31,17 +54,9 @@ export function HomeTile({ name, subtitle, badgeLabel }: HomeTileProps): ReactNo
     >
       <View className="flex-row items-center justify-between gap-1">
         <IconTile icon={icon} />
-        {badgeLabel ? <Badge tone="danger" label={badgeLabel} className="shrink" /> : null}
+        {badge}
       </View>
-      <View>
-        {/* The margin keeps "Procedimientos" on one line at a width of 320. */}
-        <Text variant="heading" className="-mr-3">
-          {t(`common:destinations.${name}`)}
-        </Text>
-        <Text variant={isTablet ? 'secondary' : 'caption'} color="foreground-muted">
-          {subtitle ?? t(`descriptions.${name}`)}
-        </Text>
-      </View>
+      <View>{text}</View>
     </Card>
   )
 }

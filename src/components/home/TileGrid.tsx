@@ -7,24 +7,11 @@ import { Card } from '@/components/core/Card'
 import { Icon } from '@/components/core/Icon'
 import { Text } from '@/components/core/Text'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { arrangeTiles, type TileName } from '@/lib/home/arrangeTiles'
 import { useLayout } from '@/lib/layout/useLayout'
 import { DESTINATIONS, listDestinationNames } from '@/lib/navigation/destinations'
-import { mergeClasses } from '@/lib/theme/mergeClasses'
 
-import type { TileName } from './HomeTile'
 import { TILE_COMPONENTS } from './tileComponents'
-
-const MAIN_TILE_NAMES: TileName[] = [
-  'jobBoard',
-  'myJobs',
-  'procedures',
-  'training',
-  'dashboard',
-  'team'
-]
-/** One line high on a phone. */
-const COMPACT_TILE_NAMES: TileName[] = ['equipment', 'jobHistory']
-const MAX_THREE_COLUMN_TILE_COUNT = 6
 
 function CompactTile({ name }: { name: TileName }): ReactNode {
   const { t } = useTranslation()
@@ -42,38 +29,27 @@ function CompactTile({ name }: { name: TileName }): ReactNode {
   )
 }
 
-function TileRows({ names, isCompact }: { names: TileName[]; isCompact?: boolean }): ReactNode {
-  const { isWide } = useLayout()
+export function TileGrid(): ReactNode {
   const destinationNames = listDestinationNames(useCurrentUser())
-  const shownNames = names.filter((name) => destinationNames.includes(name))
-  if (shownNames.length === 0) return null
+  const { names, compactNames, columnCount } = arrangeTiles(destinationNames, useLayout())
+  // Rounded down, so that a rounding error never wraps the last tile of a row.
+  const width = `${Math.floor(1000 / columnCount) / 10}%` as const
 
-  const wideBasisClassName =
-    shownNames.length > MAX_THREE_COLUMN_TILE_COUNT ? 'basis-1/4' : 'basis-[33%]'
   return (
     <View className="-m-[5px] flex-row flex-wrap">
-      {shownNames.map((name) => {
-        const Tile = isCompact ? CompactTile : TILE_COMPONENTS[name]
+      {names.map((name) => {
+        const Tile = TILE_COMPONENTS[name]
         return (
-          <View
-            key={name}
-            className={mergeClasses('grow p-[5px]', isWide ? wideBasisClassName : 'basis-1/2')}
-          >
+          <View key={name} className="p-[5px]" style={{ width }}>
             <Tile name={name} />
           </View>
         )
       })}
+      {compactNames.map((name) => (
+        <View key={name} className="grow p-[5px]" style={{ width }}>
+          <CompactTile name={name} />
+        </View>
+      ))}
     </View>
-  )
-}
-
-export function TileGrid(): ReactNode {
-  const { isTablet } = useLayout()
-  if (isTablet) return <TileRows names={[...MAIN_TILE_NAMES, ...COMPACT_TILE_NAMES]} />
-  return (
-    <>
-      <TileRows names={MAIN_TILE_NAMES} />
-      <TileRows names={COMPACT_TILE_NAMES} isCompact />
-    </>
   )
 }

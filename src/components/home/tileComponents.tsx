@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next'
 import type { ComponentType, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { TileName } from '@/lib/home/arrangeTiles'
 import { countDueJobs } from '@/lib/home/homeJobs'
 import { describeOpenJobs } from '@/lib/jobs/board/boardQuery'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
@@ -14,7 +15,7 @@ import type { Procedure } from '@domain/procedures/types'
 import type { User } from '@domain/team/types'
 import { getAssignmentState } from '@domain/training/assignment'
 
-import { HomeTile, type TileName } from './HomeTile'
+import { HomeTile } from './HomeTile'
 
 type CountKey = Extract<ParseKeys<'home'>, `tiles.${string}`>
 
