@@ -9,6 +9,7 @@ import { IconButton } from '@/components/core/IconButton'
 import { Logo } from '@/components/core/Logo'
 import { OfflineBanner } from '@/components/core/OfflineBanner'
 import { Text } from '@/components/core/Text'
+import { ToastAnchor } from '@/components/core/ToastAnchor'
 import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
@@ -70,7 +71,12 @@ export function AuthScreen({
               <OfflineBanner message={t('offline')} />
               {children}
             </View>
-            <View className="grow justify-end gap-2 pt-6">{footer}</View>
+            <View className="grow justify-end pt-6">
+              <View className="gap-2">
+                <ToastAnchor />
+                {footer}
+              </View>
+            </View>
           </View>
         </KeyboardAwareScrollView>
       </View>

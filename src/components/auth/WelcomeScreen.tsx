@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactNode {
       subtitle={t(isLoading ? 'loadingMessage' : 'subtitle')}
       footer={<AccountFooter email={session.account.email} canDelete={!isLoading} />}
     >
-      {isLoading ? <Skeleton rowCount={2} /> : <MembershipForm />}
+      {isLoading ? <Skeleton layout="rows" rowCount={2} /> : <MembershipForm />}
     </AuthScreen>
   )
 }

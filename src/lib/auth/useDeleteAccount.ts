@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
 
 import { showError, showToast } from '@/lib/feedback/toast'
-import { deleteDownloads } from '@/lib/sync/syncEngine'
 import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
 import { useServices } from '@/services/services'
 import { deleteAccountCallable } from '@domain/team/callables'
@@ -28,7 +27,8 @@ export function useDeleteAccount(): () => Promise<void> {
     try {
       await callFunction(deleteAccountCallable, {})
       await auth.signOut()
-      if (engine) await deleteDownloads(engine)
+      await engine?.storage.removeAllRecords()
+      await engine?.mediaCache.evictFiles(0)
       showToast({ message: t('deleteAccount.done') })
     } catch (error) {
       showError(error)

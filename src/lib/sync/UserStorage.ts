@@ -45,11 +45,11 @@ function parseRecord<Value>(text: string, format: RecordFormat<Value>): Value {
 /** One user's versioned records, each under the key `stepmark/<userId>/<store name>/<id>`. */
 export class UserStorage {
   private readonly storage: KeyValueStorage
-  private readonly userId: string
+  private readonly keyPrefix: string
 
   constructor(storage: KeyValueStorage, userId: string) {
     this.storage = storage
-    this.userId = userId
+    this.keyPrefix = `stepmark/${userId}/`
   }
 
   openStore<Value>(format: RecordFormat<Value>): RecordStore<Value> {
@@ -73,6 +73,11 @@ export class UserStorage {
     await this.removeRecords(DOWNLOADS_STORE_NAME, await this.listIds(DOWNLOADS_STORE_NAME))
   }
 
+  async removeAllRecords(): Promise<void> {
+    const keys = await this.storage.getAllKeys()
+    await this.removeKeys(keys.filter((key) => key.startsWith(this.keyPrefix)))
+  }
+
   /** The ids, as `<store name>/<id>/<time>`, of records that were set aside as unreadable. */
   listUnreadableIds(): Promise<string[]> {
     return this.listIds(UNREADABLE_STORE_NAME)
@@ -91,7 +96,7 @@ export class UserStorage {
   }
 
   private getKey(storeName: string, id: string): string {
-    return `stepmark/${this.userId}/${storeName}/${id}`
+    return `${this.keyPrefix}${storeName}/${id}`
   }
 
   private async listIds(storeName: string): Promise<string[]> {
@@ -100,8 +105,12 @@ export class UserStorage {
     return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length))
   }
 
-  private async removeRecords(storeName: string, ids: string[]): Promise<void> {
-    if (ids.length > 0) await this.storage.multiRemove(ids.map((id) => this.getKey(storeName, id)))
+  private removeRecords(storeName: string, ids: string[]): Promise<void> {
+    return this.removeKeys(ids.map((id) => this.getKey(storeName, id)))
+  }
+
+  private async removeKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) await this.storage.multiRemove(keys)
   }
 
   private async writeText(key: string, text: string): Promise<void> {

@@ -6,7 +6,9 @@ import { DeactivatedScreen } from '@/components/auth/DeactivatedScreen'
 import { DeleteAccountSheet } from '@/components/auth/DeleteAccountSheet'
 import { SignOutSheet } from '@/components/auth/SignOutSheet'
 import { showError } from '@/lib/feedback/toast'
+import { UserStorage } from '@/lib/sync/UserStorage'
 import { createSyncStore } from '@/state/syncStore'
+import { createFakeKeyValueStorage } from '@dev/fakes/fakeKeyValueStorage'
 import { DomainError } from '@domain/common/errors'
 
 jest.mock('@/lib/feedback/toast')
@@ -51,6 +53,24 @@ it('stays signed in when the server refuses the deletion', async () => {
 
   expect(showError).toHaveBeenCalledWith(error)
   expect(services.auth.signOut).not.toHaveBeenCalled()
+})
+
+it('removes the records of a deleted account, and of no other, from the device', async () => {
+  const entries = new Map([
+    ['stepmark/user-1/drafts/draft-1', '{}'],
+    ['stepmark/user-10/drafts/draft-2', '{}']
+  ])
+  const engine = {
+    store: createSyncStore(),
+    storage: new UserStorage(createFakeKeyValueStorage(entries), 'user-1'),
+    mediaCache: { evictFiles: jest.fn() }
+  }
+  const services = { auth: { signOut: jest.fn() }, callFunction: jest.fn() }
+  await renderWithServices(<DeleteAccountSheet />, { services, engine })
+
+  await pressControl('button', 'Delete my account')
+
+  expect([...entries.keys()]).toEqual(['stepmark/user-10/drafts/draft-2'])
 })
 
 it('lists the unsent changes and files of a deactivated member by job', async () => {
