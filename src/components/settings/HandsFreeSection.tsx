@@ -10,6 +10,7 @@ import { ListGroup } from '@/components/core/ListGroup'
 import { ListRow } from '@/components/core/ListRow'
 import { OptionRow } from '@/components/core/OptionRow'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
+import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { type Preferences, usePreferencesStore } from '@/state/preferencesStore'
 
 const HANDS_FREE_MODES: Preferences['handsFreeMode'][] = ['auto', 'on', 'off']
@@ -17,6 +18,7 @@ const HANDS_FREE_MODES: Preferences['handsFreeMode'][] = ['auto', 'on', 'off']
 export function HandsFreeSection(): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'handsFree' })
   const preferences = usePreferencesStore()
+  const isExpert = useHasRole('expert')
   return (
     <LabeledGroup label={t('label')}>
       <ListGroup>
@@ -34,14 +36,16 @@ export function HandsFreeSection(): ReactNode {
             onChange={(handsFreeMode) => usePreferencesStore.setState({ handsFreeMode })}
           />
         </View>
-        <OptionRow
-          role="switch"
-          title={t('dwell')}
-          subtitle={t('dwellHint')}
-          leading={<IconTile icon={CenterFocusIcon} />}
-          isChecked={preferences.isDwellOn}
-          onPress={() => usePreferencesStore.setState({ isDwellOn: !preferences.isDwellOn })}
-        />
+        {isExpert && (
+          <OptionRow
+            role="switch"
+            title={t('dwell')}
+            subtitle={t('dwellHint')}
+            leading={<IconTile icon={CenterFocusIcon} />}
+            isChecked={preferences.isDwellOn}
+            onPress={() => usePreferencesStore.setState({ isDwellOn: !preferences.isDwellOn })}
+          />
+        )}
       </ListGroup>
     </LabeledGroup>
   )

@@ -26,9 +26,7 @@ export function ProfileSection(): ReactNode {
         <Avatar name={displayName} size={56} />
         <View className="flex-1">
           <Text variant="heading">{displayName}</Text>
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle">
-            {email}
-          </Text>
+          <Text variant="caption">{email}</Text>
           <Text variant="caption" color="foreground-muted">
             {formatRoles(roles)}
           </Text>

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
 import { Screen } from '@/components/core/Screen'
-import { useCurrentUser } from '@/lib/auth/useCurrentUser'
+import { useCurrentUser, useHasRole } from '@/lib/auth/useCurrentUser'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
+import { useServices } from '@/services/services'
+import { STEP_HOLDER_ROLES } from '@domain/team/roles'
 
 import { AboutSection } from './AboutSection'
 import { AccountSection } from './AccountSection'
@@ -20,7 +22,10 @@ const TWO_COLUMN_MIN_WIDTH = 740
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation()
   const { orgName } = useCurrentUser()
-  const hasTwoColumns = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH
+  const { headset } = useServices()
+  const canHoldSteps = useHasRole(...STEP_HOLDER_ROLES)
+  const { width, fontScale } = useWindowDimensions()
+  const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH
   const columnClassName = mergeClasses('gap-5', hasTwoColumns && 'flex-1')
 
   return (
@@ -29,11 +34,11 @@ export function SettingsScreen(): ReactNode {
         <View className={columnClassName}>
           <ProfileSection />
           <LanguageSection />
-          <WorkSection />
-          <HandsFreeSection />
+          <ThemeSection />
+          {canHoldSteps && <WorkSection />}
+          {(canHoldSteps || headset) && <HandsFreeSection />}
         </View>
         <View className={columnClassName}>
-          <ThemeSection />
           <DeviceSection />
           <AboutSection />
           <AccountSection />

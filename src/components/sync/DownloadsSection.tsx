@@ -46,7 +46,9 @@ export function DownloadsSection(): ReactNode {
 
   return (
     <LabeledGroup label={t('downloads.title')} hint={hint}>
-      <LoadableView loadable={myJobs}>{(data) => <DownloadList myJobs={data} />}</LoadableView>
+      <LoadableView loadable={myJobs} skeletonLayout="rows" skeletonRowCount={1}>
+        {(data) => <DownloadList myJobs={data} />}
+      </LoadableView>
     </LabeledGroup>
   )
 }

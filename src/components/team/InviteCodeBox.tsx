@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import { showError, showToast } from '@/lib/feedback/toast'
 import { formatInviteCode } from '@domain/team/inviteCode'
 
@@ -18,8 +18,13 @@ export function InviteCodeBox({ code }: { code: string }): ReactNode {
   }
 
   return (
-    <View className="flex-row items-center rounded-control border border-border bg-surface-muted py-0.5 pl-4">
-      <Text selectable variant="mono" className="flex-1 text-[21px] leading-[28px] tracking-[1px]">
+    <View className="flex-row flex-wrap items-center justify-between rounded-control border border-border bg-surface-muted py-0.5 pl-4">
+      <Text
+        selectable
+        variant="mono"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className="py-2 text-[21px] leading-[28px] tracking-[1px]"
+      >
         {formattedCode}
       </Text>
       <Button variant="plain" icon={Copy01Icon} label={t('copy')} onPress={copyCode} />

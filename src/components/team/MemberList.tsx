@@ -1,8 +1,7 @@
-import Search01Icon from '@hugeicons/core-free-icons/Search01Icon'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { EmptyState } from '@/components/core/EmptyState'
+import { NoMatchesState } from '@/components/core/NoMatchesState'
 import { PagedList } from '@/components/core/PagedList'
 import { SearchField } from '@/components/core/SearchField'
 import type { QueryDescription } from '@/lib/query/organisationQuery'
@@ -27,7 +26,7 @@ interface MemberListProps {
 }
 
 export function MemberList({ selectedId, onSelect }: MemberListProps): ReactNode {
-  const { t } = useTranslation(['team', 'common'])
+  const { t } = useTranslation('team')
   const [typedText, setTypedText] = useState('')
   const searchText = useDebouncedValue(typedText)
   const members = usePagedQuery(MEMBERS_QUERY, { searchText })
@@ -43,13 +42,7 @@ export function MemberList({ selectedId, onSelect }: MemberListProps): ReactNode
       <PagedList
         list={members}
         extraData={selectedId}
-        emptyState={
-          <EmptyState
-            icon={Search01Icon}
-            title={t('common:noMatches.title')}
-            message={t('common:noMatches.message')}
-          />
-        }
+        emptyState={<NoMatchesState />}
         renderItem={(member) => (
           <MemberRow
             member={member}

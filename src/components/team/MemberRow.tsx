@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { Avatar } from '@/components/core/Avatar'
 import { Badge } from '@/components/core/Badge'
-import { Card } from '@/components/core/Card'
+import { Card, SELECTED_CARD_CLASSES } from '@/components/core/Card'
 import { Text } from '@/components/core/Text'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { formatRoles } from '@/lib/team/formatRoles'
@@ -29,7 +29,10 @@ export function MemberRow({ member, isSelected, onPress }: MemberRowProps): Reac
   return (
     <Card
       accessibilityState={{ selected: isSelected }}
-      className={mergeClasses('flex-row items-center gap-3 py-3', isSelected && 'border-primary')}
+      className={mergeClasses(
+        'flex-row items-center gap-3 p-3.5',
+        isSelected && SELECTED_CARD_CLASSES
+      )}
       onPress={onPress}
     >
       <Avatar name={member.displayName} />

@@ -2,10 +2,10 @@ import UserAdd01Icon from '@hugeicons/core-free-icons/UserAdd01Icon'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/core/Button'
 import { DiscardGuard } from '@/components/core/DiscardGuard'
 import { DiscardSheet } from '@/components/core/DiscardSheet'
 import { EmptyState } from '@/components/core/EmptyState'
+import { OnlineButton } from '@/components/core/OnlineButton'
 import { Screen } from '@/components/core/Screen'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { SplitView } from '@/components/core/SplitView'
@@ -75,9 +75,8 @@ export function TeamScreen(): ReactNode {
         />
       }
       footer={
-        <Button
+        <OnlineButton
           variant={isTablet && tab === 'members' ? 'secondary' : 'primary'}
-          size="large"
           icon={UserAdd01Icon}
           label={t('invite.action')}
           onPress={() => setIsInviting(true)}
