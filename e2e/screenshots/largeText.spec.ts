@@ -1,3 +1,4 @@
+import { TeamPage } from '../pages/TeamPage'
 import { captureScreen } from '../support/captureScreen'
 import { VIEWPORTS } from '../support/devices'
 import { emulateFontScale } from '../support/emulateFontScale'
@@ -29,3 +30,27 @@ for (const routes of ROUTES_BY_ACCOUNT) {
     }
   })
 }
+
+test('large text: checklist, sheets and toast', async ({ organisation, openApp }) => {
+  const { admin, operator } = organisation.members
+  const page = await openApp(admin)
+  const team = new TeamPage(page)
+  await emulateFontScale(page, FONT_SCALE)
+  await page.getByText('Get to your first job').waitFor()
+  await captureScreen(page, 'large-text-checklist')
+
+  await navigateInApp(page, '/team')
+  await team.getMember(operator.displayName).click()
+  await captureScreen(page, 'large-text-member')
+  await team.pressButton('Deactivate')
+  await captureScreen(page, 'large-text-confirmation')
+  await team.pressButton('Cancel')
+  await team.pressButton('Close')
+
+  await team.createInvite('zoe.park@example.com')
+  await page.getByRole('dialog').getByRole('button', { name: 'Copy' }).click()
+  await captureScreen(page, 'large-text-toast')
+  await team.pressButton('Close')
+  await page.context().setOffline(true)
+  await captureScreen(page, 'large-text-offline')
+})
