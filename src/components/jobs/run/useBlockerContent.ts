@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next'
 import type { ButtonProps } from '@/components/core/Button'
 import type { IconSource } from '@/components/core/Icon'
 import { showError } from '@/lib/feedback/toast'
+import { describePause } from '@/lib/jobs/run/describePause'
 import { formatReadingLimits } from '@/lib/jobs/run/formatReading'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import type { Tone } from '@/lib/theme/tokens'
@@ -36,6 +37,7 @@ export function useBlockerContent(run: JobRun): BlockerContent | null {
         tone: 'caution',
         icon: PauseIcon,
         title: t('blocker.paused'),
+        message: describePause(run.work),
         action: { label: t('blocker.resume'), onPress: () => run.resumeJob().catch(showError) }
       }
     case 'step_not_pending': {
