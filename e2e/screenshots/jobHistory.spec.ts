@@ -82,6 +82,7 @@ test('job record and report', async ({ organisation, pump, openApp }) => {
   await captureScreen(page, 'record-photo')
   await history.getButton('Close').click()
   await history.getButton('Play video').click()
+  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 1)
   await captureScreen(page, 'record-video')
   await history.getButton('Close').click()
 

@@ -3,7 +3,7 @@ import SquareLock02Icon from '@hugeicons/core-free-icons/SquareLock02Icon'
 import { isToday } from 'date-fns/isToday'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { Icon } from '@/components/core/Icon'
@@ -11,12 +11,10 @@ import { StepNumber } from '@/components/core/StepNumber'
 import { Text } from '@/components/core/Text'
 import { StepWarningBadge } from '@/components/jobs/StepWarningBadge'
 import { createOfferPreview } from '@/lib/handoffs/createOfferPreview'
+import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { formatClockTime, formatDateTime } from '@/lib/time/formatTime'
 import type { Handoff, HandoffStep } from '@domain/handoffs/types'
-
-/** In points at the default text size. */
-const REGULAR_MIN_WINDOW_HEIGHT = 740
 
 function OfferedStepRow({ step }: { step: HandoffStep }): ReactNode {
   const isPending = step.doneAt === null
@@ -70,10 +68,9 @@ function DangerStepRow({ step }: { step: HandoffStep }): ReactNode {
 /** The note and the steps can be collapsed, but never the danger steps, on which safety depends. */
 export function OfferDetails({ offer }: { offer: Handoff }): ReactNode {
   const { t } = useTranslation('handoffs')
-  const { height, fontScale } = useWindowDimensions()
+  const { isShort } = useLayout()
   const [isExpanded, setIsExpanded] = useState(false)
-  const isCompact = height / fontScale < REGULAR_MIN_WINDOW_HEIGHT
-  const preview = isExpanded ? null : createOfferPreview(offer, isCompact)
+  const preview = isExpanded ? null : createOfferPreview(offer, isShort)
   const { note, offeredSteps } = preview ?? offer
 
   return (

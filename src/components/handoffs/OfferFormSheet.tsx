@@ -6,10 +6,9 @@ import { Notice } from '@/components/core/Notice'
 import { OnlineButton } from '@/components/core/OnlineButton'
 import { Sheet } from '@/components/core/Sheet'
 import { Text } from '@/components/core/Text'
-import { TextBox } from '@/components/core/TextBox'
+import { GrowingTextBox } from '@/components/messages/GrowingTextBox'
 import { getRangeParams } from '@/lib/handoffs/getRangeParams'
 import { useOfferForm } from '@/lib/handoffs/useOfferForm'
-import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import { HANDOFF_TIMEOUT_MS } from '@domain/handoffs/offers'
 import {
@@ -71,13 +70,10 @@ export function OfferFormSheet({
         teammate={form.teammate}
         onChange={form.setTeammate}
       />
-      <TextBox
-        multiline
+      <GrowingTextBox
         label={t('form.note')}
-        placeholder={t('form.note')}
         value={form.note}
         isInvalid={form.note.length > NOTE_MAX_LENGTH}
-        inputClassName={mergeClasses('max-h-32 min-h-12 leading-6', form.note === '' && 'h-12')}
         onChangeText={form.setNote}
       />
     </Sheet>

@@ -11,7 +11,6 @@ import { Badge } from '@/components/core/Badge'
 import { IconButton } from '@/components/core/IconButton'
 import { Notice } from '@/components/core/Notice'
 import { Text } from '@/components/core/Text'
-import { TextBox } from '@/components/core/TextBox'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { UploadNotice } from '@/components/media/UploadNotice'
 import { showError } from '@/lib/feedback/toast'
@@ -24,6 +23,8 @@ import { useTheme } from '@/lib/theme/useTheme'
 import { useIsOnline } from '@/state/connectionStore'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import type { Job } from '@domain/jobs/types'
+
+import { GrowingTextBox } from './GrowingTextBox'
 
 interface MessageComposerProps {
   job: Job
@@ -72,15 +73,12 @@ export function MessageComposer({ job, takePhoto }: MessageComposerProps): React
         </View>
       )}
       <View className="flex-row items-end gap-2">
-        <TextBox
-          multiline
+        <GrowingTextBox
           label={t('composer.label')}
-          placeholder={t('composer.label')}
           value={text}
           readOnly={!isOnline}
           isInvalid={composer.isTooLong}
           className={mergeClasses('flex-1 items-end', !isOnline && 'bg-surface-muted')}
-          inputClassName={mergeClasses('max-h-32 min-h-12 leading-6', text === '' && 'h-12')}
           trailing={
             <IconButton
               icon={Camera01Icon}

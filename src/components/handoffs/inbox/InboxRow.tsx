@@ -40,7 +40,7 @@ export function InboxRow({
     >
       <Thumbnail mediaKey={subject.coverMediaKey} className="h-14 w-14" />
       <View className="flex-1 gap-0.5">
-        <Text variant="heading" numberOfLines={1}>
+        <Text variant="heading" numberOfLines={2}>
           {subject.procedureTitle}
         </Text>
         <Text

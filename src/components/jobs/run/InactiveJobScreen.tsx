@@ -16,6 +16,7 @@ import { UnsentDraftList } from '@/components/jobs/UnsentDraftList'
 import { MessagesButton } from '@/components/messages/MessagesButton'
 import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
+import { useLayout } from '@/lib/layout/useLayout'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 import { listDoneDangerSteps } from '@domain/jobs/selectors'
 
@@ -34,6 +35,7 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
   const names = job.assigneeIds.map((userId) => getParticipantName(job, userId)).join(', ')
   const dangerStep = cause === 'cancelled' ? listDoneDangerSteps(state).at(-1) : undefined
   const isHandsFree = useIsHandsFree()
+  const { isShort } = useLayout()
   const title = t(`inactive.${cause}.title`)
   const advice = t(`inactive.${cause}.message`, { names })
 
@@ -69,7 +71,12 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
         <Button size="large" label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
       }
     >
-      <EmptyState {...ILLUSTRATIONS[cause]} title={title} message={advice} />
+      {/* In a short window, the illustration would push the isolation warning off screen. */}
+      {isShort && dangerStep ? (
+        <Notice {...ILLUSTRATIONS[cause]} title={title} message={advice} />
+      ) : (
+        <EmptyState {...ILLUSTRATIONS[cause]} title={title} message={advice} />
+      )}
       {notices.map((notice) => (
         <Notice key={notice.title} {...notice} />
       ))}

@@ -25,7 +25,7 @@ export function StepBlockerNotice({ run }: { run: JobRun }): ReactNode {
         containerClassName
       )}
     >
-      <View className="min-h-12 min-w-24 flex-1 flex-row items-center gap-2.5 py-1.5 pl-2.5 pr-1">
+      <View className="min-h-12 min-w-24 flex-1 flex-row items-center gap-2.5 py-1.5 pl-2.5 pr-2">
         {icon && <Icon icon={icon} size={20} color={color} />}
         <View className="flex-1">
           <Text

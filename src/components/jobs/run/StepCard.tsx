@@ -14,13 +14,16 @@ import { StepContent } from './StepContent'
 
 function StepPhoto({ run: { work, step, markers } }: { run: JobRun }): ReactNode {
   const loadableMap = useSpatialMap(work.version.spatialMapId)
+  const { isShort } = useLayout()
   return (
-    <View className="h-48">
+    <View className={isShort ? 'h-36' : 'h-48'}>
       <MapLoadableView loadable={loadableMap}>
         {(map) => (
           <KeyframePhoto
             keyframe={selectKeyframe(map, step.anchor, step.keyframe)}
-            markers={markers.filter(({ id }) => id === step.id)}
+            markers={markers.filter(
+              ({ id, variant }) => id === step.id || variant === 'annotation'
+            )}
           />
         )}
       </MapLoadableView>

@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next'
 import { Button, type ButtonProps } from '@/components/core/Button'
 import { Notice } from '@/components/core/Notice'
 import { TapGuard } from '@/components/core/TapGuard'
+import { Text } from '@/components/core/Text'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { playSuccessHaptic } from '@/lib/feedback/haptics'
 import { showError } from '@/lib/feedback/toast'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobRecorder } from '@/lib/jobs/offline/useJobRecorder'
 import { openJobRun } from '@/lib/jobs/run/runRoutes'
+import { useLayout } from '@/lib/layout/useLayout'
 import { formatDateTime } from '@/lib/time/formatTime'
 import type { RejectionReason } from '@domain/jobs/errorCodes'
 import { getParticipantName } from '@domain/jobs/jobDocument'
@@ -44,6 +46,7 @@ export function SignOffFooter({ work }: { work: JobWork }): ReactNode {
   const { t } = useTranslation(['jobRun', 'common', 'errors'])
   const { id: userId } = useCurrentUser()
   const { recordEvent } = useJobRecorder(work.job.id)
+  const { isTextLarge } = useLayout()
   const rejection = getSignOffRejection(work.state, userId)
 
   if (rejection === 'job_done') {
@@ -64,11 +67,21 @@ export function SignOffFooter({ work }: { work: JobWork }): ReactNode {
       onPress: () => recordEvent({ type: 'jobResumed' }).catch(showError)
     }
   }
+  const remedy = rejection ? remedies[rejection] : undefined
+  // At a large text size, a notice and a disabled button would take a third of the screen.
+  if (rejection && remedy && isTextLarge) {
+    return (
+      <>
+        <Text variant="caption" color="caution" className="text-center">
+          {t(`errors:jobs.${rejection}`)}
+        </Text>
+        <Button size="large" {...remedy} />
+      </>
+    )
+  }
   return (
     <>
-      {rejection && (
-        <Notice tone="caution" title={t(`errors:jobs.${rejection}`)} action={remedies[rejection]} />
-      )}
+      {rejection && <Notice tone="caution" title={t(`errors:jobs.${rejection}`)} action={remedy} />}
       <TapGuard key="signOff">
         <Button
           size="large"
