@@ -17,9 +17,9 @@ export function listOpenOffers(state: JobState, nowMs: number): HandoffOffer[] {
   return state.offers.filter((offer) => !isOfferExpired(offer, nowMs))
 }
 
-/** The oldest unanswered offer that `userId` sent or received. */
+/** The newest unanswered offer that `userId` sent or received; an older one may have expired. */
 export function findUserOffer(state: JobState, userId: string): HandoffOffer | null {
-  return state.offers.find(({ fromId, toId }) => fromId === userId || toId === userId) ?? null
+  return state.offers.findLast(({ fromId, toId }) => fromId === userId || toId === userId) ?? null
 }
 
 function findOverlappingOffer(

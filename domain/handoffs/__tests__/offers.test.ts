@@ -11,7 +11,7 @@ import {
   TEAMMATE_ID
 } from '@domain/jobs/__tests__/fixtures'
 
-import { findOfferForStep } from '../offers'
+import { findOfferForStep, findUserOffer } from '../offers'
 
 const THIRD_USER_ID = 'expert'
 const offer = createOffer()
@@ -139,4 +139,10 @@ describe('an open offer', () => {
 
     expect(offers).toEqual([null, offer, offer])
   })
+})
+
+it("finds a user's newest offer", () => {
+  const newerOffer = { ...offer, id: 'newer' }
+
+  expect(findUserOffer({ offers: [offer, newerOffer] }, OPERATOR_ID)).toBe(newerOffer)
 })

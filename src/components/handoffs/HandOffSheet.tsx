@@ -64,7 +64,7 @@ export function HandOffSheet({ state, onOpenThread, onClose }: HandOffSheetProps
         <EmptyState
           icon={UserSwitchIcon}
           title={t('form.noOffer.title')}
-          message={t('form.noOffer.message')}
+          message={t(defaultSelection ? 'form.noOffer.message' : 'form.noOffer.noSteps')}
         />
       )}
     </Sheet>

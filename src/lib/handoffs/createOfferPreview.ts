@@ -14,8 +14,11 @@ export function createOfferPreview(
   const { noteLength, stepCount } = isCompact ? COMPACT_LIMITS : REGULAR_LIMITS
   // The button that expands a preview is as high as one more step.
   if (note.length <= noteLength && offeredSteps.length <= stepCount + 1) return null
+  const firstDangerStep = offeredSteps.find(({ warning }) => warning === 'danger')
   return {
     note: createPreviewText(note, noteLength),
-    offeredSteps: offeredSteps.slice(0, stepCount)
+    offeredSteps: offeredSteps.filter(
+      (step, index) => index < stepCount || step === firstDangerStep
+    )
   }
 }

@@ -18,3 +18,11 @@ it('shortens a long note', () => {
 
   expect(createOfferPreview(offer, true).note).toBe(`${'a'.repeat(56)}…`)
 })
+
+it('keeps the first danger step', () => {
+  const offeredSteps = [{ warning: 'none' }, { warning: 'danger' }, { warning: 'none' }]
+
+  expect(createOfferPreview({ note: '', offeredSteps }, true).offeredSteps).toEqual([
+    { warning: 'danger' }
+  ])
+})
