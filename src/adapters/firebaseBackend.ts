@@ -1,6 +1,11 @@
 import { initializeApp } from 'firebase/app'
 import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth'
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore'
+import {
+  connectFirestoreEmulator,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache
+} from 'firebase/firestore'
 import {
   connectFunctionsEmulator,
   FunctionsError,
@@ -38,7 +43,10 @@ export function createFirebaseBackend(
 ): Backend {
   const app = initializeApp({ projectId, apiKey }, appName)
   const auth = initializeAuth(app, { persistence })
-  const firestore = getFirestore(app)
+  // The default cache keeps up to 40 MB of documents after their listeners end, and no screen reads it.
+  const firestore = initializeFirestore(app, {
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() })
+  })
   const functions = getFunctions(app, functionsRegion)
 
   if (emulator) {
