@@ -7,7 +7,7 @@ export function getChromiumPath(): string {
   return process.env.CHROMIUM_PATH ?? requireExecutable(names, 'Chromium or set CHROMIUM_PATH')
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: getChromiumPath(),
     args: [
@@ -15,7 +15,8 @@ export function getLaunchOptions(): LaunchOptions {
       '--enable-unsafe-swiftshader',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
-      '--allow-loopback-in-peer-connection'
+      '--allow-loopback-in-peer-connection',
+      ...extraArgs
     ]
   }
 }
