@@ -20,7 +20,6 @@ import type {
   HitTestResult,
   NormalizedPoint,
   Point3,
-  ScanMode,
   SpatialMapFile,
   SurfacePlane,
   TrackingState

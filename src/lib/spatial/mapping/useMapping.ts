@@ -66,12 +66,10 @@ export function useMapping({ controller, equipment }: ArSession): Mapping {
     }
   }
 
-  const loadStoredScan = useEffectEvent(async () =>
-    setStoredScan((await checkpoint.read().catch(showError)) ?? null)
-  )
+  const readStoredScan = useEffectEvent(() => checkpoint.read().catch(showError))
   const storeScanInBackground = useEffectEvent(() => storeScan().catch(showError))
 
-  useEffect(() => void loadStoredScan(), [])
+  useEffect(() => void readStoredScan().then((snapshot) => setStoredScan(snapshot ?? null)), [])
   useEffect(() => recorder?.start(setProgress), [recorder])
   useEffect(() => {
     if (keyframeCount > 0) void storeScanInBackground()
