@@ -7,6 +7,7 @@ import {
   declineCall,
   expireCall,
   leaveCall,
+  rejoinCall,
   renewCall
 } from '../transitions'
 import {
@@ -120,6 +121,21 @@ describe('leaveCall', () => {
       () => leaveCall(createActiveCall(), OTHER_USER, STARTED_AT),
       'common.permission_denied'
     )
+  })
+})
+
+describe('rejoinCall', () => {
+  it('refuses a viewer', () => {
+    expectErrorCode(
+      () => rejoinCall(createWatchedCall(), VIEWER, STARTED_AT),
+      'common.permission_denied'
+    )
+  })
+
+  it('refuses a call whose heartbeats have timed out', () => {
+    const call = createActiveCall()
+
+    expectErrorCode(() => rejoinCall(call, CALLER, call.expiresAt), 'calls.ended')
   })
 })
 

@@ -11,7 +11,8 @@ import { useIsHudShown } from '@/lib/handsFree/handsFreeMode'
 import { useServices } from '@/services/services'
 
 import { CallerBar } from './caller/CallerBar'
-import { ScreenSharing } from './caller/ScreenSharing'
+import { ScreenCapturePrompt } from './caller/ScreenCapturePrompt'
+import { ScreenStrokes } from './caller/ScreenStrokes'
 import { IncomingCallHost } from './incoming/IncomingCallHost'
 import { RejoinCallScreen } from './incoming/RejoinCallScreen'
 import { CallScreen } from './screen/CallScreen'
@@ -58,7 +59,8 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
       <SafeAreaInsetsContext value={hasBar ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
-      {isCaller && <ScreenSharing session={session} />}
+      {isCaller && <ScreenStrokes session={session} />}
+      {isCaller && <ScreenCapturePrompt session={session} />}
       {session && !isCaller && <CallScreen session={session} />}
       <JoinPrompt />
       {isMicrophonePromptShown && <MicrophonePrompt />}

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { getDocFromServer } from 'firebase/firestore'
 
 import { pressButton } from '@/__tests__/support/interactions'
 import { CallHost } from '@/components/calls/CallHost'
@@ -12,20 +13,22 @@ import {
 } from '@/lib/calls/__tests__/support/fakeCallServer'
 import { useRingingCalls } from '@/lib/calls/callQueries'
 import { CallsContext } from '@/lib/calls/useCalls'
+import { showToast } from '@/lib/feedback/toast'
 import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useCallAvailability } from '@/lib/settings/useCallAvailability'
 import { createFakeDevice } from '@/lib/sync/__tests__/support/fakeDevice'
 import { UserStorage } from '@/lib/sync/UserStorage'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { ServicesContext } from '@/services/services'
-import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
+import { CALLER, createRingingCall, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }))
 jest.mock('firebase/firestore', () => ({
-  getDocFromServer: async () => ({ data: () => undefined })
+  getDocFromServer: jest.fn(async () => ({ data: () => undefined }))
 }))
 jest.mock('@/components/spatial/EquipmentViewer', () => ({}))
 jest.mock('@/lib/calls/callQueries', () => ({ useRingingCalls: jest.fn() }))
+jest.mock('@/lib/feedback/toast')
 jest.mock('@/lib/query/documents')
 jest.mock('@/lib/query/listeners')
 jest.mock('@/lib/time/useServerNowMs', () => ({ useServerNowMs: () => 0 }))
@@ -85,6 +88,19 @@ describe('an incoming call', () => {
     await pressButton('Decline')
 
     expect(expert.listOpenResources()).toEqual([])
+  })
+
+  it.each([
+    ['cancelled', 'Ana cancelled the call'],
+    ['timeout', 'Missed call from Ana']
+  ])('says why it stopped ringing for the end cause %s', async (endCause, expectedMessage) => {
+    await renderRingingExpert()
+    getDocFromServer.mockResolvedValueOnce({ data: () => ({ ...createRingingCall(), endCause }) })
+
+    screen.unmount()
+    await waitForCapture()
+
+    expect(showToast).toHaveBeenCalledWith({ type: 'info', message: expectedMessage })
   })
 
   it('offers the settings when it is answered without microphone access', async () => {
@@ -167,7 +183,7 @@ describe("the expert's screen", () => {
 
     await renderCallHost(expert, EXPERT)
 
-    expect(screen.getByRole('button', { name: 'Pin on the saved map' })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Pin on the map' })).toBeOnTheScreen()
     expect(screen.queryByLabelText('Draw')).toBeNull()
   })
 

@@ -10,7 +10,8 @@ import { useStore } from 'zustand'
 
 import { AudioButtons } from '@/components/calls/AudioButtons'
 import { CallButton } from '@/components/calls/CallButton'
-import { IconText } from '@/components/core/IconText'
+import { Icon } from '@/components/core/Icon'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import type { CallSession } from '@/lib/calls/CallSession'
 import { useCallNotice } from '@/lib/calls/useCallNotice'
 import { useCallStatus } from '@/lib/calls/useCallStatus'
@@ -62,7 +63,21 @@ export function CallerBar({ session }: { session: CallSession }): ReactNode {
               <AudioButtons session={session} size="compact" />
             </View>
           </View>
-          {status.viewersText ? <IconText icon={HeadphonesIcon} text={status.viewersText} /> : null}
+          {status.viewersText ? (
+            <View className="flex-row items-center gap-1.5">
+              <Icon icon={HeadphonesIcon} size={16} color="foreground-muted" />
+              <Text
+                aria-live="polite"
+                variant="caption"
+                color="foreground-muted"
+                numberOfLines={2}
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                className="shrink"
+              >
+                {status.viewersText}
+              </Text>
+            </View>
+          ) : null}
         </View>
         {notice && <CallerNotice key={notice.title} {...notice} />}
       </View>

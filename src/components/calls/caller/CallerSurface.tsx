@@ -15,7 +15,7 @@ import { CameraLayout } from '@/components/spatial/CameraLayout'
 import type { CallSession } from '@/lib/calls/CallSession'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
 
-const STATUS_KEYS = { video: 'ownCamera', frame: 'frozen', map: 'mapForCaller' } as const
+const STATUS_KEYS = { video: 'ownCamera', frame: 'frozen', map: 'expertOnMap' } as const
 /** The collapsed step panel or the frame's buttons, with their margins. */
 const BOTTOM_BAR_HEIGHT = 90
 
@@ -55,7 +55,7 @@ function SurfaceLayout({
     >
       {surfaceType !== 'frame' && !isPane && <ArStepPanel run={run} />}
       {surfaceType === 'frame' && (
-        <View className="flex-row gap-2 rounded-sheet border border-border bg-panel p-2">
+        <View className="flex-row items-center gap-2 rounded-sheet border border-border bg-panel p-2">
           <AnnotationButtons session={session} size="compact" />
           <Button
             icon={PlayIcon}

@@ -1,10 +1,6 @@
-import Call02Icon from '@hugeicons/core-free-icons/Call02Icon'
-import CallEnd01Icon from '@hugeicons/core-free-icons/CallEnd01Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
-import { CallButton } from '@/components/calls/CallButton'
 import { Button } from '@/components/core/Button'
 import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import type { IncomingCall } from '@/lib/calls/useIncomingCall'
@@ -12,6 +8,7 @@ import { useRinging } from '@/lib/calls/useRinging'
 import { formatTimer } from '@/lib/time/formatTime'
 
 import { CallPrompt } from './CallPrompt'
+import { JoinButtons } from './JoinButtons'
 
 interface IncomingCallScreenProps {
   incomingCall: IncomingCall
@@ -38,24 +35,11 @@ export function IncomingCallScreen({
       >
         {t('timeLeft', { timer: formatTimer(remainingSec) })}
       </Text>
-      <View className="flex-row justify-evenly gap-10 px-4 py-4">
-        <CallButton
-          size="large"
-          variant="end"
-          label={t('decline')}
-          icon={CallEnd01Icon}
-          disabled={isAnswering}
-          onPress={declineCall}
-        />
-        <CallButton
-          size="large"
-          variant="answer"
-          label={t('answer')}
-          icon={Call02Icon}
-          isLoading={isAnswering}
-          onPress={answerCall}
-        />
-      </View>
+      <JoinButtons
+        decline={{ label: t('decline'), onPress: declineCall }}
+        join={{ label: t('answer'), onPress: answerCall }}
+        isJoining={isAnswering}
+      />
       <Button variant="plain" label={t('turnOff')} disabled={isAnswering} onPress={onTurnOff} />
     </CallPrompt>
   )

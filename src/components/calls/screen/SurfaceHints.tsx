@@ -15,10 +15,12 @@ import type { SharedState } from '@domain/calls/channelMessages'
 
 import { useIsPanelNarrow } from './useIsPanelNarrow'
 
-type HintName = 'preparing' | 'placing' | 'frozen' | 'frozenForViewer' | 'tapFrame' | 'tapMap'
+type HintName =
+  'preparing' | 'placing' | 'frozen' | 'frozenForViewer' | 'expertOnMap' | 'tapFrame' | 'tapMap'
 
 function getHintName(shared: SharedState, isViewer: boolean): HintName | null {
   const { surface, requestedTool, requestedPoint } = shared
+  if (isViewer && surface.type === 'map') return 'expertOnMap'
   if (isViewer) return surface.type === 'frame' ? 'frozenForViewer' : null
   if (requestedTool !== null && requestedTool !== 'draw') return 'preparing'
   if (requestedPoint !== null) return 'placing'
