@@ -18,9 +18,9 @@ export function JobHeading({ job, badge }: JobHeadingProps): ReactNode {
     <View className="flex-row gap-3">
       <Thumbnail mediaKey={job.coverMediaKey} />
       <View className="flex-1 gap-0.5">
-        {/* The badge moves above a title that needs the whole line. */}
-        <View className="min-h-6 flex-row flex-wrap-reverse items-center gap-x-2 gap-y-1">
-          <Text variant="heading" className="shrink grow">
+        {/* The badge moves above a title that needs the whole line. With `grow`, Yoga never wraps. */}
+        <View className="min-h-6 flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
+          <Text variant="heading" className="shrink">
             {job.procedureTitle}
           </Text>
           {badge}
