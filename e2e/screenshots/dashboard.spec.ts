@@ -138,6 +138,16 @@ test('dashboard with more sites and people than it opens with', async ({
   await captureDevices(dashboard, 'dashboard-many-people', { topPanel: 'People' })
   await dashboard.getButton('Show more').click()
   await expect(page.getByRole('button', { name: /^Technician/ })).toHaveCount(16)
+
+  await dashboard.getButton('Show all').click()
+  const topSheet = page.getByRole('dialog').last()
+  await topSheet.getByRole('button', { name: 'sites near' }).first().click()
+  await topSheet
+    .getByRole('button', { name: /^Works/ })
+    .first()
+    .click()
+  await dashboard.getPanel('Jobs under way').waitFor()
+  await captureScreen(page, 'dashboard-site-no-jobs')
 })
 
 test('live job with a call', async ({

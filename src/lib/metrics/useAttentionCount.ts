@@ -1,10 +1,12 @@
-import { useQuery } from '@tanstack/react-query'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useEffect, useRef } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { createOrganisationQuery } from '@/lib/query/organisationQuery'
 import { COUNT_QUERY_KEY, fetchCount } from '@/lib/query/useCount'
 import { useServices } from '@/services/services'
 import { useIsOnline } from '@/state/connectionStore'
+import type { Job } from '@domain/jobs/types'
 
 import type { AttentionKind } from './attention'
 import { describeAttentionJobs } from './metricsQueries'
@@ -30,4 +32,17 @@ export function useAttentionCount(
     refetchInterval: REFRESH_INTERVAL_MS
   })
   return data
+}
+
+/** Repeats every count of `kind` when the live `jobs` change, so that counts and rows agree. */
+export function useRecountOnChange(kind: AttentionKind, jobs: Job[] | undefined): void {
+  const queryClient = useQueryClient()
+  const jobIds = jobs?.map(({ id }) => id).join()
+  const previousJobIds = useRef(jobIds)
+
+  useEffect(() => {
+    const hasChanged = previousJobIds.current !== undefined && previousJobIds.current !== jobIds
+    previousJobIds.current = jobIds
+    if (hasChanged) void queryClient.invalidateQueries({ queryKey: [COUNT_QUERY_KEY, kind] })
+  }, [jobIds, kind, queryClient])
 }

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native'
 
 import { advanceTime, getButton, pressButton } from '@/__tests__/support/interactions'
 import { renderWithServices } from '@/__tests__/support/renderWithServices'
+import { AttentionPanel } from '@/components/metrics/overview/AttentionPanel'
 import { PeoplePanel } from '@/components/metrics/overview/PeoplePanel'
 import { SitesSection } from '@/components/metrics/overview/SitesSection'
 import { MAX_MAP_SITE_COUNT } from '@/lib/metrics/siteLists'
-import { ORG_ID } from '@domain/jobs/__tests__/fixtures'
+import { createOpenJobRecord, ORG_ID } from '@domain/jobs/__tests__/fixtures'
 import { resolvePeriod } from '@domain/metrics/period'
 
 jest.mock('firebase/firestore', () => jest.requireActual('@/__tests__/support/fakeFirestore'))
@@ -86,6 +87,24 @@ describe('SitesSection', () => {
     })
 
     expect(getButton(/Quarry/)).toHaveTextContent(/Live call/)
+  })
+
+  it('counts an overdue job as soon as "Needs attention" lists it', async () => {
+    const dueAt = Date.now() + 10_000
+    const job = { ...createOpenJobRecord().job, siteId: 'Works 0', dueAt, dueSortAt: dueAt }
+    const createPanels = () => (
+      <>
+        <AttentionPanel siteId={undefined} nowMs={Date.now()} />
+        <SitesSection sites={sites} openCalls={[]} />
+      </>
+    )
+    await renderWithDocuments(createPanels(), { jobs: [job] })
+    await advanceTime(11_000)
+
+    screen.rerender(createPanels())
+    await waitForDependentQueries()
+
+    expect(getButton(/Works 0/)).toHaveTextContent(/1 overdue/)
   })
 
   it('counts a job that becomes overdue while the screen is open', async () => {

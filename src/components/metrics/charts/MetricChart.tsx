@@ -76,7 +76,7 @@ function SelectableChart({
 
   return (
     <View className="gap-2 px-4 pb-3">
-      <View role="status" className="flex-row flex-wrap items-baseline gap-x-2">
+      <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text variant="title">{valueText}</Text>
         <Text variant="caption" color={selectedBucket ? 'foreground' : 'foreground-muted'}>
           {rangeText}

@@ -1,14 +1,19 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Card } from '@/components/core/Card'
+import { ListGroup } from '@/components/core/ListGroup'
+import { Sheet } from '@/components/core/Sheet'
 import { Text } from '@/components/core/Text'
 import { WorldMap, type WorldMapMarker } from '@/components/equipment/WorldMap'
 import { WORLD_SIZE } from '@/lib/equipment/worldProjection'
 import { useViewSize } from '@/lib/layout/useViewSize'
 import { clusterSites, type SiteCluster } from '@/lib/metrics/siteLists'
+import type { HelpCall } from '@domain/calls/types'
 import type { SiteMetrics } from '@domain/metrics/types'
+
+import { SiteRow } from './SiteRow'
 
 const MIN_MARKER_DISTANCE = 48
 
@@ -16,19 +21,20 @@ interface SiteMapCardProps {
   sites: SiteMetrics[]
   /** True if the organisation has more sites than `sites`. */
   isPartial: boolean
+  openCalls: HelpCall[]
   onOpenSite(siteId: string): void
-  /** Receives the sites of a pressed marker that stands for several. */
-  onOpenCluster(siteIds: string[]): void
 }
 
+/** A marker that stands for several sites opens a list of them. */
 export function SiteMapCard({
   sites,
   isPartial,
-  onOpenSite,
-  onOpenCluster
+  openCalls,
+  onOpenSite
 }: SiteMapCardProps): ReactNode {
   const { t } = useTranslation('dashboard')
   const { size, onLayout } = useViewSize()
+  const [listedSiteIds, setListedSiteIds] = useState<string[] | null>(null)
   const clusters = size
     ? clusterSites(sites, (MIN_MARKER_DISTANCE / size.width) * WORLD_SIZE.width)
     : []
@@ -50,8 +56,13 @@ export function SiteMapCard({
 
   function selectCluster(firstSiteId: string): void {
     const members = clusters.find(({ firstSite }) => firstSite.id === firstSiteId)?.sites ?? []
-    if (members.length > 1) onOpenCluster(members.map(({ id }) => id))
+    if (members.length > 1) setListedSiteIds(members.map(({ id }) => id))
     else onOpenSite(firstSiteId)
+  }
+
+  function openListedSite(siteId: string): void {
+    setListedSiteIds(null)
+    onOpenSite(siteId)
   }
 
   return (
@@ -64,6 +75,22 @@ export function SiteMapCard({
           {caption}
         </Text>
       ))}
+      {listedSiteIds && (
+        <Sheet title={t('sites.title')} onClose={() => setListedSiteIds(null)}>
+          <ListGroup>
+            {sites
+              .filter(({ id }) => listedSiteIds.includes(id))
+              .map((site) => (
+                <SiteRow
+                  key={site.id}
+                  site={site}
+                  openCalls={openCalls}
+                  onOpenSite={openListedSite}
+                />
+              ))}
+          </ListGroup>
+        </Sheet>
+      )}
     </Card>
   )
 }

@@ -32,7 +32,7 @@ interface SitesSectionProps {
 /** The world map beside the list of sites. */
 export function SitesSection({ sites, openCalls }: SitesSectionProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const [sheet, setSheet] = useState<{ siteIds?: string[] } | null>(null)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
   const previewSiteIds = selectPreviewSiteIds(sites, openCalls)
 
   function renderRow(siteId: string): ReactNode {
@@ -52,23 +52,17 @@ export function SitesSection({ sites, openCalls }: SitesSectionProps): ReactNode
         <SiteMapCard
           sites={sites.slice(0, MAX_MAP_SITE_COUNT)}
           isPartial={sites.length > MAX_MAP_SITE_COUNT}
+          openCalls={openCalls}
           onOpenSite={openSiteDashboard}
-          onOpenCluster={(siteIds) => setSheet({ siteIds })}
         />
         <Panel title={t('sites.title')}>
           {previewSiteIds.map(renderRow)}
           {sites.length > previewSiteIds.length && (
-            <PanelButton label={t('showAll')} onPress={() => setSheet({})} />
+            <PanelButton label={t('showAll')} onPress={() => setIsSheetOpen(true)} />
           )}
         </Panel>
       </Columns>
-      {sheet && (
-        <SitesSheet
-          initialSiteIds={sheet.siteIds}
-          openCalls={openCalls}
-          onClose={() => setSheet(null)}
-        />
-      )}
+      {isSheetOpen && <SitesSheet openCalls={openCalls} onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

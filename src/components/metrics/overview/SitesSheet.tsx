@@ -1,11 +1,10 @@
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { PagedList } from '@/components/core/PagedList'
 import { Sheet } from '@/components/core/Sheet'
 import { openSiteDashboard } from '@/lib/metrics/dashboardRoutes'
 import { BUSIEST_SITES_QUERY } from '@/lib/metrics/metricsQueries'
-import { mapLoadable } from '@/lib/query/loadable'
 import { usePagedQuery } from '@/lib/query/usePagedQuery'
 import type { HelpCall } from '@domain/calls/types'
 
@@ -13,21 +12,14 @@ import { SiteMapCard } from './SiteMapCard'
 import { SiteRow } from './SiteRow'
 
 interface SitesSheetProps {
-  /** The sites of one marker, or undefined for all sites. */
-  initialSiteIds: string[] | undefined
   openCalls: HelpCall[]
   onClose(): void
 }
 
 /** Loads the sites page by page, and adds each page to the map. */
-export function SitesSheet({ initialSiteIds, openCalls, onClose }: SitesSheetProps): ReactNode {
+export function SitesSheet({ openCalls, onClose }: SitesSheetProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const [siteIds, setSiteIds] = useState(initialSiteIds)
-  const list = mapLoadable(usePagedQuery(BUSIEST_SITES_QUERY), (pages) => {
-    if (!siteIds) return pages
-    const items = pages.items.filter(({ id }) => siteIds.includes(id))
-    return { items, hasNextPage: false, loadNextPage: () => undefined }
-  })
+  const list = usePagedQuery(BUSIEST_SITES_QUERY)
 
   function openSite(siteId: string): void {
     onClose()
@@ -38,15 +30,15 @@ export function SitesSheet({ initialSiteIds, openCalls, onClose }: SitesSheetPro
     <SiteMapCard
       sites={list.data?.items ?? []}
       isPartial={list.data?.hasNextPage ?? false}
+      openCalls={openCalls}
       onOpenSite={openSite}
-      onOpenCluster={setSiteIds}
     />
   )
   return (
     <Sheet title={t('sites.title')} isScrollable={false} onClose={onClose}>
       <PagedList
         list={list}
-        header={siteIds ? undefined : map}
+        header={list.data && map}
         emptyState={null}
         extraData={openCalls}
         renderItem={(site) => (
