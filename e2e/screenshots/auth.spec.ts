@@ -69,5 +69,5 @@ test('welcome and first run', async ({ openApp }) => {
 test('first sign-in on a device without a connection', async ({ organisation, openApp }) => {
   const page = await openApp(organisation.members.operator, { devSettings: { isOffline: true } })
   await expect(page.getByText('Opening your account')).toBeVisible()
-  await captureScreen(page, 'welcome-offline')
+  await captureScreen(page, 'welcome-offline', { isLoading: true })
 })

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useOfflineReason } from '@/lib/sync/useOfflineReason'
 
 import { Button, type ButtonProps } from './Button'
-import { Text } from './Text'
+import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 interface OnlineButtonProps extends Omit<ButtonProps, 'disabled'> {
   disabledReason?: string
@@ -15,7 +15,12 @@ export function OnlineButton({ disabledReason, ...props }: OnlineButtonProps): R
   return (
     <>
       {reason !== undefined && (
-        <Text variant="caption" color="foreground-muted" className="text-center">
+        <Text
+          variant="caption"
+          color="foreground-muted"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          className="text-center"
+        >
           {reason}
         </Text>
       )}

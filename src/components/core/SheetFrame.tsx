@@ -89,7 +89,9 @@ export function SheetFrame({
               </CollapsibleHeader>
               {isScrollable ? (
                 <FormScrollView>
-                  <View className="gap-4 px-4 pb-4">{children}</View>
+                  <View className={mergeClasses('gap-4 px-4', footer ? 'pb-2' : 'pb-4')}>
+                    {children}
+                  </View>
                 </FormScrollView>
               ) : (
                 <View className="flex-1">{children}</View>
@@ -97,10 +99,11 @@ export function SheetFrame({
               {footer ? (
                 <View
                   className={mergeClasses(
-                    'gap-2 px-4 pb-4',
-                    isScrollable ? 'pt-1' : 'border-t border-border pt-3'
+                    'gap-2 px-4 pb-4 pt-3',
+                    !isScrollable && 'border-t border-border'
                   )}
                 >
+                  <ToastAnchor />
                   {footer}
                 </View>
               ) : null}

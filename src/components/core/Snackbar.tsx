@@ -16,6 +16,9 @@ import { TONE_ICONS } from './Notice'
 import { overlayStyles } from './overlayStyles'
 import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
+/** A tall sheet leaves less, so its toast goes above the sheet's footer instead. */
+const MIN_HEIGHT_ABOVE_ANCHOR = 80
+
 function SnackbarContent({ toast }: { toast: Toast }): ReactNode {
   const { message, description, action } = toast
   const tone = getToastTone(toast)
@@ -68,13 +71,13 @@ export function Snackbar({ toast }: { toast: Toast }): ReactNode {
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
-  const anchor = useAnchorFrame() ?? { x: 0, y: height, width }
+  const anchor = useAnchorFrame(insets.top + MIN_HEIGHT_ABOVE_ANCHOR) ?? { x: 0, y: height, width }
   const bottomY = Math.min(anchor.y, height - Math.max(keyboardHeight, insets.bottom))
 
   return (
     <View
       className="absolute top-0 items-center justify-end px-3 pb-2"
-      // `minHeight` keeps the toast below the status bar when a tall sheet leaves no room.
+      // `minHeight` keeps a long toast below the status bar.
       style={[
         overlayStyles.touchChildrenOnly,
         { left: anchor.x, width: anchor.width, minHeight: bottomY, paddingTop: insets.top + 8 }

@@ -123,9 +123,14 @@ function EditorLayout({ rowCount }: LayoutProps): ReactNode {
 function ThreadLayout(): ReactNode {
   return (
     <View className="grow justify-end gap-3">
-      <Card className="h-16 w-3/4" />
-      <SkeletonBlock className="h-11 w-3/5 self-end rounded-card" />
-      <Card className="h-11 w-2/5" />
+      <Card className="w-3/4 max-w-96 gap-2.5">
+        <SkeletonBlock className="h-3" />
+        <SkeletonBlock className="h-3 w-1/2" />
+      </Card>
+      <SkeletonBlock className="h-11 w-3/5 max-w-72 self-end rounded-card" />
+      <Card className="w-2/5 max-w-48">
+        <SkeletonBlock className="h-3" />
+      </Card>
     </View>
   )
 }

@@ -22,7 +22,7 @@ export function HomeTile({ name, subtitle, badgeLabel }: HomeTileProps): ReactNo
   const { t } = useTranslation(['home', 'common'])
   const { isTablet, isTextLarge } = useLayout()
   const { icon, path } = DESTINATIONS[name]
-  const badge = badgeLabel ? <Badge tone="danger" label={badgeLabel} className="shrink" /> : null
+  const badge = badgeLabel ? <Badge tone="danger" label={badgeLabel} /> : null
   const text = (
     <>
       {/* The margin keeps "Procedimientos" on one line at a width of 320. */}
@@ -52,7 +52,7 @@ export function HomeTile({ name, subtitle, badgeLabel }: HomeTileProps): ReactNo
       className={isTablet ? 'grow gap-8 p-5' : 'grow gap-3 p-3.5'}
       onPress={() => router.push(path)}
     >
-      <View className="flex-row items-center justify-between gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-y-2">
         <IconTile icon={icon} />
         {badge}
       </View>

@@ -18,7 +18,7 @@ export interface NextAction {
 
 interface NextActionCardProps extends NextAction {
   subject: Pick<Job, 'procedureTitle' | 'equipmentName' | 'tagCode' | 'coverMediaKey'>
-  /** Shown above the button. */
+  /** Shown below the subject. */
   children?: ReactNode
 }
 
@@ -33,28 +33,34 @@ export function NextActionCard({
   const { isTablet, isTextLarge } = useLayout()
 
   return (
-    <ThemeScope scheme="dark" className="grow justify-between gap-3 rounded-card bg-brand p-4">
-      <View className="flex-row items-center gap-3">
-        {(isTablet || !isTextLarge) && (
-          <Thumbnail
-            mediaKey={subject.coverMediaKey}
-            className={isTablet ? 'h-24 w-24' : 'h-14 w-14'}
-          />
-        )}
-        <View className="flex-1">
-          <Text variant="caption" color="primary">
-            {statusText}
-          </Text>
-          <Text variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
-            {subject.procedureTitle}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {subject.equipmentName} <Text variant="mono">{subject.tagCode}</Text>
-          </Text>
+    <ThemeScope
+      scheme="dark"
+      className="grow flex-row flex-wrap content-between items-center gap-x-6 gap-y-3 rounded-card bg-brand p-4"
+    >
+      {/* The button wraps below unless the card spans a tablet. */}
+      <View className={isTablet ? 'w-80 grow-[5] gap-3' : 'w-full gap-3'}>
+        <View className="flex-row items-center gap-3">
+          {(isTablet || !isTextLarge) && (
+            <Thumbnail
+              mediaKey={subject.coverMediaKey}
+              className={isTablet ? 'h-24 w-24' : 'h-14 w-14'}
+            />
+          )}
+          <View className="flex-1">
+            <Text variant="caption" color="primary">
+              {statusText}
+            </Text>
+            <Text variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
+              {subject.procedureTitle}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {subject.equipmentName} <Text variant="mono">{subject.tagCode}</Text>
+            </Text>
+          </View>
         </View>
+        {children}
       </View>
-      {children}
-      <ThemeScope scheme="light">
+      <ThemeScope scheme="light" className="min-w-48 max-w-full grow">
         <Button
           variant="plain"
           icon={ArrowRight01Icon}

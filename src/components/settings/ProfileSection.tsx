@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Avatar } from '@/components/core/Avatar'
-import { Card } from '@/components/core/Card'
 import { IconButton } from '@/components/core/IconButton'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
+import { ListGroup } from '@/components/core/ListGroup'
 import { Text } from '@/components/core/Text'
 import { TextEntrySheet } from '@/components/core/TextEntrySheet'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
@@ -22,21 +22,25 @@ export function ProfileSection(): ReactNode {
 
   return (
     <LabeledGroup label={t('profile.label')}>
-      <Card className="flex-row items-center gap-3 pr-1.5">
-        <Avatar name={displayName} size={56} />
-        <View className="flex-1">
-          <Text variant="heading">{displayName}</Text>
-          <Text variant="caption">{email}</Text>
-          <Text variant="caption" color="foreground-muted">
-            {formatRoles(roles)}
-          </Text>
+      <ListGroup>
+        <View className="flex-row items-center gap-3 py-3 pl-4 pr-1.5">
+          <Avatar name={displayName} size={48} />
+          <View className="flex-1">
+            <Text variant="heading">{displayName}</Text>
+            <Text variant="caption" color="foreground-muted">
+              {formatRoles(roles)}
+            </Text>
+          </View>
+          <IconButton
+            icon={PencilEdit02Icon}
+            label={t('profile.changeName')}
+            onPress={() => setIsEditing(true)}
+          />
         </View>
-        <IconButton
-          icon={PencilEdit02Icon}
-          label={t('profile.changeName')}
-          onPress={() => setIsEditing(true)}
-        />
-      </Card>
+        <Text selectable variant="caption" className="px-4 py-3">
+          {email}
+        </Text>
+      </ListGroup>
       {isEditing && (
         <TextEntrySheet
           title={t('profile.changeName')}

@@ -9,6 +9,7 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { Text } from '@/components/core/Text'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
+import { useLayout } from '@/lib/layout/useLayout'
 import { useCallable } from '@/lib/query/useCallable'
 import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { replaceInviteCodeCallable } from '@domain/team/callables'
@@ -19,6 +20,7 @@ import { InviteCodeBox } from './InviteCodeBox'
 export function OrganisationCodeCard(): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'organisationCode' })
   const organisation = useLiveDocument<Organisation>('organisations', useCurrentUser().orgId)
+  const { isTextLarge } = useLayout()
   const [isConfirming, setIsConfirming] = useState(false)
   const replaceRequest = useCallable(replaceInviteCodeCallable, {
     onSuccess() {
@@ -32,8 +34,8 @@ export function OrganisationCodeCard(): ReactNode {
       {({ inviteCode }) => (
         <Card role="group" aria-label={t('title')} className="gap-3">
           <InviteCodeBox code={inviteCode} />
-          <View className="flex-row items-center gap-3">
-            <Text variant="caption" color="foreground-muted" className="flex-1">
+          <View className={isTextLarge ? 'gap-3' : 'flex-row items-center justify-between gap-3'}>
+            <Text variant="caption" color="foreground-muted" className="shrink">
               {t('message')}
             </Text>
             <Button

@@ -24,15 +24,23 @@ export function useIsToastShown(): boolean {
   return useAnchorStore(({ isToastShown }) => isToastShown)
 }
 
-function selectTopmostFrame({ framesById }: ToastAnchorState): LayoutRectangle | undefined {
-  return Object.values(framesById).sort((first, second) => first.y - second.y)[0]
+function selectTopmostFrame(
+  { framesById }: ToastAnchorState,
+  minY: number
+): LayoutRectangle | undefined {
+  return Object.values(framesById)
+    .filter(({ y }) => y >= minY)
+    .sort((first, second) => first.y - second.y || second.x - first.x)[0]
 }
 
-/** The frame of the topmost `ToastAnchor`. Anchors measure only while this hook is mounted. */
-export function useAnchorFrame(): LayoutRectangle | undefined {
+/**
+ * The frame of the topmost `ToastAnchor` at or below `minY`; of two panes, the detail's. Anchors
+ * measure only while this hook is mounted.
+ */
+export function useAnchorFrame(minY = 0): LayoutRectangle | undefined {
   useLayoutEffect(() => {
     useAnchorStore.setState({ isToastShown: true })
     return () => useAnchorStore.setState({ isToastShown: false })
   }, [])
-  return useAnchorStore(useShallow(selectTopmostFrame))
+  return useAnchorStore(useShallow((state) => selectTopmostFrame(state, minY)))
 }

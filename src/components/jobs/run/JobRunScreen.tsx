@@ -30,7 +30,7 @@ export function JobRunScreen({ jobId, stepId }: JobRunScreenProps): ReactNode {
   if (loadable.status !== 'ready') {
     if (isHandsFree) return <HudMessageScreen heading={t('title')} loadable={loadable} />
     return (
-      <Screen title={t('title')} isNarrow>
+      <Screen title={t('title')}>
         <LoadableView loadable={loadable} skeletonLayout="viewer" />
       </Screen>
     )

@@ -21,3 +21,7 @@ it('returns the next frame once the topmost anchor is removed', () => {
 
   expect(result.current).toEqual(FOOTER_FRAME)
 })
+
+it('skips an anchor above minY', () => {
+  expect(renderHook(() => useAnchorFrame(SHEET_FRAME.y + 1)).result.current).toEqual(FOOTER_FRAME)
+})
