@@ -45,8 +45,8 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 px-[13px] py-[3px] active:opacity-70',
-              !isCompact && 'grow'
+              'min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 py-[3px] active:opacity-70',
+              isCompact ? 'px-[13px]' : 'grow px-2'
             )}
           >
             <View
