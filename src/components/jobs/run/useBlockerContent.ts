@@ -3,11 +3,13 @@ import CheckmarkCircle02Icon from '@hugeicons/core-free-icons/CheckmarkCircle02I
 import NextIcon from '@hugeicons/core-free-icons/NextIcon'
 import PauseIcon from '@hugeicons/core-free-icons/PauseIcon'
 import UserIcon from '@hugeicons/core-free-icons/UserIcon'
+import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import type { ButtonProps } from '@/components/core/Button'
 import type { IconSource } from '@/components/core/Icon'
 import { showError } from '@/lib/feedback/toast'
+import { useNotAppliedWork } from '@/lib/jobs/offline/useNotAppliedWork'
 import { describePause } from '@/lib/jobs/run/describePause'
 import { formatReadingLimits } from '@/lib/jobs/run/formatReading'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
@@ -26,9 +28,10 @@ interface BlockerContent {
 }
 
 export function useBlockerContent(run: JobRun): BlockerContent | null {
-  const { t } = useTranslation('jobRun')
+  const { t } = useTranslation(['jobRun', 'sync'])
   const { blocker, step, openDialog } = run
   const { job } = run.work
+  const notAppliedCount = useNotAppliedWork(job.id).length
   if (!blocker) return null
 
   switch (blocker.type) {
@@ -57,13 +60,24 @@ export function useBlockerContent(run: JobRun): BlockerContent | null {
           }
         : { ...details, tone: 'caution', icon: NextIcon, title: t('blocker.skipped', { name }) }
     }
-    case 'not_holder':
-      return {
-        tone: 'info',
-        icon: UserIcon,
-        title: t('blocker.notHolder', { name: getParticipantName(job, step.holderId) }),
-        message: t('blocker.notHolderAdvice')
+    case 'not_holder': {
+      const title = t('blocker.notHolder', { name: getParticipantName(job, step.holderId) })
+      if (notAppliedCount === 0) {
+        return { tone: 'info', icon: UserIcon, title, message: t('blocker.notHolderAdvice') }
       }
+      // The toast about rejected work is brief, and the banner about the new holder can replace it.
+      return {
+        tone: 'caution',
+        icon: UserIcon,
+        title,
+        message: t('sync:notApplied.count', { count: notAppliedCount }),
+        action: {
+          label: t('sync:view'),
+          variant: 'secondary',
+          onPress: () => router.push('/settings/sync')
+        }
+      }
+    }
     case 'danger_step_pending': {
       const { order, holderId, title: message } = blocker.dangerStep
       const details = { tone: 'danger', icon: AlertDiamondIcon, message } as const

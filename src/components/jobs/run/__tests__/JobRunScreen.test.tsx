@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { speak } from 'expo-speech'
 
 import { getButton, pressButton, typeText } from '@/__tests__/support/interactions'
 import { usePreferencesStore } from '@/state/preferencesStore'
-import { createEvent, createStepEvent } from '@domain/jobs/__tests__/fixtures'
+import { createEvent, createStepEvent, JOB_ID } from '@domain/jobs/__tests__/fixtures'
 
 import { renderJobRun, submitText, waitForConfirmationEnd } from './support/renderJobRun'
 
@@ -160,6 +160,18 @@ describe('interruptions', () => {
 
     expect(screen.getByText('This job was cancelled')).toBeVisible()
     expect(screen.getByText('The equipment may still be isolated')).toBeVisible()
+  })
+
+  it('counts rejected work on a step that has moved to a teammate', async () => {
+    const { receiveEvent, notAppliedLog } = await renderJobRun()
+    await receiveEvent(createEvent('stepsReassigned', { stepIds: ['step-1'] }))
+    const event = createStepEvent('stepCompleted', 1)
+
+    await act(() =>
+      notAppliedLog.addItems([{ jobId: JOB_ID, event, rejectionReason: 'not_holder' }])
+    )
+
+    expect(screen.getByText('1 change was not applied')).toBeVisible()
   })
 
   it('names the new assignee when every step is reassigned', async () => {

@@ -79,6 +79,7 @@ export async function renderJobRun({
     services,
     callManager,
     inputDrafts: jobsEngine.inputDrafts,
+    notAppliedLog: jobsEngine.notAppliedLog,
     listQueuedEvents: (type) =>
       engine.outbox.getPayloads(JOB_EVENT_CHANNEL).filter((event) => event.type === type),
     receiveEvent: (event) => act(() => storeServerState([...events, event]))
