@@ -82,7 +82,8 @@ test('job record and report', async ({ organisation, pump, openApp }) => {
   await captureScreen(page, 'record-photo')
   await history.getButton('Close').click()
   await history.getButton('Play video').click()
-  await page.waitForFunction(() => document.querySelector('video')?.currentTime > 1)
+  await page.locator('video').evaluate((video: HTMLVideoElement) => video.play())
+  await expect(page.locator('video')).toHaveJSProperty('ended', true)
   await captureScreen(page, 'record-video')
   await history.getButton('Close').click()
 

@@ -1,4 +1,4 @@
-import { type ReactNode, use } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -13,8 +13,7 @@ import { MessagesButton } from '@/components/messages/MessagesButton'
 import { PrerequisitesList } from '@/components/procedures/PrerequisitesList'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
-import { PaneContext } from '@/lib/layout/paneContext'
-import { useLayout } from '@/lib/layout/useLayout'
+import { useHasColumns } from '@/lib/jobs/useHasColumns'
 import { formatDateTime } from '@/lib/time/formatTime'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 
@@ -26,8 +25,7 @@ import { JobStepList } from './JobStepList'
 
 function JobDetailBody({ work }: { work: JobWork }): ReactNode {
   const { t } = useTranslation('jobBoard')
-  const { isTablet } = useLayout()
-  const hasColumns = use(PaneContext) === 'single' && isTablet
+  const hasColumns = useHasColumns()
   const columnClassName = hasColumns ? 'flex-1 gap-4' : 'gap-4'
   const { job, state, version } = work
 

@@ -1,10 +1,9 @@
-import { type ReactNode, use } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { CallLogSection } from '@/components/calls/CallLogSection'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
-import { PaneContext } from '@/lib/layout/paneContext'
-import { useLayout } from '@/lib/layout/useLayout'
+import { useHasColumns } from '@/lib/jobs/useHasColumns'
 
 import { DetailsSection } from './DetailsSection'
 import { LogSections } from './LogSections'
@@ -13,8 +12,7 @@ import { StepsSection } from './StepsSection'
 
 /** The steps get a column of their own when the record fills a tablet's screen. */
 export function RecordSections({ work }: { work: JobWork }): ReactNode {
-  const { isTablet } = useLayout()
-  const hasColumns = use(PaneContext) === 'single' && isTablet
+  const hasColumns = useHasColumns()
 
   return (
     <View className="flex-row gap-4">

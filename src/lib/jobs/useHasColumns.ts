@@ -1,0 +1,10 @@
+import { use } from 'react'
+
+import { PaneContext } from '@/lib/layout/paneContext'
+import { useLayout } from '@/lib/layout/useLayout'
+
+/** True if the screen fills a tablet, with no list beside it. */
+export function useHasColumns(): boolean {
+  const { isTablet } = useLayout()
+  return use(PaneContext) === 'single' && isTablet
+}
