@@ -24,7 +24,6 @@ export interface InputDraft extends InputKey {
   mediaKey: string | null
 }
 
-/** @storedFormat */
 export const INPUT_DRAFT_FORMAT: RecordFormat<InputDraft> = {
   name: 'inputDrafts',
   version: 1,
