@@ -17,7 +17,7 @@ const FIRST_PAGE_SIZE = 10
 const NEXT_PAGE_SIZE = 50
 const NO_DOCUMENTS: PersonMetrics[] = []
 
-export interface LoadedPeople {
+interface LoadedPeople {
   people: PersonTotals[]
   hasNextPage: boolean
   loadNextPage(): void
