@@ -30,7 +30,7 @@ interface ResultScreenProps {
 /** A mistake opens its step: beside the result on a tablet, and in "View steps" on a phone. */
 export function ResultScreen({ session, content, onRestart }: ResultScreenProps): ReactNode {
   const { t } = useTranslation(['training', 'common'])
-  const { isTablet } = useLayout()
+  const { isTablet, isLandscape } = useLayout()
   const { run, attempt } = session
   const { procedureId, title, steps } = attempt.version
   const [selectedStepId, setSelectedStepId] = useState(attempt.mistakes[0]?.expectedStep.id)
@@ -43,7 +43,7 @@ export function ResultScreen({ session, content, onRestart }: ResultScreenProps)
     else router.push(`/training/${procedureId}/steps?stepId=${stepId}`)
   }
 
-  const summary = (
+  const score = (
     <>
       <SaveErrorNotice session={session} />
       <ScoreCard
@@ -52,10 +52,19 @@ export function ResultScreen({ session, content, onRestart }: ResultScreenProps)
         passScore={content.assignment?.passScore}
         stepCount={steps.length}
       />
-      <TapGuard>
-        <MistakeList mistakes={attempt.mistakes} onStepPress={openStep} />
-      </TapGuard>
     </>
+  )
+  const mistakes = (
+    <TapGuard>
+      <MistakeList mistakes={attempt.mistakes} onStepPress={openStep} />
+    </TapGuard>
+  )
+  const isSideBySide = isTablet && !isLandscape
+  const summary = (
+    <View className={isSideBySide ? 'flex-row gap-4' : 'gap-4'}>
+      <View className={isSideBySide ? 'w-[44%] gap-4' : 'gap-4'}>{score}</View>
+      <View className={isSideBySide ? 'flex-1' : undefined}>{mistakes}</View>
+    </View>
   )
   const footer = (
     <TapGuard>
@@ -88,9 +97,11 @@ export function ResultScreen({ session, content, onRestart }: ResultScreenProps)
       footer={footer}
     >
       {isTablet && selectedStep ? (
-        <View className="flex-1 flex-row gap-4 px-4">
-          <View className="w-[44%] max-w-[400px]">
-            <ScrollView contentContainerClassName="gap-4 pb-4">{summary}</ScrollView>
+        <View className={isLandscape ? 'flex-1 flex-row gap-4 px-4' : 'flex-1 gap-4 px-4'}>
+          <View className={isLandscape ? 'w-[44%] max-w-[400px]' : 'max-h-[40%]'}>
+            <ScrollView contentContainerClassName={isLandscape ? 'pb-4' : 'pb-0'}>
+              {summary}
+            </ScrollView>
           </View>
           <Card className="mb-4 flex-1 overflow-hidden p-0">
             <StepViewer content={content} step={selectedStep} onStepPress={setSelectedStepId} />
