@@ -18,7 +18,7 @@ export interface ScanOptions {
 }
 
 /** What is fixed when a scan starts. */
-export type ScanSetup = ScanOptions & SectorLayout
+type ScanSetup = ScanOptions & SectorLayout
 
 export interface Scan extends ScanSetup {
   voxelFilter: VoxelFilter
