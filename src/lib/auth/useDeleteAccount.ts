@@ -1,9 +1,8 @@
-import { use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
 
 import { showError, showToast } from '@/lib/feedback/toast'
-import { SyncEngineContext } from '@/lib/sync/useSyncEngine'
+import { deleteUserData } from '@/lib/sync/deleteUserData'
 import { useServices } from '@/services/services'
 import { deleteAccountCallable } from '@domain/team/callables'
 
@@ -19,16 +18,15 @@ export function useIsDeletingAccount(): boolean {
 
 export function useDeleteAccount(): () => Promise<void> {
   const { t } = useTranslation('auth')
-  const { auth, callFunction } = useServices()
-  const engine = use(SyncEngineContext)
+  const { auth, callFunction, fileStore } = useServices()
 
   return async function deleteAccount() {
+    const userId = auth.currentUser?.uid
     useDeletionStore.setState({ isDeleting: true })
     try {
       await callFunction(deleteAccountCallable, {})
       await auth.signOut()
-      await engine?.storage.removeAllRecords()
-      await engine?.mediaCache.evictFiles(0)
+      if (userId) await deleteUserData(fileStore, userId)
       showToast({ message: t('deleteAccount.done') })
     } catch (error) {
       showError(error)

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 
 import { pressControl } from '@/__tests__/support/interactions'
@@ -6,9 +7,9 @@ import { DeactivatedScreen } from '@/components/auth/DeactivatedScreen'
 import { DeleteAccountSheet } from '@/components/auth/DeleteAccountSheet'
 import { SignOutSheet } from '@/components/auth/SignOutSheet'
 import { showError } from '@/lib/feedback/toast'
-import { UserStorage } from '@/lib/sync/UserStorage'
+import { getMediaPath } from '@/lib/media/mediaPaths'
+import { createFakeDevice } from '@/lib/sync/__tests__/support/fakeDevice'
 import { createSyncStore } from '@/state/syncStore'
-import { createFakeKeyValueStorage } from '@dev/fakes/fakeKeyValueStorage'
 import { DomainError } from '@domain/common/errors'
 
 jest.mock('@/lib/feedback/toast')
@@ -55,22 +56,36 @@ it('stays signed in when the server refuses the deletion', async () => {
   expect(services.auth.signOut).not.toHaveBeenCalled()
 })
 
-it('removes the records of a deleted account, and of no other, from the device', async () => {
-  const entries = new Map([
-    ['stepmark/user-1/drafts/draft-1', '{}'],
-    ['stepmark/user-10/drafts/draft-2', '{}']
-  ])
-  const engine = {
-    store: createSyncStore(),
-    storage: new UserStorage(createFakeKeyValueStorage(entries), 'user-1'),
-    mediaCache: { evictFiles: jest.fn() }
+describe.each([
+  ['an account deletion', { store: createSyncStore() }],
+  ['a deletion that is retried after the server has deleted the profile', null]
+])('%s', (_title, engine) => {
+  async function deleteAccount(fileStore) {
+    const auth = { currentUser: { uid: 'user-1' }, signOut: async () => (auth.currentUser = null) }
+    const services = { auth, fileStore, callFunction: jest.fn() }
+    await renderWithServices(<DeleteAccountSheet />, { services, engine })
+    await pressControl('button', 'Delete my account')
   }
-  const services = { auth: { signOut: jest.fn() }, callFunction: jest.fn() }
-  await renderWithServices(<DeleteAccountSheet />, { services, engine })
 
-  await pressControl('button', 'Delete my account')
+  it('removes the records of that user only', async () => {
+    await AsyncStorage.clear()
+    await AsyncStorage.setItem('stepmark/user-1/drafts/draft-1', '{}')
+    await AsyncStorage.setItem('stepmark/user-10/drafts/draft-2', '{}')
 
-  expect([...entries.keys()]).toEqual(['stepmark/user-10/drafts/draft-2'])
+    await deleteAccount(createFakeDevice().fileStore)
+
+    expect(await AsyncStorage.getAllKeys()).toEqual(['stepmark/user-10/drafts/draft-2'])
+  })
+
+  it('removes the files of that user only', async () => {
+    const { fileStore, files } = createFakeDevice()
+    await fileStore.writeFile(getMediaPath('user-1', 'photo.jpg'))
+    await fileStore.writeFile(getMediaPath('user-10', 'photo.jpg'))
+
+    await deleteAccount(fileStore)
+
+    expect([...files.keys()]).toEqual([getMediaPath('user-10', 'photo.jpg')])
+  })
 })
 
 it('lists the unsent changes and files of a deactivated member by job', async () => {

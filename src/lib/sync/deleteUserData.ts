@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { getMediaDirectory } from '@/lib/media/mediaPaths'
+import type { FileStore } from '@/services/fileStore'
+
+import { UserStorage } from './UserStorage'
+
+/**
+ * Deletes every record and file of `userId` from this device. It takes no `SyncEngine`, because
+ * none exists once the server has deleted the `users` document.
+ */
+export async function deleteUserData(fileStore: FileStore, userId: string): Promise<void> {
+  await new UserStorage(AsyncStorage, userId).removeAllRecords()
+  const files = await fileStore.listFiles(getMediaDirectory(userId))
+  await Promise.all(files.map(({ path }) => fileStore.deleteFile(path)))
+}
