@@ -4,6 +4,9 @@ import Joi from 'joi'
 import { DomainError } from '@domain/common/errors'
 import { VALIDATION_OPTIONS } from '@domain/common/schemas'
 
+/** For unvalidated input. Only a paste is longer, and Android cannot read a record of over 2 MB. */
+export const MAX_STORED_TEXT_LENGTH = 100_000
+
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
   'getAllKeys' | 'getItem' | 'setItem' | 'multiRemove'

@@ -9,7 +9,7 @@ import {
   isThreadInput
 } from '@/lib/sync/inputDraft'
 import type { SyncEngine } from '@/lib/sync/syncEngine'
-import type { RecordStore } from '@/lib/sync/UserStorage'
+import { MAX_STORED_TEXT_LENGTH, type RecordStore } from '@/lib/sync/UserStorage'
 import type { CapturedMedia } from '@domain/media/types'
 
 type InputDraftDependencies = Pick<SyncEngine, 'storage' | 'mediaCache' | 'mediaImporter'>
@@ -50,7 +50,8 @@ export class InputDraftStore {
     const draft = { ...this.getDraft(key), ...changes, contentId: randomUUID() }
     if (draft.text === '' && draft.mediaKey === null) return this.removeDraft(key)
     this.store.setState({ [recordId]: draft })
-    await this.records.write(recordId, draft).catch(console.warn)
+    const storedText = draft.text.slice(0, MAX_STORED_TEXT_LENGTH)
+    await this.records.write(recordId, { ...draft, text: storedText }).catch(console.warn)
   }
 
   async removeDraft(key: InputKey): Promise<void> {

@@ -1,10 +1,8 @@
 import Joi from 'joi'
 
+import { MAX_STORED_TEXT_LENGTH } from '@/lib/sync/UserStorage'
 import { type FieldInput, STEP_FIELDS } from '@domain/procedures/editor/fieldInput'
 import { PREREQUISITE_CATEGORIES, type Step } from '@domain/procedures/types'
-
-/** Only a paste is longer, and Android cannot read a record of over about 2 MB. */
-export const MAX_STORED_TEXT_LENGTH = 100_000
 
 const SHEET_FIELDS = ['title', 'pastedSteps', 'changeNote', ...PREREQUISITE_CATEGORIES] as const
 export type SheetField = (typeof SHEET_FIELDS)[number]

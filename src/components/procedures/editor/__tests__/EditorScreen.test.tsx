@@ -6,7 +6,7 @@ import { PROCEDURE_ID, renderEditor } from './support/renderEditor'
 
 import { showToast } from '@/lib/feedback/toast'
 import { AUTOSAVE_DELAY_MS } from '@/lib/procedures/drafts/DraftRepository'
-import { MAX_STORED_TEXT_LENGTH } from '@/lib/procedures/drafts/editorInput'
+import { MAX_STORED_TEXT_LENGTH } from '@/lib/sync/UserStorage'
 import { useConnectionStore } from '@/state/connectionStore'
 
 const PHOTO = { kind: 'photo', uri: 'file:///photo.jpg' }

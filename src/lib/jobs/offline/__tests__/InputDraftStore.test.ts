@@ -1,5 +1,6 @@
 import { PHOTO } from '@/lib/sync/__tests__/support/fakeDevice'
 import { deleteDownloads } from '@/lib/sync/syncEngine'
+import { MAX_STORED_TEXT_LENGTH } from '@/lib/sync/UserStorage'
 import { NOTE_MAX_LENGTH } from '@domain/common/schemas'
 import { JOB_ID } from '@domain/jobs/__tests__/fixtures'
 import { parseMediaKey } from '@domain/media/mediaKey'
@@ -24,6 +25,14 @@ it('restores text that is past the limit', async () => {
   const { inputDrafts } = await context.launchApp()
 
   expect(inputDrafts.getDraft(MESSAGE_KEY).text).toBe(text)
+})
+
+it('stores only the first MAX_STORED_TEXT_LENGTH characters of a paste', async () => {
+  await app.inputDrafts.updateDraft(MESSAGE_KEY, { text: 'a'.repeat(MAX_STORED_TEXT_LENGTH + 1) })
+
+  const { inputDrafts } = await context.launchApp()
+
+  expect(inputDrafts.getDraft(MESSAGE_KEY).text.length).toBe(MAX_STORED_TEXT_LENGTH)
 })
 
 it('does not show a draft to another user of the device', async () => {
