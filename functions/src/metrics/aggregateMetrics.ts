@@ -1,16 +1,19 @@
+import { randomUUID } from 'node:crypto'
+
 import { type DocumentReference, GrpcStatus } from 'firebase-admin/firestore'
 
 import type { ServerDependencies } from '@functions/common/dependencies'
 
 import { applyMetricsUpdates } from './applyMetricsUpdates'
-import { getMetricsLocksCollection, queryMetricsUpdates } from './references'
+import { getMetricsLocksCollection, type MetricsLock, queryMetricsUpdates } from './references'
 
 /** Shorter than the 10 s after which a crashed trigger is retried. */
 export const LOCK_LIFETIME_MS = 5000
 
-async function acquireLock(lock: DocumentReference, orgId: string): Promise<boolean> {
+async function acquireLock(lock: DocumentReference<MetricsLock>, orgId: string): Promise<boolean> {
+  const holderId = randomUUID()
   try {
-    await lock.create({ orgId })
+    await lock.create({ orgId, holderId })
     return true
   } catch (error) {
     const isHeld =
@@ -18,8 +21,9 @@ async function acquireLock(lock: DocumentReference, orgId: string): Promise<bool
       error !== null &&
       'code' in error &&
       error.code === GrpcStatus.ALREADY_EXISTS
-    if (isHeld) return false
-    throw error
+    if (!isHeld) throw error
+    // The SDK repeats a commit whose response was lost, so the holder can be this call.
+    return (await lock.get()).data()?.holderId === holderId
   }
 }
 

@@ -24,10 +24,13 @@ export function queryMetricsUpdates(firestore: Firestore, orgId: string): Query<
   return getMetricsUpdatesCollection(firestore).where('orgId', '==', orgId).orderBy('committedAt')
 }
 
-/** A document exists while a function applies the updates of an organisation. */
-export function getMetricsLocksCollection(
-  firestore: Firestore
-): CollectionReference<{ orgId: string }> {
+/** The `metricsLocks` document. It exists while a function applies the updates of `orgId`. */
+export interface MetricsLock {
+  orgId: string
+  holderId: string
+}
+
+export function getMetricsLocksCollection(firestore: Firestore): CollectionReference<MetricsLock> {
   return getCollection(firestore, 'metricsLocks')
 }
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { DocumentReference } from 'firebase-admin/firestore'
+
 import { readDocument, server } from '@functions/__tests__/support/members'
 
 import { aggregateMetrics, LOCK_LIFETIME_MS } from '../aggregateMetrics'
@@ -100,6 +102,18 @@ it('applies the updates of a failed run when it is retried', async () => {
   await enqueueCalls(1)
   jest.spyOn(firestore, 'runTransaction').mockRejectedValueOnce(new Error('unavailable'))
   await expect(aggregateMetrics(dependencies, orgId)).rejects.toThrow('unavailable')
+
+  await aggregateMetrics(dependencies, orgId)
+
+  expect(await readCallCount()).toBe(1)
+})
+
+it('applies the updates when the SDK repeats the committed write of its lock', async () => {
+  await enqueueCalls(1)
+  jest.spyOn(DocumentReference.prototype, 'create').mockImplementationOnce(async function (data) {
+    await this.create(data)
+    return this.create(data)
+  })
 
   await aggregateMetrics(dependencies, orgId)
 
