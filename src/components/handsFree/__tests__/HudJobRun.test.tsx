@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { speak } from 'expo-speech'
 
-import { pressButton } from '@/__tests__/support/interactions'
+import { advanceTime, pressButton } from '@/__tests__/support/interactions'
 import { renderJobRun } from '@/components/jobs/run/__tests__/support/renderJobRun'
 
 import { createCallStore } from '@/lib/calls/callStore'
@@ -20,12 +20,21 @@ jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }))
 jest.mock('@/lib/messages/postMessage')
 
 const DANGER_STEPS = [{ warning: 'danger' }, {}]
+/** A change of view first waits for the camera to close. */
+const VIEW_CHANGE_DURATION_MS = 2000
 
 async function renderHudJobRun(options) {
   usePreferencesStore.setState({ handsFreeMode: 'on', isDwellOn: true })
   useHandsFreeStore.setState({ isListening: true })
   const { services, ...run } = await renderJobRun(options)
   return { ...run, sayText: services.speechRecognizer.sayText }
+}
+
+async function remountHudView() {
+  for (const handsFreeMode of ['off', 'on']) {
+    await act(async () => usePreferencesStore.setState({ handsFreeMode }))
+    await advanceTime(VIEW_CHANGE_DURATION_MS)
+  }
 }
 
 describe('a danger step', () => {
@@ -104,6 +113,26 @@ it('shows an unconfirmed dictation again after a restart', async () => {
   expect(listQueuedEvents('evidenceAdded')).toMatchObject([
     { evidence: { text: 'The seal is wet' } }
   ])
+})
+
+it('does not reopen a restored dictation that was confirmed when the view changes', async () => {
+  await (await renderHudJobRun()).sayText('record note', 'the seal is wet', 'finish dictation')
+  screen.unmount()
+  const { sayText } = await renderHudJobRun({ expectedText: /The seal is wet/ })
+  await sayText('confirm')
+
+  await remountHudView()
+
+  expect(screen.queryByText(/finish dictation/i, { includeHiddenElements: true })).toBeNull()
+})
+
+it('keeps an unconfirmed dictation open when the view changes', async () => {
+  const { sayText } = await renderHudJobRun()
+  await sayText('record note', 'the seal is wet', 'finish dictation')
+
+  await remountHudView()
+
+  expect(screen.getByText(/The seal is wet/, { includeHiddenElements: true })).toBeOnTheScreen()
 })
 
 it('records only the reading that replaces a misheard one', async () => {

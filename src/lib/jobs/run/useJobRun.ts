@@ -14,7 +14,7 @@ import { getAssigneeRejection } from '@domain/jobs/permissions'
 import { findStep, getCurrentStep, getStepToStart, isDangerStep } from '@domain/jobs/selectors'
 import type { Marker } from '@domain/spatial/types'
 
-import { findInterruptedInput, type InterruptedInput } from './findInterruptedInput'
+import { findInterruptedInput } from './findInterruptedInput'
 import { findUnansweredOffer, getRunStep, hasBriefing, type RunStep } from './runSteps'
 import { canWorkDespite, findStepBlocker, type StepBlocker } from './stepBlocker'
 import { createStepMarkers } from './stepMarkers'
@@ -43,8 +43,6 @@ export interface JobRun extends RunNavigation, RunActions, EvidenceCapture {
   /** "Before you start" is shown instead of `step`, until `dismissBriefing`. */
   isBriefingShown: boolean
   dialog: RunDialog | null
-  /** The input that Job run reopens with: as `dialog`, or as a prompt when hands-free. */
-  interruptedInput: InterruptedInput | null
   openDialog(dialog: RunDialog): void
   closeDialog(): void
   dismissBriefing(): void
@@ -127,7 +125,6 @@ export function useJobRun(work: JobWork, entry: RunEntry): JobRun {
     canReopen: blocker?.type === 'step_not_pending' && step.holderId === userId,
     isBriefingShown,
     dialog,
-    interruptedInput,
     openDialog: setDialog,
     closeDialog: () => setDialog(null),
     readAloud,

@@ -2,12 +2,15 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useInputDraft } from '@/lib/jobs/offline/useInputDraft'
+import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
+import { findInterruptedInput } from '@/lib/jobs/run/findInterruptedInput'
 import {
   formatReading,
   formatReadingLimits,
   formatReadingValue
 } from '@/lib/jobs/run/formatReading'
 import type { JobRun } from '@/lib/jobs/run/useJobRun'
+import type { InputDraft } from '@/lib/sync/inputDraft'
 import { createReviewedDictation } from '@/lib/voice/createReviewedDictation'
 import type { CommandAction, QuestionPrompt, VoicePrompt } from '@/lib/voice/voiceScope'
 import { useIsOnline } from '@/state/connectionStore'
@@ -22,7 +25,7 @@ type Review = Pick<QuestionPrompt, 'paragraphs' | 'commands'>
 
 interface PromptState {
   type: RunPromptType
-  stepId: string | null
+  stepId: string
 }
 
 interface RunPrompt {
@@ -30,9 +33,11 @@ interface RunPrompt {
   openPrompt(type: RunPromptType): void
 }
 
-function getInitialState({ interruptedInput, dialog }: JobRun): PromptState | null {
+/** Reopens an unsent input of the shown step, unless a sheet is open. */
+function getInitialState({ step, dialog }: JobRun, drafts: InputDraft[]): PromptState | null {
+  const interruptedInput = findInterruptedInput(drafts.filter(({ stepId }) => stepId === step.id))
   if (!interruptedInput || interruptedInput.kind === 'handOff' || dialog !== null) return null
-  return { type: interruptedInput.kind, stepId: interruptedInput.stepId }
+  return { type: interruptedInput.kind, stepId: step.id }
 }
 
 /**
@@ -42,14 +47,12 @@ function getInitialState({ interruptedInput, dialog }: JobRun): PromptState | nu
 export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunPrompt {
   const { t, i18n } = useTranslation(['voice', 'jobRun'])
   const isOnline = useIsOnline()
-  const [state, setState] = useState(() => getInitialState(run))
+  const { inputDrafts } = useJobsEngine()
+  const { jobId } = run.work.state
+  const [state, setState] = useState(() => getInitialState(run, inputDrafts.listDrafts(jobId)))
   const { step, order } = run
   const dictationKind = state && state.type !== 'danger' ? state.type : null
-  const input = useInputDraft({
-    jobId: run.work.job.id,
-    kind: dictationKind ?? 'note',
-    stepId: step.id
-  })
+  const input = useInputDraft({ jobId, kind: dictationKind ?? 'note', stepId: step.id })
   // An answer must never apply to another step than the one that was asked about.
   if (state && state.stepId !== step.id) setState(null)
 
