@@ -18,7 +18,7 @@ export function selectIsCallerConnected({ peerState, shared }: CallState): boole
   return (peerState === 'connected' || peerState === 'weak') && shared.callerStatus !== null
 }
 
-export type SurfaceBlocker =
+type SurfaceBlocker =
   Exclude<PeerState, 'connected' | 'weak'> | Exclude<CallerStatus['video'], VideoSource>
 
 /** Why the expert and the viewers have no picture. Null if they have one. */
