@@ -80,7 +80,7 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
       {notices.map((notice) => (
         <Notice key={notice.title} {...notice} />
       ))}
-      <NotAppliedNotice jobId={job.id} />
+      <NotAppliedNotice job={job} />
       <UnsentDraftList state={state} />
     </Screen>
   )

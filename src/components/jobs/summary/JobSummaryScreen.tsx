@@ -57,7 +57,7 @@ export function JobSummaryScreen({ jobId }: { jobId: string }): ReactNode {
             </Card>
           )}
           <SummaryFigures state={work.state} />
-          <NotAppliedNotice jobId={jobId} />
+          <NotAppliedNotice job={job} />
           <UploadNotice ownerId={jobId} />
           <UnsentDraftList state={work.state} />
         </View>
