@@ -1,4 +1,4 @@
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 
 import type { CallerStatus, CallSurface, ChannelMessage, SharedState } from './channelMessages'
 import { MAX_ANNOTATION_COUNT } from './limits'

@@ -1,4 +1,5 @@
-import { isDeepEqual } from './isDeepEqual'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
+
 import type { ProcedureDraft, Step } from './types'
 
 interface DraftDiff {

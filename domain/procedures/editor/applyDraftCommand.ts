@@ -1,8 +1,8 @@
 import { clamp } from 'three/src/math/MathUtils.js'
 
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import { createEmptyStep, renumberSteps } from '@domain/procedures/draft'
 import { assertWithinLimit } from '@domain/procedures/errors'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import type { Prerequisites, ProcedureDraft, Step } from '@domain/procedures/types'
 
 import { applyStepCommand, assertStepWithinLimits } from './applyStepCommand'

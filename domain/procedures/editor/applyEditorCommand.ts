@@ -1,5 +1,5 @@
 import { DomainError } from '@domain/common/errors'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 
 import { applyDraftCommand } from './applyDraftCommand'
 import { locateStep } from './editorState'

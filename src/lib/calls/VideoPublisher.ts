@@ -8,7 +8,7 @@ import { type CallMedia, CAMERA_VIDEO_SIZE, type VideoCapture } from '@/services
 import type { CallTransport } from '@/services/callTransport'
 import type { PermissionService } from '@/services/permissionService'
 import type { CallerStatus, VideoSource } from '@domain/calls/channelMessages'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import type { Size } from '@domain/spatial/types'
 
 import type { CallChannel } from './CallChannel'

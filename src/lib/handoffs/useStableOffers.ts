@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import type { Handoff } from '@domain/handoffs/types'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 
 import { retainClosedOffers } from './retainClosedOffers'
 

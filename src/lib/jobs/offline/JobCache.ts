@@ -2,8 +2,8 @@ import Joi from 'joi'
 
 import { SerialQueue } from '@/lib/sync/SerialQueue'
 import type { RecordFormat, RecordStore, UserStorage } from '@/lib/sync/UserStorage'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import type { Evidence } from '@domain/jobs/types'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 
 import type { CachedJob, JobsStore } from './jobsStore'
 

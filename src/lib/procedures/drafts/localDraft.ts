@@ -1,8 +1,8 @@
 import Joi from 'joi'
 
 import type { RecordFormat } from '@/lib/sync/UserStorage'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import { diffDrafts } from '@domain/procedures/diffDrafts'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
 import {
   EVIDENCE_REQUIREMENTS,
   type Procedure,

@@ -1,6 +1,6 @@
 import type { MediaImporter } from '@/lib/media/MediaImporter'
 import { type ArController, selectAlignment } from '@/lib/spatial/ArController'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import { composePoses, invertPose, transformPoint } from '@domain/spatial/pose'
 import type { ScanOptions } from '@domain/spatial/scan'
 import { HIT_TEST_INTERVAL_MS } from '@domain/spatial/scanHitTests'

@@ -11,7 +11,7 @@ import { IconText } from '@/components/core/IconText'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import type { StepSectionProps, StepSettings } from '@/components/procedures/editor/editorProps'
 import { useStepProblemCodes } from '@/lib/procedures/editor/useStepField'
-import { isDeepEqual } from '@domain/procedures/isDeepEqual'
+import { isDeepEqual } from '@domain/common/isDeepEqual'
 import type { Pose } from '@domain/spatial/types'
 
 type AnchorStatus = 'missing' | 'unconfirmed' | 'atTag' | 'placed'
