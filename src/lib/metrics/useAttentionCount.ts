@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
 import { useEffect, useRef } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
@@ -21,6 +22,7 @@ export function useAttentionCount(
 ): number {
   const { firestore } = useServices()
   const { orgId } = useCurrentUser()
+  const isFocused = useIsFocused()
   const isOnline = useIsOnline()
   const { data = 0 } = useQuery({
     queryKey: [COUNT_QUERY_KEY, kind, siteId],
@@ -28,7 +30,7 @@ export function useAttentionCount(
       const description = describeAttentionJobs(kind, siteId, Date.now())
       return fetchCount(createOrganisationQuery(firestore, orgId, description))
     },
-    enabled: isEnabled && isOnline,
+    enabled: isEnabled && isFocused && isOnline,
     refetchInterval: REFRESH_INTERVAL_MS
   })
   return data

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { useIsFocused } from 'expo-router'
 
 import { advanceTime, getButton, pressButton } from '@/__tests__/support/interactions'
 import { renderWithServices } from '@/__tests__/support/renderWithServices'
@@ -9,7 +10,10 @@ import { MAX_MAP_SITE_COUNT } from '@/lib/metrics/siteLists'
 import { createOpenJobRecord, ORG_ID } from '@domain/jobs/__tests__/fixtures'
 import { resolvePeriod } from '@domain/metrics/period'
 
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }))
 jest.mock('firebase/firestore', () => jest.requireActual('@/__tests__/support/fakeFirestore'))
+
+beforeEach(() => jest.mocked(useIsFocused).mockReturnValue(true))
 
 async function waitForDependentQueries() {
   await advanceTime()
@@ -115,5 +119,15 @@ describe('SitesSection', () => {
     await advanceTime(31_000)
 
     expect(screen.getByText('1 overdue')).toBeOnTheScreen()
+  })
+
+  it('sends no count query while another screen covers it', async () => {
+    jest.mocked(useIsFocused).mockReturnValue(false)
+    const jobs = [{ siteId: 'Works 0', status: 'open', dueSortAt: Date.now() + 20_000 }]
+    await renderWithDocuments(<SitesSection sites={sites} openCalls={[]} />, { jobs })
+
+    await advanceTime(31_000)
+
+    expect(screen.queryByText('1 overdue')).toBeNull()
   })
 })
