@@ -1,7 +1,7 @@
 import type { Firestore, Timestamp } from 'firebase-admin/firestore'
 
 import { isExpertReachable } from '@domain/calls/selectors'
-import { splitFilterValues } from '@domain/common/splitFilterValues'
+import { splitFilterValues } from '@domain/common/batches'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import { getPushTokensCollection } from '@functions/push/references'
 import { listExpertIds } from '@functions/team/listExpertIds'

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@domain/common/batches'
 import type { Site } from '@domain/equipment/types'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import { requireDocument } from '@functions/common/documents'
@@ -17,8 +18,8 @@ export async function syncSiteName(
     .select()
     .get()
 
-  for (let index = 0; index < equipment.size; index += BATCH_SIZE) {
-    const references = equipment.docs.slice(index, index + BATCH_SIZE).map(({ ref }) => ref)
+  for (const batch of splitIntoBatches(equipment.docs, BATCH_SIZE)) {
+    const references = batch.map(({ ref }) => ref)
     await firestore.runTransaction(async (transaction) => {
       const { name: siteName } = requireDocument(await transaction.get(siteReference), orgId)
       for (const snapshot of await transaction.getAll(...references)) {

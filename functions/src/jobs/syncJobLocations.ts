@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 
+import { splitIntoBatches } from '@domain/common/batches'
 import type { Equipment, Site } from '@domain/equipment/types'
 import { setJobLocation } from '@domain/jobs/jobDocument'
 import { isJobClosed } from '@domain/jobs/selectors'
@@ -45,8 +46,7 @@ export async function syncJobLocations(
     .where('status', 'in', ['open', ...ACTIVE_JOB_STATUSES])
     .select()
     .get()
-  for (let index = 0; index < jobs.size; index += MAX_CONCURRENT_TRANSACTION_COUNT) {
-    const batch = jobs.docs.slice(index, index + MAX_CONCURRENT_TRANSACTION_COUNT)
+  for (const batch of splitIntoBatches(jobs.docs, MAX_CONCURRENT_TRANSACTION_COUNT)) {
     await Promise.all(
       batch.map(({ id: jobId }) =>
         changeExistingJob(dependencies, { orgId, jobId }, applyCurrentLocation)

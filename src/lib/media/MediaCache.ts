@@ -4,6 +4,7 @@ import { INPUT_DRAFT_FORMAT } from '@/lib/sync/inputDraft'
 import { SerialQueue } from '@/lib/sync/SerialQueue'
 import type { RecordFormat, RecordStore } from '@/lib/sync/UserStorage'
 import type { StoredFile } from '@/services/fileStore'
+import { splitIntoBatches } from '@domain/common/batches'
 import { DomainError } from '@domain/common/errors'
 import { BYTES_PER_MB } from '@domain/media/limits'
 import { listFileKeys } from '@domain/media/mediaKey'
@@ -67,10 +68,11 @@ export class MediaCache {
   ): Promise<void> {
     await this.pins.write(ownerId, mediaKeys)
     const fileKeys = mediaKeys.flatMap(listFileKeys)
-    for (let startIndex = 0; startIndex < fileKeys.length; startIndex += DOWNLOAD_BATCH_SIZE) {
-      const batch = fileKeys.slice(startIndex, startIndex + DOWNLOAD_BATCH_SIZE)
+    let downloadedCount = 0
+    for (const batch of splitIntoBatches(fileKeys, DOWNLOAD_BATCH_SIZE)) {
       await Promise.all(batch.map((fileKey) => this.getFileUri(fileKey)))
-      onProgress?.((startIndex + batch.length) / fileKeys.length)
+      downloadedCount += batch.length
+      onProgress?.(downloadedCount / fileKeys.length)
     }
   }
 

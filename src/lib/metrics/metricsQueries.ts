@@ -1,6 +1,6 @@
 import type { QueryDescription } from '@/lib/query/organisationQuery'
+import { splitFilterValues } from '@domain/common/batches'
 import { type DateRange, shiftDate } from '@domain/common/dateRange'
-import { splitFilterValues } from '@domain/common/splitFilterValues'
 import { ACTIVE_JOB_STATUSES, type Job, NO_DUE_DATE_SORT_AT } from '@domain/jobs/types'
 import { getMonth, listPeriodKeys, type ReportPeriod } from '@domain/metrics/period'
 import type { DailyMetrics, PersonMetrics, SiteMetrics, StepMetrics } from '@domain/metrics/types'
