@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import type { PartName } from '@dev/pumpRoom/model/layout'
 import { readSeedManifest } from '@dev/seed/assets/seedAssets'
-import { createSearchPrefixes } from '@domain/common/search'
 import { publishProcedureCallable } from '@domain/procedures/callables'
+import { createProcedureDocument } from '@domain/procedures/createProcedureDocument'
 import { createEmptyDraft, createEmptyStep, renumberSteps } from '@domain/procedures/draft'
 import type { Prerequisites, Step } from '@domain/procedures/types'
 import { getProcedureReference, getStepsCollection } from '@functions/procedures/references'
@@ -57,24 +57,20 @@ export async function addDraft(
   const { title, prerequisites } = { ...createEmptyDraft(template.title), ...template }
   const procedureId = randomUUID()
   const steps = await Promise.all(template.steps.map((step) => createStep(organisation, step)))
+  const procedure = createProcedureDocument(
+    {
+      id: procedureId,
+      orgId,
+      equipmentId,
+      authorId: author.id,
+      saveId: randomUUID(),
+      updatedAt: server.getNowMs()
+    },
+    { title, prerequisites, steps }
+  )
 
   const batch = server.firestore.batch()
-  batch.create(getProcedureReference(server.firestore, procedureId), {
-    id: procedureId,
-    orgId,
-    equipmentId,
-    authorId: author.id,
-    title,
-    prerequisites,
-    stepCount: steps.length,
-    status: 'draft',
-    version: 0,
-    draftRevision: 1,
-    publishedDraftRevision: null,
-    saveId: randomUUID(),
-    searchPrefixes: createSearchPrefixes([title]),
-    updatedAt: server.getNowMs()
-  })
+  batch.create(getProcedureReference(server.firestore, procedureId), procedure)
   for (const step of renumberSteps(steps)) {
     const reference = getStepsCollection(server.firestore, procedureId).doc(step.id)
     batch.create(reference, { ...step, orgId, procedureId })

@@ -1,7 +1,7 @@
 import type { EmptyObject } from '@domain/common/callable'
 import { DomainError } from '@domain/common/errors'
-import { createSearchPrefixes } from '@domain/common/search'
 import type { DuplicateProcedureRequest } from '@domain/procedures/callables'
+import { createProcedureDocument } from '@domain/procedures/createProcedureDocument'
 import type { Procedure, Step } from '@domain/procedures/types'
 import type { MemberContext } from '@functions/common/createCallable'
 import { findExistingDocument, requireDocument } from '@functions/common/documents'
@@ -51,22 +51,18 @@ export function duplicateProcedure(
     requireDocument(await transaction.get(equipmentReference), orgId)
     const { prerequisites, steps } = await readDraft(transaction, firestore, source)
 
-    transaction.create(copyReference, {
-      id: procedureId,
-      orgId,
-      equipmentId,
-      authorId: caller.id,
-      title,
-      prerequisites,
-      stepCount: steps.length,
-      status: 'draft',
-      version: 0,
-      draftRevision: 1,
-      publishedDraftRevision: null,
-      saveId: procedureId,
-      searchPrefixes: createSearchPrefixes([title]),
-      updatedAt: getNowMs()
-    })
+    const copy = createProcedureDocument(
+      {
+        id: procedureId,
+        orgId,
+        equipmentId,
+        authorId: caller.id,
+        saveId: procedureId,
+        updatedAt: getNowMs()
+      },
+      { title, prerequisites, steps }
+    )
+    transaction.create(copyReference, copy)
     const copiedSteps =
       equipmentId === source.equipmentId ? steps : steps.map(convertAnchorToSuggestion)
     for (const step of copiedSteps) {
