@@ -8,7 +8,11 @@ import { createTagCodeKey, listTagCodeSpellings } from '@domain/equipment/tagCod
 import type { Equipment } from '@domain/equipment/types'
 import { IDENTITY_POSE } from '@domain/spatial/types'
 import type { MemberContext } from '@functions/common/createCallable'
-import { findExistingDocument, requireDocument } from '@functions/common/documents'
+import {
+  findExistingDocument,
+  readDocumentPair,
+  requireDocument
+} from '@functions/common/documents'
 
 import { getEquipmentCollection, getSitesCollection } from './references'
 
@@ -50,10 +54,7 @@ export async function saveEquipment(
   const siteReference = getSitesCollection(firestore).doc(fields.siteId)
 
   await firestore.runTransaction(async (transaction) => {
-    const [siteSnapshot, snapshot] = await Promise.all([
-      transaction.get(siteReference),
-      transaction.get(reference)
-    ])
+    const [siteSnapshot, snapshot] = await readDocumentPair(transaction, siteReference, reference)
     const site = requireDocument(siteSnapshot, orgId)
     const existingEquipment = findExistingDocument(snapshot, orgId)
     const equipment: Equipment = {
