@@ -1,28 +1,23 @@
-import { createStore } from 'zustand'
+import type { StoreApi } from 'zustand'
 
 import type { Outbox, OutboxChannel } from '@/lib/sync/Outbox'
-import type { RecordStore, UserStorage } from '@/lib/sync/UserStorage'
 import { DomainError } from '@domain/common/errors'
 import { createEmptyDraft } from '@domain/procedures/draft'
 import { assertWithinLimit } from '@domain/procedures/errors'
 import type { Procedure, ProcedureDraft } from '@domain/procedures/types'
 
 import type { ConflictReason, DraftServer } from './draftServer'
-import { hasEditorInput } from './editorInput'
 import {
   applyAcknowledgement,
   applyEdit,
   createLocalDraft,
   type DraftEdit,
   hasUnsyncedChanges,
-  LOCAL_DRAFT_FORMAT,
-  type LocalDraft,
-  sortByRecency
+  type LocalDraft
 } from './localDraft'
+import { type DraftsState, type LocalDraftDependencies, LocalDraftStore } from './LocalDraftStore'
 
 export const AUTOSAVE_DELAY_MS = 700
-/** Drafts with unsynced changes or editor input are kept in addition to these. */
-export const MAX_SYNCED_DRAFT_COUNT = 20
 
 /** An entry only names its draft, so that any number of edits are sent as one save. */
 export const DRAFT_SAVE_CHANNEL: OutboxChannel<{ procedureId: string }> = {
@@ -30,14 +25,7 @@ export const DRAFT_SAVE_CHANNEL: OutboxChannel<{ procedureId: string }> = {
   maxBatchSize: Infinity
 }
 
-export interface DraftsState {
-  isLoaded: boolean
-  /** True from a failed write to the device's storage until the next one succeeds. */
-  hasSaveFailed: boolean
-  localDraftsById: Record<string, LocalDraft>
-}
-
-/** Tells an editor of `procedureId` to continue with `draft` under `nextProcedureId`. */
+/** An editor of `procedureId` must continue with `draft` under `nextProcedureId`. */
 export interface DraftReplacement {
   procedureId: string
   nextProcedureId: string
@@ -50,26 +38,20 @@ export interface NewDraft {
   title: string
 }
 
-interface DraftRepositoryDependencies {
+interface DraftRepositoryDependencies extends LocalDraftDependencies {
   userId: string
-  storage: UserStorage
   outbox: Outbox
   server: DraftServer
   createId(): string
   createCopyTitle(title: string): string
-  unpinMedia(procedureId: string): Promise<void>
   onAutosaveError(error: unknown): void
 }
 
-/** One author's drafts on this device. Edits are stored here first and sent through the outbox. */
+/** Syncs one author's drafts. Edits are stored on the device first and sent through the outbox. */
 export class DraftRepository {
-  readonly store = createStore<DraftsState>()(() => ({
-    isLoaded: false,
-    hasSaveFailed: false,
-    localDraftsById: {}
-  }))
+  readonly store: StoreApi<DraftsState>
   private readonly dependencies: DraftRepositoryDependencies
-  private readonly records: RecordStore<LocalDraft>
+  private readonly localStore: LocalDraftStore
   /** Edits that are not on the device's storage yet, by `procedureId`. */
   private readonly pendingEdits = new Map<string, DraftEdit>()
   /** Drafts with an outbox entry that has not started to send. */
@@ -79,25 +61,20 @@ export class DraftRepository {
 
   constructor(dependencies: DraftRepositoryDependencies) {
     this.dependencies = dependencies
-    this.records = dependencies.storage.openStore(LOCAL_DRAFT_FORMAT)
+    this.localStore = new LocalDraftStore(dependencies)
+    this.store = this.localStore.store
   }
 
   /** Reads the stored drafts. It must resolve before `sendDraft` is registered with the outbox. */
   async load(): Promise<void> {
-    const localDrafts = sortByRecency(await this.records.readAll())
-    for (const localDraft of localDrafts) this.setLocalDraft(localDraft)
-    const syncedDrafts = localDrafts.filter(
-      (localDraft) => !hasUnsyncedChanges(localDraft) && !hasEditorInput(localDraft.input)
-    )
-    const evictions = syncedDrafts
-      .slice(MAX_SYNCED_DRAFT_COUNT)
-      .map(({ procedureId }) => this.removeLocalDraft(procedureId))
+    const localDrafts = await this.localStore.loadDrafts()
+    const eviction = this.localStore.evictSyncedDrafts()
     for (const { procedureId } of this.dependencies.outbox.getPayloads(DRAFT_SAVE_CHANNEL)) {
       this.queuedIds.add(procedureId)
     }
     this.store.setState({ isLoaded: true })
     // The app may have been killed between storing a draft and storing its outbox entry.
-    await Promise.all([...evictions, ...localDrafts.map((draft) => this.enqueueSave(draft))])
+    await Promise.all([eviction, ...localDrafts.map((draft) => this.enqueueSave(draft))])
   }
 
   subscribeToReplacements(listener: (replacement: DraftReplacement) => void): () => void {
@@ -162,20 +139,22 @@ export class DraftRepository {
   async followServer(procedure: Procedure): Promise<void> {
     const { id: procedureId, equipmentId, authorId, draftRevision: baseRevision } = procedure
     if (!this.isBehindServer(procedure)) return
-    if (authorId !== this.dependencies.userId) return this.removeLocalDraft(procedureId)
+    if (authorId !== this.dependencies.userId) return this.localStore.removeDraft(procedureId)
 
     const draft = await this.dependencies.server.fetchDraft(procedure)
     if (!draft || !this.isBehindServer(procedure)) return
     this.notifyListeners({ procedureId, nextProcedureId: procedureId, draft, reason: 'downloaded' })
     const fields = { procedureId, equipmentId, draft, baseRevision, saveId: null }
-    await this.storeLocalDraft(createLocalDraft(fields, this.findLocalDraft(procedureId)?.input))
+    await this.localStore.writeDraft(
+      createLocalDraft(fields, this.findLocalDraft(procedureId)?.input)
+    )
   }
 
   /** Deletes this device's copy with its unsynced changes. */
   discardDraft(procedureId: string): Promise<void> {
     this.pendingEdits.delete(procedureId)
     this.queuedIds.delete(procedureId)
-    return this.removeLocalDraft(procedureId)
+    return this.localStore.removeDraft(procedureId)
   }
 
   /** The outbox's sender for `DRAFT_SAVE_CHANNEL`. */
@@ -186,12 +165,14 @@ export class DraftRepository {
     const { saveId } = sentDraft
     try {
       const unacknowledgedSaveIds = [...new Set([...sentDraft.unacknowledgedSaveIds, saveId])]
-      await this.storeLocalDraft({ ...sentDraft, unacknowledgedSaveIds })
+      await this.localStore.writeDraft({ ...sentDraft, unacknowledgedSaveIds })
       const outcome = await this.dependencies.server.saveDraft(sentDraft, saveId)
       const localDraft = this.requireLocalDraft(procedureId)
       await ('conflictReason' in outcome
         ? this.moveToCopy(localDraft, outcome.conflictReason)
-        : this.storeLocalDraft(applyAcknowledgement(localDraft, sentDraft, outcome.draftRevision)))
+        : this.localStore.writeDraft(
+            applyAcknowledgement(localDraft, sentDraft, outcome.draftRevision)
+          ))
     } catch (error) {
       this.queuedIds.add(procedureId)
       throw error
@@ -201,7 +182,7 @@ export class DraftRepository {
   private async saveEdit(procedureId: string, edit: DraftEdit): Promise<void> {
     const saveId = this.dependencies.createId()
     const localDraft = applyEdit(this.requireLocalDraft(procedureId), edit, saveId)
-    await this.storeLocalDraft(localDraft)
+    await this.localStore.writeDraft(localDraft)
     await this.enqueueSave(localDraft)
     if (this.pendingEdits.get(procedureId) === edit) this.pendingEdits.delete(procedureId)
   }
@@ -231,38 +212,15 @@ export class DraftRepository {
     this.pendingEdits.delete(procedureId)
     this.pendingEdits.set(copy.procedureId, { draft, input: latestEdit.input })
     this.notifyListeners({ procedureId, nextProcedureId: copy.procedureId, draft, reason })
-    await Promise.all([this.savePendingEdits(), this.removeLocalDraft(procedureId)])
+    await Promise.all([this.savePendingEdits(), this.localStore.removeDraft(procedureId)])
   }
 
   private async storeNewDraft(equipmentId: string, draft: ProcedureDraft): Promise<LocalDraft> {
     const { createId } = this.dependencies
     const ids = { procedureId: createId(), saveId: createId(), equipmentId }
     const localDraft = createLocalDraft({ ...ids, draft, baseRevision: 0 })
-    await this.records.write(localDraft.procedureId, localDraft)
-    this.setLocalDraft(localDraft)
+    await this.localStore.addDraft(localDraft)
     return localDraft
-  }
-
-  /** Updates `store` synchronously, so that concurrent operations never read an older state. */
-  private storeLocalDraft(localDraft: LocalDraft): Promise<void> {
-    this.setLocalDraft(localDraft)
-    return this.records.write(localDraft.procedureId, localDraft)
-  }
-
-  private setLocalDraft(localDraft: LocalDraft): void {
-    this.store.setState(({ localDraftsById }) => ({
-      localDraftsById: { ...localDraftsById, [localDraft.procedureId]: localDraft }
-    }))
-  }
-
-  private async removeLocalDraft(procedureId: string): Promise<void> {
-    const { [procedureId]: removedDraft, ...localDraftsById } =
-      this.store.getState().localDraftsById
-    this.store.setState({ localDraftsById })
-    await Promise.all([
-      this.records.remove([procedureId]),
-      this.dependencies.unpinMedia(procedureId)
-    ])
   }
 
   private notifyListeners(replacement: DraftReplacement): void {

@@ -2,8 +2,9 @@ import { createContext, use } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
-import type { DraftRepository, DraftsState, NewDraft } from './DraftRepository'
+import type { DraftRepository, NewDraft } from './DraftRepository'
 import { type LocalDraft, sortByRecency } from './localDraft'
+import type { DraftsState } from './LocalDraftStore'
 
 export const DraftRepositoryContext = createContext<DraftRepository | null>(null)
 

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto'
 
 import { doc, getDoc } from 'firebase/firestore'
 
-import { DRAFT_SAVE_CHANNEL, MAX_SYNCED_DRAFT_COUNT } from '@/lib/procedures/drafts/DraftRepository'
+import { DRAFT_SAVE_CHANNEL } from '@/lib/procedures/drafts/DraftRepository'
 import { createDraftServer } from '@/lib/procedures/drafts/draftServer'
 import { EMPTY_EDITOR_INPUT } from '@/lib/procedures/drafts/editorInput'
 import { hasUnsyncedChanges } from '@/lib/procedures/drafts/localDraft'
+import { MAX_SYNCED_DRAFT_COUNT } from '@/lib/procedures/drafts/LocalDraftStore'
 import { STEP_MAX_COUNT } from '@domain/procedures/limits'
 import { clients, ORG_ID, seedDocuments, USERS } from '@functions/__tests__/rules/rulesEnvironment'
 
