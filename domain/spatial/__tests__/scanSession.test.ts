@@ -1,4 +1,3 @@
-import { parseInput } from '@domain/common/schemas'
 import { SECTOR_COUNT } from '@domain/spatial/coverage'
 import {
   MAX_MAP_DEPTH_RAYS,
@@ -8,28 +7,12 @@ import {
 } from '@domain/spatial/mapFile'
 import { WORLD_GRAVITY } from '@domain/spatial/pose'
 import { createScanSession } from '@domain/spatial/scanSession'
-import { scanSnapshotSchema } from '@domain/spatial/scanSnapshot'
 
 import { createFloorPlane, createPoint, createPose, createView } from './support/fixtures'
 import { createWalkView, PUMP_CENTER, startPumpScan } from './support/pumpScene'
+import { POINTS, scanArc, scanSector } from './support/scanArc'
 
-const POINTS = Array.from({ length: 30 }, (_, index) => createPoint(index * 0.03, 0.5, 0))
 const OUTWARD_VIEW = createView(createPoint(0, 1.4, 1.8), createPoint(0, 1.4, 3))
-
-function scanSector(session, azimuthDeg) {
-  const view = createWalkView(azimuthDeg)
-  session.setCameraView(view)
-  session.addPoints(POINTS)
-  const sectorIndex = session.getPendingKeyframeSector()
-  if (sectorIndex !== null)
-    session.addKeyframe(sectorIndex, view, `org/user/keyframe/${sectorIndex}.jpg`)
-}
-
-function scanArc(session, fromDeg, toDeg) {
-  for (let azimuthDeg = fromDeg; azimuthDeg <= toDeg; azimuthDeg += 2)
-    scanSector(session, azimuthDeg)
-  return session
-}
 
 describe('coverage', () => {
   it.each([
@@ -275,44 +258,5 @@ describe('buildMapFile', () => {
     for (let index = 0; index < 70; index++) session.updatePlane({ id: `plane-${index}`, vertices })
 
     expect(parseMapFile(serializeMapFile(session.buildMapFile())).planes).toHaveLength(64)
-  })
-})
-
-describe('a resumed scan', () => {
-  function resumeFromJson(session) {
-    const json = JSON.parse(JSON.stringify(session.createSnapshot()))
-    const resumedSession = createScanSession()
-    resumedSession.setTrackingState('normal')
-    resumedSession.resumeScan(parseInput(scanSnapshotSchema, json))
-    return resumedSession
-  }
-
-  it('builds the same map as an uninterrupted scan', () => {
-    // Keeps `POINTS` off the voxel boundaries, which the snapshot's rounding to 1 mm can cross.
-    const session = scanArc(startPumpScan({ center: createPoint(0.002, 0.502, 0.002) }), 0, 90)
-    session.addHitTestResults([[{ source: 'depth', position: PUMP_CENTER }]])
-    const resumedSession = resumeFromJson(session)
-
-    const [map, expectedMap] = [resumedSession, session].map((scan) =>
-      serializeMapFile(scanArc(scan, 92, 240).buildMapFile())
-    )
-
-    expect(map).toBe(expectedMap)
-  })
-
-  it('has its coverage before the camera reports a view', () => {
-    const session = scanArc(startPumpScan(), 0, 240)
-
-    expect(resumeFromJson(session).getStatus()).toMatchObject({ coverage: 70, canSave: true })
-  })
-
-  it('keeps a plane whose id the next AR session reuses', () => {
-    const session = startPumpScan()
-    session.updatePlane(createFloorPlane(2))
-    const resumedSession = resumeFromJson(session)
-
-    resumedSession.removePlane(createFloorPlane(2).id)
-
-    expect(resumedSession.getStatus().planeCount).toBe(1)
   })
 })
