@@ -52,7 +52,7 @@ export function createFakeHeadset(): Headset | null {
   return headsetModel && { systemVoice: headsetModel === 'realwear' ? fakeSystemVoice : null }
 }
 
-/** Acts as RealWear's engine, which knows the labels on screen and no other phrase. */
+/** Acts as RealWear's engine, which recognises the labels on screen and no other phrase. */
 function pressControlByLabel(text: string): boolean {
   const control = [...document.querySelectorAll<HTMLElement>('[role=button][aria-label]')].find(
     (element) =>

@@ -26,7 +26,7 @@ export interface Violation {
   subjectId: string
 }
 
-/** These hold no input, so the user is not told of their rejection. */
+/** These hold no input, so the user is not notified of their rejection. */
 const UNREPORTED_EVENT_TYPES = ['stepStarted', 'jobPaused', 'jobResumed']
 
 function createViolations(kind: Violation['kind'], subjectIds: string[]): Violation[] {

@@ -20,7 +20,7 @@ export const INITIAL_SHARED_STATE: SharedState = {
   isMuted: { caller: false, expert: false }
 }
 
-/** Restores the recorded markers, for a caller who rejoins. Strokes went with their picture. */
+/** Restores the recorded markers, for a caller who rejoins. Strokes have no frame any more. */
 export function createSharedState({ annotations, removedMarkerIds }: HelpCall): SharedState {
   return {
     ...INITIAL_SHARED_STATE,

@@ -48,7 +48,7 @@ function getCutoffMs(items: ThreadItem[], hasNextPage: boolean): number {
   return hasNextPage ? (items.at(-1)?.timeMs ?? Infinity) : -Infinity
 }
 
-/** Omits items older than either source has loaded, so that a page never lands between shown items. */
+/** Omits items older than either source has loaded, so that no page is inserted between shown items. */
 export function mergeThreadItems(
   messages: LoadedItems<Message>,
   entries: LoadedItems<JobLogEntry>,

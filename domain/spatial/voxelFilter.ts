@@ -7,7 +7,7 @@ const MAX_SCAN_RADIUS_M = 12
 const DETAIL_VOXEL_SIZE_M = 0.025
 const BACKGROUND_VOXEL_SIZE_M = 0.1
 const FLOOR_TOLERANCE_M = 0.03
-/** Clears the depth noise of distant floor points, which would otherwise attract hit tests. */
+/** Exceeds the depth noise of distant floor points, so that hit tests do not target them. */
 const TARGET_FLOOR_CLEARANCE_M = 0.1
 const TARGET_CELL_SIZE_VOXELS = 4
 const BLOCK_SIZE_VOXELS = 8

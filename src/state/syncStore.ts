@@ -25,7 +25,7 @@ export interface UploadEntry {
   title: string
   /** Attempts that failed while the device was online. */
   failureCount: number
-  /** Set once the local file is found to be gone, which no retry can fix. */
+  /** Set once the local file is found to be missing, which no retry can fix. */
   isFileMissing?: boolean
   createdAt: number
 }

@@ -9,7 +9,7 @@ interface TagSheetLabels {
   /** Asks the reader to check that the ruler is 100 mm long. */
   rulerCaption: string
   placementTitle: string
-  /** The page has room for four lines of about 100 characters. */
+  /** The page fits four lines of about 100 characters. */
   placementAdvice: string[]
 }
 

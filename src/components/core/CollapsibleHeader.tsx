@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 
 import { useLayout } from '@/lib/layout/useLayout'
 
-/** Hidden while the keyboard is open on a landscape phone, where no room would remain for a field. */
+/** Hidden while the keyboard is open on a landscape phone, where no field would fit below it. */
 export function CollapsibleHeader({ children }: { children: ReactNode }): ReactNode {
   const { isTablet, isLandscape } = useLayout()
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible)

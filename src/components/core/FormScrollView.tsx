@@ -2,7 +2,7 @@ import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react'
 import { type FocusEvent, ScrollView, View } from 'react-native'
 import { KeyboardController } from 'react-native-keyboard-controller'
 
-/** Room for the label above a field, and for the hint or error below it. */
+/** Space for the label above a field, and for the hint or error below it. */
 const FIELD_MARGIN = 32
 
 export type FormScrollViewHandle = Pick<ScrollView, 'scrollTo'>

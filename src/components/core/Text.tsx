@@ -19,7 +19,7 @@ const VARIANT_CLASSES = {
 }
 
 export const MAX_FONT_SCALE = 2
-/** For text in headers, toolbars and overlays, which takes its room from the content. */
+/** For text in headers, toolbars and overlays, which reduces the space for the content. */
 export const BAR_MAX_FONT_SCALE = 1.4
 /** For the short labels of buttons, badges and figures, which share a row. */
 export const LABEL_MAX_FONT_SCALE = 1.5

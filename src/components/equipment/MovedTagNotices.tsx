@@ -9,7 +9,7 @@ import { useLiveQuery } from '@/lib/query/useLiveQuery'
 
 const MAX_NOTICE_COUNT = 2
 
-/** Tells an expert which equipment has no AR until they re-align its tag. */
+/** Shows an expert which equipment has no AR until they re-align its tag. */
 export function MovedTagNotices(): ReactNode {
   const { t } = useTranslation('equipment', { keyPrefix: 'tagMoved' })
   const isExpert = useHasRole('expert')

@@ -17,7 +17,7 @@ import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 import { MessageComposer } from './MessageComposer'
 import { ThreadList } from './ThreadList'
 
-/** Hidden while the keyboard is open, which would leave no room for the messages. */
+/** Hidden while the keyboard is open, which would leave no space for the messages. */
 function PinnedOffers({ jobId }: { jobId: string }): ReactNode {
   const offers = useStableOffers(useOpenJobOffers(jobId).data ?? [])
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible)

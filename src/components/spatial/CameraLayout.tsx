@@ -22,7 +22,7 @@ interface CameraLayoutProps {
   isPane?: boolean
   /** Set while `camera` shows no camera image. A tablet then centres `children` below it. */
   isCameraOff?: boolean
-  /** Sits at the bottom; on a full landscape screen at the bottom right, clear of the centre. */
+  /** Shown at the bottom; on a full landscape screen at the bottom right, clear of the centre. */
   children?: ReactNode
 }
 

@@ -11,7 +11,7 @@ interface SyncRowProps {
   children?: ReactNode
 }
 
-/** A list row that has room for progress or a reason below its subtitle. */
+/** A list row that can show progress or a reason below its subtitle. */
 export function SyncRow({ title, subtitle, leading, children }: SyncRowProps): ReactNode {
   const { t } = useTranslation('sync')
   return (

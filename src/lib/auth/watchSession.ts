@@ -44,7 +44,7 @@ async function restoreSession(): Promise<void> {
 function watchUser({ firestore }: Backend, account: Account): () => void {
   const { session } = useSessionStore.getState()
   const isRestored = 'user' in session && session.user.id === account.id
-  // At launch the splash screen stays for a while, because leaving it drops the link being opened.
+  // The splash screen stays up to `SPLASH_TIMEOUT_MS`, because leaving it drops the launch link.
   const loadingTimer = setTimeout(
     () => {
       if (!isRestored) setSession({ status: 'loadingUser', account })
@@ -72,7 +72,7 @@ function watchUser({ firestore }: Backend, account: Account): () => void {
   }
 }
 
-/** Keeps the session store in step with Firebase Auth and the user's own document. */
+/** Synchronises the session store with Firebase Auth and the user's own document. */
 export function watchSession(backend: Backend): () => void {
   let unsubscribeUser: (() => void) | null = null
 

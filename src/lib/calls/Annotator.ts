@@ -90,7 +90,7 @@ export class Annotator {
     this.sendMessage({ type: 'snapshotRequested' })
   }
 
-  /** Returns false, and tells the user why, if the surface is changing or the call is at its limit. */
+  /** Returns false, and shows the error, if the surface is changing or the call is at its limit. */
   private checkCanAnnotate(): boolean {
     try {
       assertCanAnnotate(this.options.store.getState().shared)

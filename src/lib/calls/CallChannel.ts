@@ -13,7 +13,7 @@ interface CallChannelOptions {
   onMessage(message: ChannelMessage): void
 }
 
-/** Keeps the store's `shared` state in step with the other participants. */
+/** Synchronises the store's `shared` state with the other participants. */
 export class CallChannel {
   private readonly options: CallChannelOptions
 

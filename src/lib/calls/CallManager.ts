@@ -109,7 +109,7 @@ export class CallManager {
     })
   }
 
-  /** Leaves at once, also offline or while joining, and tells the server in the background. */
+  /** Leaves at once, also offline or while joining, and notifies the server in the background. */
   leaveCall(): void {
     this.isJoinCancelled = true
     const { session } = this.store.getState()

@@ -119,7 +119,7 @@ export class CallSession {
     })
   }
 
-  /** Releases every track, connection, timer and listener. It does not tell the server. */
+  /** Releases every track, connection, timer and listener. It does not notify the server. */
   close(): void {
     clearInterval(this.heartbeatTimer)
     this.unsubscribeFromCall?.()

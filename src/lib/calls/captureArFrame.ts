@@ -45,7 +45,7 @@ export async function captureArFrame(controller: ArController): Promise<Captured
         .flatMap(({ x, y, z }) => [x, y, z])
       const points = liveCoordinates.concat(map?.points ?? [])
       const ray = createRay(view, point)
-      // The map's depth rays come second, because they would override the more recent live points.
+      // The map's depth rays are a fallback, because they would override the newer live points.
       const position = castRayAtMap(ray, { points, depthRays: [], planes: map?.planes ?? [] })
       return position ?? (map && castRayAtMap(ray, map))
     }

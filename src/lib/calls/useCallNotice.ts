@@ -30,7 +30,7 @@ function selectNoticeName({ call, peerState, isCameraDenied }: CallState): Notic
   return isCameraDenied ? 'cameraDenied' : null
 }
 
-/** The most pressing problem of the call, with what the caller can do about it. */
+/** The highest-priority problem of the call, with what the caller can do about it. */
 export function useCallNotice({ store }: CallSession): CallNotice | null {
   const { t } = useTranslation(['calls', 'common'])
   const { permissions } = useServices()

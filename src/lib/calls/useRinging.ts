@@ -18,7 +18,7 @@ function showOutcome({ expertId, endCause, callerName: name }: HelpCall, userId:
   showToast({ type: 'info', message: i18n.t(`calls:incoming.${endCause}`, { name }) })
 }
 
-/** Rings while mounted, and afterwards tells the expert why it stopped, unless they stopped it. */
+/** Rings while mounted, and afterwards shows the expert why it stopped, unless they stopped it. */
 export function useRinging({ call, isAnswering }: IncomingCall): void {
   const { calls, firestore } = useServices()
   const { id: userId } = useCurrentUser()

@@ -17,7 +17,7 @@ import type { HudContent } from './hudContent'
 import { useCallCommands } from './useCallCommands'
 import { type HudPager, useHudPager } from './useHudPager'
 
-const HEARING_STATUSES: VoiceStatus[] = ['starting', 'listening']
+const RECOGNIZING_STATUSES: VoiceStatus[] = ['starting', 'listening']
 
 export interface Hud {
   voice: VoiceControl
@@ -25,7 +25,7 @@ export interface Hud {
   /** The screen's own content, or the prompt or help that replaces it. */
   content: HudContent
   isHelpShown: boolean
-  /** A danger step awaits its confirmation and the app can hear it, so a press does not count. */
+  /** A danger step awaits its confirmation and speech recognition runs, so a press is refused. */
   isSpeechRequired: boolean
 }
 
@@ -86,10 +86,11 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
       onCommand: closeHelpUnlessPaging
     }
   )
-  const canHear = voice.status === 'paused' ? isSpeaking : HEARING_STATUSES.includes(voice.status)
+  const canRecognizeSpeech =
+    voice.status === 'paused' ? isSpeaking : RECOGNIZING_STATUSES.includes(voice.status)
   const isDangerPrompt = prompt?.type === 'question' && prompt.isDanger === true
   // A system engine reports speech as a press.
-  const isSpeechRequired = isDangerPrompt && canHear && !systemVoice
+  const isSpeechRequired = isDangerPrompt && canRecognizeSpeech && !systemVoice
 
   function pressCommand(call: CommandCall): void {
     if (!isSpeechRequired || call.name !== 'confirm') return voice.pressCommand(call)

@@ -7,10 +7,10 @@ const LARGE_TEXT_MIN_FONT_SCALE = 1.3
 
 export interface Layout {
   isTablet: boolean
-  /** A tablet with room for a labelled sidebar and two panes. */
+  /** A tablet that fits a labelled sidebar and two panes. */
   isWide: boolean
   isLandscape: boolean
-  /** The system's text size leaves no room for two columns of text on a phone. */
+  /** The system's text size is too large for two columns of text on a phone. */
   isTextLarge: boolean
   /** Few lines fit the window's height, on a small phone or at a large text size. */
   isShort: boolean

@@ -6,7 +6,7 @@ interface BannerContext {
   isManager: boolean
 }
 
-/** False if the screen already tells the user. */
+/** False if the screen already shows the same information. */
 export function shouldShowBanner(
   { kind, screen, jobId }: PushData,
   { visibleJobId, isManager }: BannerContext

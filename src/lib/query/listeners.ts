@@ -16,7 +16,7 @@ export interface Observer<Data> {
 }
 
 // Offline, Firestore reports an empty or partial result with `fromCache`. These listeners skip such
-// snapshots, and need metadata changes to hear when the server confirms an unchanged result.
+// snapshots, and need metadata changes to detect when the server confirms an unchanged result.
 const LISTEN_OPTIONS = { includeMetadataChanges: true }
 
 /** Reports null for a document that does not exist. */

@@ -15,7 +15,7 @@ export interface SubscriptionOptions {
   isEnabled?: boolean
   /** Keeps the latest result on the device, for a start without a connection. */
   isPersisted?: boolean
-  /** Set to false to forget the result on unmount, so that stale rows are never shown. */
+  /** Set to false to discard the result on unmount, so that stale rows are never shown. */
   isCached?: boolean
 }
 

@@ -12,7 +12,7 @@ import type { CameraView, NormalizedPoint, Point3, Size } from '@domain/spatial/
 const MAX_ZOOM = 6
 /** In points: room around the framed anchors for their heads and the viewer's controls. */
 const FRAME_PADDING: Size = { width: 64, height: 140 }
-/** In points: framed anchors sit this far below the centre, because their heads are above them. */
+/** In points: framed anchors are this far below the centre, because their heads are above them. */
 const HEAD_ALLOWANCE = 12
 
 /** Which part of an image a view shows. */

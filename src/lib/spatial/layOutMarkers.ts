@@ -25,7 +25,7 @@ export interface ViewPoint {
 export interface MarkerLayout {
   marker: ViewerMarker
   anchor: ViewPoint
-  /** Null when the view is too crowded; zooming in makes room. */
+  /** Null when the view has no free position at the current zoom. */
   head: ViewPoint | null
   headRadius: number
 }

@@ -114,7 +114,7 @@ describe('an incoming call', () => {
   })
 })
 
-it('tells the caller at once that no expert is online', async () => {
+it('notifies the caller at once that no expert is online', async () => {
   const server = createFakeCallServer()
   server.call.onlineExpertIds = []
   const caller = server.createDevice(CALLER)

@@ -10,7 +10,7 @@ import { useCallNotice } from '@/lib/calls/useCallNotice'
 import { useCallStatus } from '@/lib/calls/useCallStatus'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 
-/** Replaces the microphone status of the head-mounted view, which has no room for `CallerBar`. */
+/** Replaces the microphone status of the head-mounted view, which has no space for `CallerBar`. */
 export function HudCallStatus({ session }: { session: CallSession }): ReactNode {
   const { fontSize, gap } = useHudMetrics()
   const { title, timer, color, connectionText, viewersText } = useCallStatus(session)

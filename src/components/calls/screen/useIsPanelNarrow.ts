@@ -4,7 +4,7 @@ import { useLayout } from '@/lib/layout/useLayout'
 
 const FIVE_BUTTONS_MIN_WINDOW_WIDTH = 375
 
-/** Whether the expert's panel has room for only four buttons. Undo then sits beside Clear. */
+/** Whether the expert's panel fits only four buttons. Undo is then beside Clear. */
 export function useIsPanelNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions()
   const { isTablet, isLandscape } = useLayout()

@@ -145,7 +145,7 @@ it('records only the reading that replaces a misheard one', async () => {
   expect(listQueuedEvents('readingRecorded')).toMatchObject([{ value: 1.5 }])
 })
 
-it('hears commands only after it has finished reading aloud', async () => {
+it('recognises commands only after it has finished reading aloud', async () => {
   const { sayText } = await renderHudJobRun()
   await sayText('read aloud', 'next step')
 

@@ -51,7 +51,7 @@ function listBarCalls(
   if (voice.status === 'denied') extraNames.push('openSettings')
   if (voice.status === 'off') extraNames.push('startListening')
   if (isSpeechRequired) extraNames.push('stopListening')
-  // Every screen needs a button that ends a call, and the bar has no room for an additional one.
+  // Every screen needs a button that ends a call, and the bar fits no additional one.
   const lastName = voice.commands.endCall && !sideNames.includes('endCall') ? 'endCall' : 'showHelp'
   return listCommandCalls(
     voice.commands,

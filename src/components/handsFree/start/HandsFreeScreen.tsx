@@ -16,7 +16,7 @@ import { MyProceduresSection } from './MyProceduresSection'
 import { NewProcedureSection } from './NewProcedureSection'
 import { type SectionProps, SectionScreen } from './SectionScreen'
 
-/** Leaves room for "Next page" and "Help" on the smallest display. */
+/** Leaves space for "Next page" and "Help" on the smallest display. */
 const MAX_BAR_BUTTON_COUNT = 3
 
 interface Section {

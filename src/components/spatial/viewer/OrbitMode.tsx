@@ -25,7 +25,7 @@ import { MarkerOverlay } from './MarkerOverlay'
 import type { ModeProps } from './modeProps'
 
 const ROTATION_DEG_PER_POINT = 0.4
-/** Further back than the expert stood, which leaves room for marker heads and controls. */
+/** Further back than the expert stood, which leaves space for marker heads and controls. */
 const INITIAL_DISTANCE_RATIO = 1.1
 
 /** The scan's centre is on a surface, so the orbit turns about the middle of all known positions. */

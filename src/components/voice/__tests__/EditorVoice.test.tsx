@@ -83,7 +83,7 @@ describe('dictation', () => {
     expect(await readStepsAfterSilence()).toMatchObject([{ body: '' }])
   })
 
-  it('continues in a new step when the body has no room for it', async () => {
+  it('continues in a new step when the body would exceed its limit', async () => {
     const body = 'x'.repeat(STEP_BODY_MAX_LENGTH)
     const { speechRecognizer, readStepsAfterSilence } = await renderListeningEditor([{ body }])
 

@@ -17,7 +17,7 @@ export const NOT_APPLIED_FORMAT: RecordFormat<NotAppliedWork> = {
   })
 }
 
-/** Keeps rejected work on the device until the user clears it. The job's log keeps it for good. */
+/** Keeps rejected work on the device until the user clears it. The job's log is permanent. */
 export class NotAppliedLog {
   private readonly records: RecordStore<NotAppliedWork>
   private readonly store: JobsStore

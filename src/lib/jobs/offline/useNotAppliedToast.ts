@@ -6,7 +6,7 @@ import { showToast } from '@/lib/feedback/toast'
 
 import { useJobsEngine } from './useJobsEngine'
 
-/** Tells the user as soon as the server rejects any of their work. */
+/** Shows a toast when the server rejects any of the user's work. */
 export function useNotAppliedToast(): void {
   const { t } = useTranslation(['sync', 'errors'])
   const { store } = useJobsEngine()

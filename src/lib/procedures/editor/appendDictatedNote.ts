@@ -9,14 +9,14 @@ import { joinNonEmptyLines, splitAtWordBoundary } from '@domain/procedures/split
 
 import type { EditorStore } from './editorStore'
 
-/** What the body has no room for continues in a new step, because voice cannot shorten a text. */
+/** Text past `STEP_BODY_MAX_LENGTH` continues in a new step, because voice cannot shorten it. */
 export function appendDictatedNote(store: EditorStore, stepId: string, note: string): void {
   const state = store.getState()
   const { step } = locateStep(state, stepId)
   const body = getFieldText(state.fieldInputs, step, 'body', i18n.language)
   const { head, remainder } = splitAtWordBoundary(note, STEP_BODY_MAX_LENGTH)
-  const hasRoom = joinNonEmptyLines([body.trimEnd(), head]).length <= STEP_BODY_MAX_LENGTH
-  if (hasRoom) store.applyCommand({ type: 'dictateNote', stepId, text: head })
+  const isWithinLimit = joinNonEmptyLines([body.trimEnd(), head]).length <= STEP_BODY_MAX_LENGTH
+  if (isWithinLimit) store.applyCommand({ type: 'dictateNote', stepId, text: head })
   const overflow = hasRoom ? remainder : note
   if (overflow === '') return
 

@@ -5,7 +5,7 @@ import { hasUnpublishedChanges } from '@/lib/procedures/drafts/localDraft'
 
 import type { EditorSession } from './useEditorSession'
 
-/** Returns true, and tells the author, if the draft equals the published version. */
+/** Returns true, and notifies the author, if the draft equals the published version. */
 export function reportUnchangedDraft(
   { store, procedure }: Pick<EditorSession, 'store' | 'procedure'>,
   repository: DraftRepository

@@ -114,7 +114,7 @@ it('lists no jobs for a trainee, without a query', async () => {
   expect(listenToActiveJobs).not.toHaveBeenCalled()
 })
 
-it('tells the user why the server rejected their work', async () => {
+it('shows the user why the server rejected their work', async () => {
   serveAssignedJob()
   const result = await renderProvider()
   context.server.cancelJob()

@@ -71,7 +71,7 @@ export async function startDevice(storedItems = new Map()) {
     faults.isOffline = true
   }
 
-  /** Runs `callback` once, after the next save commits and before the device hears of it. */
+  /** Runs `callback` once, after the next save commits and before the device gets the response. */
   function interceptNextResponse(callback) {
     const { afterCommit } = faults
     faults.afterCommit = () => {
