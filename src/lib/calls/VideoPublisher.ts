@@ -3,6 +3,7 @@ import { AppState, Dimensions } from 'react-native'
 import { showToast } from '@/lib/feedback/toast'
 import { i18n } from '@/lib/i18n/i18n'
 import { CAMERA_CLOSE_DELAY_MS } from '@/lib/spatial/useCameraRelease'
+import { rejectAfterTimeout } from '@/lib/time/rejectAfterTimeout'
 import { waitForDuration } from '@/lib/time/waitForDuration'
 import { type CallMedia, CAMERA_VIDEO_SIZE, type VideoCapture } from '@/services/callService'
 import type { CallTransport } from '@/services/callTransport'
@@ -13,6 +14,9 @@ import type { Size } from '@domain/spatial/types'
 
 import type { CallChannel } from './CallChannel'
 import type { CallState, CallStore, CapturedFrame } from './callStore'
+
+/** Screen capture has no timeout, because it can wait for the system's prompt. */
+export const CAMERA_TIMEOUT_MS = 15_000
 
 interface VideoPublisherOptions {
   store: CallStore
@@ -92,7 +96,8 @@ export class VideoPublisher {
   private async startCapture(source: VideoSource): Promise<void> {
     this.isOpeningCapture = true
     try {
-      await this.openCapture(source)
+      const opening = this.openCapture(source)
+      await (source === 'camera' ? rejectAfterTimeout(opening, CAMERA_TIMEOUT_MS) : opening)
     } catch (error) {
       console.warn(`Capture of source (${source}) failed`, error)
       if (this.isRunning) showToast({ type: 'warning', message: i18n.t('calls:videoFailed') })

@@ -8,6 +8,7 @@ import {
   waitForCapture
 } from './support/fakeCallServer'
 
+import { CAMERA_TIMEOUT_MS } from '@/lib/calls/VideoPublisher'
 import { showError, showToast } from '@/lib/feedback/toast'
 import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
 import { CALLER, VIEWER } from '@domain/calls/__tests__/fixtures'
@@ -184,6 +185,20 @@ describe("the caller's video", () => {
       type: 'warning',
       message: 'The video could not start'
     })
+  })
+
+  it('can be shared again after the camera never opened', async () => {
+    const { caller } = await connectCall()
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    caller.getSession().setVideoShared(false)
+    caller.services.permissions.getStatus.mockReturnValueOnce(new Promise(() => undefined))
+    caller.getSession().setVideoShared(true)
+    await jest.advanceTimersByTimeAsync(CAMERA_TIMEOUT_MS)
+
+    caller.getSession().setVideoShared(true)
+    await waitForCapture()
+
+    expect(caller.listOpenResources()).toContain('camera')
   })
 
   it('cannot be frozen while the caller withholds it', async () => {
