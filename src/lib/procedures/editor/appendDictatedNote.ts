@@ -17,7 +17,7 @@ export function appendDictatedNote(store: EditorStore, stepId: string, note: str
   const { head, remainder } = splitAtWordBoundary(note, STEP_BODY_MAX_LENGTH)
   const isWithinLimit = joinNonEmptyLines([body.trimEnd(), head]).length <= STEP_BODY_MAX_LENGTH
   if (isWithinLimit) store.applyCommand({ type: 'dictateNote', stepId, text: head })
-  const overflow = hasRoom ? remainder : note
+  const overflow = isWithinLimit ? remainder : note
   if (overflow === '') return
 
   const newStepId = randomUUID()
