@@ -20,13 +20,11 @@ export function getEditorPath(procedureId: string): string {
 export class EditorPage {
   readonly titleField: Locator
   readonly bodyField: Locator
-  readonly rows: Locator
   readonly room: PumpRoom
 
   constructor(readonly page: Page) {
     this.titleField = this.getField('Title')
     this.bodyField = this.getField('Instructions')
-    this.rows = page.getByRole('button', { name: /^Step \d+: / })
     this.room = new PumpRoom(page)
   }
 

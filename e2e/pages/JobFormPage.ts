@@ -23,11 +23,6 @@ export class JobFormPage {
     await this.page.getByRole('textbox', { name: /^Note/ }).fill(note)
   }
 
-  async chooseAssignee(name: string) {
-    await this.page.getByRole('button', { name: /^Assign to/ }).click()
-    await this.page.getByRole('radio', { name }).click()
-  }
-
   /** Returns the job's id once its detail has opened. */
   async createJob() {
     await this.page.getByRole('button', { name: 'Create job' }).click()

@@ -4,9 +4,6 @@ import type { PartName } from '@dev/pumpRoom/model/layout'
 import type { PumpRoomHandle, ScreenPoint } from '@dev/pumpRoom/pumpRoomHandle'
 import type { Marker, Point3 } from '@domain/spatial/types'
 
-/** Less than the narrowest coverage sector, so that a walk skips none. */
-const WALK_STEP_DEG = 8
-
 /** Moves the simulated user. Every method waits until the camera is tracking and at rest. */
 export class PumpRoom {
   constructor(private readonly page: Page) {}
@@ -29,18 +26,6 @@ export class PumpRoom {
     const room = await this.waitForFrame()
     await room.evaluate((handle, azimuth) => handle.showOverview(azimuth), azimuthDeg)
     await this.waitForFrame()
-  }
-
-  /** Passes through every azimuth in between; 360 is a full circle to the right. */
-  async walkToAzimuth(azimuthDeg: number): Promise<void> {
-    const room = await this.waitForFrame()
-    const startDeg = await this.getAzimuthDeg()
-    const stepCount = Math.ceil(Math.abs(azimuthDeg - startDeg) / WALK_STEP_DEG)
-    for (let stepNumber = 1; stepNumber <= stepCount; stepNumber++) {
-      const stepDeg = startDeg + ((azimuthDeg - startDeg) * stepNumber) / stepCount
-      await room.evaluate((handle, azimuth) => handle.showOverview(azimuth), stepDeg)
-      await this.waitForFrame()
-    }
   }
 
   async getAzimuthDeg(): Promise<number> {
