@@ -39,7 +39,7 @@ function getIdleVideoStatus(state: CallState): CallerStatus['video'] {
   return state.jobRun && AppState.currentState !== 'background' ? 'starting' : 'paused'
 }
 
-/** Publishes the video that the caller's state calls for, and tells the peers what it is. */
+/** Publishes the video that the caller's state requires, and sends its status to the peers. */
 export class VideoPublisher {
   private readonly options: VideoPublisherOptions
   private subscriptions: { remove(): void }[] = []
