@@ -76,7 +76,7 @@ async function openMedia({ hasMicrophone }: { hasMicrophone: boolean }): Promise
     captureVideo: captureFakeVideo,
     // A browser has no earpiece to switch to.
     setSpeakerOn: () => undefined,
-    close: () => microphone?.stop()
+    closeMedia: () => microphone?.stop()
   }
 }
 

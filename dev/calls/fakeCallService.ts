@@ -84,11 +84,11 @@ export function createFakeCallService(room = new Set<JoinOptions>()): FakeCallSe
           return {
             track: CANNED_VIDEO_TRACK,
             captureFrame: async () => CANNED_FRAME_URI,
-            stop: () => void openResources.delete(source)
+            stopCapture: () => void openResources.delete(source)
           }
         },
         setSpeakerOn: () => undefined,
-        close() {
+        closeMedia() {
           openResources.delete('microphone')
           openResources.delete('audioSession')
         }

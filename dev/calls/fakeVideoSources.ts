@@ -69,7 +69,7 @@ export async function captureFakeVideo(
   return {
     track,
     captureFrame: async () => context.canvas.toDataURL('image/jpeg'),
-    stop() {
+    stopCapture() {
       clearInterval(timer)
       track.stop()
     }

@@ -50,7 +50,7 @@ export class SimulatedDevice {
       for (const { id } of outboxEntries) this.recordedEventIds.add(id)
     })
     const outbox = new Outbox({ storage, store: syncStore, connection: ONLINE_CONNECTION })
-    await outbox.load()
+    await outbox.loadEntries()
     const client = await loadJobClient({
       userId: this.userId,
       storage,

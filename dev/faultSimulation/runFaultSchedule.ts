@@ -57,7 +57,7 @@ export async function runFaultSchedule(seed: string): Promise<ScheduleResult> {
     await scheduler.runNextOperation()
     for (const device of devices) {
       // The seed decides when a retry runs, so the outbox's own timers are cancelled.
-      device.app?.outbox.stop()
+      device.app?.outbox.stopSending()
       violations.push(...findDisplayViolations(server, device))
     }
   }

@@ -38,7 +38,7 @@ it.each(FORMATS)('opens the samples of the exported $name', async ({ value: form
   expect(samples).not.toEqual([])
   for (const { ownerId, id, value } of samples) {
     const store = new UserStorage(device.keyValueStorage, ownerId).openStore(format)
-    expect(await store.read(id)).toEqual(value)
+    expect(await store.readRecord(id)).toEqual(value)
   }
 })
 

@@ -63,7 +63,7 @@ export function DraftsProvider({ children }: { children: ReactNode }): ReactNode
   const isLoaded = useStore(repository.store, (state) => state.isLoaded)
 
   useEffect(() => {
-    repository.load().catch(showError)
+    repository.loadDrafts().catch(showError)
     const unsubscribeReplacements = repository.subscribeToReplacements(reportConflict)
     const appStateSubscription = AppState.addEventListener('change', () =>
       repository.saveInBackground()

@@ -12,7 +12,7 @@ export interface VideoCapture {
   track: MediaTrack
   /** Returns the URI of a temporary, upright image of the next frame. */
   captureFrame(): Promise<string>
-  stop(): void
+  stopCapture(): void
 }
 
 export interface CaptureListener {
@@ -25,7 +25,7 @@ export interface CallMedia {
   /** `screen` captures only this app's window. A refusal of iOS's prompt calls `onEnded`. */
   captureVideo(source: VideoSource, listener: CaptureListener): Promise<VideoCapture>
   setSpeakerOn(isOn: boolean): void
-  close(): void
+  closeMedia(): void
 }
 
 export interface CallService {

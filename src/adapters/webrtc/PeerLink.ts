@@ -60,7 +60,7 @@ export class PeerLink {
     this.channel.onopen = () => listener.onChannelOpen(peer)
     this.channel.onmessage = ({ data }) => readChunk(String(data))
     // The call outlasts a viewer, whose link would otherwise keep its encoders running.
-    if (peer.role === 'viewer') this.channel.onclose = () => this.close()
+    if (peer.role === 'viewer') this.channel.onclose = () => this.closeConnection()
     this.monitor = new PeerStateMonitor(connection, {
       onState: (state) => listener.onPeerState(peer, state),
       onDisconnected: () => this.enqueueOperation(() => this.restartIce())
@@ -104,11 +104,11 @@ export class PeerLink {
     for (const chunk of splitIntoChunks(text)) this.channel.send(chunk)
   }
 
-  close(): void {
+  closeConnection(): void {
     if (this.isClosed) return
     this.isClosed = true
     clearTimeout(this.batchTimer)
-    this.monitor.stop()
+    this.monitor.stopPolling()
     this.channel.close()
     this.options.connection.close()
   }

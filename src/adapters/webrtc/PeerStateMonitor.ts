@@ -31,7 +31,7 @@ export class PeerStateMonitor {
     connection.onconnectionstatechange = () => this.updateState()
   }
 
-  stop(): void {
+  stopPolling(): void {
     this.isStopped = true
     clearInterval(this.timer)
   }

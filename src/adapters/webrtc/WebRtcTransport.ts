@@ -91,7 +91,7 @@ export class WebRtcTransport implements CallTransport {
     this.signaling?.stopListening()
     this.signaling = null
     this.joinOptions = null
-    for (const { link } of this.linksByUserId.values()) link.close()
+    for (const { link } of this.linksByUserId.values()) link.closeConnection()
     this.linksByUserId.clear()
   }
 
@@ -118,7 +118,7 @@ export class WebRtcTransport implements CallTransport {
       return { iceServers: getIceServers(), bundlePolicy: 'max-bundle' }
     }
 
-    this.linksByUserId.get(peer.userId)?.link.close()
+    this.linksByUserId.get(peer.userId)?.link.closeConnection()
     const link = new PeerLink({
       connection: new this.dependencies.RTCPeerConnection(getConfiguration()),
       localRole: localPeer.role,

@@ -66,7 +66,7 @@ export async function captureNativeVideo(
   return {
     track,
     captureFrame: () => rejectAfterTimeout(callCapture.captureFrame(track.id), FRAME_TIMEOUT_MS),
-    stop() {
+    stopCapture() {
       // `track.stop()` only disables a track; `release` frees its capturer.
       stream.release()
     }

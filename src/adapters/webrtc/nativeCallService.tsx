@@ -63,7 +63,7 @@ async function openMedia(hasMicrophone: boolean, streams: StreamsByTrack): Promi
       microphone: stream?.getAudioTracks()[0] ?? null,
       captureVideo: (source, listener) => captureNativeVideo(source, { streams, listener }),
       setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
-      close() {
+      closeMedia() {
         stream?.release()
         closeAudioSession()
       }

@@ -25,16 +25,18 @@ export function HudEditor({ session }: { session: EditorSession }): ReactNode {
   const notice = isLive ? describeCameraScene(arSession) : describeMapScene(map, equipment.tagCode)
 
   const cameraCommands: CommandTable = {
-    showSavedMap: { run: () => session.setSceneSource('map') }
+    showSavedMap: { runCommand: () => session.setSceneSource('map') }
   }
   const mapCommands: CommandTable = {
     ...photo?.commands,
     ...createRetryCommands(map),
     placeAnchor: {
-      run: () => session.placeOnMap(photo && castRayAtMap(photo.getRay(), photo.map)),
+      runCommand: () => session.placeOnMap(photo && castRayAtMap(photo.getRay(), photo.map)),
       disabledReason: notice[0]?.text
     },
-    showCamera: session.canUseCamera ? { run: () => session.setSceneSource('camera') } : undefined
+    showCamera: session.canUseCamera
+      ? { runCommand: () => session.setSceneSource('camera') }
+      : undefined
   }
   const commands = { ...scope.commands, ...(isLive ? cameraCommands : mapCommands) }
 

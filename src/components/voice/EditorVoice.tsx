@@ -25,8 +25,8 @@ export function EditorVoice({
   }
 
   const hiddenSceneCommands = isSceneHidden && {
-    placeAnchor: { run: showScene },
-    takePhoto: session.arSession.isAligned ? { run: showScene } : commands.takePhoto
+    placeAnchor: { runCommand: showScene },
+    takePhoto: session.arSession.isAligned ? { runCommand: showScene } : commands.takePhoto
   }
   const scope = {
     commands: { ...commands, ...hiddenSceneCommands },

@@ -21,13 +21,16 @@ export function TouchVoice({ scope, children }: TouchVoiceProps): ReactNode {
   const closeHelp = (): void => setIsHelpOpen(false)
 
   const voice = useVoiceControl(
-    { ...scope, commands: { ...scope.commands, showHelp: { run: () => setIsHelpOpen(true) } } },
+    {
+      ...scope,
+      commands: { ...scope.commands, showHelp: { runCommand: () => setIsHelpOpen(true) } }
+    },
     {
       isOn,
       viewCommands: {
-        [isOn ? 'stopListening' : 'startListening']: { run: () => setIsOn(!isOn) },
-        close: isHelpOpen ? { run: closeHelp } : undefined,
-        openSettings: { run: () => permissions.openSettings() }
+        [isOn ? 'stopListening' : 'startListening']: { runCommand: () => setIsOn(!isOn) },
+        close: isHelpOpen ? { runCommand: closeHelp } : undefined,
+        openSettings: { runCommand: () => permissions.openSettings() }
       },
       onCommand: closeHelp
     }

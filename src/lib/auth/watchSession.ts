@@ -26,8 +26,8 @@ function setSession(session: Session): void {
   useSessionStore.setState({ session })
   const write =
     'user' in session
-      ? storedUsers.write(SIGNED_IN_USER_ID, session.user)
-      : storedUsers.remove([SIGNED_IN_USER_ID])
+      ? storedUsers.writeRecord(SIGNED_IN_USER_ID, session.user)
+      : storedUsers.removeRecords([SIGNED_IN_USER_ID])
   write.catch(console.warn)
 }
 
@@ -37,7 +37,7 @@ function createMemberSession(user: User): Session {
 
 /** Firebase Auth contacts the server before it reports a user, which can stall for a minute. */
 async function restoreSession(): Promise<void> {
-  const user = await storedUsers.read(SIGNED_IN_USER_ID)
+  const user = await storedUsers.readRecord(SIGNED_IN_USER_ID)
   if (user) useSessionStore.setState({ session: createMemberSession(user) })
 }
 

@@ -163,11 +163,11 @@ export class CallManager {
     // Rendering the call screen occupies the JavaScript thread, so negotiation starts before it.
     const session = await this.connectSession(attempt, media)
     if (this.isJoinCancelled) {
-      session.close()
+      session.closeSession()
       return this.sendLeaveRequest(attempt.callId)
     }
     this.store.setState({ session })
-    session.start()
+    session.startSession()
   }
 
   /** Closes `media` if it fails. */
@@ -186,8 +186,8 @@ export class CallManager {
       await session.connectPeers(response)
       return session
     } catch (error) {
-      if (session) session.close()
-      else media.close()
+      if (session) session.closeSession()
+      else media.closeMedia()
       // The server may have committed the request, and others would then wait for this device.
       const mayHaveJoined = response !== undefined || hasErrorCode(error, 'common.unreachable')
       if (mayHaveJoined && !isRejoin) this.sendLeaveRequest(callId)
@@ -216,7 +216,7 @@ export class CallManager {
   }
 
   private closeSession(): void {
-    this.store.getState().session?.close()
+    this.store.getState().session?.closeSession()
     this.store.setState({ session: null })
   }
 }

@@ -45,7 +45,7 @@ function listEarlierPeers({ callerId, expertId }: HelpCall, role: CallRole): Spe
   return role === 'viewer' && expertId ? [caller, { userId: expertId, role: 'expert' }] : [caller]
 }
 
-/** This device's part in one call. Its life cycle is `joinRoom`, `connectPeers`, `start`, `close`. */
+/** This device's part in one call: `joinRoom`, `connectPeers`, `startSession`, then `closeSession`. */
 export class CallSession {
   readonly role: CallRole
   readonly jobId: string
@@ -104,9 +104,9 @@ export class CallSession {
     return this.transport.connectPeers()
   }
 
-  start(): void {
+  startSession(): void {
     const { services, call, onRemoteClose } = this.options
-    this.videoPublisher?.start()
+    this.videoPublisher?.startPublishing()
     this.heartbeatTimer = setInterval(
       () => this.sendHeartbeat().catch(console.warn),
       CALL_HEARTBEAT_INTERVAL_MS
@@ -120,13 +120,13 @@ export class CallSession {
   }
 
   /** Releases every track, connection, timer and listener. It does not notify the server. */
-  close(): void {
+  closeSession(): void {
     clearInterval(this.heartbeatTimer)
     this.unsubscribeFromCall?.()
     this.recorder.flushBatch()
     this.transport.leave()
-    this.videoPublisher?.stop()
-    this.options.media.close()
+    this.videoPublisher?.stopPublishing()
+    this.options.media.closeMedia()
   }
 
   setMuted(isMuted: boolean): void {

@@ -51,7 +51,7 @@ export class VideoPublisher {
     this.options = options
   }
 
-  start(): void {
+  startPublishing(): void {
     this.isRunning = true
     this.subscriptions = [
       { remove: this.options.store.subscribe(() => this.updateCapture()) },
@@ -64,7 +64,7 @@ export class VideoPublisher {
     this.updateCapture()
   }
 
-  stop(): void {
+  stopPublishing(): void {
     this.isRunning = false
     for (const subscription of this.subscriptions) subscription.remove()
     this.setCapture(null)
@@ -120,13 +120,13 @@ export class VideoPublisher {
       onEnded: () => store.setState({ isVideoDeclined: true })
     })
     if (this.getRequiredSource() === source) this.setCapture({ ...capture, source })
-    else capture.stop()
+    else capture.stopCapture()
   }
 
   private setCapture(capture: VideoPublisher['capture']): void {
     const videoTrack = capture?.track ?? null
     this.options.transport.publish('video', videoTrack)
-    this.capture?.stop()
+    this.capture?.stopCapture()
     this.capture = capture
     this.options.store.setState({ videoTrack })
   }

@@ -33,18 +33,18 @@ export function useInterruptedCallId(): InterruptedCallId {
 
   const clearCallId = useCallback(() => {
     setCallId(null)
-    records.remove([RECORD_ID]).catch(console.warn)
+    records.removeRecords([RECORD_ID]).catch(console.warn)
   }, [records])
 
   useEffect(() => {
-    records.read(RECORD_ID).then((record) => setCallId(record?.callId ?? null), console.warn)
+    records.readRecord(RECORD_ID).then((record) => setCallId(record?.callId ?? null), console.warn)
   }, [records])
 
   useEffect(() => {
     if (!session || session.role === 'viewer') return
     const record = { callId: session.store.getState().call.id }
     const timer = setTimeout(
-      () => records.write(RECORD_ID, record).catch(console.warn),
+      () => records.writeRecord(RECORD_ID, record).catch(console.warn),
       WRITE_DELAY_MS
     )
     return () => {

@@ -48,5 +48,5 @@ export function describeLoadState(loadable: Loadable<unknown>): HudMessage {
 }
 
 export function createRetryCommands(loadable: Loadable<unknown>): CommandTable {
-  return loadable.status === 'error' ? { retry: { run: () => void loadable.retry() } } : {}
+  return loadable.status === 'error' ? { retry: { runCommand: () => void loadable.retry() } } : {}
 }

@@ -9,7 +9,7 @@ export interface HudListItem {
   title: string
   detail: string
   status?: Paragraph | null
-  select(): ActionResult
+  selectItem(): ActionResult
 }
 
 interface ContentHeader {

@@ -17,12 +17,12 @@ export function useCallCommands(): CommandTable {
   const isVideoOff = isCameraDenied || isVideoDeclined
   const disabledReason = isCameraDenied ? t('notice.cameraDenied.message') : undefined
   return {
-    mute: isMuted ? undefined : { run: () => session.setMuted(true) },
-    unmute: isMuted ? { run: () => session.setMuted(false) } : undefined,
-    stopVideo: isVideoOff ? undefined : { run: () => session.setVideoShared(false) },
+    mute: isMuted ? undefined : { runCommand: () => session.setMuted(true) },
+    unmute: isMuted ? { runCommand: () => session.setMuted(false) } : undefined,
+    stopVideo: isVideoOff ? undefined : { runCommand: () => session.setVideoShared(false) },
     shareVideo: isVideoOff
-      ? { run: () => session.setVideoShared(true), disabledReason }
+      ? { runCommand: () => session.setVideoShared(true), disabledReason }
       : undefined,
-    endCall: { run: () => manager.leaveCall() }
+    endCall: { runCommand: () => manager.leaveCall() }
   }
 }

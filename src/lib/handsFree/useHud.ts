@@ -30,7 +30,7 @@ export interface Hud {
 }
 
 function createListeningCommands(isListening: boolean): CommandTable {
-  const toggle = { run: () => useHandsFreeStore.setState({ isListening: !isListening }) }
+  const toggle = { runCommand: () => useHandsFreeStore.setState({ isListening: !isListening }) }
   return isListening ? { stopListening: toggle } : { startListening: toggle }
 }
 
@@ -66,12 +66,12 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   }
 
   const commands: CommandTable = {
-    goBack: { run: returnToHandsFreeStart },
-    exit: { run: () => setHandsFree(false) },
-    showHelp: { run: () => setIsHelpOpen(true) },
+    goBack: { runCommand: returnToHandsFreeStart },
+    exit: { runCommand: () => setHandsFree(false) },
+    showHelp: { runCommand: () => setIsHelpOpen(true) },
     ...scope.commands,
     ...callCommands,
-    ...(isHelpShown && { close: { run: () => setIsHelpOpen(false) } })
+    ...(isHelpShown && { close: { runCommand: () => setIsHelpOpen(false) } })
   }
   const voice = useVoiceControl(
     { ...scope, commands },
@@ -81,7 +81,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
       viewCommands: {
         ...(prompt?.type !== 'dictation' && pager.commands),
         ...listeningCommands,
-        ...(!systemVoice && { openSettings: { run: () => permissions.openSettings() } })
+        ...(!systemVoice && { openSettings: { runCommand: () => permissions.openSettings() } })
       },
       onCommand: closeHelpUnlessPaging
     }

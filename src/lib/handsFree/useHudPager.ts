@@ -49,21 +49,21 @@ export function useHudPager(content: HudContent): HudPager {
 
   function selectItem(itemNumber: number): ActionResult {
     const item = pageItems[itemNumber - 1]
-    if (item) return item.select()
+    if (item) return item.selectItem()
     showToast({ type: 'warning', message: t('refusal.noItem', { itemNumber }) })
     return false
   }
 
   const commands: CommandTable = {}
   // The rows are the labelled controls.
-  if (list) commands.selectItem = { run: selectItem, labeledArguments: [] }
+  if (list) commands.selectItem = { runCommand: selectItem, labeledArguments: [] }
   if (pageCount > 1) {
     // Wraps round, so that one button reaches every page.
     commands.nextPage = {
-      run: () => setPosition({ key: content.key, pageIndex: (pageIndex + 1) % pageCount })
+      runCommand: () => setPosition({ key: content.key, pageIndex: (pageIndex + 1) % pageCount })
     }
     commands.previousPage = {
-      run: () => setPosition({ key: content.key, pageIndex: pageIndex - 1 }),
+      runCommand: () => setPosition({ key: content.key, pageIndex: pageIndex - 1 }),
       disabledReason: pageIndex === 0 ? t('refusal.firstPage') : undefined
     }
   }

@@ -39,10 +39,10 @@ export function useMissedCallPrompt({ call, work, takePhoto }: JobRun): VoicePro
         { text: t('handsFree:run.missedCallAdvice') }
       ],
       commands: {
-        retry: { run: call.requestExpert },
-        recordNote: { run: () => setIsAsking(true) }
+        retry: { runCommand: call.requestExpert },
+        recordNote: { runCommand: () => setIsAsking(true) }
       },
-      cancel: call.dismissMissedCall
+      cancelPrompt: call.dismissMissedCall
     }
   }
 
@@ -61,10 +61,10 @@ export function useMissedCallPrompt({ call, work, takePhoto }: JobRun): VoicePro
         }
       ],
       commands: {
-        confirm: { run: submitQuestion },
-        takePhoto: { run: () => input.attachPhoto(takePhoto) }
+        confirm: { runCommand: submitQuestion },
+        takePhoto: { runCommand: () => input.attachPhoto(takePhoto) }
       }
     }),
-    cancel: closeQuestion
+    cancelPrompt: closeQuestion
   })
 }

@@ -38,9 +38,9 @@ export function useNewProcedurePrompt(): NewProcedurePrompt {
       setText: (text) => setRequest({ ...request, title: text?.replace(/\.$/, '') ?? null }),
       createReview: (title) => ({
         paragraphs: [{ text: title, variant: 'title' }, { text: t('start.titleAdvice') }],
-        commands: { confirm: { run: () => openNewDraft(request.equipment, title) } }
+        commands: { confirm: { runCommand: () => openNewDraft(request.equipment, title) } }
       }),
-      cancel: () => setRequest(null)
+      cancelPrompt: () => setRequest(null)
     })
   return { prompt, askForTitle: (equipment) => setRequest({ equipment, title: null }) }
 }

@@ -74,17 +74,17 @@ export function usePhotoAim(map: SpatialMapFile | null, step: SceneStep): PhotoA
   }
 
   const commands: CommandTable = {
-    nextPhoto: { run: () => showAdjacentPhoto(1) },
-    previousPhoto: { run: () => showAdjacentPhoto(-1) },
+    nextPhoto: { runCommand: () => showAdjacentPhoto(1) },
+    previousPhoto: { runCommand: () => showAdjacentPhoto(-1) },
     zoomIn: {
-      run: () => setZoom(zoom + 1),
+      runCommand: () => setZoom(zoom + 1),
       disabledReason: zoom === MAX_ZOOM ? t('refusal.maxZoom') : undefined
     },
     zoomOut: {
-      run: () => setZoom(zoom - 1),
+      runCommand: () => setZoom(zoom - 1),
       disabledReason: zoom === 1 ? t('refusal.minZoom') : undefined
     },
-    recenter: { run: recenterAim }
+    recenter: { runCommand: recenterAim }
   }
   const getRay = (): Ray => createRay(keyframe, aimStore.getState())
   return { map, keyframe, zoom, aimStore, commands, getRay }

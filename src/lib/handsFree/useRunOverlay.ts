@@ -24,7 +24,7 @@ export function useRunOverlay({ work, step }: JobRun): {
   const { t } = useTranslation('handsFree')
   const [state, setState] = useState<OverlayState | null>(null)
   const mediaCount = step.mediaKeys.length
-  const close = { run: () => setState(null) }
+  const close = { runCommand: () => setState(null) }
 
   function showMedia(mediaIndex: number): void {
     setState({ type: 'media', mediaIndex: mediaIndex % mediaCount })
@@ -35,7 +35,7 @@ export function useRunOverlay({ work, step }: JobRun): {
       return { content: createBriefingPage(work), commands: { close } }
     const { mediaIndex } = openState
     const heading = t('run.mediaPosition', { mediaNumber: mediaIndex + 1, mediaCount })
-    const nextPhoto = mediaCount > 1 ? { run: () => showMedia(mediaIndex + 1) } : undefined
+    const nextPhoto = mediaCount > 1 ? { runCommand: () => showMedia(mediaIndex + 1) } : undefined
     return {
       content: { type: 'card', key: 'media', heading, paragraphs: [] },
       commands: { close, nextPhoto },
@@ -46,8 +46,10 @@ export function useRunOverlay({ work, step }: JobRun): {
   return {
     overlay: state && createOverlay(state),
     openCommands: {
-      showBriefing: hasBriefing(work) ? { run: () => setState({ type: 'briefing' }) } : undefined,
-      showMedia: mediaCount > 0 ? { run: () => showMedia(0) } : undefined
+      showBriefing: hasBriefing(work)
+        ? { runCommand: () => setState({ type: 'briefing' }) }
+        : undefined,
+      showMedia: mediaCount > 0 ? { runCommand: () => showMedia(0) } : undefined
     }
   }
 }

@@ -70,12 +70,12 @@ export function useSetupChecklist(): SetupChecklist | null {
   const queryClient = useQueryClient()
   const dismissals = useSyncEngine().storage.openStore(DISMISSAL_FORMAT)
   const queryKey = [DISMISSAL_FORMAT.name, DISMISSAL_ID]
-  const dismissal = useFetchedData({ queryKey }, () => dismissals.read(DISMISSAL_ID))
+  const dismissal = useFetchedData({ queryKey }, () => dismissals.readRecord(DISMISSAL_ID))
   const steps = useSetupSteps(isAdmin && dismissal.data === null)
 
   function dismissChecklist(): void {
     queryClient.setQueryData(queryKey, true)
-    dismissals.write(DISMISSAL_ID, true).catch(showError)
+    dismissals.writeRecord(DISMISSAL_ID, true).catch(showError)
   }
 
   // Dismissing a complete checklist closes its listeners, on later starts too.

@@ -66,7 +66,7 @@ export class MediaCache {
     mediaKeys: string[],
     onProgress?: (fraction: number) => void
   ): Promise<void> {
-    await this.pins.write(ownerId, mediaKeys)
+    await this.pins.writeRecord(ownerId, mediaKeys)
     const fileKeys = mediaKeys.flatMap(listFileKeys)
     let downloadedCount = 0
     for (const batch of splitIntoBatches(fileKeys, DOWNLOAD_BATCH_SIZE)) {
@@ -85,13 +85,16 @@ export class MediaCache {
   pinImportedMedia(ownerId: string, importMedia: () => Promise<string>): Promise<string> {
     return this.runWithoutEviction(async () => {
       const mediaKey = await importMedia()
-      await this.pins.write(ownerId, [...((await this.pins.read(ownerId)) ?? []), mediaKey])
+      await this.pins.writeRecord(ownerId, [
+        ...((await this.pins.readRecord(ownerId)) ?? []),
+        mediaKey
+      ])
       return mediaKey
     })
   }
 
   unpinMedia(ownerId: string): Promise<void> {
-    return this.pins.remove([ownerId])
+    return this.pins.removeRecords([ownerId])
   }
 
   async measureSizeBytes(): Promise<number> {

@@ -44,27 +44,27 @@ export class UploadQueue {
     this.records = dependencies.storage.openStore(UPLOAD_FORMAT)
   }
 
-  async load(): Promise<void> {
+  async loadUploads(): Promise<void> {
     const uploads = await this.records.readAll()
     uploads.sort((first, second) => first.createdAt - second.createdAt)
     this.dependencies.store.setState({ uploads })
   }
 
-  start(): void {
+  startUploading(): void {
     this.isRunning = true
     this.startNextUploads()
   }
 
-  stop(): void {
+  stopUploading(): void {
     this.isRunning = false
     for (const timer of this.retryTimers.values()) clearTimeout(timer)
     this.retryTimers.clear()
   }
 
   /** Queues a file from `MediaImporter`. Await this before storing anything that refers to it. */
-  async enqueue(upload: Pick<UploadEntry, 'mediaKey' | 'ownerId' | 'title'>): Promise<void> {
+  async enqueueUpload(upload: Pick<UploadEntry, 'mediaKey' | 'ownerId' | 'title'>): Promise<void> {
     const entry = { ...upload, failureCount: 0, createdAt: Date.now() }
-    await this.records.write(entry.mediaKey, entry)
+    await this.records.writeRecord(entry.mediaKey, entry)
     this.dependencies.store.setState(({ uploads }) => ({
       uploads: [...uploads.filter(({ mediaKey }) => mediaKey !== entry.mediaKey), entry]
     }))
@@ -79,7 +79,7 @@ export class UploadQueue {
 
   async removeUploads(removedUploads: UploadEntry[]): Promise<void> {
     const mediaKeys = removedUploads.map(({ mediaKey }) => mediaKey)
-    await this.records.remove(mediaKeys)
+    await this.records.removeRecords(mediaKeys)
     this.dependencies.store.setState(({ uploads }) => ({
       uploads: uploads.filter(({ mediaKey }) => !mediaKeys.includes(mediaKey))
     }))
@@ -159,7 +159,7 @@ export class UploadQueue {
       uploads: uploads.map((upload) => (upload.mediaKey === entry.mediaKey ? entry : upload))
     }))
     // If this write fails, the stored entry remains with its earlier `failureCount`.
-    this.records.write(entry.mediaKey, entry).catch(console.warn)
+    this.records.writeRecord(entry.mediaKey, entry).catch(console.warn)
   }
 
   private setProgress(mediaKey: string, fraction: number): void {

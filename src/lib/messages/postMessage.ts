@@ -14,7 +14,8 @@ export async function postMessage(
   job: Pick<Job, 'id' | 'procedureTitle' | 'tagCode'>,
   { kind, contentId, text, mediaKey }: InputDraft
 ): Promise<Message> {
-  if (mediaKey) await uploadQueue.enqueue({ mediaKey, ownerId: job.id, title: formatJobLabel(job) })
+  if (mediaKey)
+    await uploadQueue.enqueueUpload({ mediaKey, ownerId: job.id, title: formatJobLabel(job) })
   return callFunction(sendMessageCallable, {
     messageId: contentId,
     jobId: job.id,

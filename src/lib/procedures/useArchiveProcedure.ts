@@ -18,7 +18,7 @@ export function useArchiveProcedure(procedureId: string): ArchiveAction {
   const queryClient = useQueryClient()
   const { outbox } = useSyncEngine()
   const { mutate, isPending } = useCallable(setProcedureArchivedCallable, {
-    prepare: () => outbox.flushStream(procedureId),
+    prepareRequest: () => outbox.flushStream(procedureId),
     onSuccess(_, { isArchived }) {
       void queryClient.invalidateQueries({ queryKey: [PROCEDURE_SEARCH_QUERY_KEY] })
       if (!isArchived) return showToast({ message: t('restored') })

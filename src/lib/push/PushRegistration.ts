@@ -49,7 +49,7 @@ export class PushRegistration {
   registerDevice(userId: string): Promise<void> {
     const { callFunction, pushReceiver } = this.dependencies
     return this.queue.runTask(async () => {
-      const storedDevice = await this.devices.read(DEVICE_RECORD_ID)
+      const storedDevice = await this.devices.readRecord(DEVICE_RECORD_ID)
       if (storedDevice) await callFunction(registerPushTokenCallable, storedDevice)
       if (this.isDisabled) return
       await this.replaceToken(
@@ -64,7 +64,7 @@ export class PushRegistration {
 
   unregisterDevice(): Promise<void> {
     return this.queue.runTask(async () => {
-      const storedDevice = await this.devices.read(DEVICE_RECORD_ID)
+      const storedDevice = await this.devices.readRecord(DEVICE_RECORD_ID)
       if (storedDevice) await this.unregisterToken(storedDevice)
     })
   }
@@ -81,10 +81,10 @@ export class PushRegistration {
 
   /** Stores `device` before it registers it, so that the server never has an unrecorded token. */
   private async replaceToken(device: PushDevice): Promise<void> {
-    const storedDevice = await this.devices.read(DEVICE_RECORD_ID)
+    const storedDevice = await this.devices.readRecord(DEVICE_RECORD_ID)
     if (storedDevice?.token === device.token) return
     if (storedDevice) await this.unregisterToken(storedDevice)
-    await this.devices.write(DEVICE_RECORD_ID, device)
+    await this.devices.writeRecord(DEVICE_RECORD_ID, device)
     await this.dependencies.callFunction(registerPushTokenCallable, device)
   }
 }

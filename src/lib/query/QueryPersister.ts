@@ -31,12 +31,14 @@ export class QueryPersister {
   saveQuery(queryKey: QueryKey): void {
     const queryHash = hashKey(queryKey)
     const data = this.queryClient.getQueryData(queryKey)
-    this.records.write(queryHash, { queryHash, savedAt: Date.now(), data }).catch(console.warn)
+    this.records
+      .writeRecord(queryHash, { queryHash, savedAt: Date.now(), data })
+      .catch(console.warn)
   }
 
   /** Never replaces a result that has arrived from the server. */
   async restoreQuery(queryKey: QueryKey): Promise<void> {
-    const record = await this.records.read(hashKey(queryKey))
+    const record = await this.records.readRecord(hashKey(queryKey))
     if (record) this.queryClient.setQueryData(queryKey, (data: unknown) => data ?? record.data)
   }
 
@@ -44,6 +46,6 @@ export class QueryPersister {
     if ((await this.records.listIds()).length <= retainedCount) return
     const records = await this.records.readAll()
     records.sort((first, second) => second.savedAt - first.savedAt)
-    await this.records.remove(records.slice(retainedCount).map(({ queryHash }) => queryHash))
+    await this.records.removeRecords(records.slice(retainedCount).map(({ queryHash }) => queryHash))
   }
 }

@@ -8,7 +8,7 @@ import { COUNT_QUERY_KEY } from './useCount'
 
 export interface CallableOptions<Request, Response> {
   /** Runs first; if it rejects, the request is not sent. */
-  prepare?(request: Request): Promise<void>
+  prepareRequest?(request: Request): Promise<void>
   onSuccess?(response: Response, request: Request): void
   /** Defaults to a toast. */
   onError?(error: unknown): void
@@ -17,13 +17,13 @@ export interface CallableOptions<Request, Response> {
 /** An online-only action. It fails when there is no connection and is never queued. */
 export function useCallable<Request, Response>(
   definition: CallableDefinition<Request, Response, CallableAccess>,
-  { prepare, onSuccess, onError = showError }: CallableOptions<Request, Response> = {}
+  { prepareRequest, onSuccess, onError = showError }: CallableOptions<Request, Response> = {}
 ): UseMutationResult<Response, unknown, Request> {
   const { callFunction } = useServices()
   const queryClient = useQueryClient()
   return useMutation<Response, unknown, Request>({
     async mutationFn(request) {
-      await prepare?.(request)
+      await prepareRequest?.(request)
       return callFunction(definition, request)
     },
     onSuccess,

@@ -39,7 +39,7 @@ async function loadFileKey(
 ): Promise<string> {
   const fileKeys = storage.openStore(MAP_FILE_KEY_FORMAT)
   const unsentMap = outbox.getPayloads(SPATIAL_MAP_CHANNEL).find(({ id }) => id === spatialMapId)
-  const storedFileKey = unsentMap?.fileKey ?? (await fileKeys.read(spatialMapId))
+  const storedFileKey = unsentMap?.fileKey ?? (await fileKeys.readRecord(spatialMapId))
   if (storedFileKey) return storedFileKey
   if (!connection.isOnline()) {
     throw new DomainError('common.unreachable', `spatialMapId (${spatialMapId}) has no local copy`)
@@ -48,7 +48,7 @@ async function loadFileKey(
   const reference = getDocument<SpatialMap>(firestore, 'spatialMaps', spatialMapId)
   const spatialMap = (await rejectAfterTimeout(getDoc(reference), READ_TIMEOUT_MS)).data()
   if (!spatialMap) throw new DomainError('common.not_found', `No spatialMaps/${spatialMapId}`)
-  await fileKeys.write(spatialMapId, spatialMap.fileKey)
+  await fileKeys.writeRecord(spatialMapId, spatialMap.fileKey)
   return spatialMap.fileKey
 }
 

@@ -12,7 +12,7 @@ export interface HeartbeatTransport {
   /** Settles when the server answers, however long that takes. */
   sendHeartbeat(): Promise<void>
   /** Replaces the connection, which skips the SDK's reconnection backoff. */
-  reconnect(): Promise<void>
+  resetConnection(): Promise<void>
 }
 
 /** Keeps `isServerResponding` current, because Firestore does not notice a silent connection. */
@@ -31,19 +31,19 @@ export class ConnectionMonitor implements Connection {
   }
 
   /** Sends a heartbeat now and then periodically. */
-  start(): void {
+  startMonitoring(): void {
     this.isRunning = true
     void this.checkConnection()
   }
 
-  stop(): void {
+  stopMonitoring(): void {
     this.isRunning = false
     clearTimeout(this.timer)
   }
 
-  async reconnect(): Promise<void> {
+  async resetConnection(): Promise<void> {
     // The check schedules the next attempt, so it must also run after a failure.
-    await this.transport.reconnect().catch(console.warn)
+    await this.transport.resetConnection().catch(console.warn)
     await this.checkConnection()
   }
 
@@ -56,7 +56,7 @@ export class ConnectionMonitor implements Connection {
     clearTimeout(this.timer)
     this.timer = isServerResponding
       ? setTimeout(() => void this.checkConnection(), HEARTBEAT_INTERVAL_MS)
-      : setTimeout(() => void this.reconnect(), 0)
+      : setTimeout(() => void this.resetConnection(), 0)
     return isServerResponding
   }
 

@@ -27,7 +27,7 @@ type NewOutboxEntry<Payload> = Pick<OutboxEntry<Payload>, 'id' | 'streamId' | 't
 
 interface Registration {
   maxBatchSize: number
-  send(payloads: unknown[], streamId: string): Promise<void>
+  sendPayloads(payloads: unknown[], streamId: string): Promise<void>
 }
 
 interface OutboxDependencies {
@@ -80,7 +80,7 @@ export class Outbox {
   private readonly connection: Connection
   private readonly registrations = new Map<OutboxKind, Registration>()
   private readonly runningFlushes = new Map<string, Promise<void>>()
-  private readonly retries = new Map<string, { failureCount: number; cancel(): void }>()
+  private readonly retries = new Map<string, { failureCount: number; cancelEntry(): void }>()
   private readonly writes = new SerialQueue()
   private nextSequenceNumber = 1
 
@@ -91,7 +91,7 @@ export class Outbox {
   }
 
   /** Reads the stored entries. Call it once, before any other method. */
-  async load(): Promise<void> {
+  async loadEntries(): Promise<void> {
     const outboxEntries = await this.records.readAll()
     outboxEntries.sort((first, second) => first.sequenceNumber - second.sequenceNumber)
     this.nextSequenceNumber = (outboxEntries.at(-1)?.sequenceNumber ?? 0) + 1
@@ -101,15 +101,15 @@ export class Outbox {
   /** Entries of `channel` are sent only until the returned function is called. */
   registerSender<Payload>(
     channel: OutboxChannel<Payload>,
-    send: OutboxSender<Payload>
+    sendPayloads: OutboxSender<Payload>
   ): () => void {
-    this.registrations.set(channel.kind, { maxBatchSize: channel.maxBatchSize, send })
+    this.registrations.set(channel.kind, { maxBatchSize: channel.maxBatchSize, sendPayloads })
     this.flushAll()
     return () => void this.registrations.delete(channel.kind)
   }
 
   /** Resolves once the entry is stored on the device; it does not wait for the network. */
-  async enqueue<Payload>(
+  async enqueueEntry<Payload>(
     channel: OutboxChannel<Payload>,
     newEntry: NewOutboxEntry<NoInfer<Payload>>
   ): Promise<void> {
@@ -146,17 +146,17 @@ export class Outbox {
 
   /** Removes an entry that the server refuses, at the user's request, and sends those after it. */
   async discardEntry(entry: OutboxEntry): Promise<void> {
-    await this.records.remove([getRecordId(entry)])
+    await this.records.removeRecords([getRecordId(entry)])
     this.dequeueEntries(entry.streamId, [entry])
     this.flushInBackground(entry.streamId)
   }
 
-  stop(): void {
-    for (const retry of this.retries.values()) retry.cancel()
+  stopSending(): void {
+    for (const retry of this.retries.values()) retry.cancelEntry()
   }
 
   private async storeEntry(entry: OutboxEntry): Promise<void> {
-    await this.records.write(getRecordId(entry), entry)
+    await this.records.writeRecord(getRecordId(entry), entry)
     this.store.setState(({ outboxEntries }) => ({ outboxEntries: [...outboxEntries, entry] }))
   }
 
@@ -185,7 +185,7 @@ export class Outbox {
     const batch = selectBatch(entries, registration.maxBatchSize)
     try {
       const payloads = batch.map((entry) => entry.payload)
-      await registration.send(payloads, streamId)
+      await registration.sendPayloads(payloads, streamId)
       await this.removeRecords(batch)
     } catch (error) {
       this.scheduleRetry(streamId, error)
@@ -201,12 +201,12 @@ export class Outbox {
    */
   private async removeRecords(batch: OutboxEntry[]): Promise<void> {
     const recordIds = batch.map(getRecordId)
-    await this.records.remove(recordIds.slice(0, -1))
-    await this.records.remove(recordIds.slice(-1))
+    await this.records.removeRecords(recordIds.slice(0, -1))
+    await this.records.removeRecords(recordIds.slice(-1))
   }
 
   private dequeueEntries(streamId: string, entries: OutboxEntry[]): void {
-    this.retries.get(streamId)?.cancel()
+    this.retries.get(streamId)?.cancelEntry()
     this.retries.delete(streamId)
     this.store.setState(({ outboxEntries, streamErrorCodes }) => {
       const { [streamId]: resolvedErrorCode, ...otherErrorCodes } = streamErrorCodes
@@ -219,10 +219,10 @@ export class Outbox {
 
   private scheduleRetry(streamId: string, error: unknown): void {
     const previousRetry = this.retries.get(streamId)
-    previousRetry?.cancel()
+    previousRetry?.cancelEntry()
     const failureCount = (previousRetry?.failureCount ?? 0) + 1
     const timer = setTimeout(() => this.flushInBackground(streamId), getRetryDelayMs(failureCount))
-    this.retries.set(streamId, { failureCount, cancel: () => clearTimeout(timer) })
+    this.retries.set(streamId, { failureCount, cancelEntry: () => clearTimeout(timer) })
 
     const errorCode = getErrorCode(error)
     if (errorCode === 'common.unreachable') void this.connection.checkConnection()

@@ -22,11 +22,11 @@ export interface RecordFormat<Value> {
 
 export interface RecordStore<Value> {
   listIds(): Promise<string[]>
-  read(id: string): Promise<Value | null>
+  readRecord(id: string): Promise<Value | null>
   readAll(): Promise<Value[]>
   /** Rejects with `common.storage_failed`. */
-  write(id: string, value: Value): Promise<void>
-  remove(ids: string[]): Promise<void>
+  writeRecord(id: string, value: Value): Promise<void>
+  removeRecords(ids: string[]): Promise<void>
 }
 
 interface UnreadableRecord {
@@ -58,17 +58,17 @@ export class UserStorage {
   openStore<Value>(format: RecordFormat<Value>): RecordStore<Value> {
     return {
       listIds: () => this.listIds(format.name),
-      read: (id) => this.readRecord(format, id),
+      readRecord: (id) => this.readRecord(format, id),
       readAll: async () => {
         const ids = await this.listIds(format.name)
         const values = await Promise.all(ids.map((id) => this.readRecord(format, id)))
         return values.filter((value) => value !== null)
       },
-      write: (id, value) => {
+      writeRecord: (id, value) => {
         const text = JSON.stringify({ formatVersion: format.version, value })
         return this.writeText(this.getKey(format.name, id), text)
       },
-      remove: (ids) => this.removeRecords(format.name, ids)
+      removeRecords: (ids) => this.removeRecords(format.name, ids)
     }
   }
 

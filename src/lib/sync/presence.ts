@@ -29,7 +29,7 @@ export function createHeartbeatTransport(
 ): HeartbeatTransport {
   return {
     sendHeartbeat: () => writePresence(firestore, owner),
-    async reconnect() {
+    async resetConnection() {
       await disableNetwork(firestore)
       await enableNetwork(firestore)
     }

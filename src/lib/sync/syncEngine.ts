@@ -44,7 +44,7 @@ export async function loadSyncEngine(
   const mediaDependencies = { userId: user.id, storage, store, connection, fileStore, mediaStore }
   const outbox = new Outbox({ storage, store, connection })
   const uploadQueue = new UploadQueue(mediaDependencies)
-  await Promise.all([outbox.load(), uploadQueue.load()])
+  await Promise.all([outbox.loadEntries(), uploadQueue.loadUploads()])
 
   return {
     store,
@@ -69,29 +69,29 @@ export async function loadSyncEngine(
 export function startSyncEngine({ connection, outbox, uploadQueue }: SyncEngine): () => void {
   function resumeQueues(): void {
     outbox.flushAll()
-    uploadQueue.start()
+    uploadQueue.startUploading()
   }
 
   const unsubscribeConnection = useConnectionStore.subscribe((state, previousState) => {
-    if (state.hasNetwork && !previousState.hasNetwork) void connection.reconnect()
+    if (state.hasNetwork && !previousState.hasNetwork) void connection.resetConnection()
     if (selectIsOnline(state) && !selectIsOnline(previousState)) resumeQueues()
   })
   // Timers are suspended in the background, where a heartbeat would time out falsely.
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') connection.stop()
+    if (appState === 'background') connection.stopMonitoring()
     if (appState !== 'active') return
-    connection.start()
+    connection.startMonitoring()
     resumeQueues()
   })
-  connection.start()
+  connection.startMonitoring()
   resumeQueues()
 
   return () => {
     unsubscribeConnection()
     appStateSubscription.remove()
-    connection.stop()
-    outbox.stop()
-    uploadQueue.stop()
+    connection.stopMonitoring()
+    outbox.stopSending()
+    uploadQueue.stopUploading()
     useConnectionStore.setState({ isServerResponding: true })
   }
 }

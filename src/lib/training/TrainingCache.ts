@@ -55,10 +55,10 @@ export class TrainingCache {
     this.procedureRecords = dependencies.storage.openStore(PROCEDURE_FORMAT)
   }
 
-  async load(): Promise<void> {
+  async loadEntries(): Promise<void> {
     const procedures = await this.procedureRecords.readAll()
     this.store.setState({
-      storedAssignments: await this.assignmentRecords.read(ASSIGNMENTS_RECORD_ID),
+      storedAssignments: await this.assignmentRecords.readRecord(ASSIGNMENTS_RECORD_ID),
       storedProcedures: Object.fromEntries(procedures.map((stored) => [stored.procedureId, stored]))
     })
   }
@@ -66,7 +66,7 @@ export class TrainingCache {
   storeAssignments(storedAssignments: TrainingAssignment[]): Promise<void> {
     this.store.setState({ storedAssignments })
     return this.writes.runTask(() =>
-      this.assignmentRecords.write(ASSIGNMENTS_RECORD_ID, storedAssignments)
+      this.assignmentRecords.writeRecord(ASSIGNMENTS_RECORD_ID, storedAssignments)
     )
   }
 
@@ -76,7 +76,7 @@ export class TrainingCache {
     const stored = storedProcedures[procedureId] ?? { procedureId, isManual: false, version: null }
     const updated = { ...stored, ...changes }
     this.store.setState({ storedProcedures: { ...storedProcedures, [procedureId]: updated } })
-    return this.writes.runTask(() => this.procedureRecords.write(procedureId, updated))
+    return this.writes.runTask(() => this.procedureRecords.writeRecord(procedureId, updated))
   }
 
   /** Reports through `downloads`. It needs no connection for files that are on the device. */
@@ -118,7 +118,7 @@ export class TrainingCache {
     })
     await Promise.all([
       this.dependencies.mediaCache.unpinMedia(getPinOwnerId(procedureId)),
-      this.writes.runTask(() => this.procedureRecords.remove([procedureId]))
+      this.writes.runTask(() => this.procedureRecords.removeRecords([procedureId]))
     ])
   }
 

@@ -45,7 +45,7 @@ export class TrainingRecorder {
   }
 
   saveCheckpoint(checkpoint: RunCheckpoint): Promise<void> {
-    return this.writes.runTask(() => this.checkpoints.write(checkpoint.run.id, checkpoint))
+    return this.writes.runTask(() => this.checkpoints.writeRecord(checkpoint.run.id, checkpoint))
   }
 
   /** Saves `checkpoint` first, so that a recovery can only enqueue an identical run. */
@@ -73,13 +73,13 @@ export class TrainingRecorder {
   }
 
   private async enqueueRun({ run, procedureTitle }: RunCheckpoint): Promise<void> {
-    await this.dependencies.outbox.enqueue(TRAINING_RUN_CHANNEL, {
+    await this.dependencies.outbox.enqueueEntry(TRAINING_RUN_CHANNEL, {
       id: run.id,
       // The procedure's own id is the stream of its draft saves.
       streamId: `training/${run.procedureId}`,
       title: procedureTitle,
       payload: run
     })
-    await this.checkpoints.remove([run.id])
+    await this.checkpoints.removeRecords([run.id])
   }
 }

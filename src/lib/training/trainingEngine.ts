@@ -38,6 +38,6 @@ export async function loadTrainingEngine(
       return rejectAfterTimeout(setDoc(reference, run), WRITE_TIMEOUT_MS)
     }
   })
-  await cache.load()
+  await cache.loadEntries()
   return { store, cache, recorder }
 }

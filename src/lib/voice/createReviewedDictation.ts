@@ -8,7 +8,7 @@ interface ReviewedDictation {
   setText(text: string | null): void
   /** Returns what to show for `text`, and at least the command `confirm`. */
   createReview(text: string): { paragraphs: Paragraph[]; commands: CommandTable }
-  cancel(): void
+  cancelPrompt(): void
 }
 
 /** A dictation that the user checks before it is stored, for text that cannot be undone. */
@@ -18,10 +18,10 @@ export function createReviewedDictation({
   text,
   setText,
   createReview,
-  cancel
+  cancelPrompt
 }: ReviewedDictation): VoicePrompt {
-  if (text === null) return { type: 'dictation', title, hint, submit: setText, cancel }
+  if (text === null) return { type: 'dictation', title, hint, submitText: setText, cancelPrompt }
   const { paragraphs, commands } = createReview(text)
-  const retry = { run: () => setText(null) }
-  return { type: 'question', title, paragraphs, commands: { ...commands, retry }, cancel }
+  const retry = { runCommand: () => setText(null) }
+  return { type: 'question', title, paragraphs, commands: { ...commands, retry }, cancelPrompt }
 }

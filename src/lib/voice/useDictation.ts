@@ -35,9 +35,9 @@ export function useDictation(prompt: DictationPrompt | null): Dictation {
   if (!isOpen && text !== '') setTranscript(EMPTY_TRANSCRIPT)
 
   async function submitText(finalText: string): Promise<boolean> {
-    if (finalText === '') return runAction(() => prompt?.cancel())
+    if (finalText === '') return runAction(() => prompt?.cancelPrompt())
     setTranscript({ finalText, interimText: '' })
-    const isAccepted = await runAction(() => prompt?.submit(finalText))
+    const isAccepted = await runAction(() => prompt?.submitText(finalText))
     playCommandTone(isAccepted)
     return isAccepted
   }

@@ -49,9 +49,11 @@ export function useVoiceControl(
 
   function getScopeCommands(): CommandTable {
     if (!prompt) return scope.commands
-    const cancel = { run: prompt.cancel }
+    const cancel = { runCommand: prompt.cancelPrompt }
     if (prompt.type === 'question') return { ...prompt.commands, cancel }
-    const finishDictation = { run: () => dictation.finishDictation({ isInterimIncluded: true }) }
+    const finishDictation = {
+      runCommand: () => dictation.finishDictation({ isInterimIncluded: true })
+    }
     return { cancel, finishDictation }
   }
 
@@ -72,7 +74,7 @@ export function useVoiceControl(
     // The previous command's toast cannot be tapped away hands-free.
     hideMessage()
     runningNames.add(name)
-    const isAccepted = await runAction(() => action.run(argument))
+    const isAccepted = await runAction(() => action.runCommand(argument))
     runningNames.delete(name)
     playCommandTone(isAccepted)
   }

@@ -6,7 +6,7 @@ export type ActionResult = boolean | void | Promise<boolean | void>
 
 export interface CommandAction {
   /** `argument` is the spoken number, or 0 for a command without one. */
-  run(argument: number): ActionResult
+  runCommand(argument: number): ActionResult
   /** Shown instead of running the action. */
   disabledReason?: string
   /** For a command that takes a number: the values that get a labelled control. */
@@ -27,8 +27,8 @@ export interface DictationPrompt {
   title: string
   hint: string
   /** Must close or replace the prompt if it succeeds. */
-  submit(text: string): ActionResult
-  cancel(): void
+  submitText(text: string): ActionResult
+  cancelPrompt(): void
 }
 
 export interface QuestionPrompt {
@@ -38,7 +38,7 @@ export interface QuestionPrompt {
   isDanger?: boolean
   /** The answers besides "cancel". */
   commands: CommandTable
-  cancel(): void
+  cancelPrompt(): void
 }
 
 export type VoicePrompt = DictationPrompt | QuestionPrompt

@@ -127,7 +127,7 @@ it('reports nothing after it is closed', async () => {
   const { link, setStates, listStates } = await openLink()
   setStates('connected')
 
-  link.close()
+  link.closeConnection()
   setStates('closed')
   await jest.advanceTimersByTimeAsync(2 * RECONNECT_TIMEOUT_MS)
 

@@ -58,7 +58,7 @@ it('sets the native flag before every screen capture on iOS', async () => {
 it('releases the native stream when a capture stops', async () => {
   const capture = await (await openMedia()).captureVideo('camera', listener)
 
-  capture.stop()
+  capture.stopCapture()
 
   expect(stream.release).toHaveBeenCalledTimes(1)
 })
@@ -75,7 +75,7 @@ it('closes the audio session and the factory if the microphone fails', async () 
 it('renews the wake lock that InCallManager releases at the end of a call', async () => {
   const media = await openMedia()
 
-  media.close()
+  media.closeMedia()
 
   expect(scheduleWakeLockRenewal).toHaveBeenCalledTimes(1)
 })
@@ -102,7 +102,7 @@ describe('screen capture on Android', () => {
   it('releases its stream when it stops', async () => {
     const capture = await captureScreen()
 
-    capture.stop()
+    capture.stopCapture()
 
     expect(MediaStream.mock.results[0].value.release).toHaveBeenCalledTimes(1)
   })

@@ -128,8 +128,9 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
     ...openCommands,
     ...photo?.commands,
     ...createRetryCommands(map),
-    showSavedMap: isLive ? { run: () => run.setView('list') } : undefined,
-    showCamera: isLive || arSession.isUnavailable ? undefined : { run: () => run.setView('ar') }
+    showSavedMap: isLive ? { runCommand: () => run.setView('list') } : undefined,
+    showCamera:
+      isLive || arSession.isUnavailable ? undefined : { runCommand: () => run.setView('ar') }
   }
   return (
     <HudScreen

@@ -24,7 +24,7 @@ export function HudJobSummary({ work }: { work: JobWork }): ReactNode {
   const closePrompt = (): void => setIsConfirming(false)
 
   if (isJobClosed(state)) {
-    const commands = { showMyJobs: { run: returnToHandsFreeStart } }
+    const commands = { showMyJobs: { runCommand: returnToHandsFreeStart } }
     return (
       <HudScreen
         scope={{ commands }}
@@ -44,17 +44,19 @@ export function HudJobSummary({ work }: { work: JobWork }): ReactNode {
     ],
     commands: {
       confirm: {
-        run: () => recordEvent({ type: 'jobSignedOff' }).then(closePrompt),
+        runCommand: () => recordEvent({ type: 'jobSignedOff' }).then(closePrompt),
         disabledReason
       }
     },
-    cancel: closePrompt
+    cancelPrompt: closePrompt
   }
   const commands: CommandTable = {
-    signOff: { run: () => setIsConfirming(true), disabledReason },
+    signOff: { runCommand: () => setIsConfirming(true), disabledReason },
     resumeJob:
-      state.status === 'paused' ? { run: () => recordEvent({ type: 'jobResumed' }) } : undefined,
-    previousStep: { run: () => openJobRun(state.jobId) }
+      state.status === 'paused'
+        ? { runCommand: () => recordEvent({ type: 'jobResumed' }) }
+        : undefined,
+    previousStep: { runCommand: () => openJobRun(state.jobId) }
   }
   return (
     <HudScreen

@@ -67,9 +67,9 @@ export function HandsFreeScreen(): ReactNode {
 
   const sections = SECTIONS.filter(({ roles }) => hasAnyRole(user, roles))
   const section = sections.find(({ commandName }) => commandName === sectionName) ?? sections[0]
-  const commands: CommandTable = { goBack: undefined, exit: { run: exitToHome } }
+  const commands: CommandTable = { goBack: undefined, exit: { runCommand: exitToHome } }
   for (const { commandName } of sections) {
-    commands[commandName] = { run: () => setSectionName(commandName) }
+    commands[commandName] = { runCommand: () => setSectionName(commandName) }
   }
   const barNames = sections
     .filter((otherSection) => otherSection !== section)

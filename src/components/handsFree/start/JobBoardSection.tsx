@@ -29,7 +29,7 @@ export function JobBoardSection(props: SectionProps): ReactNode {
       loadNextPage: page.loadNextPage,
       items: page.items.map((job) => ({
         ...describeJobItem(job, nowMs),
-        select: () => setSelectedJob(job)
+        selectItem: () => setSelectedJob(job)
       }))
     })
   )
@@ -49,11 +49,11 @@ export function JobBoardSection(props: SectionProps): ReactNode {
       ],
       commands: {
         confirm: {
-          run: confirmAccept,
+          runCommand: confirmAccept,
           disabledReason: offlineReason
         }
       },
-      cancel: closePrompt
+      cancelPrompt: closePrompt
     }
   }
 

@@ -16,7 +16,7 @@ export function MyJobsSection(props: SectionProps): ReactNode {
   const list = mapLoadable(useMyJobs(), (myJobs) => ({
     items: myJobs.map(({ job }) => ({
       ...describeJobItem(job, nowMs),
-      select: () => router.push(`/jobs/${job.id}/run`)
+      selectItem: () => router.push(`/jobs/${job.id}/run`)
     }))
   }))
   return (

@@ -17,7 +17,7 @@ export function MyProceduresSection(props: SectionProps): ReactNode {
       id,
       title,
       detail: [t('jobs:stepCount', { count: stepCount }), formatDateTime(updatedAt)].join(' · '),
-      select: () => router.push(`/procedures/${id}/editor`)
+      selectItem: () => router.push(`/procedures/${id}/editor`)
     }))
   }))
   return (

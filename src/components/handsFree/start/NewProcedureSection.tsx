@@ -25,7 +25,7 @@ export function NewProcedureSection({ commands }: SectionProps): ReactNode {
       title: `${equipment.tagCode} · ${equipment.name}`,
       detail: equipment.model,
       status: equipment.spatialMapId ? null : { text: t('start.notMapped'), color: 'caution' },
-      select: () => askForTitle(equipment)
+      selectItem: () => askForTitle(equipment)
     }
   }
 
@@ -33,11 +33,11 @@ export function NewProcedureSection({ commands }: SectionProps): ReactNode {
     type: 'dictation',
     title: t('start.searchTitle'),
     hint: t('start.searchHint'),
-    submit(text) {
+    submitText(text) {
       setSearchText(text)
       setIsSearching(false)
     },
-    cancel: () => setIsSearching(false)
+    cancelPrompt: () => setIsSearching(false)
   }
 
   return (
@@ -55,8 +55,8 @@ export function NewProcedureSection({ commands }: SectionProps): ReactNode {
       prompt={isSearching ? searchPrompt : prompt}
       commands={{
         ...commands,
-        search: { run: () => setIsSearching(true) },
-        clearSearch: searchText ? { run: () => setSearchText('') } : undefined
+        search: { runCommand: () => setIsSearching(true) },
+        clearSearch: searchText ? { runCommand: () => setSearchText('') } : undefined
       }}
       barNames={['search', 'clearSearch', 'showMyProcedures']}
     />

@@ -15,7 +15,7 @@ function describeStatus({ status, priority }: Job): Paragraph | null {
   }
 }
 
-export function describeJobItem(job: Job, nowMs: number): Omit<HudListItem, 'select'> {
+export function describeJobItem(job: Job, nowMs: number): Omit<HudListItem, 'selectItem'> {
   return {
     id: job.id,
     title: job.procedureTitle,

@@ -19,7 +19,7 @@ export function TransferSheet({ procedureId, newAuthor, onClose }: TransferSheet
   const { outbox } = useSyncEngine()
   const { id: authorId, displayName: name } = newAuthor
   const { mutate, isPending } = useCallable(transferProcedureCallable, {
-    prepare: () => outbox.flushStream(procedureId),
+    prepareRequest: () => outbox.flushStream(procedureId),
     onSuccess() {
       onClose()
       showToast({ message: t('done', { name }) })

@@ -12,7 +12,7 @@ async function renderCallCommands() {
 
   async function runCommands(names) {
     for (const name of names) {
-      await act(async () => result.current[name].run())
+      await act(async () => result.current[name].runCommand())
       await act(waitForCapture)
     }
   }

@@ -87,21 +87,21 @@ export class CaptureRecorder {
     target: CaptureTarget,
     openCamera: () => Promise<CapturedMedia | null>
   ): Promise<CapturedMedia | null> {
-    await this.targets.write(CAPTURE_TARGET_RECORD_ID, target)
+    await this.targets.writeRecord(CAPTURE_TARGET_RECORD_ID, target)
     try {
       return await openCamera()
     } finally {
       // A failure here must not discard the capture.
-      await this.targets.remove([CAPTURE_TARGET_RECORD_ID]).catch(console.warn)
+      await this.targets.removeRecords([CAPTURE_TARGET_RECORD_ID]).catch(console.warn)
     }
   }
 
   /** Call at launch. Adds an interrupted capture to its step or draft. */
   async recoverCapture(): Promise<{ target: CaptureTarget; capture: CapturedMedia | null } | null> {
-    const target = await this.targets.read(CAPTURE_TARGET_RECORD_ID)
+    const target = await this.targets.readRecord(CAPTURE_TARGET_RECORD_ID)
     if (!target) return null
     // The system hands a pending result over only once, so there is no second attempt.
-    await this.targets.remove([CAPTURE_TARGET_RECORD_ID])
+    await this.targets.removeRecords([CAPTURE_TARGET_RECORD_ID])
     const capture = await this.dependencies.mediaCapture.getPendingCapture()
     if (!capture) return { target, capture }
     if (!('kind' in target)) await this.addMediaEvidence(target, capture)
@@ -114,7 +114,11 @@ export class CaptureRecorder {
     const { cache, mediaCache, uploadQueue } = this.dependencies
     const { job } = cache.getJob(jobId)
     const mediaKey = await mediaCache.pinImportedMedia(getCapturesOwnerId(jobId), importFile)
-    await uploadQueue.enqueue({ mediaKey, ownerId: jobId, title: job ? getJobTitle(job) : '' })
+    await uploadQueue.enqueueUpload({
+      mediaKey,
+      ownerId: jobId,
+      title: job ? getJobTitle(job) : ''
+    })
     return mediaKey
   }
 }

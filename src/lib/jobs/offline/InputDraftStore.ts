@@ -31,7 +31,7 @@ export class InputDraftStore {
     this.records = dependencies.storage.openStore(INPUT_DRAFT_FORMAT)
   }
 
-  async load(): Promise<void> {
+  async loadDrafts(): Promise<void> {
     const drafts = await this.records.readAll()
     this.store.setState(Object.fromEntries(drafts.map((draft) => [getRecordId(draft), draft])))
   }
@@ -51,13 +51,13 @@ export class InputDraftStore {
     if (draft.text === '' && draft.mediaKey === null) return this.removeDraft(key)
     this.store.setState({ [recordId]: draft })
     const storedText = draft.text.slice(0, MAX_STORED_TEXT_LENGTH)
-    await this.records.write(recordId, { ...draft, text: storedText }).catch(console.warn)
+    await this.records.writeRecord(recordId, { ...draft, text: storedText }).catch(console.warn)
   }
 
   async removeDraft(key: InputKey): Promise<void> {
     const recordId = getRecordId(key)
     this.store.setState(({ [recordId]: removedDraft, ...otherDrafts }) => otherDrafts, true)
-    await this.records.remove([recordId]).catch(console.warn)
+    await this.records.removeRecords([recordId]).catch(console.warn)
   }
 
   attachPhoto(key: InputKey, photo: CapturedMedia): Promise<void> {

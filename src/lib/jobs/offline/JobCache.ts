@@ -64,11 +64,11 @@ export class JobCache {
     this.activeJobIdRecords = storage.openStore(ACTIVE_JOB_IDS_FORMAT)
   }
 
-  async load(): Promise<void> {
+  async loadJobs(): Promise<void> {
     for (const { jobId, content } of await this.documentRecords.readAll()) {
       this.savedJobs.set(jobId, { ...this.savedJobs.get(jobId), ...content })
     }
-    const activeJobIds = await this.activeJobIdRecords.read(ACTIVE_JOB_IDS_RECORD_ID)
+    const activeJobIds = await this.activeJobIdRecords.readRecord(ACTIVE_JOB_IDS_RECORD_ID)
     this.store.setState({ cachedJobs: Object.fromEntries(this.savedJobs), activeJobIds })
   }
 
@@ -93,7 +93,7 @@ export class JobCache {
       const saved = this.savedJobs.get(jobId) ?? {}
       for (const name of DOCUMENT_NAMES.filter((name) => cached[name] !== saved[name])) {
         const content = { [name]: cached[name] }
-        await this.documentRecords.write(`${jobId}/${name}`, { jobId, content })
+        await this.documentRecords.writeRecord(`${jobId}/${name}`, { jobId, content })
       }
       this.savedJobs.set(jobId, cached)
     })
@@ -104,7 +104,7 @@ export class JobCache {
       this.store.setState({ activeJobIds })
     }
     return this.writes.runTask(() =>
-      this.activeJobIdRecords.write(ACTIVE_JOB_IDS_RECORD_ID, activeJobIds)
+      this.activeJobIdRecords.writeRecord(ACTIVE_JOB_IDS_RECORD_ID, activeJobIds)
     )
   }
 
@@ -116,7 +116,7 @@ export class JobCache {
     })
     return this.writes.runTask(() => {
       this.savedJobs.delete(jobId)
-      return this.documentRecords.remove(DOCUMENT_NAMES.map((name) => `${jobId}/${name}`))
+      return this.documentRecords.removeRecords(DOCUMENT_NAMES.map((name) => `${jobId}/${name}`))
     })
   }
 }

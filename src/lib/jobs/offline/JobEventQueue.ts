@@ -96,11 +96,11 @@ export class JobEventQueue {
       const { rejectionReason } = result
       // The job can change while a sheet or the camera is open. The log keeps the input.
       if (getEventMediaKey(event) !== null || isInterruptedWork(event, rejectionReason)) {
-        await outbox.enqueue(JOB_EVENT_CHANNEL, entry)
+        await outbox.enqueueEntry(JOB_EVENT_CHANNEL, entry)
       }
       throw new DomainError(`jobs.${rejectionReason}`, `${event.type} rejected: ${rejectionReason}`)
     }
-    if (result.state !== state) await outbox.enqueue(JOB_EVENT_CHANNEL, entry)
+    if (result.state !== state) await outbox.enqueueEntry(JOB_EVENT_CHANNEL, entry)
   }
 
   /** Never precedes the user's previous event, even if the device's clock was set back. */

@@ -27,7 +27,7 @@ export class NotAppliedLog {
     this.store = store
   }
 
-  async load(): Promise<void> {
+  async loadEntries(): Promise<void> {
     const notAppliedWork = await this.records.readAll()
     notAppliedWork.sort((first, second) => first.event.occurredAt - second.event.occurredAt)
     this.store.setState({ notAppliedWork })
@@ -38,14 +38,14 @@ export class NotAppliedLog {
     const knownIds = new Set(this.store.getState().notAppliedWork.map(({ event }) => event.id))
     const newItems = items.filter(({ event }) => !knownIds.has(event.id))
     if (newItems.length === 0) return
-    for (const item of newItems) await this.records.write(item.event.id, item)
+    for (const item of newItems) await this.records.writeRecord(item.event.id, item)
     this.store.setState(({ notAppliedWork }) => ({
       notAppliedWork: [...notAppliedWork, ...newItems]
     }))
   }
 
   async clearItems(items: NotAppliedWork[]): Promise<void> {
-    await this.records.remove(items.map(({ event }) => event.id))
+    await this.records.removeRecords(items.map(({ event }) => event.id))
     this.store.setState(({ notAppliedWork }) => ({
       notAppliedWork: notAppliedWork.filter((item) => !items.includes(item))
     }))

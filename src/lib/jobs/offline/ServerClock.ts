@@ -22,8 +22,8 @@ export class ServerClock {
     this.records = storage.openStore(OFFSET_FORMAT)
   }
 
-  async load(): Promise<void> {
-    this.offsetMs = (await this.records.read(OFFSET_RECORD_ID)) ?? 0
+  async loadOffset(): Promise<void> {
+    this.offsetMs = (await this.records.readRecord(OFFSET_RECORD_ID)) ?? 0
   }
 
   getNowMs(): number {
@@ -35,6 +35,6 @@ export class ServerClock {
     const roundTripMs = Date.now() - sentAt
     if (roundTripMs < 0 || roundTripMs > MAX_ROUND_TRIP_MS) return
     this.offsetMs = Math.round(serverTimeMs - (sentAt + roundTripMs / 2))
-    await this.records.write(OFFSET_RECORD_ID, this.offsetMs)
+    await this.records.writeRecord(OFFSET_RECORD_ID, this.offsetMs)
   }
 }

@@ -25,7 +25,7 @@ export async function loadJobClient(dependencies: JobClientDependencies): Promis
   const cache = new JobCache(storage, store)
   const clock = new ServerClock(storage)
   const notAppliedLog = new NotAppliedLog(storage, store)
-  await Promise.all([cache.load(), clock.load(), notAppliedLog.load()])
+  await Promise.all([cache.loadJobs(), clock.loadOffset(), notAppliedLog.loadEntries()])
   const eventQueue = new JobEventQueue({ ...dependencies, cache, clock, notAppliedLog })
   return { store, cache, clock, notAppliedLog, eventQueue }
 }

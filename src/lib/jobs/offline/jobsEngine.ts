@@ -37,7 +37,7 @@ export async function loadJobsEngine(
       (await loadSpatialMap(syncEngine, firestore, spatialMapId)).mediaKeys
   })
   const inputDrafts = new InputDraftStore(syncEngine)
-  await inputDrafts.load()
+  await inputDrafts.loadDrafts()
   const captureRecorder = new CaptureRecorder({
     ...syncEngine,
     ...client,

@@ -9,8 +9,8 @@ import { useJobsEngine } from './useJobsEngine'
 export function useJobCallable<Request, Response>(
   definition: CallableDefinition<Request, Response, CallableAccess>,
   jobId: string,
-  options: Omit<CallableOptions<Request, Response>, 'prepare'> = {}
+  options: Omit<CallableOptions<Request, Response>, 'prepareRequest'> = {}
 ): UseMutationResult<Response, unknown, Request> {
   const { eventQueue } = useJobsEngine()
-  return useCallable(definition, { ...options, prepare: () => eventQueue.flushJob(jobId) })
+  return useCallable(definition, { ...options, prepareRequest: () => eventQueue.flushJob(jobId) })
 }

@@ -32,11 +32,11 @@ export const POSITION_FORMAT: RecordFormat<RunPosition> = {
 }
 
 export function readRunPosition(storage: UserStorage): Promise<RunPosition | null> {
-  return storage.openStore(POSITION_FORMAT).read(POSITION_RECORD_ID)
+  return storage.openStore(POSITION_FORMAT).readRecord(POSITION_RECORD_ID)
 }
 
 export function writeRunPosition(storage: UserStorage, position: RunPosition): Promise<void> {
-  return storage.openStore(POSITION_FORMAT).write(POSITION_RECORD_ID, position)
+  return storage.openStore(POSITION_FORMAT).writeRecord(POSITION_RECORD_ID, position)
 }
 
 /** The stored step is dropped if the user's work has moved on since, as after a hand-off. */

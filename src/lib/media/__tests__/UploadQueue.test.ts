@@ -114,7 +114,7 @@ it('reports the progress of the file', async () => {
 })
 
 it('sends nothing after stop', async () => {
-  app.uploadQueue.stop()
+  app.uploadQueue.stopUploading()
 
   await enqueuePhoto(app)
   await flushPromises()

@@ -66,7 +66,7 @@ export class DraftRepository {
   }
 
   /** Reads the stored drafts. It must resolve before `sendDraft` is registered with the outbox. */
-  async load(): Promise<void> {
+  async loadDrafts(): Promise<void> {
     const localDrafts = await this.localStore.loadDrafts()
     const eviction = this.localStore.evictSyncedDrafts()
     for (const { procedureId } of this.dependencies.outbox.getPayloads(DRAFT_SAVE_CHANNEL)) {
@@ -194,7 +194,7 @@ export class DraftRepository {
     const entry = { id: createId(), streamId: procedureId, title: draft.title }
     this.queuedIds.add(procedureId)
     try {
-      await outbox.enqueue(DRAFT_SAVE_CHANNEL, { ...entry, payload: { procedureId } })
+      await outbox.enqueueEntry(DRAFT_SAVE_CHANNEL, { ...entry, payload: { procedureId } })
     } catch (error) {
       this.queuedIds.delete(procedureId)
       throw error

@@ -57,14 +57,14 @@ export class LocalDraftStore {
 
   /** Leaves `store` unchanged if the write fails. */
   async addDraft(localDraft: LocalDraft): Promise<void> {
-    await this.records.write(localDraft.procedureId, localDraft)
+    await this.records.writeRecord(localDraft.procedureId, localDraft)
     this.setDraft(localDraft)
   }
 
   /** Updates `store` synchronously, so that concurrent operations never read an older state. */
   writeDraft(localDraft: LocalDraft): Promise<void> {
     this.setDraft(localDraft)
-    return this.records.write(localDraft.procedureId, localDraft)
+    return this.records.writeRecord(localDraft.procedureId, localDraft)
   }
 
   async removeDraft(procedureId: string): Promise<void> {
@@ -72,7 +72,7 @@ export class LocalDraftStore {
       this.store.getState().localDraftsById
     this.store.setState({ localDraftsById })
     await Promise.all([
-      this.records.remove([procedureId]),
+      this.records.removeRecords([procedureId]),
       this.dependencies.unpinMedia(procedureId)
     ])
   }

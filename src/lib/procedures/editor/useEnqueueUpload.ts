@@ -7,6 +7,6 @@ export function useEnqueueUpload(store: EditorStore): (mediaKey: string) => Prom
   const { uploadQueue } = useSyncEngine()
   return (mediaKey) => {
     const { procedureId, draft } = store.getState()
-    return uploadQueue.enqueue({ mediaKey, ownerId: procedureId, title: draft.title })
+    return uploadQueue.enqueueUpload({ mediaKey, ownerId: procedureId, title: draft.title })
   }
 }

@@ -37,13 +37,13 @@ export function useMediaActions(store: EditorStore, arSession: ArSession): Media
   ): Promise<CapturedMedia | null> {
     if (source === 'liveView') return arSession.capturePhoto()
     const { procedureId } = store.getState()
-    await captureTargets.write(procedureId, { procedureId, stepId })
+    await captureTargets.writeRecord(procedureId, { procedureId, stepId })
     try {
       if (source === 'pickFromLibrary') return await captureMedia(source)
       return await arSession.runWithCameraReleased(() => captureMedia(source))
     } finally {
       // A failure here must not discard the capture.
-      await captureTargets.remove([procedureId]).catch(console.warn)
+      await captureTargets.removeRecords([procedureId]).catch(console.warn)
     }
   }
 
@@ -69,9 +69,9 @@ export function useMediaActions(store: EditorStore, arSession: ArSession): Media
 
   const recoverInterruptedCapture = useEffectEvent(() =>
     runAction(async () => {
-      const target = await captureTargets.read(store.getState().procedureId)
+      const target = await captureTargets.readRecord(store.getState().procedureId)
       if (!target) return false
-      await captureTargets.remove([target.procedureId])
+      await captureTargets.removeRecords([target.procedureId])
       store.applyCommand({ type: 'selectStep', stepId: target.stepId })
       return attachCapture(target.stepId, await mediaCapture.getPendingCapture())
     })

@@ -62,7 +62,7 @@ export class ScanRecorder {
   }
 
   /** Records until the returned function is called. `onProgress` receives only changed values. */
-  start(onProgress: (progress: ScanProgress) => void): () => void {
+  startRecording(onProgress: (progress: ScanProgress) => void): () => void {
     let reportedProgress = this.getProgress()
     onProgress(reportedProgress)
 

@@ -18,13 +18,13 @@ export async function saveMap(
   const mediaKeys = listMapMediaKeys(fileKey, map)
   await Promise.all(
     mediaKeys.map((mediaKey) =>
-      engine.uploadQueue.enqueue({ mediaKey, ownerId: equipmentId, title })
+      engine.uploadQueue.enqueueUpload({ mediaKey, ownerId: equipmentId, title })
     )
   )
-  await engine.storage.openStore(MAP_FILE_KEY_FORMAT).write(id, fileKey)
+  await engine.storage.openStore(MAP_FILE_KEY_FORMAT).writeRecord(id, fileKey)
 
   const coverMediaKey = getCoverKeyframe(map).mediaKey
-  await engine.outbox.enqueue(SPATIAL_MAP_CHANNEL, {
+  await engine.outbox.enqueueEntry(SPATIAL_MAP_CHANNEL, {
     id,
     streamId: equipmentId,
     title,

@@ -30,7 +30,7 @@ export async function writeCheckpoint(
   const mediaKeys = snapshot.sectors.flatMap(({ keyframe }) => keyframe?.mediaKey ?? [])
   await Promise.all([
     mediaCache.pinMedia(getPinId(equipmentId), mediaKeys),
-    storage.openStore(SCAN_CHECKPOINT_FORMAT).write(equipmentId, snapshot)
+    storage.openStore(SCAN_CHECKPOINT_FORMAT).writeRecord(equipmentId, snapshot)
   ])
 }
 
@@ -39,7 +39,7 @@ export async function readCheckpoint(
   { storage, mediaCache }: CheckpointEngine,
   equipmentId: string
 ): Promise<ScanSnapshot | null> {
-  const snapshot = await storage.openStore(SCAN_CHECKPOINT_FORMAT).read(equipmentId)
+  const snapshot = await storage.openStore(SCAN_CHECKPOINT_FORMAT).readRecord(equipmentId)
   if (!snapshot) return null
   const sectors = snapshot.sectors.map(async (sector) => {
     const hasPhoto = sector.keyframe && (await mediaCache.hasLocalCopy(sector.keyframe.mediaKey))
@@ -53,7 +53,7 @@ export async function removeCheckpoint(
   equipmentId: string
 ): Promise<void> {
   await Promise.all([
-    storage.openStore(SCAN_CHECKPOINT_FORMAT).remove([equipmentId]),
+    storage.openStore(SCAN_CHECKPOINT_FORMAT).removeRecords([equipmentId]),
     mediaCache.unpinMedia(getPinId(equipmentId))
   ])
 }

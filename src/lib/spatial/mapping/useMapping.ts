@@ -50,7 +50,7 @@ export function useMapping({ controller, equipment }: ArSession): Mapping {
   const save = useMutation({
     async mutationFn(finishedRecorder: ScanRecorder) {
       await saveMap(engine, equipment, await finishedRecorder.buildMap())
-      await checkpoint.remove()
+      await checkpoint.removeSnapshot()
     },
     onSuccess() {
       const description = engine.connection.isOnline() ? undefined : t('mapping.savedOffline')
@@ -62,15 +62,15 @@ export function useMapping({ controller, equipment }: ArSession): Mapping {
 
   async function storeScan(): Promise<void> {
     if (recorder && !save.isPending && !save.isSuccess) {
-      await checkpoint.write(recorder.createSnapshot())
+      await checkpoint.writeSnapshot(recorder.createSnapshot())
     }
   }
 
-  const readStoredScan = useEffectEvent(() => checkpoint.read().catch(showError))
+  const readStoredScan = useEffectEvent(() => checkpoint.readSnapshot().catch(showError))
   const storeScanInBackground = useEffectEvent(() => storeScan().catch(showError))
 
   useEffect(() => void readStoredScan().then((snapshot) => setStoredScan(snapshot ?? null)), [])
-  useEffect(() => recorder?.start(setProgress), [recorder])
+  useEffect(() => recorder?.startRecording(setProgress), [recorder])
   useEffect(() => {
     if (keyframeCount > 0) void storeScanInBackground()
   }, [keyframeCount, isForeground])
@@ -104,7 +104,7 @@ export function useMapping({ controller, equipment }: ArSession): Mapping {
     },
     storeScan,
     discardScan() {
-      checkpoint.remove().catch(showError)
+      checkpoint.removeSnapshot().catch(showError)
       setStoredScan(null)
       setScanMode(null)
       setRecorder(null)

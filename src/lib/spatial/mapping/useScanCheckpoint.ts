@@ -14,9 +14,9 @@ import {
 const IDS_QUERY = { queryKey: ['scanCheckpointIds'] }
 
 interface ScanCheckpoint {
-  read(): Promise<ScanSnapshot | null>
-  write(snapshot: ScanSnapshot): Promise<void>
-  remove(): Promise<void>
+  readSnapshot(): Promise<ScanSnapshot | null>
+  writeSnapshot(snapshot: ScanSnapshot): Promise<void>
+  removeSnapshot(): Promise<void>
 }
 
 export function useHasScanCheckpoint(equipmentId: string): boolean {
@@ -33,8 +33,8 @@ export function useScanCheckpoint(equipmentId: string): ScanCheckpoint {
   const queryClient = useQueryClient()
   const refreshIds = (): Promise<void> => queryClient.invalidateQueries(IDS_QUERY)
   return {
-    read: () => readCheckpoint(engine, equipmentId).finally(refreshIds),
-    write: (snapshot) => writeCheckpoint(engine, equipmentId, snapshot).then(refreshIds),
-    remove: () => removeCheckpoint(engine, equipmentId).then(refreshIds)
+    readSnapshot: () => readCheckpoint(engine, equipmentId).finally(refreshIds),
+    writeSnapshot: (snapshot) => writeCheckpoint(engine, equipmentId, snapshot).then(refreshIds),
+    removeSnapshot: () => removeCheckpoint(engine, equipmentId).then(refreshIds)
   }
 }

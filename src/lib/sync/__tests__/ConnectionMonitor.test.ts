@@ -11,19 +11,19 @@ beforeEach(() => {
   useConnectionStore.setState({ hasNetwork: true, isServerResponding: true })
   transport = {
     sendHeartbeat: jest.fn(createPendingPromise),
-    reconnect: jest.fn().mockResolvedValue()
+    resetConnection: jest.fn().mockResolvedValue()
   }
   monitor = new ConnectionMonitor(transport)
 })
 
 afterEach(() => {
-  monitor.stop()
+  monitor.stopMonitoring()
   jest.restoreAllMocks()
 })
 
 it('reports offline within 45 s when the server goes silent just after a heartbeat', async () => {
   transport.sendHeartbeat.mockResolvedValueOnce()
-  monitor.start()
+  monitor.startMonitoring()
 
   await jest.advanceTimersByTimeAsync(45_000)
 
@@ -35,7 +35,7 @@ it('reports online as soon as the unanswered heartbeat is acknowledged', async (
   transport.sendHeartbeat.mockReturnValueOnce(
     new Promise((resolve) => (acknowledgeHeartbeat = resolve))
   )
-  monitor.start()
+  monitor.startMonitoring()
   await jest.advanceTimersByTimeAsync(65_000)
 
   acknowledgeHeartbeat()
@@ -45,7 +45,7 @@ it('reports online as soon as the unanswered heartbeat is acknowledged', async (
 })
 
 it('queues one heartbeat however long the outage lasts', async () => {
-  monitor.start()
+  monitor.startMonitoring()
 
   await jest.advanceTimersByTimeAsync(600_000)
 
@@ -54,17 +54,17 @@ it('queues one heartbeat however long the outage lasts', async () => {
 
 it('keeps reconnecting after an attempt fails', async () => {
   jest.spyOn(console, 'warn').mockImplementation()
-  transport.reconnect.mockRejectedValueOnce(new Error('unavailable'))
-  monitor.start()
+  transport.resetConnection.mockRejectedValueOnce(new Error('unavailable'))
+  monitor.startMonitoring()
 
   await jest.advanceTimersByTimeAsync(2.5 * HEARTBEAT_TIMEOUT_MS)
 
-  expect(transport.reconnect).toHaveBeenCalledTimes(2)
+  expect(transport.resetConnection).toHaveBeenCalledTimes(2)
 })
 
 it('counts a refused heartbeat as a response', async () => {
   transport.sendHeartbeat.mockRejectedValue(new Error('permission-denied'))
-  monitor.start()
+  monitor.startMonitoring()
 
   expect(await monitor.checkConnection()).toBe(true)
 })
@@ -72,14 +72,14 @@ it('counts a refused heartbeat as a response', async () => {
 it('sends no heartbeat without a network', () => {
   useConnectionStore.setState({ hasNetwork: false })
 
-  monitor.start()
+  monitor.startMonitoring()
 
   expect(transport.sendHeartbeat).not.toHaveBeenCalled()
 })
 
 it('ignores a timeout after stop', async () => {
-  monitor.start()
-  monitor.stop()
+  monitor.startMonitoring()
+  monitor.stopMonitoring()
 
   await jest.advanceTimersByTimeAsync(HEARTBEAT_TIMEOUT_MS)
 

@@ -11,7 +11,7 @@ let app
 let send
 
 function enqueueEntry(name, { channel = CHANNEL, streamId = 'stream-1', id = name } = {}) {
-  return app.outbox.enqueue(channel, { id, streamId, title: '', payload: { name } })
+  return app.outbox.enqueueEntry(channel, { id, streamId, title: '', payload: { name } })
 }
 
 function listSentBatches() {

@@ -20,14 +20,16 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks())
 
 it('hides the records of a user whose id has the same prefix', async () => {
-  await new UserStorage(keyValueStorage, 'user-2').openStore(NOTE_FORMAT).write('a', 'private')
+  await new UserStorage(keyValueStorage, 'user-2')
+    .openStore(NOTE_FORMAT)
+    .writeRecord('a', 'private')
 
   expect(await storage.openStore(NOTE_FORMAT).readAll()).toEqual([])
 })
 
 it('removes downloads and keeps other records', async () => {
-  await storage.openStore(NOTE_FORMAT).write('a', 'unsent')
-  await storage.openStore(DOWNLOAD_FORMAT).write('a', 'downloaded')
+  await storage.openStore(NOTE_FORMAT).writeRecord('a', 'unsent')
+  await storage.openStore(DOWNLOAD_FORMAT).writeRecord('a', 'downloaded')
 
   await storage.removeDownloads()
 
@@ -42,7 +44,7 @@ it.each([
 ])('sets a record with %s aside and reads the others', async (_description, text) => {
   const notes = storage.openStore(NOTE_FORMAT)
   items.set(NOTE_KEY, text)
-  await notes.write('b', 'readable')
+  await notes.writeRecord('b', 'readable')
 
   expect(await notes.readAll()).toEqual(['readable'])
   expect(await storage.readUnreadableRecords()).toMatchObject([{ text }])

@@ -16,7 +16,7 @@ async function launchApp() {
     loadMapMediaKeys: async (spatialMapId) => [`org-1/expert/map/${spatialMapId}.json`]
   }
   const cache = new TrainingCache(app)
-  await cache.load()
+  await cache.loadEntries()
   return { ...app, cache }
 }
 

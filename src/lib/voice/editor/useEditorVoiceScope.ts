@@ -47,18 +47,18 @@ export function useEditorVoiceScope(session: EditorSession): VoiceScope {
       type: 'dictation',
       title: t(`editor.${target.type}`, { order: target.order }),
       hint: t(`editor.${target.type}Hint`),
-      submit(text) {
+      submitText(text) {
         if (target.type === 'dictateNote') appendDictatedNote(store, target.stepId, text)
         else store.applyCommand({ type: target.type, stepId: target.stepId, text })
         setDictationTarget(null)
       },
-      cancel: () => setDictationTarget(null)
+      cancelPrompt: () => setDictationTarget(null)
     }
   }
 
   function createEditAction(changes: StepChanges): CommandAction {
     return {
-      run: () => dispatch({ type: 'editStep', stepId: ensureSelectedStepId(store), changes })
+      runCommand: () => dispatch({ type: 'editStep', stepId: ensureSelectedStepId(store), changes })
     }
   }
 
@@ -80,35 +80,38 @@ export function useEditorVoiceScope(session: EditorSession): VoiceScope {
   }
 
   const commands: CommandTable = {
-    placeAnchor: { run: () => session.placeInCamera(), disabledReason: getPlacementAdvice() },
-    placeAtTag: { run: session.placeAtTag },
+    placeAnchor: {
+      runCommand: () => session.placeInCamera(),
+      disabledReason: getPlacementAdvice()
+    },
+    placeAtTag: { runCommand: session.placeAtTag },
     confirmAnchor:
       stepId && !isAnchorConfirmed
-        ? { run: () => dispatch({ type: 'confirmAnchor', stepId }) }
+        ? { runCommand: () => dispatch({ type: 'confirmAnchor', stepId }) }
         : undefined,
-    recordTitle: { run: () => startDictation('dictateTitle') },
-    recordNote: { run: () => startDictation('dictateNote') },
-    takePhoto: { run: () => attachMedia(arSession.isAligned ? 'liveView' : 'takePhoto') },
-    recordVideo: { run: () => attachMedia('recordVideo') },
-    nextStep: { run: () => dispatch({ type: 'nextStep', newStepId: randomUUID() }) },
+    recordTitle: { runCommand: () => startDictation('dictateTitle') },
+    recordNote: { runCommand: () => startDictation('dictateNote') },
+    takePhoto: { runCommand: () => attachMedia(arSession.isAligned ? 'liveView' : 'takePhoto') },
+    recordVideo: { runCommand: () => attachMedia('recordVideo') },
+    nextStep: { runCommand: () => dispatch({ type: 'nextStep', newStepId: randomUUID() }) },
     previousStep: {
-      run: () => dispatch({ type: 'previousStep' }),
+      runCommand: () => dispatch({ type: 'previousStep' }),
       disabledReason: order === 1 ? t('refusal.firstStep') : undefined
     },
     goToStep: {
-      run: (targetOrder) => dispatch({ type: 'goToStep', order: targetOrder }),
+      runCommand: (targetOrder) => dispatch({ type: 'goToStep', order: targetOrder }),
       labeledArguments: listNearbyOrders(order, stepCount)
     },
     deleteStep: {
-      run: deleteStep,
+      runCommand: deleteStep,
       disabledReason: stepId ? undefined : t('editor:list.emptyTitle')
     },
     undo: {
-      run: () => dispatch({ type: 'undo' }),
+      runCommand: () => dispatch({ type: 'undo' }),
       disabledReason: isUndoable ? undefined : t('refusal.nothingToUndo')
     },
     redo: {
-      run: () => dispatch({ type: 'redo' }),
+      runCommand: () => dispatch({ type: 'redo' }),
       disabledReason: isRedoable ? undefined : t('refusal.nothingToRedo')
     },
     'setWarning.none': createEditAction({ warning: 'none' }),
@@ -118,9 +121,9 @@ export function useEditorVoiceScope(session: EditorSession): VoiceScope {
     'setEvidence.photo': createEditAction({ evidenceRequired: 'photo' }),
     'setEvidence.video': createEditAction({ evidenceRequired: 'video' }),
     'setEvidence.note': createEditAction({ evidenceRequired: 'note' }),
-    realign: arSession.isAligned ? { run: arSession.realign } : undefined,
-    saveDraft: { run: session.saveDraft },
-    publish: { run: publishing.requestPublish }
+    realign: arSession.isAligned ? { runCommand: arSession.realign } : undefined,
+    saveDraft: { runCommand: session.saveDraft },
+    publish: { runCommand: publishing.requestPublish }
   }
 
   return {

@@ -70,8 +70,8 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
       paragraphs: problems.map(({ code, params }) => ({
         text: t(code, { ns: 'errors', replace: params })
       })),
-      commands: { goToStep: { run: goToStep, labeledArguments: [...new Set(orders)] } },
-      cancel: closePrompt
+      commands: { goToStep: { runCommand: goToStep, labeledArguments: [...new Set(orders)] } },
+      cancelPrompt: closePrompt
     }
   }
 
@@ -79,7 +79,7 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
     const { version } = openRequest
     const { title, steps } = store.getState().draft
     const reasons = isPublishing ? [t('publish.running')] : blockers.map(describeBlocker)
-    const retry = { run: () => void uploadQueue.retryUploads(failedUploads) }
+    const retry = { runCommand: () => void uploadQueue.retryUploads(failedUploads) }
     return {
       type: 'question',
       title: t('publish.title', { version }),
@@ -93,11 +93,11 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
         }
       ],
       commands: {
-        confirm: { run: publishDraft, disabledReason: reasons[0] },
-        recordNote: { run: () => setRequest({ ...openRequest, isDictating: true }) },
+        confirm: { runCommand: publishDraft, disabledReason: reasons[0] },
+        recordNote: { runCommand: () => setRequest({ ...openRequest, isDictating: true }) },
         retry: failedUploads.length > 0 ? retry : undefined
       },
-      cancel: closePrompt
+      cancelPrompt: closePrompt
     }
   }
 
@@ -108,11 +108,11 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
       type: 'dictation',
       title: t('publish.noteTitle'),
       hint: t('editor:publish.changeNotePlaceholder'),
-      submit(text) {
+      submitText(text) {
         store.setSheetTexts({ changeNote: text })
         setRequest({ ...openRequest, isDictating: false })
       },
-      cancel: () => setRequest({ ...openRequest, isDictating: false })
+      cancelPrompt: () => setRequest({ ...openRequest, isDictating: false })
     }
   }
 

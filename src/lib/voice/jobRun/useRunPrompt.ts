@@ -62,7 +62,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
   }
 
   function createConfirmAction(record: () => Promise<void>): CommandAction {
-    return { run: () => record().then(closePrompt) }
+    return { runCommand: () => record().then(closePrompt) }
   }
 
   function reviewReading(text: string, requirement: ReadingRequirement): Review {
@@ -95,7 +95,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
       ],
       commands: {
         confirm: createConfirmAction(() => run.reportProblem(text, mediaKey)),
-        takePhoto: { run: () => input.attachPhoto(run.takePhoto) }
+        takePhoto: { runCommand: () => input.attachPhoto(run.takePhoto) }
       }
     }
   }
@@ -120,7 +120,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
       commands: {
         confirm: { ...createConfirmAction(run.completeStep), disabledReason: blockerText }
       },
-      cancel: closePrompt
+      cancelPrompt: closePrompt
     }
   }
 
@@ -136,7 +136,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
           type === 'problem' ? reviewProblem(dictatedText) : reviewText(dictatedText, type),
         text,
         setText,
-        cancel: closePrompt
+        cancelPrompt: closePrompt
       })
     }
 
@@ -149,7 +149,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
       createReview: (dictatedText) => reviewReading(dictatedText, reading),
       text,
       setText,
-      cancel: closePrompt
+      cancelPrompt: closePrompt
     })
   }
 

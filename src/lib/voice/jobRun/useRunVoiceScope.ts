@@ -22,7 +22,7 @@ export function useRunVoiceScope(run: JobRun, blockerText: string | undefined): 
   const { prompt, openPrompt } = useRunPrompt(run, blockerText)
   const { step, order, blocker, arSession, call } = run
   const { jobId, steps, status } = run.work.state
-  if (run.isBriefingShown) return { commands: { startWork: { run: run.dismissBriefing } } }
+  if (run.isBriefingShown) return { commands: { startWork: { runCommand: run.dismissBriefing } } }
 
   function completeStep(): ActionResult {
     if (run.confirmation) return false
@@ -37,48 +37,48 @@ export function useRunVoiceScope(run: JobRun, blockerText: string | undefined): 
     run.goToStep(targetOrder)
   }
 
-  function createWorkAction(runAction: CommandAction['run']): CommandAction {
-    return { run: runAction, disabledReason: run.canWork ? undefined : blockerText }
+  function createWorkAction(runAction: CommandAction['runCommand']): CommandAction {
+    return { runCommand: runAction, disabledReason: run.canWork ? undefined : blockerText }
   }
 
   const skipAction = createWorkAction(() => openPrompt('skip'))
   const commands: CommandTable = {
-    completeStep: { run: completeStep, disabledReason: blockerText },
+    completeStep: { runCommand: completeStep, disabledReason: blockerText },
     skipStep: isDangerStep(step)
       ? { ...skipAction, disabledReason: t('errors:jobs.danger_step_not_skippable') }
       : skipAction,
-    reopenStep: run.canReopen ? { run: () => openPrompt('reopen') } : undefined,
+    reopenStep: run.canReopen ? { runCommand: () => openPrompt('reopen') } : undefined,
     workAnyway:
       blocker?.type === 'offer_unconfirmed'
-        ? { run: () => run.dismissOfferWarning(blocker.offer.id) }
+        ? { runCommand: () => run.dismissOfferWarning(blocker.offer.id) }
         : undefined,
     takePhoto: createWorkAction(run.addPhoto),
     recordVideo: createWorkAction(run.addVideo),
     recordNote: createWorkAction(() => openPrompt('note')),
     recordReading: step.reading ? createWorkAction(() => openPrompt('reading')) : undefined,
     nextStep: {
-      run: () => run.goToStep(order + 1),
+      runCommand: () => run.goToStep(order + 1),
       disabledReason: order === steps.length ? t('refusal.lastStep') : undefined
     },
     previousStep: {
-      run: () => run.goToStep(order - 1),
+      runCommand: () => run.goToStep(order - 1),
       disabledReason: order === 1 ? t('refusal.firstStep') : undefined
     },
-    goToStep: { run: goToStep, labeledArguments: listNearbyOrders(order, steps.length) },
-    readAloud: { run: isSpeaking ? stopSpeaking : run.readAloud },
-    realign: arSession.isAligned ? { run: arSession.realign } : undefined,
-    pauseJob: status === 'in_progress' ? { run: run.pauseJob } : undefined,
-    resumeJob: status === 'paused' ? { run: run.resumeJob } : undefined,
-    reportProblem: { run: () => openPrompt('problem') },
+    goToStep: { runCommand: goToStep, labeledArguments: listNearbyOrders(order, steps.length) },
+    readAloud: { runCommand: isSpeaking ? stopSpeaking : run.readAloud },
+    realign: arSession.isAligned ? { runCommand: arSession.realign } : undefined,
+    pauseJob: status === 'in_progress' ? { runCommand: run.pauseJob } : undefined,
+    resumeJob: status === 'paused' ? { runCommand: run.resumeJob } : undefined,
+    reportProblem: { runCommand: () => openPrompt('problem') },
     getExpert: call.session
       ? undefined
       : {
-          run: call.requestExpert,
+          runCommand: call.requestExpert,
           disabledReason: isOnline ? undefined : t('common:needsConnection')
         },
-    endCall: call.session ? { run: call.endCall } : undefined,
+    endCall: call.session ? { runCommand: call.endCall } : undefined,
     signOff: {
-      run: () => openJobSummary(jobId),
+      runCommand: () => openJobSummary(jobId),
       disabledReason: steps.some(isStepPending) ? t('errors:jobs.steps_pending') : undefined
     }
   }

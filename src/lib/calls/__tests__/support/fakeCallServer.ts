@@ -72,7 +72,7 @@ export function createFakeCallServer() {
       manager,
       killApp() {
         services.callFunction.mockReturnValue(new Promise(() => undefined))
-        manager.store.getState().session.close()
+        manager.store.getState().session.closeSession()
       },
       getSession: () => manager.store.getState().session,
       getShared: () => manager.store.getState().session.store.getState().shared,

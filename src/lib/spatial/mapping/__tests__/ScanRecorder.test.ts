@@ -20,7 +20,7 @@ function startRecorder() {
     { alignment: controller.getAlignment(), scanMode: 'all_round', center: PUMP_CENTER }
   )
   const onProgress = jest.fn()
-  recorder.start(onProgress)
+  recorder.startRecording(onProgress)
   return { controller, recorder, importCapture, onProgress }
 }
 
@@ -78,7 +78,7 @@ it('continues a snapshot in the same tag frame in a new AR session', async () =>
   const controller = new ArController({ gravity: null, tagPose: IDENTITY_POSE })
   const dependencies = { controller, mediaImporter: { importCapture } }
   const recorder = new ScanRecorder(dependencies, firstRecorder.createSnapshot())
-  recorder.start(jest.fn())
+  recorder.startRecording(jest.fn())
 
   mountCamera(controller, createPose(createPoint(3, -1, 2), { yawDeg: 130 }))(90)
   await jest.advanceTimersByTimeAsync(2000)

@@ -27,7 +27,7 @@ async function startDeviceWithSavedMap() {
 }
 
 async function finishUploads({ engine }) {
-  engine.uploadQueue.start()
+  engine.uploadQueue.startUploading()
   await jest.advanceTimersByTimeAsync(0)
 }
 

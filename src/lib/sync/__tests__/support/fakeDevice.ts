@@ -76,8 +76,8 @@ export function createFakeDevice() {
         mediaCache: new MediaCache(dependencies),
         mediaImporter: new MediaImporter(dependencies)
       }
-      await Promise.all([app.outbox.load(), app.uploadQueue.load()])
-      app.uploadQueue.start()
+      await Promise.all([app.outbox.loadEntries(), app.uploadQueue.loadUploads()])
+      app.uploadQueue.startUploading()
       return app
     }
   }
@@ -86,6 +86,6 @@ export function createFakeDevice() {
 
 export async function enqueuePhoto({ mediaImporter, uploadQueue }) {
   const mediaKey = await mediaImporter.importCapture(PHOTO, 'evidence')
-  await uploadQueue.enqueue({ mediaKey, ownerId: 'job-1', title: 'Pump service' })
+  await uploadQueue.enqueueUpload({ mediaKey, ownerId: 'job-1', title: 'Pump service' })
   return mediaKey
 }

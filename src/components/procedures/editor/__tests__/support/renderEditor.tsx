@@ -50,7 +50,7 @@ export async function renderEditor({ steps = 2, mediaCapture = {}, isArSupported
     draft: createDraftFixture({ steps }),
     baseRevision: 1
   })
-  if (!(await records.read(PROCEDURE_ID))) await records.write(PROCEDURE_ID, localDraft)
+  if (!(await records.readRecord(PROCEDURE_ID))) await records.writeRecord(PROCEDURE_ID, localDraft)
 
   render(
     <DraftsProvider>
@@ -62,5 +62,8 @@ export async function renderEditor({ steps = 2, mediaCapture = {}, isArSupported
   )
   await screen.findByText('Publish', { includeHiddenElements: true })
   await advanceTime(0)
-  return { services, readStoredSteps: async () => (await records.read(PROCEDURE_ID)).draft.steps }
+  return {
+    services,
+    readStoredSteps: async () => (await records.readRecord(PROCEDURE_ID)).draft.steps
+  }
 }

@@ -46,8 +46,8 @@ export async function startDevice(storedItems = new Map()) {
     unpinMedia: async () => undefined,
     onAutosaveError: console.error
   })
-  await outbox.load()
-  await repository.load()
+  await outbox.loadEntries()
+  await repository.loadDrafts()
   outbox.registerSender(DRAFT_SAVE_CHANNEL, (_, procedureId) => repository.sendDraft(procedureId))
 
   function openEditor(procedureId) {
@@ -84,7 +84,7 @@ export async function startDevice(storedItems = new Map()) {
     interceptNextResponse(() => Promise.reject(new Error('The response was lost')))
     await expect(syncDrafts()).rejects.toThrow('The response was lost')
     faults.isOffline = true
-    outbox.stop()
+    outbox.stopSending()
   }
 
   return {
