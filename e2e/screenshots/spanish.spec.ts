@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 
-import { addJob, workOnJob } from '@dev/seed/builders/jobs'
+import { addJob, addStartedJob, workOnJob } from '@dev/seed/builders/jobs'
 import { getUsersCollection } from '@functions/team/references'
 
 import { getEditorPath } from '../pages/EditorPage'
@@ -24,19 +24,12 @@ async function captureOnPhones(page, name, expectedText) {
 }
 
 /** Returns the id of a job whose current step, the third, asks for a reading. */
-async function addStartedJob(organisation, { procedureId }) {
-  const { operator } = organisation.members
-  const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
-  await workOnJob(organisation, { jobId, worker: operator, toOrder: 2 })
-  return jobId
-}
-
 test.skip(({ defaultDevice }) => defaultDevice !== 'phone', 'These set their own viewports')
 
 test('operator who selects Spanish offline', async ({ organisation, pump, openApp }) => {
   const { operator } = organisation.members
   const { procedureId } = pump
-  const jobId = await addStartedJob(organisation, pump)
+  const jobId = await addStartedJob(organisation, { procedureId, toOrder: 2 })
   await addJob(organisation, { procedureId, priority: 'urgent', dueSiteTime: '2026-09-30T09:30' })
   await addJob(organisation, { procedureId, dueSiteTime: '2036-09-30T09:30' })
   const page = await openApp(operator, { path: '/settings', devSettings: NO_AR })
@@ -81,7 +74,7 @@ test('editor in Spanish', async ({ organisation, pump, openApp }) => {
 
 test('dashboard in Spanish', async ({ organisation, pump, openApp }) => {
   const { manager, operator } = organisation.members
-  const jobId = await addStartedJob(organisation, pump)
+  const jobId = await addStartedJob(organisation, { procedureId: pump.procedureId, toOrder: 2 })
   await workOnJob(organisation, { jobId, worker: operator, skippedOrder: 4, isSignedOff: true })
   await getUserReference(organisation, manager).update({ language: 'es' })
   const page = await openApp(manager, { path: '/dashboard' })
@@ -93,7 +86,7 @@ test('dashboard in Spanish', async ({ organisation, pump, openApp }) => {
 
 test('head-mounted job run in Spanish', async ({ organisation, pump, openApp }) => {
   const { operator } = organisation.members
-  await addStartedJob(organisation, pump)
+  await addStartedJob(organisation, { procedureId: pump.procedureId, toOrder: 2 })
   await getUserReference(organisation, operator).update({ language: 'es' })
   const page = await openApp(operator, {
     path: '/hands-free',

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 
-import { addJob, workOnJob } from '@dev/seed/builders/jobs'
+import { addStartedJob } from '@dev/seed/builders/jobs'
 import type { SeedAccount } from '@dev/seed/builders/organisation'
 import type { HelpCall } from '@domain/calls/types'
 import { getHelpCallsCollection } from '@functions/calls/references'
@@ -26,10 +26,7 @@ interface CallFixtures {
 
 export const test = baseTest.extend<CallFixtures>({
   jobId: async ({ organisation, pump: { procedureId } }, provide) => {
-    const { operator } = organisation.members
-    const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
-    await workOnJob(organisation, { jobId, worker: operator, toOrder: 1 })
-    await provide(jobId)
+    await provide(await addStartedJob(organisation, { procedureId }))
   },
 
   openParticipant: async ({ organisation, openApp }, provide) => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { expect } from '@playwright/test'
 
 import { FAKE_PUSH_KEY } from '@dev/fakes/fakePushReceiver'
-import { addJob, workOnJob } from '@dev/seed/builders/jobs'
+import { addStartedJob, workOnJob } from '@dev/seed/builders/jobs'
 import { sendMessageCallable } from '@domain/messages/callables'
 import { getJobStateReference } from '@functions/jobs/references'
 import { getNotificationsCollection, queryPushTokens } from '@functions/push/references'
@@ -15,13 +15,6 @@ import { test } from '../support/fixtures'
 const devSettings = { isArUnsupported: true }
 
 /** The operator holds every step and has finished the first. */
-async function addStartedJob(organisation, { procedureId }) {
-  const { operator } = organisation.members
-  const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
-  await workOnJob(organisation, { jobId, worker: operator, toOrder: 1 })
-  return jobId
-}
-
 async function readStepField(organisation, jobId, field) {
   const state = await getJobStateReference(organisation.server.firestore, jobId).get()
   return state.data().steps.map((step) => step[field])

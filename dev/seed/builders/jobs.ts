@@ -105,3 +105,14 @@ export async function workOnJob(
   const rejection = outcomes.find(({ status }) => status === 'rejected')
   if (rejection) throw new Error(`Job ${jobId} rejected an event: ${rejection.rejectionReason}`)
 }
+
+/** Adds a job that is assigned to `operator`, who has finished its steps up to `toOrder`. */
+export async function addStartedJob(
+  organisation: SeedOrganisation,
+  { procedureId, toOrder = 1 }: { procedureId: string; toOrder?: number }
+): Promise<string> {
+  const { operator } = organisation.members
+  const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
+  await workOnJob(organisation, { jobId, worker: operator, toOrder })
+  return jobId
+}
