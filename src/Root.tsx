@@ -3,6 +3,7 @@ import './global.css'
 import { ExpoRoot } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 
+import { useDeletedAccountCleanup } from '@/lib/auth/useDeletedAccountCleanup'
 import { watchSession } from '@/lib/auth/watchSession'
 import { watchNetwork } from '@/lib/sync/watchNetwork'
 import { AppProviders } from '@/providers/AppProviders'
@@ -13,6 +14,7 @@ const routes = require.context('./app')
 export function Root({ services }: { services: Services }): ReactNode {
   useEffect(() => watchNetwork(), [])
   useEffect(() => watchSession(services), [services])
+  useDeletedAccountCleanup(services.fileStore)
 
   return (
     <AppProviders services={services}>
