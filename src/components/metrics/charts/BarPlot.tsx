@@ -38,6 +38,9 @@ export const BarPlot = memo(function BarPlot({
   const columnWidth = plotWidth / bars.length
   const barWidth = Math.min(columnWidth * BAR_WIDTH_FRACTION, MAX_BAR_WIDTH)
   const spacing = columnWidth - barWidth
+  // Widens the value axis, because CSS applies the library's `initialSpacing` twice and Yoga once.
+  const firstBarOffset = spacing / 2
+  const chartWidth = plotWidth - firstBarOffset
   const cornerRadius = Math.min(barWidth / 3, 5)
   // The library needs one segment in each bar, and rounds a bar only if no segment of it is 0.
   const stackData = bars.map((segments) => {
@@ -51,18 +54,18 @@ export const BarPlot = memo(function BarPlot({
     <View aria-hidden className="absolute inset-0" style={overlayStyles.ignoreTouches}>
       <BarChart
         stackData={stackData}
-        width={plotWidth}
+        width={chartWidth}
         height={plotHeight}
         barWidth={barWidth}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        initialSpacing={0}
         endSpacing={0}
         stackBorderTopLeftRadius={cornerRadius}
         stackBorderTopRightRadius={cornerRadius}
         maxValue={axis.maxValue}
         noOfSections={axis.labels.length - 1}
         yAxisLabelTexts={axis.labels}
-        yAxisLabelWidth={getAxisWidth(model)}
+        yAxisLabelWidth={getAxisWidth(model) + firstBarOffset}
         yAxisExtraHeight={PLOT_TOP_INSET}
         yAxisThickness={0}
         yAxisTextStyle={{
@@ -78,7 +81,7 @@ export const BarPlot = memo(function BarPlot({
         referenceLine1Position={previousValue ?? 0}
         referenceLine1Config={{
           type: 'dashed',
-          width: plotWidth,
+          width: chartWidth,
           color: colors['foreground-muted'],
           dashWidth: 4,
           dashGap: 4
