@@ -78,7 +78,10 @@ test('job board', async ({ organisation, pump, openApp }) => {
 
   await secondOperator.callFunction(acceptJobCallable, { jobId: jobIds[1] })
   await addJob(organisation, { procedureId: pump.procedureId, priority: 'urgent' })
+  const urgentToast = page.getByText('Urgent job from')
+  await urgentToast.waitFor()
   await captureAfterText(page, 'Show 1 new job', 'board-changed')
+  await urgentToast.waitFor({ state: 'hidden' })
   await pressButton(page, 'Show 1 new job')
 
   await pressButton(page, 'Filters')
