@@ -1,7 +1,7 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
-import { idSchema } from '@domain/common/schemas'
+import { idSchema, numberSchema } from '@domain/common/schemas'
 import { JOB_READER_ROLES, STEP_HOLDER_ROLES } from '@domain/team/roles'
 
 import { MAX_PARTICIPANT_COUNT, MAX_SIGNALING_PAYLOAD_LENGTH } from './limits'
@@ -19,7 +19,7 @@ export interface StartHelpCallRequest extends CallRequest {
 
 export interface JoinCallRequest extends CallRequest {
   /** Stored by the transaction that admits the sender, which saves a signaling round trip. */
-  offers?: OutgoingSignalingMessage[]
+  offers: OutgoingSignalingMessage[]
 }
 
 type AppendAnnotationsRequest = CallRequest & AnnotationBatch
@@ -41,10 +41,9 @@ const joinCallRequestSchema = Joi.object<JoinCallRequest>({
     .max(MAX_PARTICIPANT_COUNT)
     .items({
       toId: idSchema,
-      sequenceNumber: Joi.number().integer(),
+      sequenceNumber: numberSchema.integer(),
       payload: Joi.string().max(MAX_SIGNALING_PAYLOAD_LENGTH)
     })
-    .optional()
 })
 
 export const startHelpCallCallable: CallableDefinition<StartHelpCallRequest, JoinCallResponse> = {

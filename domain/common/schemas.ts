@@ -20,11 +20,13 @@ export function createTextSchema(maxLength: number): Joi.StringSchema {
 
 /** Format characters, except the joiners that some scripts and emoji need. */
 const INVISIBLE_PATTERN = /(?![\u200c\u200d])\p{Cf}/gu
+/** Bounded, so that an oversized value stays too long and is refused. */
+const WHITESPACE_PATTERN = /\s{1,100}/g
 
 /** One line of text: a pasted tab, line break or run of spaces becomes one space. */
 export const nameSchema = createTextSchema(NAME_MAX_LENGTH)
   .replace(INVISIBLE_PATTERN, '')
-  .replace(/\s+/g, ' ')
+  .replace(WHITESPACE_PATTERN, ' ')
   .replace(/^ | $/g, '')
 
 export const noteSchema = createTextSchema(NOTE_MAX_LENGTH)

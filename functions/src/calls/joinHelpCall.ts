@@ -9,7 +9,7 @@ import { getSignalingCollection } from './references'
 /** Applies `transition`, which makes the user a participant, and stores their offers with it. */
 export function joinHelpCall(
   transition: CallTransition,
-  { callId, offers = [] }: JoinCallRequest,
+  { callId, offers }: JoinCallRequest,
   context: MemberContext
 ): Promise<HelpCall> {
   const { caller, firestore } = context

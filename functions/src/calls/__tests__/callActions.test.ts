@@ -17,10 +17,10 @@ import { getSignalingCollection } from '../references'
 import { addExpert, readCall, setUpActiveCall, setUpRingingCall } from './callSetup'
 
 const ACCESS_CASES = [
-  [answerHelpCallCallable, 'expert'],
+  [answerHelpCallCallable, 'expert', { offers: [] }],
   [declineHelpCallCallable, 'expert'],
-  [watchHelpCallCallable, 'manager'],
-  [rejoinHelpCallCallable, 'operator'],
+  [watchHelpCallCallable, 'manager', { offers: [] }],
+  [rejoinHelpCallCallable, 'operator', { offers: [] }],
   [renewHelpCallCallable, 'operator'],
   [leaveHelpCallCallable, 'operator'],
   [appendAnnotationsCallable, 'expert', { annotations: [createStrokeFixture()], removedIds: [] }]
@@ -49,7 +49,9 @@ describe('answerHelpCall', () => {
 
     const codes = await Promise.all(
       experts.map((expert) =>
-        getResultCode(expert.callFunction(answerHelpCallCallable, { callId: setup.callId }))
+        getResultCode(
+          expert.callFunction(answerHelpCallCallable, { callId: setup.callId, offers: [] })
+        )
       )
     )
 
@@ -94,7 +96,7 @@ describe('rejoinHelpCall', () => {
     const messages = getSignalingCollection(server.firestore, callId)
     await Promise.all([operator, expert].map(({ id }) => messages.add({ toId: id })))
 
-    await operator.callFunction(rejoinHelpCallCallable, { callId })
+    await operator.callFunction(rejoinHelpCallCallable, { callId, offers: [] })
 
     expect((await messages.get()).docs.map((message) => message.get('toId'))).toEqual([expert.id])
   })
@@ -102,7 +104,7 @@ describe('rejoinHelpCall', () => {
   it('refuses a member who is not in the call', async () => {
     const { teammate, callId } = await setUpActiveCall()
 
-    const response = teammate.callFunction(rejoinHelpCallCallable, { callId })
+    const response = teammate.callFunction(rejoinHelpCallCallable, { callId, offers: [] })
 
     expect(await getResultCode(response)).toBe('common.permission_denied')
   })
