@@ -14,7 +14,7 @@ const routes = require.context('./app')
 export function Root({ services }: { services: Services }): ReactNode {
   useEffect(() => watchNetwork(), [])
   useEffect(() => watchSession(services), [services])
-  useDeletedAccountCleanup(services.fileStore)
+  useDeletedAccountCleanup(services)
 
   return (
     <AppProviders services={services}>

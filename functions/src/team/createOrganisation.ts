@@ -3,6 +3,7 @@ import type { CreateOrganisationRequest, MembershipResponse } from '@domain/team
 import { isActiveAdmin, normalizeRoles } from '@domain/team/roles'
 import type { SignedInContext } from '@functions/common/createCallable'
 
+import { assertAccountExists } from './assertAccountExists'
 import { createUnusedInviteCode } from './createUnusedInviteCode'
 import { createUserDocument } from './createUserDocument'
 import { getOrganisationsCollection, getUsersCollection } from './references'
@@ -12,6 +13,7 @@ export async function createOrganisation(
   request: CreateOrganisationRequest,
   context: SignedInContext
 ): Promise<MembershipResponse> {
+  await assertAccountExists(context)
   const { firestore, userId } = context
   const { orgName } = request
   const userReference = getUsersCollection(firestore).doc(userId)

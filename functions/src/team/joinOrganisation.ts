@@ -7,6 +7,7 @@ import { appendJoinFailure, getJoinRetryDelayMs } from '@domain/team/joinRateLim
 import type { SignedInContext } from '@functions/common/createCallable'
 import { readDocumentPair } from '@functions/common/documents'
 
+import { assertAccountExists } from './assertAccountExists'
 import { createUserDocument } from './createUserDocument'
 import { getJoinAttemptsCollection, getUsersCollection, queryInvitesByEmail } from './references'
 import { resolveInviteCode } from './resolveInviteCode'
@@ -64,6 +65,7 @@ export async function joinOrganisation(
   request: JoinOrganisationRequest,
   context: SignedInContext
 ): Promise<MembershipResponse> {
+  await assertAccountExists(context)
   const result = await context.firestore.runTransaction((transaction) =>
     attemptJoin(transaction, request, context)
   )

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 
 import { deleteUserData } from '@/lib/sync/deleteUserData'
-import type { FileStore } from '@/services/fileStore'
+import type { Services } from '@/services/services'
 import { useSessionStore } from '@/state/sessionStore'
 
 /**
@@ -9,12 +9,15 @@ import { useSessionStore } from '@/state/sessionStore'
  * proves that: the server has confirmed that the `users` document does not exist. `signedOut` does
  * not, because Firebase Auth reports a deleted account and a changed password alike.
  */
-export function useDeletedAccountCleanup(fileStore: FileStore): void {
+export function useDeletedAccountCleanup({ auth, fileStore }: Services): void {
   const userIdWithoutProfile = useSessionStore(({ session }) =>
     session.status === 'noOrganisation' ? session.account.id : null
   )
 
   useEffect(() => {
-    if (userIdWithoutProfile) deleteUserData(fileStore, userIdWithoutProfile).catch(console.warn)
-  }, [fileStore, userIdWithoutProfile])
+    if (!userIdWithoutProfile) return
+    deleteUserData(fileStore, userIdWithoutProfile).catch(console.warn)
+    // Firebase Auth signs the user out if the reload finds no account.
+    auth.currentUser?.reload().catch(console.warn)
+  }, [auth, fileStore, userIdWithoutProfile])
 }

@@ -5,7 +5,7 @@ import {
   createOrganisationCallable,
   joinOrganisationCallable
 } from '@domain/team/callables'
-import { readDocument, server } from '@functions/__tests__/support/members'
+import { createMember, readDocument, server } from '@functions/__tests__/support/members'
 
 export const ORGANISATION_REQUEST = {
   orgName: 'Delta Water',
@@ -14,14 +14,21 @@ export const ORGANISATION_REQUEST = {
 }
 
 /** A signed-in user without a `users` document. */
-export function createAccount() {
+export async function createAccount() {
   const id = randomUUID()
   const account = { id, email: `${id}@example.com` }
+  await server.auth.createUser({ uid: id, email: account.email })
   return { ...account, callFunction: server.createClient(account) }
 }
 
+export async function createMemberWithAccount(fields) {
+  const member = await createMember(fields)
+  await server.auth.createUser({ uid: member.id, email: member.email })
+  return member
+}
+
 export async function createOrganisationAdmin() {
-  const account = createAccount()
+  const account = await createAccount()
   const { orgId } = await account.callFunction(createOrganisationCallable, ORGANISATION_REQUEST)
   const { inviteCode } = await readDocument(`organisations/${orgId}`)
   return { ...account, orgId, inviteCode }

@@ -3,9 +3,14 @@ import {
   deleteAccountCallable,
   joinOrganisationCallable
 } from '@domain/team/callables'
-import { createMember, readDocument, server } from '@functions/__tests__/support/members'
+import { readDocument, server } from '@functions/__tests__/support/members'
 
-import { createAccount, createOrganisationAdmin, ORGANISATION_REQUEST } from './accounts'
+import {
+  createAccount,
+  createMemberWithAccount,
+  createOrganisationAdmin,
+  ORGANISATION_REQUEST
+} from './accounts'
 
 describe.each([createOrganisationCallable, joinOrganisationCallable, deleteAccountCallable])(
   '$name access',
@@ -17,7 +22,8 @@ describe.each([createOrganisationCallable, joinOrganisationCallable, deleteAccou
     })
 
     it('rejects a malformed request', async () => {
-      const response = createAccount().callFunction(definition, { userId: 'another-user' })
+      const account = await createAccount()
+      const response = account.callFunction(definition, { userId: 'another-user' })
 
       await expect(response).rejects.toMatchObject({ code: 'common.invalid_request' })
     })
@@ -52,7 +58,7 @@ describe('createOrganisation', () => {
   })
 
   it.each([true, false])('rejects an existing member whose active is %s', async (active) => {
-    const member = await createMember({ active })
+    const member = await createMemberWithAccount({ active })
 
     const response = member.callFunction(createOrganisationCallable, ORGANISATION_REQUEST)
 

@@ -1,17 +1,22 @@
-import { deleteAccountCallable } from '@domain/team/callables'
+import { createOrganisationCallable, deleteAccountCallable } from '@domain/team/callables'
 import { createMember, readDocument, server } from '@functions/__tests__/support/members'
 
-import { createAccount, createOrganisationAdmin, joinWithCode } from './accounts'
+import {
+  createAccount,
+  createMemberWithAccount,
+  createOrganisationAdmin,
+  joinWithCode,
+  ORGANISATION_REQUEST
+} from './accounts'
 
 describe('deleteAccount', () => {
   it.each([
-    ['an active member', () => createMember({ roles: ['operator'] })],
-    ['a deactivated member', () => createMember({ active: false })],
+    ['an active member', () => createMemberWithAccount({ roles: ['operator'] })],
+    ['a deactivated member', () => createMemberWithAccount({ active: false })],
     ['an admin who is the only member', createOrganisationAdmin],
     ['a user without an organisation', createAccount]
   ])('deletes %s', async (_name, createUser) => {
-    const { id, email, callFunction } = await createUser()
-    await server.auth.createUser({ uid: id, email })
+    const { id, callFunction } = await createUser()
 
     await callFunction(deleteAccountCallable, {})
 
@@ -35,12 +40,31 @@ describe('deleteAccount', () => {
     expect(await callFunction(deleteAccountCallable, {})).toEqual({})
   })
 
+  it('prevents an unexpired token from creating an organisation', async () => {
+    const { callFunction } = await createAccount()
+    await callFunction(deleteAccountCallable, {})
+
+    const response = callFunction(createOrganisationCallable, ORGANISATION_REQUEST)
+
+    await expect(response).rejects.toMatchObject({ code: 'common.unauthenticated' })
+  })
+
+  it('prevents an unexpired token from joining an organisation', async () => {
+    const { inviteCode } = await createOrganisationAdmin()
+    const account = await createAccount()
+    await account.callFunction(deleteAccountCallable, {})
+
+    await expect(joinWithCode(account, inviteCode)).rejects.toMatchObject({
+      code: 'common.unauthenticated'
+    })
+  })
+
   it('closes the organisation to new members when its last member leaves', async () => {
     const admin = await createOrganisationAdmin()
 
     await admin.callFunction(deleteAccountCallable, {})
 
-    await expect(joinWithCode(createAccount(), admin.inviteCode)).rejects.toMatchObject({
+    await expect(joinWithCode(await createAccount(), admin.inviteCode)).rejects.toMatchObject({
       code: 'team.invalid_invite_code'
     })
   })

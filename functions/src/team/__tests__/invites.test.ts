@@ -23,11 +23,11 @@ function expectInvalidCode(account, code) {
 }
 
 describeCallableAccess(createInviteCallable, async () => {
-  const { id, email, roles } = await inviteAccount(admin, createAccount())
+  const { id, email, roles } = await inviteAccount(admin, await createAccount())
   return { caller: admin, request: { inviteId: id, email, roles } }
 })
 describeCallableAccess(revokeInviteCallable, async () => {
-  const invite = await inviteAccount(admin, createAccount())
+  const invite = await inviteAccount(admin, await createAccount())
   return { caller: admin, request: { inviteId: invite.id } }
 })
 describeCallableAccess(replaceInviteCodeCallable, () => ({ caller: admin, request: {} }), {
@@ -36,13 +36,13 @@ describeCallableAccess(replaceInviteCodeCallable, () => ({ caller: admin, reques
 
 describe('createInvite', () => {
   it('returns the same code on a retry', async () => {
-    const invite = await inviteAccount(admin, createAccount())
+    const invite = await inviteAccount(admin, await createAccount())
 
     expect(await inviteAccount(admin, invite, invite.id)).toMatchObject({ code: invite.code })
   })
 
   it('invalidates an earlier invite for the address', async () => {
-    const account = createAccount()
+    const account = await createAccount()
     const earlierInvite = await inviteAccount(admin, account)
 
     await inviteAccount(admin, account)
@@ -62,7 +62,7 @@ describe('createInvite', () => {
 
 describe('revokeInvite', () => {
   it('invalidates the code', async () => {
-    const account = createAccount()
+    const account = await createAccount()
     const invite = await inviteAccount(admin, account)
 
     await admin.callFunction(revokeInviteCallable, { inviteId: invite.id })
@@ -79,12 +79,12 @@ describe('replaceInviteCode', () => {
   it('invalidates the previous code', async () => {
     await admin.callFunction(replaceInviteCodeCallable, {})
 
-    await expectInvalidCode(createAccount(), admin.inviteCode)
+    await expectInvalidCode(await createAccount(), admin.inviteCode)
   })
 
   it('returns a valid code', async () => {
     const { inviteCode } = await admin.callFunction(replaceInviteCodeCallable, {})
 
-    expect(await joinWithCode(createAccount(), inviteCode)).toEqual({ orgId: admin.orgId })
+    expect(await joinWithCode(await createAccount(), inviteCode)).toEqual({ orgId: admin.orgId })
   })
 })

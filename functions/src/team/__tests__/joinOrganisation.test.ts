@@ -1,9 +1,15 @@
 import { INVITE_VALIDITY_MS } from '@domain/team/inviteCode'
 import { JOIN_FAILURE_WINDOW_MS, MAX_JOIN_FAILURES } from '@domain/team/joinRateLimit'
 import { getResultCode } from '@functions/__tests__/support/jobs'
-import { createMember, readDocument, serverClock } from '@functions/__tests__/support/members'
+import { readDocument, serverClock } from '@functions/__tests__/support/members'
 
-import { createAccount, createOrganisationAdmin, inviteAccount, joinWithCode } from './accounts'
+import {
+  createAccount,
+  createMemberWithAccount,
+  createOrganisationAdmin,
+  inviteAccount,
+  joinWithCode
+} from './accounts'
 
 const WRONG_CODE = '0000-0000'
 
@@ -14,8 +20,8 @@ beforeAll(async () => {
   admin = await createOrganisationAdmin()
 })
 
-beforeEach(() => {
-  account = createAccount()
+beforeEach(async () => {
+  account = await createAccount()
 })
 
 async function submitWrongCodes(count) {
@@ -39,13 +45,15 @@ describe('with the organisation code', () => {
   })
 
   it('rejects a member of another organisation', async () => {
-    await expect(joinWithCode(await createMember(), admin.inviteCode)).rejects.toMatchObject({
+    await expect(
+      joinWithCode(await createMemberWithAccount(), admin.inviteCode)
+    ).rejects.toMatchObject({
       code: 'team.already_in_organisation'
     })
   })
 
   it('rejects a deactivated member', async () => {
-    const member = await createMember({ orgId: admin.orgId, active: false })
+    const member = await createMemberWithAccount({ orgId: admin.orgId, active: false })
 
     await expect(joinWithCode(member, admin.inviteCode)).rejects.toMatchObject({
       code: 'team.already_in_organisation'
@@ -83,7 +91,7 @@ describe('with an e-mail invite', () => {
   })
 
   it('rejects another address', async () => {
-    await expect(joinWithCode(createAccount(), invite.code)).rejects.toMatchObject({
+    await expect(joinWithCode(await createAccount(), invite.code)).rejects.toMatchObject({
       code: 'team.invite_email_mismatch'
     })
   })

@@ -15,7 +15,7 @@ async function listDataAfterSessionChange(session) {
   await AsyncStorage.setItem(RECORD_KEY, '{}')
   await fileStore.writeFile(FILE_PATH)
   useSessionStore.setState({ session: { status: 'active', user: USER } })
-  renderHook(() => useDeletedAccountCleanup(fileStore))
+  renderHook(useDeletedAccountCleanup, { initialProps: { auth: {}, fileStore } })
 
   await act(async () => useSessionStore.setState({ session }))
 
@@ -33,4 +33,14 @@ it.each([
   ['another account has no profile', { status: 'noOrganisation', account: { id: 'user-2' } }]
 ])('keeps records and files if %s', async (_title, session) => {
   expect(await listDataAfterSessionChange(session)).toEqual([RECORD_KEY, FILE_PATH])
+})
+
+it('revalidates the sign-in of an account without a profile', () => {
+  const auth = { currentUser: { reload: jest.fn().mockResolvedValue(undefined) } }
+  const { fileStore } = createFakeDevice()
+  useSessionStore.setState({ session: { status: 'noOrganisation', account: USER } })
+
+  renderHook(useDeletedAccountCleanup, { initialProps: { auth, fileStore } })
+
+  expect(auth.currentUser.reload).toHaveBeenCalledTimes(1)
 })
