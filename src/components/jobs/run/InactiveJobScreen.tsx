@@ -5,6 +5,7 @@ import UserSwitchIcon from '@hugeicons/core-free-icons/UserSwitchIcon'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { EmptyState } from '@/components/core/EmptyState'
@@ -16,6 +17,7 @@ import { UnsentDraftList } from '@/components/jobs/UnsentDraftList'
 import { MessagesButton } from '@/components/messages/MessagesButton'
 import { useIsHandsFree } from '@/lib/handsFree/handsFreeMode'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
+import { useUnsentDrafts } from '@/lib/jobs/offline/useUnsentDrafts'
 import { useLayout } from '@/lib/layout/useLayout'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 import { listDoneDangerSteps } from '@domain/jobs/selectors'
@@ -36,6 +38,7 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
   const dangerStep = cause === 'cancelled' ? listDoneDangerSteps(state).at(-1) : undefined
   const isHandsFree = useIsHandsFree()
   const { isShort } = useLayout()
+  const hasUnsentDrafts = useUnsentDrafts(state).length > 0
   const title = t(`inactive.${cause}.title`)
   const advice = t(`inactive.${cause}.message`, { names })
 
@@ -71,11 +74,13 @@ export function InactiveJobScreen({ work: { job, state } }: { work: JobWork }): 
         <Button size="large" label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
       }
     >
-      {/* In a short window, the illustration would push the isolation warning off screen. */}
-      {isShort && dangerStep ? (
+      {/* The illustration would push the isolation warning or a draft's buttons off screen. */}
+      {hasUnsentDrafts || (isShort && dangerStep) ? (
         <Notice {...ILLUSTRATIONS[cause]} title={title} message={advice} />
       ) : (
-        <EmptyState {...ILLUSTRATIONS[cause]} title={title} message={advice} />
+        <View className={notices.length > 0 ? '-mb-4' : 'grow'}>
+          <EmptyState {...ILLUSTRATIONS[cause]} title={title} message={advice} />
+        </View>
       )}
       {notices.map((notice) => (
         <Notice key={notice.title} {...notice} />
