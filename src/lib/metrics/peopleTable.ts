@@ -1,3 +1,5 @@
+import { clamp } from 'three/src/math/MathUtils.js'
+
 import { i18n } from '@/lib/i18n/i18n'
 import { calculateMetric } from '@domain/metrics/formulas'
 import type { PersonTotals } from '@domain/metrics/report'
@@ -20,6 +22,13 @@ export type PeopleColumn = ValueColumn | 'userName'
 export interface PeopleOrder {
   column: PeopleColumn
   isDescending: boolean
+}
+
+export const VALUE_COLUMN_WIDTH = 88
+
+/** The number of whole value columns that fit into `availableWidth`, and at least 1. */
+export function countVisibleColumns(availableWidth: number): number {
+  return clamp(Math.floor(availableWidth / VALUE_COLUMN_WIDTH), 1, VALUE_COLUMNS.length)
 }
 
 function isCounterName(column: string): column is CounterName {

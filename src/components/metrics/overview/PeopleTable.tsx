@@ -9,11 +9,14 @@ import { Icon } from '@/components/core/Icon'
 import { Text } from '@/components/core/Text'
 import { DIVIDER_CLASSES } from '@/components/metrics/Panel'
 import { useLayout } from '@/lib/layout/useLayout'
+import { useViewSize } from '@/lib/layout/useViewSize'
 import {
+  countVisibleColumns,
   formatCell,
   type PeopleColumn,
   type PeopleOrder,
   sortPeople,
+  VALUE_COLUMN_WIDTH,
   VALUE_COLUMNS
 } from '@/lib/metrics/peopleTable'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
@@ -23,7 +26,8 @@ import type { PersonTotals } from '@domain/metrics/report'
 const MAX_FONT_SCALE = 1.25
 const HEADER_CLASSES = `h-[52px] flex-row bg-surface-muted ${DIVIDER_CLASSES}`
 const ROW_CLASSES = `h-14 flex-row items-center ${DIVIDER_CLASSES}`
-const VALUE_CELL_CLASSES = 'w-[88px] grow pr-4'
+const VALUE_CELL_STYLE = { width: VALUE_COLUMN_WIDTH }
+const MIN_NAME_WIDTHS = { phone: 108, tablet: 160 }
 
 interface ColumnHeaderProps {
   column: PeopleColumn
@@ -42,8 +46,9 @@ function ColumnHeader({ column, order, onChange }: ColumnHeaderProps): ReactNode
       aria-label={t('people.sortBy', { column: label })}
       className={mergeClasses(
         'flex-row items-center gap-0.5 active:opacity-60',
-        isName ? 'grow pl-4' : `${VALUE_CELL_CLASSES} flex-row-reverse`
+        isName ? 'grow pl-4' : 'flex-row-reverse pr-4'
       )}
+      style={isName ? undefined : VALUE_CELL_STYLE}
       onPress={() => onChange({ column, isDescending: isSorted ? !order.isDescending : !isName })}
     >
       <Text
@@ -100,7 +105,8 @@ function ValueRow({ person }: { person: PersonTotals }): ReactNode {
           variant="secondary"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={`${VALUE_CELL_CLASSES} text-right`}
+          className="pr-4 text-right"
+          style={VALUE_CELL_STYLE}
         >
           {formatCell(column, person.totals) ?? '–'}
         </Text>
@@ -115,35 +121,52 @@ interface PeopleTableProps {
 }
 
 export function PeopleTable({ people, onOpenPerson }: PeopleTableProps): ReactNode {
+  const { t } = useTranslation('dashboard')
+  const { isTablet } = useLayout()
+  const { size, onLayout } = useViewSize()
   const [order, setOrder] = useState<PeopleOrder>({ column: 'jobsCompleted', isDescending: true })
   const sortedPeople = useMemo(() => sortPeople(people, order), [people, order])
+  const minNameWidth = isTablet ? MIN_NAME_WIDTHS.tablet : MIN_NAME_WIDTHS.phone
+  const visibleColumnCount = countVisibleColumns((size?.width ?? 0) - minNameWidth)
 
   return (
-    <View className="flex-row">
-      <View className="w-1/4 min-w-32">
-        <View className={HEADER_CLASSES}>
-          <ColumnHeader column="userName" order={order} onChange={setOrder} />
-        </View>
-        {sortedPeople.map((person) => (
-          <NameCell
-            key={person.userId}
-            person={person}
-            onPress={() => onOpenPerson(person.userId)}
-          />
-        ))}
-      </View>
-      <ScrollView horizontal className="flex-1" contentContainerClassName="grow">
-        <View className="grow">
+    <View onLayout={onLayout}>
+      {size && visibleColumnCount < VALUE_COLUMNS.length && (
+        <Text aria-hidden variant="caption" color="foreground-muted" className="-mt-2.5 px-4 pb-3">
+          {t('people.scrollHint')}
+        </Text>
+      )}
+      <View className="flex-row">
+        <View className="flex-1">
           <View className={HEADER_CLASSES}>
-            {VALUE_COLUMNS.map((column) => (
-              <ColumnHeader key={column} column={column} order={order} onChange={setOrder} />
-            ))}
+            <ColumnHeader column="userName" order={order} onChange={setOrder} />
           </View>
           {sortedPeople.map((person) => (
-            <ValueRow key={person.userId} person={person} />
+            <NameCell
+              key={person.userId}
+              person={person}
+              onPress={() => onOpenPerson(person.userId)}
+            />
           ))}
         </View>
-      </ScrollView>
+        <ScrollView
+          horizontal
+          snapToInterval={VALUE_COLUMN_WIDTH}
+          decelerationRate="fast"
+          style={{ flexGrow: 0, width: visibleColumnCount * VALUE_COLUMN_WIDTH }}
+        >
+          <View>
+            <View className={HEADER_CLASSES}>
+              {VALUE_COLUMNS.map((column) => (
+                <ColumnHeader key={column} column={column} order={order} onChange={setOrder} />
+              ))}
+            </View>
+            {sortedPeople.map((person) => (
+              <ValueRow key={person.userId} person={person} />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import { sumTotals } from '@domain/metrics/totals'
 
 import { selectAttentionEntries } from '../attention'
-import { sortPeople } from '../peopleTable'
+import { countVisibleColumns, sortPeople } from '../peopleTable'
 import { clusterSites, selectPreviewSiteIds } from '../siteLists'
 
 it('lists a site with a call first, even if it is not among the busiest', () => {
@@ -52,4 +52,15 @@ it.each([
   const sortedPeople = sortPeople(people, { column: 'firstTimeRight', isDescending })
 
   expect(sortedPeople.map(({ userName }) => userName)).toEqual(expectedNames)
+})
+
+describe('countVisibleColumns', () => {
+  it.each([
+    [0, 1],
+    [263, 2],
+    [264, 3],
+    [2000, 7]
+  ])('fits a width of %i with %i whole columns', (availableWidth, expected) => {
+    expect(countVisibleColumns(availableWidth)).toBe(expected)
+  })
 })
