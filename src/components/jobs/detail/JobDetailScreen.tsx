@@ -14,6 +14,7 @@ import { PrerequisitesList } from '@/components/procedures/PrerequisitesList'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
 import { useHasColumns } from '@/lib/jobs/useHasColumns'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { formatDateTime } from '@/lib/time/formatTime'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 
@@ -66,6 +67,7 @@ function JobDetailBody({ work }: { work: JobWork }): ReactNode {
 
 export function JobDetailScreen({ jobId }: { jobId: string }): ReactNode {
   const { t } = useTranslation('jobBoard')
+  const hasColumns = useHasColumns()
   const loadable = useJobWork(jobId)
   const work = loadable.data
 
@@ -81,7 +83,13 @@ export function JobDetailScreen({ jobId }: { jobId: string }): ReactNode {
       title={t('detail.title')}
       subtitle={work && t('detail.version', { version: work.job.procedureVersion })}
       actions={actions}
-      footer={work && <JobMainAction job={work.job} />}
+      footer={
+        work && (
+          <View className={mergeClasses('gap-2', hasColumns && 'ml-auto w-1/2 pl-2')}>
+            <JobMainAction job={work.job} />
+          </View>
+        )
+      }
     >
       <LoadableView loadable={loadable} skeletonLayout="detail">
         {(data) => <JobDetailBody work={data} />}

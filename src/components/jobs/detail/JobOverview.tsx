@@ -16,6 +16,12 @@ import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { formatDuration } from '@/lib/time/formatTime'
 import { getAssigneeRejection } from '@domain/jobs/permissions'
 
+interface JobStat {
+  value: number | string
+  label: string
+  isDanger?: boolean
+}
+
 export function JobOverview({ work }: { work: JobWork }): ReactNode {
   const { t } = useTranslation('jobBoard')
   const { id: userId } = useCurrentUser()
@@ -24,17 +30,17 @@ export function JobOverview({ work }: { work: JobWork }): ReactNode {
   const isOpen = job.status === 'open'
   const isOwnActiveJob = getAssigneeRejection(state, userId) === null
 
-  const duration =
-    typicalDurationSec === null ? t('detail.stats.noDuration') : formatDuration(typicalDurationSec)
-  const stats = [
+  const stats: JobStat[] = [
     { value: stepCount, label: t('detail.stats.steps', { count: stepCount }) },
     {
       value: dangerStepCount,
       label: t('detail.stats.dangerSteps', { count: dangerStepCount }),
       isDanger: dangerStepCount > 0
-    },
-    { value: duration, label: t('detail.stats.duration') }
+    }
   ]
+  if (typicalDurationSec !== null) {
+    stats.push({ value: formatDuration(typicalDurationSec), label: t('detail.stats.duration') })
+  }
 
   return (
     <Card role="region" aria-label={t('detail.overview')} className="gap-3">

@@ -55,7 +55,7 @@ export function JobRecordScreen({ jobId }: { jobId: string }): ReactNode {
       }
       isScrollable={view === 'record'}
     >
-      {view === 'record' ? <RecordSections work={work} /> : <EventLog record={work} />}
+      {view === 'record' ? <RecordSections work={work} /> : <EventLog work={work} />}
     </Screen>
   )
 }
