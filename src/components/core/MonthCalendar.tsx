@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native'
 
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { formatCalendarDate, formatTimestamp } from '@/lib/time/formatTime'
+import type { DateRange } from '@domain/common/dateRange'
 
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -15,6 +16,8 @@ import { Text } from './Text'
 /** Dates are `YYYY-MM-DD`. */
 interface MonthCalendarProps {
   selectedDate: string | null
+  /** The dates to highlight, including both bounds. */
+  range?: DateRange
   today: string
   /** The dates on this side of `today` cannot be selected. Defaults to `past`. */
   disabledDates?: 'past' | 'future'
@@ -24,11 +27,13 @@ interface MonthCalendarProps {
 function DayButton({
   date,
   selectedDate,
+  range,
   today,
   disabledDates = 'past',
   onSelect
 }: MonthCalendarProps & { date: string }): ReactNode {
   const isSelected = date === selectedDate
+  const isInRange = range !== undefined && date >= range.from && date <= range.to
   const isDisabled = disabledDates === 'past' ? date < today : date > today
   return (
     <Pressable
@@ -41,6 +46,7 @@ function DayButton({
         'mx-px h-12 items-center justify-center rounded-control border active:opacity-70',
         date === today ? 'border-primary' : 'border-transparent',
         isDisabled && 'opacity-40',
+        isInRange && 'bg-info-container',
         isSelected && 'bg-primary'
       )}
     >

@@ -77,6 +77,7 @@ export function DateRangeSheet({
       />
       <MonthCalendar
         selectedDate={range[editedBound]}
+        range={range}
         today={today}
         disabledDates="future"
         onSelect={selectDate}
