@@ -9,7 +9,12 @@ import type { QuestionPrompt } from '@/lib/voice/voiceScope'
 
 import { CommandButton } from './CommandButton'
 
-const TEXT_VARIANTS = { title: 'heading', strong: 'label', body: 'body' } as const
+const TEXT_VARIANTS = {
+  display: 'display',
+  title: 'heading',
+  strong: 'label',
+  body: 'body'
+} as const
 
 interface QuestionSheetProps {
   voice: VoiceControl

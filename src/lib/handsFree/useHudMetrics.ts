@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native'
 interface HudMetrics {
   fontSize: number
   titleFontSize: number
-  /** The same for all text, so that a page always ends between two lines. */
+  /** Every line's height is a multiple of this, so that a page always ends between two lines. */
   lineHeight: number
   controlHeight: number
   padding: number

@@ -18,7 +18,8 @@ export type CommandTable = Partial<Record<CommandName, CommandAction>>
 
 export interface Paragraph {
   text: string
-  variant?: 'title' | 'strong' | 'body'
+  /** `display` is twice the size of `title`, for a short value in the first paragraph. */
+  variant?: 'display' | 'title' | 'strong' | 'body'
   color?: ColorToken
 }
 

@@ -10,11 +10,18 @@ type HudTextProps = Paragraph & Pick<TextProps, 'role' | 'numberOfLines' | 'clas
 export function HudText({ text, variant = 'body', ...props }: HudTextProps): ReactNode {
   const { fontSize, titleFontSize, lineHeight } = useHudMetrics()
   if (text === '') return null
+
+  const variantStyles = {
+    display: { fontSize: 2 * titleFontSize, lineHeight: 2 * lineHeight },
+    title: { fontSize: titleFontSize, lineHeight },
+    strong: { fontSize, lineHeight },
+    body: { fontSize, lineHeight }
+  }
   return (
     <Text
       allowFontScaling={false}
       variant={variant === 'body' ? 'body' : 'heading'}
-      style={{ fontSize: variant === 'title' ? titleFontSize : fontSize, lineHeight }}
+      style={variantStyles[variant]}
       {...props}
     >
       {text}

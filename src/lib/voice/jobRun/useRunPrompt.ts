@@ -78,7 +78,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
     }
     return {
       paragraphs: [
-        { text: formatReading(value, requirement.unit), variant: 'title' },
+        { text: formatReading(value, requirement.unit), variant: 'display' },
         ...describeReadingLimits(requirement, value)
       ],
       commands: { confirm: createConfirmAction(() => run.recordReading(formatReadingValue(value))) }
