@@ -43,10 +43,11 @@ export function HandOffSheet({ state, onOpenThread, onClose }: HandOffSheetProps
   if (formSelection)
     return <OfferFormSheet context={context} initialSelection={formSelection} onClose={onClose} />
 
+  const hasNoOffers = offers.data?.length === 0
   const footer = defaultSelection && (
     <Button
       size="large"
-      variant="secondary"
+      variant={hasNoOffers ? 'primary' : 'secondary'}
       label={t('form.offerMore')}
       onPress={() => setFormSelection(defaultSelection)}
     />
@@ -60,7 +61,7 @@ export function HandOffSheet({ state, onOpenThread, onClose }: HandOffSheetProps
           items.map((offer) => <OfferCard key={offer.id} offer={offer} onAccepted={onClose} />)
         }
       </LoadableView>
-      {offers.data?.length === 0 && (
+      {hasNoOffers && (
         <EmptyState
           icon={UserSwitchIcon}
           title={t('form.noOffer.title')}

@@ -13,7 +13,6 @@ import { PickerSheet } from '@/components/core/PickerSheet'
 import { Skeleton } from '@/components/core/Skeleton'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { canReceiveOffer, useSuggestedTeammates } from '@/lib/handoffs/useTeammates'
-import { formatRoles } from '@/lib/team/formatRoles'
 import type { User } from '@domain/team/types'
 
 import { TeammateStatus } from './TeammateStatus'
@@ -26,7 +25,7 @@ interface TeammateFieldProps {
 
 /** A few likely teammates, and a search of the whole organisation. */
 export function TeammateField({ assigneeIds, teammate, onChange }: TeammateFieldProps): ReactNode {
-  const { t } = useTranslation(['handoffs', 'common'])
+  const { t } = useTranslation(['handoffs', 'common', 'team'])
   const { id: userId } = useCurrentUser()
   const { status, data: suggestions = [] } = useSuggestedTeammates(assigneeIds)
   const [isSearching, setIsSearching] = useState(false)
@@ -39,7 +38,7 @@ export function TeammateField({ assigneeIds, teammate, onChange }: TeammateField
       leading: <Avatar name={member.displayName} size={36} />
     }
     if (!canReceiveOffer(member, userId)) {
-      const subtitle = member.id === userId ? t('common:you') : formatRoles(member.roles)
+      const subtitle = member.id === userId ? t('common:you') : t('team:picker.missingRole')
       return { ...row, subtitle, disabled: true }
     }
     const isAssignee = assigneeIds.includes(member.id)
