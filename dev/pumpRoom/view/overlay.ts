@@ -1,3 +1,4 @@
+import { getMarkerFontSize } from '@/lib/spatial/getMarkerFontSize'
 import { FONT_FAMILIES, MARKER_COLORS, MARKER_LABEL_COLOR } from '@/lib/theme/tokens'
 import type { Marker, Point3 } from '@domain/spatial/types'
 
@@ -44,8 +45,8 @@ export function drawOverlay(
 
 function drawMarker(context: CanvasRenderingContext2D, { label, variant }: Marker): void {
   const isCurrent = variant === 'current'
-  const headRadius = isCurrent ? 23 : 15
-  const headY = isCurrent ? -62 : -33
+  const headRadius = isCurrent ? 24 : 18
+  const headY = isCurrent ? -64 : -38
   context.fillStyle = MARKER_COLORS[variant]
   context.strokeStyle = MARKER_COLORS[variant]
   context.lineWidth = 2
@@ -66,8 +67,9 @@ function drawMarker(context: CanvasRenderingContext2D, { label, variant }: Marke
   }
   context.fillRect(-1.25, headY, 2.5, -headY)
 
+  const fontSize = getMarkerFontSize(label, headRadius)
   context.fillStyle = MARKER_LABEL_COLOR
-  context.font = `${isCurrent ? 22 : 15}px ${FONT_FAMILIES['sans-semibold']}, sans-serif`
+  context.font = `${fontSize}px ${FONT_FAMILIES['sans-semibold']}, sans-serif`
   context.textAlign = 'center'
   context.textBaseline = 'middle'
   context.fillText(variant === 'done' ? `${label}✓` : label, 0, headY + 1, headRadius * 1.6)

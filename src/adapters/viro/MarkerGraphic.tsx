@@ -1,6 +1,7 @@
 import { ViroPolygon, ViroText } from '@reactvision/react-viro'
 import { memo, type ReactElement } from 'react'
 
+import { getMarkerFontSize } from '@/lib/spatial/getMarkerFontSize'
 import { MARKER_LABEL_COLOR } from '@/lib/theme/tokens'
 import type { Marker } from '@domain/spatial/types'
 
@@ -13,8 +14,8 @@ interface MarkerGraphicProps extends Pick<Marker, 'label' | 'variant'> {
 }
 
 const LAYER_COUNT = 3
-const LABEL_OFFSET_X = -5.5
-const SYMBOL_OFFSET_X = 8.5
+const LABEL_OFFSET_Y = 4
+const SYMBOL_OFFSET_Y = -9.5
 
 /** Viro rasterises glyphs at `fontSize` and draws one font point as 0.01 units. */
 const RASTER_FONT_SIZE = 64
@@ -38,10 +39,11 @@ export const MarkerGraphic = memo(function MarkerGraphic({
 }: MarkerGraphicProps): ReactElement {
   const { body, outline, discRadius, discCenterY } = getMarkerShape(variant)
   const symbol = MARKER_SYMBOLS[variant]
-  const glyphCount = label.length + (symbol ? 1 : 0)
-  const fontSize = discRadius * Math.min(1, 2.3 / glyphCount)
+  const fontSize = getMarkerFontSize(label, discRadius)
   const labelScale = fontSize / (RASTER_FONT_SIZE * UNITS_PER_FONT_POINT)
-  const baselineY = discCenterY - (fontSize * CAP_HEIGHT_RATIO) / 2
+  const labelCenterY = discCenterY + (symbol ? LABEL_OFFSET_Y : 0)
+  const symbolCenterY = discCenterY + (label ? SYMBOL_OFFSET_Y : 0)
+  const baselineY = labelCenterY - (fontSize * CAP_HEIGHT_RATIO) / 2
   const baseOrder = zIndex * LAYER_COUNT
 
   return (
@@ -57,7 +59,7 @@ export const MarkerGraphic = memo(function MarkerGraphic({
       <ViroPolygon
         {...(symbol ?? TICK)}
         visible={symbol !== undefined}
-        position={[SYMBOL_OFFSET_X, discCenterY, 0]}
+        position={[0, symbolCenterY, 0]}
         materials={OUTLINE_MATERIAL}
         renderingOrder={baseOrder + 3}
       />
@@ -66,7 +68,7 @@ export const MarkerGraphic = memo(function MarkerGraphic({
         style={LABEL_STYLE}
         textClipMode="None"
         textLineBreakMode="None"
-        position={[symbol ? LABEL_OFFSET_X : 0, baselineY, 0]}
+        position={[0, baselineY, 0]}
         scale={[labelScale, labelScale, labelScale]}
         renderingOrder={baseOrder + 3}
       />

@@ -32,7 +32,7 @@ export const TICK: Polygon = {
   holes: []
 }
 
-/** Drawn beside the label, so that colour is not the only sign of a status. */
+/** Drawn below the label, so that colour is not the only sign of a status. */
 // prettier-ignore
 export const MARKER_SYMBOLS: Partial<Record<MarkerVariant, Polygon>> = {
   done: TICK,

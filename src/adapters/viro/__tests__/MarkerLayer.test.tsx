@@ -56,6 +56,14 @@ it("puts the label's baseline half a digit's height below the centre of its disc
   expect(baselineY + digitHeight / 2).toBeCloseTo(getMarkerShape('pending').discCenterY, 1)
 })
 
+it('draws two digits with a status symbol at a font size of 18', async () => {
+  await renderArCamera({ markers: [createMarker('12', 'done')] })
+
+  const unitsPerFontPoint = 0.01
+  const { scale, style } = screen.UNSAFE_getByType(ViroText).props
+  expect(scale[1] * style.fontSize * unitsPerFontPoint).toBeCloseTo(18)
+})
+
 it('appends a node when a marker is inserted before another', async () => {
   const { setProps } = await renderArCamera({ markers: [createMarker('2')] })
   const [firstNode] = getNodes().markerNodes

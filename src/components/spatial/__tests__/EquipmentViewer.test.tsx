@@ -48,6 +48,12 @@ function tapSurface(point) {
   act(() => screen.UNSAFE_getByType(GestureSurface).props.onTap(point))
 }
 
+it('draws two digits with a status icon at a font size of 18', async () => {
+  await renderViewer({ markers: [{ ...MARKERS[0], label: '12' }] })
+
+  expect(screen.getByText('12')).toHaveStyle({ fontSize: 18 })
+})
+
 it('turns to the best photo of a newly focused marker', async () => {
   await renderViewer({ focusedMarkerId: 'front' })
 

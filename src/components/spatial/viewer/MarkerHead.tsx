@@ -10,13 +10,14 @@ import { Pressable, View } from 'react-native'
 import type { IconSource } from '@/components/core/Icon'
 import { overlayStyles } from '@/components/core/overlayStyles'
 import { Text } from '@/components/core/Text'
+import { getMarkerFontSize } from '@/lib/spatial/getMarkerFontSize'
 import type { ViewerMarker, ViewPoint } from '@/lib/spatial/layOutMarkers'
 import { MARKER_COLORS, MARKER_LABEL_COLOR } from '@/lib/theme/tokens'
 import type { MarkerVariant } from '@domain/spatial/types'
 
 const TOUCH_TARGET_SIZE = 48
 
-/** Drawn beside the label, so that colour is not the only sign of a status. */
+/** Drawn below the label, so that colour is not the only sign of a status. */
 const VARIANT_ICONS: Partial<Record<MarkerVariant, IconSource>> = {
   done: Tick02Icon,
   skipped: MinusSignIcon,
@@ -42,17 +43,24 @@ export function MarkerHead({ marker, center, radius, onPress }: MarkerHeadProps)
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE
   }
-  const symbolCount = label.length + (icon ? 1 : 0)
-  const fontSize = radius * (symbolCount > 2 ? 0.64 : 0.86)
+  const labelStyle = { fontSize: getMarkerFontSize(label, radius), lineHeight: 1.25 * radius }
 
   const disc = (
     <View
-      className="flex-row items-center justify-center rounded-full border-[1.5px] border-scrim"
+      className="items-center justify-center rounded-full border-[1.5px] border-scrim"
       style={{ width: 2 * radius, height: 2 * radius, backgroundColor: MARKER_COLORS[variant] }}
     >
-      <Text variant="heading" color="on-accent" allowFontScaling={false} style={{ fontSize }}>
-        {label}
-      </Text>
+      {label ? (
+        <Text
+          variant="heading"
+          color="on-accent"
+          allowFontScaling={false}
+          className={icon && '-mb-1'}
+          style={labelStyle}
+        >
+          {label}
+        </Text>
+      ) : null}
       {icon && (
         <HugeiconsIcon
           icon={icon}
