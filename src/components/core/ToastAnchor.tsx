@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import { type ReactNode, useId, useLayoutEffect, useRef } from 'react'
+import { createContext, type ReactNode, use, useId, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { setAnchorFrame, useIsToastShown } from '@/lib/feedback/toastAnchors'
@@ -8,6 +8,9 @@ import { overlayStyles } from './overlayStyles'
 
 /** No layout event fires when the keyboard or a transition moves an ancestor. */
 const MEASURE_INTERVAL_MS = 100
+
+/** False in a pane that stays mounted while hidden, whose anchors must not position a toast. */
+export const PaneVisibilityContext = createContext(true)
 
 function MeasuredAnchor(): ReactNode {
   const id = useId()
@@ -42,5 +45,6 @@ function MeasuredAnchor(): ReactNode {
 
 /** Positions toasts by the parent view: above it on a touch screen, and over it on a HUD. */
 export function ToastAnchor(): ReactNode {
-  return useIsToastShown() ? <MeasuredAnchor /> : null
+  const isPaneVisible = use(PaneVisibilityContext)
+  return useIsToastShown() && isPaneVisible ? <MeasuredAnchor /> : null
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { CollapsibleHeader } from '@/components/core/CollapsibleHeader'
 import { overlayStyles } from '@/components/core/overlayStyles'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
-import { ToastAnchor } from '@/components/core/ToastAnchor'
+import { PaneVisibilityContext, ToastAnchor } from '@/components/core/ToastAnchor'
 import { StepFormPane } from '@/components/procedures/editor/form/StepFormPane'
 import { StepListPane } from '@/components/procedures/editor/list/StepListPane'
 import { ScenePane } from '@/components/procedures/editor/scene/ScenePane'
@@ -38,7 +38,7 @@ function RetainedPane({ isActive, children }: RetainedPaneProps): ReactNode {
       className={mergeClasses('absolute inset-0 bg-background', !isActive && 'opacity-0')}
       style={!isActive && overlayStyles.ignoreTouches}
     >
-      {isMounted && children}
+      <PaneVisibilityContext value={isActive}>{isMounted && children}</PaneVisibilityContext>
     </View>
   )
 }

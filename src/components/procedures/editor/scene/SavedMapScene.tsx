@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { Text } from '@/components/core/Text'
 import { ArStatusPill } from '@/components/spatial/ArStatusPill'
 import { CameraLayout } from '@/components/spatial/CameraLayout'
@@ -65,7 +66,10 @@ export function SavedMapScene({ session }: { session: EditorSession }): ReactNod
             <SceneSourceControl session={session} />
           )
         }
-      />
+      >
+        {/* Spans the viewer's controls, so that a toast appears above them. */}
+        <View className="h-12" style={overlayStyles.ignoreTouches} />
+      </CameraLayout>
       {session.map.data && (
         <ThemeScope scheme="dark" className="bg-background px-3 py-2">
           <AnchorControls session={session} getViewPose={() => viewPoseRef.current}>
