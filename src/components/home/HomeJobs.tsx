@@ -3,6 +3,8 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Card } from '@/components/core/Card'
+import { IconTile } from '@/components/core/IconTile'
 import { ListGroup } from '@/components/core/ListGroup'
 import { ListRow } from '@/components/core/ListRow'
 import { Notice } from '@/components/core/Notice'
@@ -15,6 +17,7 @@ import { formatDue } from '@/lib/jobs/formatDue'
 import { getJobTitle, type MyJob } from '@/lib/jobs/offline/jobWork'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
 import { useLayout } from '@/lib/layout/useLayout'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 import type { Loadable } from '@/lib/query/loadable'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useNowMs } from '@/lib/time/useNowMs'
@@ -64,6 +67,22 @@ function JobsPlaceholder({ loadable }: { loadable: Loadable<unknown> }): ReactNo
   return <Skeleton rowCount={1} />
 }
 
+/** As high as the skeleton, so that the tiles below do not move when loading ends. */
+function NoJobCard(): ReactNode {
+  const { t } = useTranslation('home', { keyPrefix: 'noJob' })
+  return (
+    <Card className="flex-row items-center gap-3">
+      <IconTile icon={DESTINATIONS.myJobs.icon} tone="info" className="h-14 w-14" />
+      <View className="flex-1">
+        <Text variant="heading">{t('title')}</Text>
+        <Text variant="caption" color="foreground-muted">
+          {t('message')}
+        </Text>
+      </View>
+    </Card>
+  )
+}
+
 /** The job to continue, or else the next training. A tablet also lists the user's other jobs. */
 export function HomeJobs(): ReactNode {
   const { isTablet, isWide } = useLayout()
@@ -71,7 +90,7 @@ export function HomeJobs(): ReactNode {
   const myJobs = loadable.data ?? []
   const currentJob = selectCurrentJob(myJobs, useCurrentUser().id)
   if (loadable.status !== 'ready') return <JobsPlaceholder loadable={loadable} />
-  if (!currentJob) return <NextTrainingCard />
+  if (!currentJob) return <NextTrainingCard fallback={<NoJobCard />} />
 
   const otherJobs = myJobs.filter((myJob) => myJob !== currentJob && !myJob.isSignOffPending)
   const columnClassName = isWide ? 'flex-1' : undefined

@@ -7,12 +7,12 @@ import { getAssignmentState, sortAssignments } from '@domain/training/assignment
 
 import { NextActionCard } from './NextActionCard'
 
-/** The assignment that is due first. Renders nothing once all are passed. */
-export function NextTrainingCard(): ReactNode {
+/** The assignment that is due first. Renders `fallback` once all are passed. */
+export function NextTrainingCard({ fallback }: { fallback?: ReactNode }): ReactNode {
   const { t } = useTranslation('home', { keyPrefix: 'nextTraining' })
   const nowMs = useNowMs()
   const [assignment] = sortAssignments(useMyAssignments().data ?? [], nowMs)
-  if (assignment?.status !== 'open') return null
+  if (assignment?.status !== 'open') return fallback
 
   const isOverdue = getAssignmentState(assignment, nowMs) === 'overdue'
   return (

@@ -40,7 +40,7 @@ export function TileGrid(): ReactNode {
       {names.map((name) => {
         const Tile = TILE_COMPONENTS[name]
         return (
-          <View key={name} className="p-[5px]" style={{ width }}>
+          <View key={name} className="grow p-[5px]" style={{ width }}>
             <Tile name={name} />
           </View>
         )

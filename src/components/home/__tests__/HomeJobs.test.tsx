@@ -36,6 +36,12 @@ it('offers the training that is due first when there is no job', async () => {
   expect(screen.getByText('Isolator test')).toBeOnTheScreen()
 })
 
+it('shows an empty state when there is no job and no training', async () => {
+  await renderWithoutJobs([])
+
+  expect(screen.getByText('No current job')).toBeOnTheScreen()
+})
+
 it('offers no training that is passed', async () => {
   await renderWithoutJobs([{ status: 'passed', dueDate: '2199-01-01' }])
 
