@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { DetailColumn, DetailColumns } from '@/components/core/DetailColumns'
 import { LoadableView } from '@/components/core/LoadableView'
 import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
@@ -51,11 +52,19 @@ export function EquipmentDetailScreen({ equipmentId }: { equipmentId: string }):
       {isExpert && hasUnfinishedScan && (
         <Notice title={t('mapStatus.unfinished')} message={t('map.unfinishedMessage')} />
       )}
-      <MapSection equipment={equipment} />
-      <EquipmentFacts equipment={equipment} />
-      {canReadJobs && <JobsSection name="openJobs" query={describeUnfinishedJobs(equipmentId)} />}
-      <ProceduresSection equipmentId={equipmentId} />
-      {canReadJobs && <JobsSection name="history" query={describeClosedJobs(equipmentId)} />}
+      <DetailColumns>
+        <DetailColumn>
+          <MapSection equipment={equipment} />
+          <EquipmentFacts equipment={equipment} />
+        </DetailColumn>
+        <DetailColumn>
+          {canReadJobs && (
+            <JobsSection name="openJobs" query={describeUnfinishedJobs(equipmentId)} />
+          )}
+          <ProceduresSection equipmentId={equipmentId} />
+          {canReadJobs && <JobsSection name="history" query={describeClosedJobs(equipmentId)} />}
+        </DetailColumn>
+      </DetailColumns>
     </Screen>
   )
 }

@@ -8,6 +8,7 @@ import { LoadableView } from '@/components/core/LoadableView'
 import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { Text } from '@/components/core/Text'
 import { ProcedureBadges } from '@/components/procedures/list/ProcedureBadges'
+import { useHasColumns } from '@/lib/jobs/useHasColumns'
 import { useLayout } from '@/lib/layout/useLayout'
 import type { ProcedureContent, VersionSelection } from '@/lib/procedures/useProcedureContent'
 import type { Loadable } from '@/lib/query/loadable'
@@ -24,7 +25,7 @@ type Section = (typeof SECTIONS)[number]
 
 /** In a shorter window the map scrolls with the steps, to leave them room. */
 const STICKY_MAP_MIN_WINDOW_HEIGHT = 740
-const MAP_HEIGHTS = { phone: 250, tablet: 320 }
+const MAP_HEIGHTS = { phone: 250, tablet: 320, column: 480 }
 
 interface ProcedureBodyProps extends VersionHistoryProps {
   content: Loadable<ProcedureContent>
@@ -39,7 +40,9 @@ export function ProcedureBody({
   const { t } = useTranslation('procedures', { keyPrefix: 'detail' })
   const insets = useSafeAreaInsets()
   const { isTablet } = useLayout()
-  const isMapSticky = useWindowDimensions().height >= STICKY_MAP_MIN_WINDOW_HEIGHT
+  const hasColumns = useHasColumns()
+  const isMapSticky = useWindowDimensions().height >= STICKY_MAP_MIN_WINDOW_HEIGHT || hasColumns
+  const stackedMapHeight = isTablet ? MAP_HEIGHTS.tablet : MAP_HEIGHTS.phone
   const listRef = useRef<FlashListRef<Step>>(null)
   const [section, setSection] = useState<Section>('steps')
   const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
@@ -77,7 +80,7 @@ export function ProcedureBody({
     <ProcedureMap
       content={content}
       selectedStepId={selectedStepId}
-      height={isTablet ? MAP_HEIGHTS.tablet : MAP_HEIGHTS.phone}
+      height={hasColumns ? MAP_HEIGHTS.column : stackedMapHeight}
       onMarkerPress={showStep}
     />
   )
@@ -96,8 +99,8 @@ export function ProcedureBody({
   )
 
   return (
-    <>
-      {isMapSticky && <View className="px-4 pb-3">{map}</View>}
+    <View className={hasColumns ? 'flex-1 flex-row' : 'flex-1'}>
+      {isMapSticky && <View className={hasColumns ? 'w-1/2 pl-4' : 'px-4 pb-3'}>{map}</View>}
       <FlashList
         ref={listRef}
         data={steps}
@@ -115,6 +118,6 @@ export function ProcedureBody({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom }}
       />
-    </>
+    </View>
   )
 }

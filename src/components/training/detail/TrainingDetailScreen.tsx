@@ -7,6 +7,7 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
 import { Card } from '@/components/core/Card'
+import { DetailColumn, DetailColumns } from '@/components/core/DetailColumns'
 import { Figure } from '@/components/core/Figure'
 import { Notice } from '@/components/core/Notice'
 import { Screen } from '@/components/core/Screen'
@@ -80,22 +81,28 @@ export function TrainingDetailScreen({ procedureId }: { procedureId: string }): 
           message={t('detail.archivedMessage')}
         />
       )}
-      <KeyframePhoto
-        keyframe={getCoverKeyframe(map)}
-        focus={COVER_FOCUS}
-        className={isTablet ? 'h-72 rounded-card' : 'h-48 rounded-card'}
-      />
-      {assignment ? (
-        <AssignmentSummary assignment={assignment}>{stepCountFigure}</AssignmentSummary>
-      ) : (
-        <Card className="flex-row flex-wrap gap-3 py-3">
-          <BestScoreFigure procedureId={procedureId} />
-          {stepCountFigure}
-        </Card>
-      )}
-      <TrainingDownloadStatus version={version} />
-      <ScoringRules />
-      <RecentRuns userId={userId} procedureId={procedureId} />
+      <DetailColumns>
+        <DetailColumn>
+          <KeyframePhoto
+            keyframe={getCoverKeyframe(map)}
+            focus={COVER_FOCUS}
+            className={isTablet ? 'h-72 rounded-card' : 'h-48 rounded-card'}
+          />
+          {assignment ? (
+            <AssignmentSummary assignment={assignment}>{stepCountFigure}</AssignmentSummary>
+          ) : (
+            <Card className="flex-row flex-wrap gap-3 py-3">
+              <BestScoreFigure procedureId={procedureId} />
+              {stepCountFigure}
+            </Card>
+          )}
+          <TrainingDownloadStatus version={version} />
+        </DetailColumn>
+        <DetailColumn>
+          <ScoringRules />
+          <RecentRuns userId={userId} procedureId={procedureId} />
+        </DetailColumn>
+      </DetailColumns>
     </Screen>
   )
 }
