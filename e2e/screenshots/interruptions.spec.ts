@@ -51,5 +51,5 @@ test('a draft is refused after a role change', async ({ organisation, pump, open
   await procedures.getButton('Discard').click()
   await captureScreen(page, 'sync-discard')
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click()
-  await expect(page.getByText('Everything is synced')).toBeVisible()
+  await expect(page.getByText('Your work is synced')).toBeVisible()
 })

@@ -16,6 +16,8 @@ export interface ListRowProps extends Omit<ViewProps, 'children'> {
   titleColor?: ColorToken
   /** Text, or components that render text. */
   subtitle?: ReactNode
+  /** Truncates the title and the subtitle, each after this many lines. */
+  numberOfLines?: number
   leading?: ReactNode
   /** Defaults to a chevron on a row with `onPress`; pass null for none. */
   trailing?: ReactNode
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  numberOfLines,
   leading,
   trailing,
   disabled,
@@ -46,11 +49,15 @@ export function ListRow({
         )}
       >
         <View className={mergeClasses('flex-1', isTextLarge && 'min-w-[66%]')}>
-          <Text variant="label" color={disabled ? 'foreground-muted' : titleColor}>
+          <Text
+            variant="label"
+            color={disabled ? 'foreground-muted' : titleColor}
+            numberOfLines={numberOfLines}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color="foreground-muted">
+            <Text variant="caption" color="foreground-muted" numberOfLines={numberOfLines}>
               {subtitle}
             </Text>
           ) : null}

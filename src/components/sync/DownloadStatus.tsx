@@ -33,7 +33,7 @@ export function DownloadStatus({ download }: { download: DownloadView }): ReactN
     case 'failed':
       return (
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
-          <View className="min-w-40 flex-1 gap-0.5">
+          <View className="min-w-52 flex-1 gap-0.5">
             <IconText icon={Alert02Icon} color="caution" text={label} />
             <Text variant="caption" color="foreground-muted">
               {getErrorMessage(error)}

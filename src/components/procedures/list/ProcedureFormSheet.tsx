@@ -86,7 +86,7 @@ export function ProcedureFormSheet({
           value={equipment ? `${equipment.name} ${equipment.tagCode}` : null}
           placeholder={t('equipmentPlaceholder')}
           hint={equipmentId === defaultValues.equipmentId ? undefined : otherEquipmentHint}
-          error={formState.errors.equipmentId?.message}
+          error={formState.errors.equipmentId && t('equipmentRequired')}
           onPress={() => setIsPickerOpen(true)}
         />
       </Sheet>

@@ -34,6 +34,7 @@ function MistakeRow({
       subtitle={
         tappedStep ? t('tapped', { order: tappedStep.order, title: tappedStep.title }) : t('hinted')
       }
+      numberOfLines={3}
       leading={leading}
       trailing={<PenaltyBadge type={type} />}
       onPress={onPress}

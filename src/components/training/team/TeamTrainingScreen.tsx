@@ -65,13 +65,13 @@ export function TeamTrainingScreen(): ReactNode {
         <SearchField
           label={t('team.searchPeople')}
           value={memberText}
-          className="flex-1"
+          className="w-28 grow"
           onChangeText={setMemberText}
         />
         <SearchField
           label={t('team.searchProcedures')}
           value={procedureText}
-          className="flex-1"
+          className="w-36 grow"
           onChangeText={setProcedureText}
         />
       </View>
