@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import type { HudListItem } from '@/lib/handsFree/hudContent'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { getCommandLabel } from '@domain/voice/phrases'
 import type { CommandCall } from '@domain/voice/types'
 
@@ -14,14 +15,19 @@ import { HudText } from './HudText'
 function ListItem({ item, itemNumber }: { item: HudListItem; itemNumber: number }): ReactNode {
   const { i18n } = useTranslation()
   const { padding, gap } = useHudMetrics()
+  const { width, height } = useWindowDimensions()
+  const isPortrait = height > width
   const call: CommandCall = { name: 'selectItem', argument: itemNumber }
   return (
     <HudControl
       call={call}
-      className="flex-1 flex-row items-center border border-border bg-surface"
+      className={mergeClasses(
+        'flex-1 border border-border bg-surface',
+        isPortrait ? 'items-start justify-center' : 'flex-row items-center'
+      )}
       style={{ gap: padding, paddingHorizontal: padding }}
     >
-      <View className="flex-1">
+      <View className={isPortrait ? 'self-stretch' : 'flex-1'}>
         <HudText text={item.title} variant="strong" numberOfLines={1} />
         <View className="flex-row" style={{ gap }}>
           {item.status && <HudText {...item.status} variant="strong" className="shrink-0" />}
