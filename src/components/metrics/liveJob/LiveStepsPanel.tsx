@@ -29,6 +29,8 @@ export function LiveStepsPanel({
 }: LiveStepsPanelProps): ReactNode {
   const { t } = useTranslation('dashboard')
   const nowMs = useNowMs(10_000)
+  const currentStep = state.steps.find((step) => getLiveStatus(job, step) === 'current')
+  const highlightedStepId = selectedStepId ?? currentStep?.stepId
   const progressText = (
     <Text variant="caption" color="foreground-muted">
       {t('jobs.progress', { finishedStepCount: job.finishedStepCount, stepCount: job.stepCount })}
@@ -53,7 +55,7 @@ export function LiveStepsPanel({
           trailing={step.status === 'pending' ? <StepWarningBadge warning={step.warning} /> : null}
           className={mergeClasses(
             DIVIDER_CLASSES,
-            step.stepId === selectedStepId && 'bg-surface-muted'
+            step.stepId === highlightedStepId && 'bg-surface-muted'
           )}
           onPress={() => onSelectStep(step.stepId)}
         />
