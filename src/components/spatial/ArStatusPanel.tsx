@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
-import { Text } from '@/components/core/Text'
+import { BAR_MAX_FONT_SCALE, Text } from '@/components/core/Text'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import type { ArSession } from '@/lib/spatial/useArSession'
 import { useUnsentMap } from '@/lib/spatial/useSpatialMap'
@@ -37,7 +37,12 @@ export function ArStatusPanel({ session, children }: ArStatusPanelProps): ReactN
 
   const tagDescription = (
     <>
-      <Text variant="mono" color="foreground-muted" className="text-[14px]">
+      <Text
+        variant="mono"
+        color="foreground-muted"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        className="text-[14px]"
+      >
         {tagCode}
       </Text>
       {tagLocation && ` · ${tagLocation}`}
