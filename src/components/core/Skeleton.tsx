@@ -10,7 +10,7 @@ import Animated, {
 
 import { SKELETON_LAYOUTS, type SkeletonLayout } from './skeletonLayouts'
 
-const FULL_HEIGHT_LAYOUTS: SkeletonLayout[] = ['viewer', 'editor', 'thread']
+const FULL_HEIGHT_LAYOUTS: SkeletonLayout[] = ['viewer', 'jobRun', 'editor', 'thread']
 
 interface SkeletonProps {
   layout?: SkeletonLayout

@@ -96,6 +96,19 @@ function ViewerLayout(): ReactNode {
   )
 }
 
+function JobRunLayout({ rowCount }: LayoutProps): ReactNode {
+  if (!useLayout().isTablet) return <ViewerLayout />
+  return (
+    <View className="grow flex-row gap-4">
+      <View className="w-[44%] max-w-[368px] gap-3">
+        <ListLayout rowCount={rowCount} />
+        <SkeletonBlock className="mt-auto h-14" />
+      </View>
+      <SkeletonBlock className="flex-1 rounded-card" />
+    </View>
+  )
+}
+
 function EditorLayout({ rowCount }: LayoutProps): ReactNode {
   if (!useLayout().isWide) {
     return (
@@ -148,6 +161,8 @@ export const SKELETON_LAYOUTS = {
   dashboard: DashboardLayout,
   /** A scene that fills the screen, with the text of one step. */
   viewer: ViewerLayout,
+  /** On a tablet, a list of steps to the left of the scene. */
+  jobRun: JobRunLayout,
   editor: EditorLayout,
   thread: ThreadLayout
 } satisfies Record<string, ComponentType<LayoutProps>>

@@ -31,7 +31,7 @@ export function JobRunScreen({ jobId, stepId }: JobRunScreenProps): ReactNode {
     if (isHandsFree) return <HudMessageScreen heading={t('title')} loadable={loadable} />
     return (
       <Screen title={t('title')}>
-        <LoadableView loadable={loadable} skeletonLayout="viewer" />
+        <LoadableView loadable={loadable} skeletonLayout="jobRun" />
       </Screen>
     )
   }
