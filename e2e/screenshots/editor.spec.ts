@@ -7,6 +7,7 @@ import { PUMP_SERVICE } from '@dev/seed/procedures/pumpService'
 import { EditorPage, getEditorPath } from '../pages/EditorPage'
 import { captureScreen } from '../support/captureScreen'
 import { VIEWPORTS } from '../support/devices'
+import { dismissToast } from '../support/dismissToast'
 import { test } from '../support/fixtures'
 
 const LONGEST_TITLE =
@@ -67,6 +68,7 @@ test('editor on the saved map, with its sheets', async ({ organisation, pump, op
   await captureScreen(page, 'editor-archived')
   await editor.getButton('Restore').click()
   await expect(editor.getButton('Restore')).toBeHidden()
+  await dismissToast(page, 'Procedure restored')
   await editor.requestPublish()
   await captureScreen(page, 'editor-publish')
   await editor.getButton('Close').click()

@@ -6,6 +6,7 @@ import { setUserActiveCallable } from '@domain/team/callables'
 import { HomePage } from '../pages/HomePage'
 import { SignInPage } from '../pages/SignInPage'
 import { captureScreen } from '../support/captureScreen'
+import { dismissToast } from '../support/dismissToast'
 import { test } from '../support/fixtures'
 import { restartApp } from '../support/restartApp'
 
@@ -48,6 +49,7 @@ test('settings', async ({ organisation, pump, openApp }) => {
   await page.getByRole('button', { name: 'Close' }).click()
   await captureSheet(page, 'Free up', 'settings-free-space')
   await page.getByRole('button', { name: 'Remove downloads' }).click()
+  await dismissToast(page, 'Downloads removed')
   await captureSheet(page, 'Change name', 'settings-name')
   await page.getByRole('textbox').fill('Tomasz Aleksander Wolski-Featherstonehaugh')
   await page.getByRole('button', { name: 'Save' }).click()

@@ -8,6 +8,7 @@ import { seedTraining } from '@dev/seed/seedTraining'
 
 import { TrainingPage } from '../pages/TrainingPage'
 import { captureScreen } from '../support/captureScreen'
+import { dismissToast } from '../support/dismissToast'
 import { test } from '../support/fixtures'
 
 const LONGEST_TITLE =
@@ -77,6 +78,7 @@ test('Training with sample data', async ({ organisation, openApp }) => {
     await training.getButton('Withdraw').click()
     await captureScreen(page, 'training-team-withdraw')
     await training.getButton('Withdraw').last().click()
+    await dismissToast(page, 'Training withdrawn')
     await expect(training.getButton('Assign a refresher')).toBeVisible()
     await training.getButton('Close').click()
 
