@@ -118,6 +118,7 @@ test('inbox and thread', async ({ organisation, pump, openApp }) => {
   await expect(inbox.getText(/^Declined$/)).toBeVisible()
   await captureScreen(page, 'inbox-past')
 
+  await page.getByRole('radio', { name: 'Current' }).click()
   await inbox.openThread('Quarterly pump service')
   await expect(inbox.getText(/^Guard is off/)).toBeVisible()
   await inbox.sendMessage('Is the 19 mm socket still there?')
