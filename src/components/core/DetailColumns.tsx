@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { useHasColumns } from '@/lib/jobs/useHasColumns'
+import { useHasColumns } from '@/lib/layout/useHasColumns'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 /** Lays out its `DetailColumn`s side by side when the screen fills a tablet, and else stacked. */

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/core/SegmentedControl'
 import { MessagesButton } from '@/components/messages/MessagesButton'
 import { formatStartDate } from '@/lib/jobs/history/recordTime'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
-import { useHasColumns } from '@/lib/jobs/useHasColumns'
+import { useHasColumns } from '@/lib/layout/useHasColumns'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 import { EventLog } from './EventLog'

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { CallLogSection } from '@/components/calls/CallLogSection'
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
-import { useHasColumns } from '@/lib/jobs/useHasColumns'
+import { useHasColumns } from '@/lib/layout/useHasColumns'
 
 import { DetailsSection } from './DetailsSection'
 import { LogSections } from './LogSections'

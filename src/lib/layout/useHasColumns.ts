@@ -1,7 +1,7 @@
 import { use } from 'react'
 
-import { PaneContext } from '@/lib/layout/paneContext'
-import { useLayout } from '@/lib/layout/useLayout'
+import { PaneContext } from './paneContext'
+import { useLayout } from './useLayout'
 
 /** True if the screen fills a tablet, with no list beside it. */
 export function useHasColumns(): boolean {
