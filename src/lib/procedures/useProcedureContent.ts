@@ -1,17 +1,13 @@
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import { useLocalDraft } from '@/lib/procedures/drafts/useDrafts'
+import { useProcedureDocument } from '@/lib/procedures/drafts/useProcedureDocument'
 import { combineLoadables, type Loadable, mapLoadable } from '@/lib/query/loadable'
 import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { useUnsentMap } from '@/lib/spatial/useSpatialMap'
 import { createDraftFromDocuments } from '@domain/procedures/draft'
 import { STEP_MAX_COUNT } from '@domain/procedures/limits'
-import type {
-  Procedure,
-  ProcedureDraft,
-  ProcedureVersion,
-  StepDocument
-} from '@domain/procedures/types'
+import type { ProcedureDraft, ProcedureVersion, StepDocument } from '@domain/procedures/types'
 
 import type { ProcedureSummary } from './procedureSummary'
 
@@ -39,7 +35,7 @@ function useWorkingDraft(
   isEnabled: boolean
 ): Loadable<ProcedureDraft> {
   const localDraft = useLocalDraft(id)
-  const procedure = useLiveDocument<Procedure>('procedures', id)
+  const procedure = useProcedureDocument(id)
   const serverRevision = procedure.data?.draftRevision ?? 0
   const isLocalDraftCurrent =
     localDraft !== undefined && (isUnsent || localDraft.baseRevision >= serverRevision)

@@ -1,10 +1,11 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { isLocalOnly } from '@/lib/procedures/drafts/localDraft'
 import { useLocalDraft } from '@/lib/procedures/drafts/useDrafts'
+import { useProcedureDocument } from '@/lib/procedures/drafts/useProcedureDocument'
 import { type Loadable, mapLoadable } from '@/lib/query/loadable'
-import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import type { Procedure } from '@domain/procedures/types'
 
 import {
@@ -30,17 +31,18 @@ export function useProcedureSummary(
   const { id: userId } = useCurrentUser()
   const isDraftShown = useCanSeeUnpublished() && !isPublishedOnly
   const localDraft = useLocalDraft(procedureId)
-  const liveProcedure = useLiveDocument<Procedure>(
-    'procedures',
-    listedProcedure ? null : procedureId,
-    { isPersisted: true }
-  )
+  const liveProcedure = useProcedureDocument(listedProcedure ? null : procedureId)
   const procedure: Loadable<Procedure> = listedProcedure
     ? { status: 'ready', data: listedProcedure }
     : liveProcedure
 
+  // A new draft stays shown between its first save and the first snapshot of its document.
+  const [newDraftId, setNewDraftId] = useState<string | null>(null)
+  if (localDraft && isLocalOnly(localDraft) && newDraftId !== procedureId)
+    setNewDraftId(procedureId)
+
   const summary: Loadable<ProcedureSummary> =
-    !procedure.data && localDraft && isLocalOnly(localDraft)
+    !procedure.data && localDraft && newDraftId === procedureId
       ? { status: 'ready', data: summarizeLocalDraft(localDraft, userId) }
       : mapLoadable(procedure, (data) =>
           isDraftShown ? summarizeProcedure(data, localDraft) : summarizePublishedVersion(data)

@@ -3,18 +3,17 @@ import { useQuery } from '@tanstack/react-query'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import { describeAuthoredProcedures } from '@/lib/procedures/procedureFilters'
-import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { loadSpatialMap } from '@/lib/spatial/loadSpatialMap'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { useServices } from '@/services/services'
 import { useIsOnline } from '@/state/connectionStore'
 import { listProcedureMediaKeys } from '@domain/procedures/draft'
-import type { Procedure } from '@domain/procedures/types'
 
 import { sortByRecency } from './localDraft'
 import { useDraftsState, useLocalDraft } from './useDrafts'
 import { useFollowServer } from './useFollowServer'
+import { useProcedureDocument } from './useProcedureDocument'
 
 const RECENT_DRAFT_COUNT = 8
 const PIN_RETRY_COUNT = 3
@@ -43,7 +42,7 @@ export function useOfflineDraft(procedureId: string): void {
   const engine = useSyncEngine()
   const { firestore } = useServices()
   const isOnline = useIsOnline()
-  useFollowServer(useLiveDocument<Procedure>('procedures', procedureId, { isPersisted: true }).data)
+  useFollowServer(useProcedureDocument(procedureId).data)
   const localDraft = useLocalDraft(procedureId)
   const equipment = useEquipment(localDraft?.equipmentId).data
   const spatialMapId = equipment?.spatialMapId

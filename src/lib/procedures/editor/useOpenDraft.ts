@@ -3,8 +3,8 @@ import { useLayoutEffect, useState } from 'react'
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { useDraftRepository, useDraftsState } from '@/lib/procedures/drafts/useDrafts'
 import { useFollowServer } from '@/lib/procedures/drafts/useFollowServer'
+import { useProcedureDocument } from '@/lib/procedures/drafts/useProcedureDocument'
 import type { Loadable } from '@/lib/query/loadable'
-import { useLiveDocument } from '@/lib/query/useLiveDocument'
 import { useIsOnline } from '@/state/connectionStore'
 import type { Procedure } from '@domain/procedures/types'
 
@@ -28,7 +28,7 @@ export function useOpenDraft(initialProcedureId: string): Loadable<OpenDraft | n
   const isOnline = useIsOnline()
   const [procedureId, setProcedureId] = useState(initialProcedureId)
   const [editor, setEditor] = useState<Omit<OpenDraft, 'procedure'> | null>(null)
-  const procedure = useLiveDocument<Procedure>('procedures', procedureId, { isPersisted: true })
+  const procedure = useProcedureDocument(procedureId)
   const download = useFollowServer(procedure.data)
   const { isLoaded, hasLocalDraft } = useDraftsState((state) => ({
     isLoaded: state.isLoaded,
