@@ -18,12 +18,20 @@ service cloud.firestore {
       return request.auth != null && getCaller().active;
     }
 
+    function isActiveIn(user, orgId) {
+      return user.active && user.orgId == orgId;
+    }
+
     function isMemberOf(orgId) {
-      return isMember() && getCaller().orgId == orgId;
+      return request.auth != null && isActiveIn(getCaller(), orgId);
+    }
+
+    function isActiveWithRole(user, orgId, roles) {
+      return isActiveIn(user, orgId) && user.roles.hasAny(roles);
     }
 
     function hasAnyRole(orgId, roles) {
-      return isMemberOf(orgId) && getCaller().roles.hasAny(roles);
+      return request.auth != null && isActiveWithRole(getCaller(), orgId, roles);
     }
 
     function isJobReader(orgId) {
@@ -417,11 +425,15 @@ service cloud.firestore {
             && isText(message.payload, 65536);
         }
 
+        function canSendMessage(message, call) {
+          return isParticipant(call)
+            && call.status == 'active'
+            && isValidSignalingMessage(message, call);
+        }
+
         allow read: if isParticipant(getCall())
           && (isCaller(resource.data.toId) || isCaller(resource.data.fromId));
-        allow create: if isParticipant(getCall())
-          && getCall().status == 'active'
-          && isValidSignalingMessage(request.resource.data, getCall());
+        allow create: if canSendMessage(request.resource.data, getCall());
         allow update: if isCaller(resource.data.fromId) && isReplay();
       }
     }
