@@ -29,8 +29,10 @@ function PortraitLayout({ session }: CallScreenProps): ReactNode {
   const { size: controlsSize, onLayout } = useViewSize()
   const coveredHeight = controlsSize?.height ?? 0
   const [isStepShown, setIsStepShown] = useState(false)
-  const step = useStore(session.store, ({ shared, call }) => shared.callerStatus ?? call)
-  const stepLabel = t('step', { order: step.stepOrder, title: step.stepTitle })
+  const stepLabel = useStore(session.store, ({ shared, call }) => {
+    const { stepOrder, stepTitle } = shared.callerStatus ?? call
+    return t('step', { order: stepOrder, title: stepTitle })
+  })
 
   return (
     <>
