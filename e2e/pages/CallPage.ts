@@ -6,7 +6,6 @@ declare global {
   interface Window {
     /** Set by `CallPage.trackConnections`. */
     peerConnections: RTCPeerConnection[]
-    iceTransportPolicy?: RTCIceTransportPolicy
   }
 }
 
@@ -36,17 +35,22 @@ export class CallPage {
       const { createDataChannel } = RTCPeerConnection.prototype
       window.peerConnections = []
       RTCPeerConnection.prototype.createDataChannel = function (...parameters) {
-        const { iceTransportPolicy = 'all' } = window
         window.peerConnections.push(this)
-        this.setConfiguration({ ...this.getConfiguration(), iceTransportPolicy })
         return createDataChannel.apply(this, parameters)
       }
     })
   }
 
-  /** Acts as a network without a direct route. Requires `trackConnections`. */
+  /** Acts as a network without a direct route. */
   async requireRelay(): Promise<void> {
-    await this.page.evaluate(() => (window.iceTransportPolicy = 'relay'))
+    await this.page.evaluate(() => {
+      const { setLocalDescription } = RTCPeerConnection.prototype
+      // Candidate gathering starts here, after the app has set its own configuration.
+      RTCPeerConnection.prototype.setLocalDescription = function (...parameters) {
+        this.setConfiguration({ ...this.getConfiguration(), iceTransportPolicy: 'relay' })
+        return setLocalDescription.apply(this, parameters)
+      }
+    })
   }
 
   async requestExpert(): Promise<void> {
