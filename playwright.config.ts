@@ -21,7 +21,20 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
     { name: 'relay', testDir: 'e2e/relay' },
-    { name: 'screenshots-phone', testDir: 'e2e/screenshots', use: { defaultDevice: 'phone' } },
-    { name: 'screenshots-tablet', testDir: 'e2e/screenshots', use: { defaultDevice: 'tablet' } }
+    {
+      name: 'screenshots-phone',
+      testDir: 'e2e/screenshots',
+      // A phone has one layout per detail screen.
+      testIgnore: 'standaloneDetails.spec.ts',
+      use: { defaultDevice: 'phone' }
+    },
+    {
+      name: 'screenshots-tablet',
+      testDir: 'e2e/screenshots',
+      // These set their own viewports or have no tablet state, so the phone project captures them.
+      testIgnore: ['largeText.spec.ts', 'spanish.spec.ts'],
+      grepInvert: /@phone-run/,
+      use: { defaultDevice: 'tablet' }
+    }
   ]
 })

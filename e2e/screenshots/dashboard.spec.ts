@@ -63,8 +63,7 @@ async function captureDevices(dashboard, name, { topPanel, devices = ['tablet', 
   }
 }
 
-test('dashboard with the sample data', async ({ organisation, openApp, defaultDevice }) => {
-  test.skip(defaultDevice === 'tablet', 'The phone run captures every device')
+test('dashboard with the sample data', { tag: '@phone-run' }, async ({ organisation, openApp }) => {
   test.slow()
   const { manager, operator, secondOperator } = organisation.members
   await seedOrganisation(organisation)
@@ -102,85 +101,84 @@ test('dashboard with the sample data', async ({ organisation, openApp, defaultDe
   await captureDevices(dashboard, 'dashboard-site')
 })
 
-test('dashboard with more sites and people than it opens with', async ({
-  organisation,
-  openApp,
-  defaultDevice
-}) => {
-  test.skip(defaultDevice === 'tablet', 'The phone run captures every device')
-  const { firestore } = organisation.server
-  const timeZone = 'Europe/London'
-  const after = []
-  for (let index = 1; index <= 16; index++) {
-    const location = { lat: 55 - (index % 4) * 25, lng: index * 16 - 130 }
-    after.push({
-      siteId: await addSite(organisation, { name: `Works ${index}`, timeZone, ...location }),
-      date: getDateInZone(Date.now(), timeZone),
-      timeZone,
-      userId: `user-${index}`,
-      userName: `Technician ${index}`,
-      totals: { firstTimeRightJobCount: index, finishedStepCount: 6 * index, stepDurationMs: 6e6 }
-    })
+test(
+  'dashboard with more sites and people than it opens with',
+  { tag: '@phone-run' },
+  async ({ organisation, openApp }) => {
+    const { firestore } = organisation.server
+    const timeZone = 'Europe/London'
+    const after = []
+    for (let index = 1; index <= 16; index++) {
+      const location = { lat: 55 - (index % 4) * 25, lng: index * 16 - 130 }
+      after.push({
+        siteId: await addSite(organisation, { name: `Works ${index}`, timeZone, ...location }),
+        date: getDateInZone(Date.now(), timeZone),
+        timeZone,
+        userId: `user-${index}`,
+        userName: `Technician ${index}`,
+        totals: { firstTimeRightJobCount: index, finishedStepCount: 6 * index, stepDurationMs: 6e6 }
+      })
+    }
+    await firestore.runTransaction(async (transaction) =>
+      enqueueMetricsUpdate({ firestore, transaction }, organisation.id, { before: [], after })
+    )
+    const page = await openApp(organisation.members.manager, { path: '/dashboard' })
+    const dashboard = new DashboardPage(page)
+
+    await page.getByText('The 12 sites with the most active jobs').waitFor()
+    await captureDevices(dashboard, 'dashboard-many-sites', { topPanel: 'Needs attention' })
+    await dashboard.getButton('Show all').click()
+    await captureDevices(dashboard, 'dashboard-sites-sheet')
+    await dashboard.getButton('Close').click()
+
+    await page.getByText('Only the most active are shown').waitFor()
+    await captureDevices(dashboard, 'dashboard-many-people', { topPanel: 'People' })
+    await dashboard.getButton('Show more').click()
+    await expect(page.getByRole('button', { name: /^Technician/ })).toHaveCount(16)
+
+    await dashboard.getButton('Show all').click()
+    const topSheet = page.getByRole('dialog').last()
+    await topSheet.getByRole('button', { name: 'sites near' }).first().click()
+    await topSheet
+      .getByRole('button', { name: /^Works/ })
+      .first()
+      .click()
+    await dashboard.getPanel('Jobs under way').waitFor()
+    await captureScreen(page, 'dashboard-site-no-jobs')
   }
-  await firestore.runTransaction(async (transaction) =>
-    enqueueMetricsUpdate({ firestore, transaction }, organisation.id, { before: [], after })
-  )
-  const page = await openApp(organisation.members.manager, { path: '/dashboard' })
-  const dashboard = new DashboardPage(page)
+)
 
-  await page.getByText('The 12 sites with the most active jobs').waitFor()
-  await captureDevices(dashboard, 'dashboard-many-sites', { topPanel: 'Needs attention' })
-  await dashboard.getButton('Show all').click()
-  await captureDevices(dashboard, 'dashboard-sites-sheet')
-  await dashboard.getButton('Close').click()
+test(
+  'live job with a call',
+  { tag: '@phone-run' },
+  async ({ organisation, pump: { procedureId }, openApp }) => {
+    const { manager, operator } = organisation.members
+    organisation.clock.offsetMs = -21 * millisecondsInMinute
+    const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
+    const getStepDurationMs = ({ order }) => order * millisecondsInMinute
+    await workOnJob(organisation, { jobId, worker: operator, toOrder: 4, getStepDurationMs })
+    await submitStepEvent(organisation, {
+      jobId,
+      actor: operator,
+      order: 5,
+      payload: { type: 'stepStarted' }
+    })
+    organisation.clock.offsetMs = 0
+    await addActiveCall(organisation, jobId, 5)
+    const dashboard = new DashboardPage(
+      await openApp(manager, { path: `/dashboard/jobs/${jobId}` })
+    )
 
-  await page.getByText('Only the most active are shown').waitFor()
-  await captureDevices(dashboard, 'dashboard-many-people', { topPanel: 'People' })
-  await dashboard.getButton('Show more').click()
-  await expect(page.getByRole('button', { name: /^Technician/ })).toHaveCount(16)
-
-  await dashboard.getButton('Show all').click()
-  const topSheet = page.getByRole('dialog').last()
-  await topSheet.getByRole('button', { name: 'sites near' }).first().click()
-  await topSheet
-    .getByRole('button', { name: /^Works/ })
-    .first()
-    .click()
-  await dashboard.getPanel('Jobs under way').waitFor()
-  await captureScreen(page, 'dashboard-site-no-jobs')
-})
-
-test('live job with a call', async ({
-  organisation,
-  pump: { procedureId },
-  openApp,
-  defaultDevice
-}) => {
-  test.skip(defaultDevice === 'tablet', 'The phone run captures every device')
-  const { manager, operator } = organisation.members
-  organisation.clock.offsetMs = -21 * millisecondsInMinute
-  const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
-  const getStepDurationMs = ({ order }) => order * millisecondsInMinute
-  await workOnJob(organisation, { jobId, worker: operator, toOrder: 4, getStepDurationMs })
-  await submitStepEvent(organisation, {
-    jobId,
-    actor: operator,
-    order: 5,
-    payload: { type: 'stepStarted' }
-  })
-  organisation.clock.offsetMs = 0
-  await addActiveCall(organisation, jobId, 5)
-  const dashboard = new DashboardPage(await openApp(manager, { path: `/dashboard/jobs/${jobId}` }))
-
-  await dashboard.getMarker(5).waitFor()
-  await captureDevices(dashboard, 'live-job-photo', {
-    devices: ['phone', 'portraitTablet', 'tablet']
-  })
-  await dashboard.selectOption('3D')
-  await captureDevices(dashboard, 'live-job-3d', { devices: ['tablet'] })
-  await dashboard.getMarker(1).click()
-  await captureDevices(dashboard, 'live-job-step')
-})
+    await dashboard.getMarker(5).waitFor()
+    await captureDevices(dashboard, 'live-job-photo', {
+      devices: ['phone', 'portraitTablet', 'tablet']
+    })
+    await dashboard.selectOption('3D')
+    await captureDevices(dashboard, 'live-job-3d', { devices: ['tablet'] })
+    await dashboard.getMarker(1).click()
+    await captureDevices(dashboard, 'live-job-step')
+  }
+)
 
 test('dashboard without data, with long names and offline', async ({
   organisation,

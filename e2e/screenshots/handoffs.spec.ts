@@ -170,23 +170,27 @@ test('long thread on a small phone', async ({ organisation, pump, openApp }) => 
   await captureScreen(page, 'thread-validation')
 })
 
-test('inbox with a closed offer', async ({ organisation, pump, openApp, defaultDevice }) => {
-  test.skip(defaultDevice === 'tablet', 'A tablet lists offers without their buttons')
-  const { members } = organisation
-  const jobId = await addJob(organisation, {
-    procedureId: pump.procedureId,
-    assigneeId: members.operator.id
-  })
-  const handoffId = await offerSteps(members, { jobId, fromOrder: 5, toOrder: 5 })
-  await offerSteps(members, { jobId, fromOrder: 6 })
-  const inbox = new InboxPage(await openApp(members.secondOperator, { path: '/inbox' }))
-  await expect(inbox.getButton('Accept')).toHaveCount(2)
-  await captureScreen(inbox.page, 'inbox-two-offers')
-  const expectedBox = await inbox.getButton('Accept').last().boundingBox()
+// A tablet lists offers without their buttons.
+test(
+  'inbox with a closed offer',
+  { tag: '@phone-run' },
+  async ({ organisation, pump, openApp }) => {
+    const { members } = organisation
+    const jobId = await addJob(organisation, {
+      procedureId: pump.procedureId,
+      assigneeId: members.operator.id
+    })
+    const handoffId = await offerSteps(members, { jobId, fromOrder: 5, toOrder: 5 })
+    await offerSteps(members, { jobId, fromOrder: 6 })
+    const inbox = new InboxPage(await openApp(members.secondOperator, { path: '/inbox' }))
+    await expect(inbox.getButton('Accept')).toHaveCount(2)
+    await captureScreen(inbox.page, 'inbox-two-offers')
+    const expectedBox = await inbox.getButton('Accept').last().boundingBox()
 
-  await members.operator.callFunction(withdrawHandoffCallable, { handoffId })
+    await members.operator.callFunction(withdrawHandoffCallable, { handoffId })
 
-  await expect(inbox.getButton('No longer open')).toBeDisabled()
-  await captureScreen(inbox.page, 'inbox-closed-offer')
-  expect(await inbox.getButton('Accept').boundingBox()).toEqual(expectedBox)
-})
+    await expect(inbox.getButton('No longer open')).toBeDisabled()
+    await captureScreen(inbox.page, 'inbox-closed-offer')
+    expect(await inbox.getButton('Accept').boundingBox()).toEqual(expectedBox)
+  }
+)

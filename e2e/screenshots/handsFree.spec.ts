@@ -25,9 +25,7 @@ async function captureAtEachSize(page, name) {
   await page.setViewportSize(viewport)
 }
 
-test.describe('head-mounted', () => {
-  test.skip(({ defaultDevice }) => defaultDevice !== 'phone', 'These set their own viewports')
-
+test.describe('head-mounted', { tag: '@phone-run' }, () => {
   test('authoring', async ({ organisation, pump, openApp }) => {
     const template = { title: 'Annual overhaul', steps: [...PUMP_SERVICE.steps, LONG_STEP] }
     await addDraft(organisation, { equipmentId: pump.equipmentId, template })

@@ -9,8 +9,6 @@ import { seedRouteData } from '../support/seedRouteData'
 
 const FONT_SCALE = 2
 
-test.skip(({ defaultDevice }) => defaultDevice !== 'phone', 'These set their own viewports')
-
 for (const routes of ROUTES_BY_ACCOUNT) {
   const { accountName } = routes[0]
 

@@ -23,9 +23,6 @@ async function captureOnPhones(page, name, expectedText) {
   }
 }
 
-/** Returns the id of a job whose current step, the third, asks for a reading. */
-test.skip(({ defaultDevice }) => defaultDevice !== 'phone', 'These set their own viewports')
-
 test('operator who selects Spanish offline', async ({ organisation, pump, openApp }) => {
   const { operator } = organisation.members
   const { procedureId } = pump

@@ -6,8 +6,6 @@ import { test } from '../support/fixtures'
 import { getVisibleText } from '../support/navigation'
 import { PROCEDURE_TITLE } from '../support/routes'
 
-test.skip(({ defaultDevice }) => defaultDevice !== 'tablet', 'A phone has one layout per detail')
-
 test('details without their list', async ({ organisation, pump, openApp }) => {
   const pathsByName = {
     equipment: `/equipment/${pump.equipmentId}`,
