@@ -44,11 +44,12 @@ export class CallPage {
   /** Acts as a network without a direct route. */
   async requireRelay(): Promise<void> {
     await this.page.evaluate(() => {
-      const { setLocalDescription } = RTCPeerConnection.prototype
+      const setLocalDescription: (description?: RTCLocalSessionDescriptionInit) => Promise<void> =
+        RTCPeerConnection.prototype.setLocalDescription
       // Candidate gathering starts here, after the app has set its own configuration.
-      RTCPeerConnection.prototype.setLocalDescription = function (...parameters) {
+      RTCPeerConnection.prototype.setLocalDescription = function (description) {
         this.setConfiguration({ ...this.getConfiguration(), iceTransportPolicy: 'relay' })
-        return setLocalDescription.apply(this, parameters)
+        return setLocalDescription.call(this, description)
       }
     })
   }
