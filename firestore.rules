@@ -415,24 +415,33 @@ service cloud.firestore {
 
         function isValidSignalingMessage(message, call) {
           return hasExactKeys(message, [
-              'orgId', 'fromId', 'fromRole', 'toId', 'sequenceNumber', 'payload'
+              'orgId', 'fromId', 'fromRole', 'toPeerId', 'sequenceNumber', 'payload'
             ])
             && message.orgId == call.orgId
             && isCaller(message.fromId)
             && hasCallRole(call, message.fromRole)
-            && message.toId in call.participantIds
+            && (message.toPeerId in ['caller', 'expert'] || message.toPeerId in call.viewerIds)
             && message.sequenceNumber is int
             && isText(message.payload, 65536);
         }
 
         function canSendMessage(message, call) {
           return isParticipant(call)
-            && call.status == 'active'
+            && call.status in ['ringing', 'active']
             && isValidSignalingMessage(message, call);
         }
 
-        allow read: if isParticipant(getCall())
-          && (isCaller(resource.data.toId) || isCaller(resource.data.fromId));
+        // A speaker is addressed by role, and a viewer by user id.
+        function getPeerId(call) {
+          return isCaller(call.callerId) ? 'caller'
+            : isCaller(call.expertId) ? 'expert' : request.auth.uid;
+        }
+
+        function canReadMessage(message, call) {
+          return isParticipant(call) && message.toPeerId == getPeerId(call);
+        }
+
+        allow read: if canReadMessage(resource.data, getCall());
         allow create: if canSendMessage(request.resource.data, getCall());
         allow update: if isCaller(resource.data.fromId) && isReplay();
       }

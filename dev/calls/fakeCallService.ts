@@ -1,7 +1,8 @@
-import { waitForDuration } from '@/lib/time/waitForDuration'
 import type { CallService } from '@/services/callService'
-import type { CallPeer, CallTransport, JoinOptions, MediaTrack } from '@/services/callTransport'
+import type { CallTransport, JoinOptions, MediaTrack } from '@/services/callTransport'
 import type { VideoSource } from '@domain/calls/channelMessages'
+import { createPeer } from '@domain/calls/peers'
+import type { CallPeer } from '@domain/calls/types'
 
 const CANNED_VIDEO_TRACK: MediaTrack = { kind: 'video', enabled: true }
 export const CANNED_FRAME_URI = 'data:image/jpeg;base64,/9j/2Q=='
@@ -11,47 +12,42 @@ interface FakeCallService extends CallService {
   openResources: Set<VideoSource | 'ringtone' | 'audioSession' | 'microphone' | 'transport'>
 }
 
-function connectPeer({ listener }: JoinOptions, { localPeer: peer }: JoinOptions): void {
+function getPeer({ userId, role }: JoinOptions): CallPeer {
+  return createPeer(userId, role)
+}
+
+function reportConnection({ listener }: JoinOptions, peer: CallPeer): void {
   if (peer.role === 'caller') listener.onVideoTrack(CANNED_VIDEO_TRACK)
-  listener.onPeerState(peer, 'connected')
+  listener.onConnectionState(peer, 'connected')
   listener.onChannelOpen(peer)
 }
 
+/** It connects to every member of `room` when it joins. */
 function createFakeTransport(
   room: Set<JoinOptions>,
   openResources: FakeCallService['openResources']
 ): CallTransport {
   let member: JoinOptions | null = null
 
-  function openLink({ userId }: CallPeer): void {
-    const remoteMember = [...room].find(({ localPeer }) => localPeer.userId === userId)
-    if (!member || !remoteMember) return
-    connectPeer(member, remoteMember)
-    connectPeer(remoteMember, member)
-  }
-
   return {
     async join(_roomName, options) {
+      const remoteMembers = [...room]
       member = options
-      openResources.add('transport')
-      return []
-    },
-    async connectPeers() {
-      if (!member) throw new Error('connectPeers requires a joined room')
       room.add(member)
-      member.remotePeers.forEach(openLink)
+      openResources.add('transport')
+      for (const remoteMember of remoteMembers) {
+        reportConnection(member, getPeer(remoteMember))
+        reportConnection(remoteMember, getPeer(member))
+      }
     },
-    async reconnectPeer(peer) {
-      // The peer enters `room` only after the response to its request.
-      await waitForDuration(0)
-      openLink(peer)
-    },
+    connectPeer: async () => undefined,
     // Every peer receives `CANNED_VIDEO_TRACK` instead.
     publish: () => undefined,
-    sendMessage(text, toUserId) {
-      for (const { localPeer, listener } of room) {
-        if (!member || localPeer === member.localPeer) continue
-        if (!toUserId || toUserId === localPeer.userId) listener.onMessage(member.localPeer, text)
+    sendMessage(text, toPeerId) {
+      for (const remoteMember of room) {
+        if (!member || remoteMember === member) continue
+        if (toPeerId && toPeerId !== getPeer(remoteMember).id) continue
+        remoteMember.listener.onMessage(getPeer(member), text)
       }
     },
     leave() {

@@ -8,7 +8,7 @@ import { calculateCoverFit } from '@domain/spatial/projection'
 import type { Size } from '@domain/spatial/types'
 
 // A low rate and size keep several calls affordable for a software encoder.
-const FRAME_INTERVAL_MS = 100
+export const FRAME_INTERVAL_MS = 100
 const CAMERA_SCALE = 0.5
 
 type DrawFrame = (context: CanvasRenderingContext2D) => void

@@ -5,8 +5,11 @@ import { createCloudTaskScheduler } from '@functions/adapters/cloudTaskScheduler
 import { createFunctions } from '@functions/createFunctions'
 
 import { createDevDependencies } from './createDevDependencies'
+import { createDelayedTaskScheduler } from './delayedTaskScheduler'
 
 module.exports = createFunctions({
   ...createDevDependencies(),
-  taskScheduler: createCloudTaskScheduler(getFunctions(), () => FUNCTIONS_REGION)
+  taskScheduler: createDelayedTaskScheduler(
+    createCloudTaskScheduler(getFunctions(), () => FUNCTIONS_REGION)
+  )
 })

@@ -1,12 +1,11 @@
 import Joi from 'joi'
 
 import type { CallableDefinition, EmptyObject } from '@domain/common/callable'
-import { idSchema, numberSchema } from '@domain/common/schemas'
+import { idSchema } from '@domain/common/schemas'
 import { JOB_READER_ROLES, STEP_HOLDER_ROLES } from '@domain/team/roles'
 
-import { MAX_PARTICIPANT_COUNT, MAX_SIGNALING_PAYLOAD_LENGTH } from './limits'
 import { annotationIdListSchema, annotationListSchema, stepOrderSchema } from './schemas'
-import type { AnnotationBatch, HelpCall, IceServer, OutgoingSignalingMessage } from './types'
+import type { AnnotationBatch, HelpCall, IceServer, SignalingMessage } from './types'
 
 export interface CallRequest {
   callId: string
@@ -15,11 +14,6 @@ export interface CallRequest {
 export interface StartHelpCallRequest extends CallRequest {
   jobId: string
   stepOrder: number
-}
-
-export interface JoinCallRequest extends CallRequest {
-  /** Stored by the transaction that admits the sender, which saves a signaling round trip. */
-  offers: OutgoingSignalingMessage[]
 }
 
 type AppendAnnotationsRequest = CallRequest & AnnotationBatch
@@ -33,29 +27,25 @@ export interface JoinCallResponse extends IceServersResponse {
   call: HelpCall
 }
 
-const callRequestSchema = Joi.object<CallRequest>({ callId: idSchema })
+export interface AnswerCallResponse extends JoinCallResponse {
+  /** The offer and the candidates that the caller sent while the call rang. */
+  signalingMessages: SignalingMessage[]
+}
 
-const joinCallRequestSchema = Joi.object<JoinCallRequest>({
-  callId: idSchema,
-  offers: Joi.array()
-    .max(MAX_PARTICIPANT_COUNT)
-    .items({
-      toId: idSchema,
-      sequenceNumber: numberSchema.integer(),
-      payload: Joi.string().max(MAX_SIGNALING_PAYLOAD_LENGTH)
-    })
-})
+const callRequestSchema = Joi.object<CallRequest>({ callId: idSchema })
 
 export const startHelpCallCallable: CallableDefinition<StartHelpCallRequest, JoinCallResponse> = {
   name: 'startHelpCall',
+  isLatencySensitive: true,
   access: STEP_HOLDER_ROLES,
   requestSchema: Joi.object({ callId: idSchema, jobId: idSchema, stepOrder: stepOrderSchema })
 }
 
-export const answerHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCallResponse> = {
+export const answerHelpCallCallable: CallableDefinition<CallRequest, AnswerCallResponse> = {
   name: 'answerHelpCall',
+  isLatencySensitive: true,
   access: ['expert'],
-  requestSchema: joinCallRequestSchema
+  requestSchema: callRequestSchema
 }
 
 export const declineHelpCallCallable: CallableDefinition<CallRequest, EmptyObject> = {
@@ -64,16 +54,16 @@ export const declineHelpCallCallable: CallableDefinition<CallRequest, EmptyObjec
   requestSchema: callRequestSchema
 }
 
-export const watchHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCallResponse> = {
+export const watchHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
   name: 'watchHelpCall',
   access: ['manager'],
-  requestSchema: joinCallRequestSchema
+  requestSchema: callRequestSchema
 }
 
-export const rejoinHelpCallCallable: CallableDefinition<JoinCallRequest, JoinCallResponse> = {
+export const rejoinHelpCallCallable: CallableDefinition<CallRequest, JoinCallResponse> = {
   name: 'rejoinHelpCall',
   access: STEP_HOLDER_ROLES,
-  requestSchema: joinCallRequestSchema
+  requestSchema: callRequestSchema
 }
 
 /** A participant's heartbeat. */

@@ -1,7 +1,12 @@
 import { DomainError } from '@domain/common/errors'
 import type { User } from '@domain/team/types'
 
-import { CALL_HEARTBEAT_TIMEOUT_MS, MAX_ANNOTATION_COUNT, MAX_PARTICIPANT_COUNT } from './limits'
+import {
+  CALL_HEARTBEAT_TIMEOUT_MS,
+  MAX_ANNOTATION_COUNT,
+  MAX_PARTICIPANT_COUNT,
+  RING_TIMEOUT_MS
+} from './limits'
 import { getCallRole, isCallExpired, isCallOpen, isRingingFor } from './selectors'
 import type { AnnotationBatch, CallEndCause, CallRole, HelpCall } from './types'
 
@@ -65,9 +70,25 @@ export function answerCall(call: HelpCall, expert: Participant, nowMs: number): 
   }
 }
 
+function withdrawAnswer(call: HelpCall): HelpCall {
+  return {
+    ...call,
+    status: 'ringing',
+    expertId: null,
+    expertName: null,
+    viewerIds: [],
+    participantIds: [call.callerId],
+    answeredAt: null,
+    expiresAt: call.startedAt + RING_TIMEOUT_MS
+  }
+}
+
+/** An expert declines after answering if their audio fails, and the call then rings for the others. */
 export function declineCall(call: HelpCall, expert: Participant): HelpCall {
-  if (!isRingingFor(call, expert.id)) return call
-  return { ...call, declinedExpertIds: [...call.declinedExpertIds, expert.id] }
+  const hasAnswered = call.status === 'active' && call.expertId === expert.id
+  const ringingCall = hasAnswered ? withdrawAnswer(call) : call
+  if (!isRingingFor(ringingCall, expert.id)) return call
+  return { ...ringingCall, declinedExpertIds: [...call.declinedExpertIds, expert.id] }
 }
 
 /** A speaker's heartbeat extends the call and removes expired viewers. A viewer's keeps them in it. */

@@ -93,17 +93,22 @@ export interface IceServer {
   credential?: string
 }
 
-export interface OutgoingSignalingMessage {
-  toId: string
-  sequenceNumber: number
-  /** JSON that only the transport interprets. */
-  payload: string
+export interface CallPeer {
+  /** A speaker's role, which lets the caller address the expert before one answers, or a viewer's user id. */
+  id: string
+  role: CallRole
 }
 
 /** The `helpCalls/{callId}/signalingMessages` document. */
-export interface SignalingMessage extends OutgoingSignalingMessage {
+export interface SignalingMessage {
   orgId: string
+  /** A user id. */
   fromId: string
   /** The rules check it against the call. */
   fromRole: CallRole
+  /** A `CallPeer.id`. */
+  toPeerId: string
+  sequenceNumber: number
+  /** JSON that only the transport interprets. */
+  payload: string
 }

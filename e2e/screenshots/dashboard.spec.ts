@@ -30,7 +30,7 @@ async function addActiveCall(organisation, jobId, stepOrder) {
   const { operator, expert } = organisation.members
   const callId = randomUUID()
   await operator.callFunction(startHelpCallCallable, { callId, jobId, stepOrder })
-  await expert.callFunction(answerHelpCallCallable, { callId, offers: [] })
+  await expert.callFunction(answerHelpCallCallable, { callId })
 }
 
 async function submitStepEvent({ server }, { jobId, actor, order, payload }) {

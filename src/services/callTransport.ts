@@ -1,4 +1,4 @@
-import type { CallRole, IceServer, OutgoingSignalingMessage } from '@domain/calls/types'
+import type { CallPeer, CallRole, IceServer, SignalingMessage } from '@domain/calls/types'
 
 export type TrackKind = 'audio' | 'video'
 
@@ -8,17 +8,13 @@ export interface MediaTrack {
   enabled: boolean
 }
 
-export interface CallPeer {
-  userId: string
-  role: CallRole
-}
-
-/** `unreachable` and `lost` are `connecting` and `reconnecting` past a timeout; attempts continue. */
-export type PeerState =
-  'connecting' | 'connected' | 'weak' | 'reconnecting' | 'unreachable' | 'lost'
+/** `reconnecting` is the state of a connection that has had a route and lost it. */
+export type PeerConnectionState = 'connected' | 'weak' | 'reconnecting'
 
 export interface TransportListener {
-  onPeerState(peer: CallPeer, state: PeerState): void
+  onConnectionState(peer: CallPeer, state: PeerConnectionState): void
+  /** A new connection replaces the one to `peer`, because one of the two apps has restarted. */
+  onConnectionReplaced(peer: CallPeer): void
   /** The caller's video. Remote audio plays by itself. */
   onVideoTrack(track: MediaTrack): void
   onChannelOpen(peer: CallPeer): void
@@ -27,25 +23,24 @@ export interface TransportListener {
 
 export interface JoinOptions {
   orgId: string
-  localPeer: CallPeer
-  /** The participants who joined earlier. Later ones connect to this device by themselves. */
-  remotePeers: CallPeer[]
+  userId: string
+  role: CallRole
+  /** Messages to this device that arrived with the response to its request to join. */
+  signalingMessages: SignalingMessage[]
   listener: TransportListener
   getIceServers(): IceServer[]
 }
 
-/** One device's connections in one call. */
+/** One device's connections in one call. No method waits for the network. */
 export interface CallTransport {
-  /** Resolves to an offer for each of `remotePeers`, which the request to join must carry. */
-  join(roomName: string, options: JoinOptions): Promise<OutgoingSignalingMessage[]>
-  /** Call it once that request has succeeded. It resolves without waiting for the network. */
-  connectPeers(): Promise<void>
-  /** Replaces the connection to one of `remotePeers`, whose app has restarted. */
-  reconnectPeer(peer: CallPeer): Promise<void>
+  /** For a participant. It answers `signalingMessages` and, from then on, every peer's offer. */
+  join(roomName: string, options: JoinOptions): Promise<void>
+  /** Offers a connection to `peer`, who need not have joined yet. It replaces an earlier one. */
+  connectPeer(peer: CallPeer): Promise<void>
   /** Replaces the track that current and later peers receive. Null sends nothing. */
   publish(kind: TrackKind, track: MediaTrack | null): void
-  /** The annotation channel: reliable and ordered. Without `toUserId`, every open peer gets `text`. */
-  sendMessage(text: string, toUserId?: string): void
+  /** The annotation channel: reliable and ordered. Without `toPeerId`, every open peer gets `text`. */
+  sendMessage(text: string, toPeerId?: string): void
   /** Closes every connection and listener. It is safe to repeat. */
   leave(): void
 }

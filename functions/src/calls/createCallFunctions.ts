@@ -15,7 +15,6 @@ import {
 } from '@domain/calls/callables'
 import {
   addViewer,
-  answerCall,
   appendAnnotations,
   type CallTransition,
   declineCall,
@@ -25,14 +24,18 @@ import {
 import type { HelpCall } from '@domain/calls/types'
 import { isCallOpen } from '@domain/calls/selectors'
 import { DomainError } from '@domain/common/errors'
-import { createCallable, type MemberContext } from '@functions/common/createCallable'
+import {
+  createCallable,
+  createSignedInCallable,
+  type MemberContext
+} from '@functions/common/createCallable'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import type { FunctionGroup } from '@functions/common/functionGroup'
 
+import { answerHelpCall } from './answerHelpCall'
 import { changeCall } from './changeCall'
 import { expireHelpCalls, timeOutHelpCall } from './expireHelpCalls'
 import { createIceServers } from './iceServers'
-import { joinHelpCall } from './joinHelpCall'
 import { rejoinHelpCall } from './rejoinHelpCall'
 import { startHelpCall } from './startHelpCall'
 
@@ -65,11 +68,14 @@ export function createCallFunctions(dependencies: ServerDependencies): FunctionG
     startHelpCall: createCallable(dependencies, startHelpCallCallable, (request, context) =>
       issueIceServers(context, () => startHelpCall(request, context))
     ),
-    answerHelpCall: createCallable(dependencies, answerHelpCallCallable, (request, context) =>
-      issueIceServers(context, () => joinHelpCall(answerCall, request, context))
+    // `answerHelpCall` checks membership and roles in its transaction.
+    answerHelpCall: createSignedInCallable(
+      dependencies,
+      { ...answerHelpCallCallable, access: 'signedIn' },
+      answerHelpCall
     ),
     watchHelpCall: createCallable(dependencies, watchHelpCallCallable, (request, context) =>
-      issueIceServers(context, () => joinHelpCall(addViewer, request, context))
+      issueIceServers(context, () => applyTransition(addViewer, request, context))
     ),
     rejoinHelpCall: createCallable(dependencies, rejoinHelpCallCallable, (request, context) =>
       issueIceServers(context, () => rejoinHelpCall(request, context))

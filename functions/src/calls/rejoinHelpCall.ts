@@ -1,20 +1,25 @@
-import type { JoinCallRequest } from '@domain/calls/callables'
-import { rejoinCall } from '@domain/calls/transitions'
+import type { CallRequest } from '@domain/calls/callables'
+import { rejoinCall, requireRole } from '@domain/calls/transitions'
 import type { HelpCall } from '@domain/calls/types'
 import type { MemberContext } from '@functions/common/createCallable'
 
-import { joinHelpCall } from './joinHelpCall'
+import { changeCall } from './changeCall'
 import { getSignalingCollection } from './references'
 
-/** Deletes the stale signaling messages first, because the change makes the peers send new ones. */
+/** Also deletes the signaling messages to the speaker, because the change makes their peers send new ones. */
 export async function rejoinHelpCall(
-  request: JoinCallRequest,
+  { callId }: CallRequest,
   context: MemberContext
 ): Promise<HelpCall> {
   const { caller, firestore } = context
-  const staleMessages = await getSignalingCollection(firestore, request.callId)
-    .where('toId', '==', caller.id)
-    .get()
-  await Promise.all(staleMessages.docs.map(({ ref }) => ref.delete()))
-  return joinHelpCall(rejoinCall, request, context)
+  const messages = await getSignalingCollection(firestore, callId).get()
+
+  return changeCall(context, { id: callId, orgId: caller.orgId }, (call, nowMs, transaction) => {
+    const nextCall = rejoinCall(call, caller, nowMs)
+    const role = requireRole(call, caller)
+    for (const message of messages.docs) {
+      if (message.data().toPeerId === role) transaction.delete(message.ref)
+    }
+    return nextCall
+  })
 }

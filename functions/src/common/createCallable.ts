@@ -1,3 +1,4 @@
+import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firestore'
 import {
   type CallableFunction,
   type CallableRequest,
@@ -56,13 +57,20 @@ function createAuthenticatedCallable<Request, Response>(
   })
 }
 
-/** Reads the `users` document and not the token's claims, so that deactivation is immediate. */
-async function authorizeMember<Request, Response>(
-  context: SignedInContext,
+export function getCallerReference({
+  firestore,
+  userId
+}: SignedInContext): DocumentReference<User> {
+  return getCollection<User>(firestore, 'users').doc(userId)
+}
+
+/** Checks the `users` document and not the token's claims, so that deactivation is immediate. */
+export function authorizeMember<Request, Response>(
+  snapshot: DocumentSnapshot<User>,
   { access, receivesQueuedWork }: CallableDefinition<Request, Response>
-): Promise<User> {
-  const { firestore, userId } = context
-  const caller = (await getCollection<User>(firestore, 'users').doc(userId).get()).data()
+): User {
+  const userId = snapshot.id
+  const caller = snapshot.data()
   if (!caller?.active) {
     throw new DomainError('common.permission_denied', `User ${userId} is not an active member`)
   }
@@ -83,7 +91,7 @@ export function createCallable<Request, Response>(
   handleRequest: (request: Request, context: MemberContext) => Promise<NoInfer<Response>>
 ): Callable<Request, Response> {
   return createAuthenticatedCallable(dependencies, definition, async (input, context) => {
-    const caller = await authorizeMember(context, definition)
+    const caller = authorizeMember(await getCallerReference(context).get(), definition)
     return handleRequest(parseInput(definition.requestSchema, input), { ...dependencies, caller })
   })
 }

@@ -1,21 +1,22 @@
 import { SerialQueue } from '@/lib/sync/SerialQueue'
-import type { CallPeer, MediaTrack, TrackKind, TransportListener } from '@/services/callTransport'
-import type { CallRole } from '@domain/calls/types'
+import type { MediaTrack, TrackKind, TransportListener } from '@/services/callTransport'
+import type { CallPeer, CallRole } from '@domain/calls/types'
 
 import { createChunkReader, splitIntoChunks } from './chunks'
+import { PeerConnectionMonitor } from './PeerConnectionMonitor'
 import type {
   DataChannel,
   Direction,
   IceCandidate,
   PeerConfiguration,
   PeerConnection,
-  SessionDescription
+  SessionDescription,
+  Transceiver
 } from './peerConnection'
-import { PeerStateMonitor } from './PeerStateMonitor'
 import type { Signal } from './signaling'
 
-/** Lets a description and its first candidates share a write, because Firestore sends one at a time. */
-const SIGNAL_BATCH_DELAY_MS = 10
+/** Lets candidates share a write, because Firestore sends one at a time. */
+const CANDIDATE_BATCH_DELAY_MS = 10
 /** The time that an ICE restart gets to succeed before the next one. */
 export const ICE_RESTART_INTERVAL_MS = 8000
 
@@ -40,15 +41,18 @@ interface PeerLinkOptions {
   sendSignals(signals: Signal[]): void
 }
 
+function getTrackKind({ receiver }: Transceiver): TrackKind {
+  return receiver.track?.kind === 'video' ? 'video' : 'audio'
+}
+
 /** The connection to one peer. Its transceivers are fixed, so a new track needs no negotiation. */
 export class PeerLink {
   private readonly options: PeerLinkOptions
   private readonly channel: DataChannel
-  private readonly monitor: PeerStateMonitor
+  private readonly monitor: PeerConnectionMonitor
   private readonly operations = new SerialQueue()
   private readonly unsentSignals: Signal[] = []
   private batchTimer: ReturnType<typeof setTimeout> | undefined
-  private firstOffer: SessionDescription | null = null
   private answeredAt = 0
   private isClosed = false
 
@@ -61,8 +65,8 @@ export class PeerLink {
     this.channel.onmessage = ({ data }) => readChunk(String(data))
     // The call outlasts a viewer, whose link would otherwise keep its encoders running.
     if (peer.role === 'viewer') this.channel.onclose = () => this.closeConnection()
-    this.monitor = new PeerStateMonitor(connection, {
-      onState: (state) => listener.onPeerState(peer, state),
+    this.monitor = new PeerConnectionMonitor(connection, {
+      onState: (state) => listener.onConnectionState(peer, state),
       onDisconnected: () => this.enqueueOperation(() => this.restartIce())
     })
     connection.onicecandidate = ({ candidate }) => this.sendCandidate(candidate)
@@ -71,24 +75,22 @@ export class PeerLink {
     }
   }
 
-  /** For the initiator. It needs neither ICE servers nor the network. */
-  async createFirstOffer(): Promise<SessionDescription> {
+  /** For the initiator. */
+  sendFirstOffer(): Promise<void> {
     const { connection } = this.options
     for (const kind of TRACK_KINDS) {
       connection.addTransceiver(kind, { direction: this.getDirection(kind) })
     }
-    await this.attachTracks()
-    const { sdp = '' } = await connection.createOffer({ iceRestart: false })
-    this.firstOffer = { type: 'offer', sdp }
-    return this.firstOffer
+    this.enqueueOperation(async () => {
+      await this.attachTracks()
+      await this.sendDescription('offer', await connection.createOffer({ iceRestart: false }))
+    })
+    return this.waitForOperations()
   }
 
-  /** Starts to gather candidates, with the ICE servers that have arrived since `createFirstOffer`. */
-  async applyFirstOffer(): Promise<void> {
-    const { connection, getConfiguration } = this.options
-    if (!this.firstOffer) throw new Error('applyFirstOffer must follow createFirstOffer')
-    connection.setConfiguration(getConfiguration())
-    await connection.setLocalDescription(this.firstOffer)
+  /** Resolves once the signals that have been received are applied and answered. */
+  waitForOperations(): Promise<void> {
+    return this.operations.waitForTasks()
   }
 
   receiveSignals(signals: Signal[]): void {
@@ -130,9 +132,7 @@ export class PeerLink {
   private async attachTracks(): Promise<void> {
     const { connection, getTracks } = this.options
     for (const transceiver of connection.getTransceivers()) {
-      const kind = transceiver.receiver.track?.kind === 'video' ? 'video' : 'audio'
-      transceiver.direction = this.getDirection(kind)
-      await transceiver.sender.replaceTrack(getTracks()[kind])
+      await transceiver.sender.replaceTrack(getTracks()[getTrackKind(transceiver)])
     }
   }
 
@@ -154,32 +154,33 @@ export class PeerLink {
       this.answeredAt = Date.now()
       return
     }
-    await this.attachTracks()
+    for (const transceiver of connection.getTransceivers()) {
+      transceiver.direction = this.getDirection(getTrackKind(transceiver))
+    }
     await this.sendDescription('answer', await connection.createAnswer())
+    await this.attachTracks()
   }
 
   private async sendDescription(
     type: SessionDescription['type'],
     { sdp = '' }: { sdp?: string }
   ): Promise<void> {
-    // It is queued first, because a candidate can be gathered before `setLocalDescription` resolves.
+    // It is sent first, because a candidate can be gathered before `setLocalDescription` resolves.
     this.unsentSignals.push({ description: { type, sdp } })
+    this.sendBatch()
     await this.options.connection.setLocalDescription({ type, sdp })
-    this.scheduleBatch()
   }
 
   private sendCandidate(iceCandidate: IceCandidate | null): void {
     if (!iceCandidate?.candidate) return
     const { candidate, sdpMid, sdpMLineIndex } = iceCandidate
     this.unsentSignals.push({ candidate: { candidate, sdpMid, sdpMLineIndex } })
-    this.scheduleBatch()
+    this.batchTimer ??= setTimeout(() => this.sendBatch(), CANDIDATE_BATCH_DELAY_MS)
   }
 
-  private scheduleBatch(): void {
-    if (this.isClosed) return
-    this.batchTimer ??= setTimeout(() => {
-      this.batchTimer = undefined
-      this.options.sendSignals(this.unsentSignals.splice(0))
-    }, SIGNAL_BATCH_DELAY_MS)
+  private sendBatch(): void {
+    clearTimeout(this.batchTimer)
+    this.batchTimer = undefined
+    if (!this.isClosed) this.options.sendSignals(this.unsentSignals.splice(0))
   }
 }

@@ -1,14 +1,8 @@
 import { randomUUID } from 'expo-crypto'
 import type { Firestore } from 'firebase/firestore'
 
-import type {
-  CallPeer,
-  CallTransport,
-  JoinOptions,
-  MediaTrack,
-  TrackKind
-} from '@/services/callTransport'
-import type { OutgoingSignalingMessage } from '@domain/calls/types'
+import type { CallTransport, JoinOptions, MediaTrack, TrackKind } from '@/services/callTransport'
+import type { CallPeer } from '@domain/calls/types'
 
 import type { PeerConfiguration, PeerConnection } from './peerConnection'
 import { type LocalTracks, PeerLink } from './PeerLink'
@@ -32,7 +26,7 @@ function hasOffer({ signals }: SignalBatch): boolean {
 /** A full mesh of peer connections, signalled through Firestore. */
 export class WebRtcTransport implements CallTransport {
   private readonly dependencies: TransportDependencies
-  private readonly linksByUserId = new Map<string, { connectionId: string; link: PeerLink }>()
+  private readonly linksByPeerId = new Map<string, { connectionId: string; link: PeerLink }>()
   private readonly tracks: LocalTracks = { audio: null, video: null }
   private signaling: Signaling | null = null
   private joinOptions: JoinOptions | null = null
@@ -41,49 +35,37 @@ export class WebRtcTransport implements CallTransport {
     this.dependencies = dependencies
   }
 
-  join(roomName: string, options: JoinOptions): Promise<OutgoingSignalingMessage[]> {
-    const { orgId, localPeer, remotePeers } = options
+  async join(roomName: string, options: JoinOptions): Promise<void> {
+    const { orgId, userId, role, signalingMessages } = options
     const signaling = createSignaling(this.dependencies.firestore, {
       roomName,
       orgId,
-      localPeer,
+      userId,
+      role,
       onBatch: (peer, batch) => this.receiveBatch(peer, batch, options)
     })
     this.signaling = signaling
     this.joinOptions = options
 
-    return Promise.all(
-      remotePeers.map(async (peer) => {
-        const connectionId = randomUUID()
-        const link = this.openLink({ peer, connectionId, isInitiator: true }, options)
-        const signals = [{ description: await link.createFirstOffer() }]
-        return signaling.createMessage(peer.userId, { connectionId, signals })
-      })
-    )
-  }
-
-  async connectPeers(): Promise<void> {
-    await Promise.all([...this.linksByUserId.values()].map(({ link }) => link.applyFirstOffer()))
+    signaling.deliverMessages(signalingMessages)
+    await Promise.all([...this.linksByPeerId.values()].map(({ link }) => link.waitForOperations()))
     this.signaling?.startListening()
   }
 
-  async reconnectPeer(peer: CallPeer): Promise<void> {
-    if (!this.joinOptions) throw new Error('reconnectPeer requires a joined room')
-    const connectionId = randomUUID()
-    const link = this.openLink({ peer, connectionId, isInitiator: true }, this.joinOptions)
-    const signals = [{ description: await link.createFirstOffer() }]
-    this.sendBatch(peer.userId, { connectionId, signals })
-    await link.applyFirstOffer()
+  async connectPeer(peer: CallPeer): Promise<void> {
+    if (!this.joinOptions) throw new Error('connectPeer requires a joined room')
+    const identity = { peer, connectionId: randomUUID(), isInitiator: true }
+    await this.openLink(identity, this.joinOptions).sendFirstOffer()
   }
 
   publish(kind: TrackKind, track: MediaTrack | null): void {
     this.tracks[kind] = track
-    for (const { link } of this.linksByUserId.values()) link.updateTracks()
+    for (const { link } of this.linksByPeerId.values()) link.updateTracks()
   }
 
-  sendMessage(text: string, toUserId?: string): void {
-    for (const [userId, { link }] of this.linksByUserId) {
-      if (toUserId === undefined || toUserId === userId) link.sendMessage(text)
+  sendMessage(text: string, toPeerId?: string): void {
+    for (const [peerId, { link }] of this.linksByPeerId) {
+      if (toPeerId === undefined || toPeerId === peerId) link.sendMessage(text)
     }
   }
 
@@ -91,18 +73,14 @@ export class WebRtcTransport implements CallTransport {
     this.signaling?.stopListening()
     this.signaling = null
     this.joinOptions = null
-    for (const { link } of this.linksByUserId.values()) link.closeConnection()
-    this.linksByUserId.clear()
-  }
-
-  private sendBatch(toId: string, batch: SignalBatch): void {
-    this.signaling?.sendMessage(this.signaling.createMessage(toId, batch))
+    for (const { link } of this.linksByPeerId.values()) link.closeConnection()
+    this.linksByPeerId.clear()
   }
 
   /** An offer for a new connection replaces the peer's link. Other unknown batches are stale. */
   private receiveBatch(peer: CallPeer, batch: SignalBatch, options: JoinOptions): void {
     const { connectionId, signals } = batch
-    const entry = this.linksByUserId.get(peer.userId)
+    const entry = this.linksByPeerId.get(peer.id)
     if (entry?.connectionId === connectionId) {
       entry.link.receiveSignals(signals)
     } else if (hasOffer(batch)) {
@@ -112,24 +90,28 @@ export class WebRtcTransport implements CallTransport {
 
   private openLink(
     { peer, connectionId, isInitiator }: LinkIdentity,
-    { localPeer, listener, getIceServers }: JoinOptions
+    { role, listener, getIceServers }: JoinOptions
   ): PeerLink {
     function getConfiguration(): PeerConfiguration {
       return { iceServers: getIceServers(), bundlePolicy: 'max-bundle' }
     }
 
-    this.linksByUserId.get(peer.userId)?.link.closeConnection()
+    const previousLink = this.linksByPeerId.get(peer.id)?.link
+    if (previousLink) {
+      previousLink.closeConnection()
+      listener.onConnectionReplaced(peer)
+    }
     const link = new PeerLink({
       connection: new this.dependencies.RTCPeerConnection(getConfiguration()),
-      localRole: localPeer.role,
+      localRole: role,
       peer,
       isInitiator,
       listener,
       getConfiguration,
       getTracks: () => this.tracks,
-      sendSignals: (signals) => this.sendBatch(peer.userId, { connectionId, signals })
+      sendSignals: (signals) => this.signaling?.sendBatch(peer.id, { connectionId, signals })
     })
-    this.linksByUserId.set(peer.userId, { connectionId, link })
+    this.linksByPeerId.set(peer.id, { connectionId, link })
     return link
   }
 }

@@ -25,7 +25,7 @@ export interface PeerConfiguration {
 
 export type Direction = 'sendrecv' | 'sendonly' | 'recvonly' | 'inactive'
 
-interface Transceiver {
+export interface Transceiver {
   direction: string
   readonly sender: { replaceTrack(track: MediaTrack | null): Promise<void> }
   readonly receiver: { readonly track: MediaTrack | null }

@@ -3,15 +3,14 @@ import {
   type Firestore,
   onSnapshot,
   query,
-  type QuerySnapshot,
   type Unsubscribe,
   where
 } from 'firebase/firestore'
 import Joi from 'joi'
 
 import { getCollection } from '@/lib/query/documents'
-import type { CallPeer } from '@/services/callTransport'
-import type { OutgoingSignalingMessage, SignalingMessage } from '@domain/calls/types'
+import { createPeer } from '@domain/calls/peers'
+import type { CallPeer, CallRole, SignalingMessage } from '@domain/calls/types'
 import { parseInput } from '@domain/common/schemas'
 
 import type { IceCandidate, SessionDescription } from './peerConnection'
@@ -25,9 +24,9 @@ export interface SignalBatch {
 }
 
 export interface Signaling {
-  createMessage(toId: string, batch: SignalBatch): OutgoingSignalingMessage
-  sendMessage(message: OutgoingSignalingMessage): void
-  /** The rules deny it until the user is a participant. */
+  sendBatch(toPeerId: string, batch: SignalBatch): void
+  /** Passes on the messages that it has not seen before. */
+  deliverMessages(messages: SignalingMessage[]): void
   startListening(): void
   stopListening(): void
 }
@@ -35,7 +34,8 @@ export interface Signaling {
 interface SignalingOptions {
   roomName: string
   orgId: string
-  localPeer: CallPeer
+  userId: string
+  role: CallRole
   /** Called once per batch, in the order in which each peer sent them. */
   onBatch(peer: CallPeer, batch: SignalBatch): void
 }
@@ -56,46 +56,51 @@ const batchSchema = Joi.object<SignalBatch>({
 
 export function createSignaling(
   firestore: Firestore,
-  { roomName, orgId, localPeer, onBatch }: SignalingOptions
+  { roomName, orgId, userId, role, onBatch }: SignalingOptions
 ): Signaling {
-  const messages = getCollection<SignalingMessage>(
+  const collection = getCollection<SignalingMessage>(
     firestore,
     `helpCalls/${roomName}/signalingMessages`
   )
-  const sender = { orgId, fromId: localPeer.userId, fromRole: localPeer.role }
+  const sender = { orgId, fromId: userId, fromRole: role }
+  const deliveredKeys = new Set<string>()
   // Starting from the time keeps the order when this device joins the same call again.
   let sequenceNumber = Date.now()
   let unsubscribe: Unsubscribe | undefined
 
-  function deliverMessage({ fromId, fromRole, payload }: SignalingMessage): void {
+  function deliverMessage(message: SignalingMessage): void {
+    const { fromId, fromRole, payload } = message
+    const key = `${fromId}/${message.sequenceNumber}`
+    if (deliveredKeys.has(key)) return
+    deliveredKeys.add(key)
     try {
-      onBatch({ userId: fromId, role: fromRole }, parseInput(batchSchema, JSON.parse(payload)))
+      onBatch(createPeer(fromId, fromRole), parseInput(batchSchema, JSON.parse(payload)))
     } catch (error) {
       console.warn(`A signaling message from user ${fromId} was discarded`, error)
     }
   }
 
-  function deliverSnapshot(snapshot: QuerySnapshot<SignalingMessage>): void {
-    snapshot
-      .docChanges()
-      .filter(({ type }) => type === 'added')
-      .map(({ doc }) => doc.data())
-      .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
-      .forEach(deliverMessage)
+  function deliverMessages(messages: SignalingMessage[]): void {
+    const sortedMessages = [...messages].sort(
+      (first, second) => first.sequenceNumber - second.sequenceNumber
+    )
+    for (const message of sortedMessages) deliverMessage(message)
   }
 
   return {
-    createMessage(toId, batch) {
+    deliverMessages,
+    sendBatch(toPeerId, batch) {
       sequenceNumber += 1
-      return { toId, sequenceNumber, payload: JSON.stringify(batch) }
-    },
-    sendMessage(message) {
+      const message = { ...sender, toPeerId, sequenceNumber, payload: JSON.stringify(batch) }
       // The SDK keeps the write while offline. The rules deny it once the call has ended.
-      addDoc(messages, { ...sender, ...message }).catch(console.warn)
+      addDoc(collection, message).catch(console.warn)
     },
     startListening() {
-      const ownMessages = query(messages, where('toId', '==', localPeer.userId))
-      unsubscribe = onSnapshot(ownMessages, { next: deliverSnapshot, error: console.warn })
+      const ownMessages = query(collection, where('toPeerId', '==', createPeer(userId, role).id))
+      unsubscribe = onSnapshot(ownMessages, {
+        next: ({ docs }) => deliverMessages(docs.map((message) => message.data())),
+        error: console.warn
+      })
     },
     stopListening: () => unsubscribe?.()
   }

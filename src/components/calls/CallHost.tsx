@@ -49,7 +49,8 @@ function JoinPrompt(): ReactNode {
 export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets()
   const isHudShown = useIsHudShown()
-  const { session, isMicrophonePromptShown } = useCallsState()
+  const session = useCallsState((state) => state.session)
+  const isMicrophonePromptShown = useCallsState((state) => state.isMicrophonePromptShown)
   const isCaller = session?.role === 'caller'
   const hasBar = isCaller && !isHudShown
 

@@ -1,7 +1,7 @@
-import type { CallPeer, CallTransport } from '@/services/callTransport'
+import type { CallTransport } from '@/services/callTransport'
 import { type ChannelMessage, parseChannelMessage } from '@domain/calls/channelMessages'
 import { applyChannelMessage } from '@domain/calls/sharedState'
-import type { CallRole } from '@domain/calls/types'
+import type { CallPeer, CallRole } from '@domain/calls/types'
 
 import type { CallStore } from './callStore'
 
@@ -30,12 +30,12 @@ export class CallChannel {
     try {
       this.applyMessage(parseChannelMessage(text, peer.role), peer.role)
     } catch (error) {
-      console.warn(`A channel message from user ${peer.userId} was discarded`, error)
+      console.warn(`A channel message from peer ${peer.id} was discarded`, error)
     }
   }
 
   /** Sends a peer that has just connected the state that this device owns. */
-  syncPeer({ userId }: CallPeer): void {
+  syncPeer(peer: CallPeer): void {
     const { store, transport, role } = this.options
     if (role === 'viewer') return
     const { shared } = store.getState()
@@ -43,7 +43,7 @@ export class CallChannel {
       role === 'caller'
         ? { type: 'stateSynced', state: shared }
         : { type: 'muteChanged', isMuted: shared.isMuted.expert }
-    transport.sendMessage(JSON.stringify(message), userId)
+    transport.sendMessage(JSON.stringify(message), peer.id)
   }
 
   private applyMessage(message: ChannelMessage, senderRole: CallRole): void {

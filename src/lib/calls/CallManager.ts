@@ -5,14 +5,16 @@ import { showToast } from '@/lib/feedback/toast'
 import { i18n } from '@/lib/i18n/i18n'
 import type { CallMedia } from '@/services/callService'
 import {
+  type AnswerCallResponse,
   answerHelpCallCallable,
+  declineHelpCallCallable,
   type JoinCallResponse,
   leaveHelpCallCallable,
   rejoinHelpCallCallable,
   startHelpCallCallable,
   watchHelpCallCallable
 } from '@domain/calls/callables'
-import type { CallRole, HelpCall, OutgoingSignalingMessage } from '@domain/calls/types'
+import type { CallRole, HelpCall } from '@domain/calls/types'
 import { DomainError, hasErrorCode } from '@domain/common/errors'
 
 import { type CallServices, CallSession } from './CallSession'
@@ -22,6 +24,8 @@ export interface CallsState {
   session: CallSession | null
   /** True from a request to start, answer, watch or rejoin a call until its response. */
   isJoining: boolean
+  /** The call of a pending answer, which leaves the ringing calls before the response arrives. */
+  answeredCall: HelpCall | null
   /** The user's latest call if nobody answered it, until they dismiss it. */
   missedCall: HelpCall | null
   isMicrophonePromptShown: boolean
@@ -34,14 +38,15 @@ interface CallManagerOptions {
   flushJob(jobId: string): Promise<void>
 }
 
+type JoinResponse = JoinCallResponse & Partial<AnswerCallResponse>
+
 interface JoinAttempt {
   callId: string
   role: CallRole
-  /** Null for the caller, who makes no offers and takes the call from the response. */
-  existingCall: HelpCall | null
+  answeredCall?: HelpCall
   /** The user is a participant already, and stays one if the attempt fails. */
   isRejoin?: boolean
-  sendRequest(offers: OutgoingSignalingMessage[]): Promise<JoinCallResponse>
+  sendRequest(): Promise<JoinResponse>
 }
 
 /** Runs at most one call at a time. Its asynchronous methods reject with a `DomainError`. */
@@ -49,6 +54,7 @@ export class CallManager {
   readonly store = createStore<CallsState>()(() => ({
     session: null,
     isJoining: false,
+    answeredCall: null,
     missedCall: null,
     isMicrophonePromptShown: false
   }))
@@ -65,7 +71,6 @@ export class CallManager {
     return this.joinCall({
       callId,
       role: 'caller',
-      existingCall: null,
       async sendRequest() {
         await flushJob(jobId)
         return services.callFunction(startHelpCallCallable, { callId, jobId, stepOrder })
@@ -79,8 +84,8 @@ export class CallManager {
     return this.joinCall({
       callId,
       role: 'expert',
-      existingCall: call,
-      sendRequest: (offers) => callFunction(answerHelpCallCallable, { callId, offers })
+      answeredCall: call,
+      sendRequest: () => callFunction(answerHelpCallCallable, { callId })
     })
   }
 
@@ -90,8 +95,7 @@ export class CallManager {
     return this.joinCall({
       callId,
       role: 'viewer',
-      existingCall: call,
-      sendRequest: (offers) => callFunction(watchHelpCallCallable, { callId, offers })
+      sendRequest: () => callFunction(watchHelpCallCallable, { callId })
     })
   }
 
@@ -99,13 +103,11 @@ export class CallManager {
   rejoinCall(call: HelpCall): Promise<void> {
     const { services, userId } = this.options
     const callId = call.id
-    const isCaller = call.callerId === userId
     return this.joinCall({
       callId,
-      role: isCaller ? 'caller' : 'expert',
-      existingCall: isCaller ? null : call,
+      role: call.callerId === userId ? 'caller' : 'expert',
       isRejoin: true,
-      sendRequest: (offers) => services.callFunction(rejoinHelpCallCallable, { callId, offers })
+      sendRequest: () => services.callFunction(rejoinHelpCallCallable, { callId })
     })
   }
 
@@ -138,72 +140,78 @@ export class CallManager {
     if (session) throw new DomainError('calls.already_in_call', 'This device is in a call')
 
     this.isJoinCancelled = false
-    this.store.setState({ isJoining: true, missedCall: null })
+    const { answeredCall = null } = attempt
+    this.store.setState({ isJoining: true, answeredCall, missedCall: null })
     try {
-      const media = await this.openMedia(attempt.role)
-      if (media) await this.startSession(attempt, media)
+      if (await this.requestMicrophone(attempt.role)) await this.startSession(attempt)
       else this.store.setState({ isMicrophonePromptShown: true })
     } finally {
-      this.store.setState({ isJoining: false })
+      this.store.setState({ isJoining: false, answeredCall: null })
     }
   }
 
-  /** Resolves to null if `role` speaks and the microphone permission is denied. */
-  private async openMedia(role: CallRole): Promise<CallMedia | null> {
-    const { calls, permissions } = this.options.services
-    const hasMicrophone = role !== 'viewer'
-    if (hasMicrophone && (await permissions.requestPermission('microphone')) !== 'granted')
-      return null
-    return calls.openMedia({ hasMicrophone }).catch((error: unknown) => {
-      throw new DomainError('calls.audio_failed', `openMedia failed: ${error}`)
-    })
+  /** Resolves to false if `role` speaks and the permission is denied. */
+  private async requestMicrophone(role: CallRole): Promise<boolean> {
+    const { permissions } = this.options.services
+    return role === 'viewer' || (await permissions.requestPermission('microphone')) === 'granted'
   }
 
-  private async startSession(attempt: JoinAttempt, media: CallMedia): Promise<void> {
+  private async startSession(attempt: JoinAttempt): Promise<void> {
+    const { services, userId } = this.options
+    const { callId, role } = attempt
+    const { media, response } = await this.sendJoinRequest(attempt)
+    const { call, iceServers, signalingMessages = [] } = response
+    const onRemoteClose = (closedCall: HelpCall): void => this.handleRemoteClose(closedCall)
+    const session = new CallSession({
+      call,
+      services,
+      userId,
+      role,
+      iceServers,
+      media,
+      onRemoteClose
+    })
+
     // Rendering the call screen occupies the JavaScript thread, so negotiation starts before it.
-    const session = await this.connectSession(attempt, media)
+    await session.joinRoom(signalingMessages).catch(console.warn)
     if (this.isJoinCancelled) {
       session.closeSession()
-      return this.sendLeaveRequest(attempt.callId)
+      return this.sendLeaveRequest(callId)
     }
     this.store.setState({ session })
     session.startSession()
   }
 
-  /** Closes `media` if it fails. */
-  private async connectSession(
-    { callId, role, existingCall, isRejoin, sendRequest }: JoinAttempt,
-    media: CallMedia
-  ): Promise<CallSession> {
-    let session = existingCall && this.createSession(existingCall, role, media)
-    let response: JoinCallResponse | undefined
-    try {
-      response = await sendRequest(session ? await session.joinRoom() : [])
-      if (!session) {
-        session = this.createSession(response.call, role, media)
-        await session.joinRoom()
-      }
-      await session.connectPeers(response)
-      return session
-    } catch (error) {
-      if (session) session.closeSession()
-      else media.closeMedia()
-      // The server may have committed the request, and others would then wait for this device.
-      const mayHaveJoined = response !== undefined || hasErrorCode(error, 'common.unreachable')
-      if (mayHaveJoined && !isRejoin) this.sendLeaveRequest(callId)
-      throw error
-    }
-  }
+  /** Opens the audio and sends the request. If either fails, it undoes the other. */
+  private async sendJoinRequest({
+    callId,
+    role,
+    answeredCall,
+    isRejoin,
+    sendRequest
+  }: JoinAttempt): Promise<{ media: CallMedia; response: JoinResponse }> {
+    const { calls, callFunction } = this.options.services
+    const pendingMedia = calls
+      .openMedia({ hasMicrophone: role !== 'viewer' })
+      .catch((error: unknown) => {
+        throw new DomainError('calls.audio_failed', `openMedia failed: ${error}`)
+      })
+    // Only an answer can be withdrawn, so every other request waits for the audio.
+    if (!answeredCall) await pendingMedia
+    const [media, response] = await Promise.allSettled([pendingMedia, sendRequest()])
 
-  private createSession(call: HelpCall, role: CallRole, media: CallMedia): CallSession {
-    const { services, userId } = this.options
-    return new CallSession({
-      call,
-      services,
-      media,
-      localPeer: { userId, role },
-      onRemoteClose: (closedCall) => this.handleRemoteClose(closedCall)
-    })
+    if (response.status === 'rejected') {
+      if (media.status === 'fulfilled') media.value.closeMedia()
+      // The server may have committed the request, and others would then wait for this device.
+      const mayHaveJoined = hasErrorCode(response.reason, 'common.unreachable')
+      if (mayHaveJoined && !isRejoin) this.sendLeaveRequest(callId)
+      throw response.reason
+    }
+    if (media.status === 'rejected') {
+      void retryWhileUnreachable(() => callFunction(declineHelpCallCallable, { callId }))
+      throw media.reason
+    }
+    return { media: media.value, response: response.value }
   }
 
   private handleRemoteClose(call: HelpCall): void {

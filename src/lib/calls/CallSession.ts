@@ -1,25 +1,21 @@
 import { getDocument } from '@/lib/query/documents'
 import { listenToDocument } from '@/lib/query/listeners'
 import type { CallMedia } from '@/services/callService'
-import type { CallPeer, CallTransport, TransportListener } from '@/services/callTransport'
+import type { CallTransport, TransportListener } from '@/services/callTransport'
 import type { Services } from '@/services/services'
-import { type JoinCallResponse, renewHelpCallCallable } from '@domain/calls/callables'
+import { renewHelpCallCallable } from '@domain/calls/callables'
 import type { ChannelMessage } from '@domain/calls/channelMessages'
 import { CALL_HEARTBEAT_INTERVAL_MS } from '@domain/calls/limits'
+import { ANSWERING_PEERS } from '@domain/calls/peers'
 import { isCallOpen } from '@domain/calls/selectors'
-import type {
-  CallRole,
-  HelpCall,
-  IceServer,
-  OutgoingSignalingMessage,
-  SpeakerRole
-} from '@domain/calls/types'
+import type { CallPeer, CallRole, HelpCall, IceServer, SignalingMessage } from '@domain/calls/types'
 
 import { AnnotationRecorder } from './AnnotationRecorder'
 import { Annotator } from './Annotator'
 import { CallChannel } from './CallChannel'
 import { CallerResponder } from './CallerResponder'
 import { type CallStore, createCallStore } from './callStore'
+import { startPeerTimeouts } from './peerTimeouts'
 import { showMessageFeedback } from './showMessageFeedback'
 import { VideoPublisher } from './VideoPublisher'
 
@@ -28,24 +24,15 @@ export type CallServices = Pick<Services, 'calls' | 'callFunction' | 'firestore'
 interface CallSessionOptions {
   call: HelpCall
   services: CallServices
-  localPeer: CallPeer
+  userId: string
+  role: CallRole
+  iceServers: IceServer[]
   media: CallMedia
   /** The server has closed the call, or this user may no longer take part in it. */
   onRemoteClose(call: HelpCall): void
 }
 
-interface SpeakerPeer extends CallPeer {
-  role: SpeakerRole
-}
-
-/** The expert connects to the caller, and a viewer to both of them. */
-function listEarlierPeers({ callerId, expertId }: HelpCall, role: CallRole): SpeakerPeer[] {
-  if (role === 'caller') return []
-  const caller: SpeakerPeer = { userId: callerId, role: 'caller' }
-  return role === 'viewer' && expertId ? [caller, { userId: expertId, role: 'expert' }] : [caller]
-}
-
-/** This device's part in one call: `joinRoom`, `connectPeers`, `startSession`, then `closeSession`. */
+/** This device's part in one call: `joinRoom`, `startSession`, then `closeSession`. */
 export class CallSession {
   readonly role: CallRole
   readonly jobId: string
@@ -59,13 +46,15 @@ export class CallSession {
   private readonly transport: CallTransport
   private readonly channel: CallChannel
   private readonly recorder: AnnotationRecorder
-  private iceServers: IceServer[] = []
+  /** The peer whose connection the store's `peerState` describes. */
+  private readonly mainPeerRole: CallRole
+  private iceServers: IceServer[]
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined
+  private stopPeerTimeouts: (() => void) | undefined
   private unsubscribeFromCall: (() => void) | undefined
 
   constructor(options: CallSessionOptions) {
-    const { services, call, media } = options
-    const { role } = options.localPeer
+    const { services, call, media, role } = options
     const store = createCallStore(call)
     const transport = services.calls.createTransport()
     const onMessage = (message: ChannelMessage): void => this.handleMessage(message)
@@ -75,6 +64,8 @@ export class CallSession {
     this.jobId = call.jobId
     this.store = store
     this.options = options
+    this.mainPeerRole = role === 'caller' ? 'expert' : 'caller'
+    this.iceServers = options.iceServers
     this.transport = transport
     this.channel = channel
     this.recorder = new AnnotationRecorder({ store, role, callFunction: services.callFunction })
@@ -86,27 +77,25 @@ export class CallSession {
     this.responder = new CallerResponder({ store, channel, videoPublisher: this.videoPublisher })
   }
 
-  joinRoom(): Promise<OutgoingSignalingMessage[]> {
-    const { localPeer, call, media } = this.options
+  /** Resolves once this device's offers and answers are on their way. */
+  async joinRoom(signalingMessages: SignalingMessage[]): Promise<void> {
+    const { userId, role, call, media } = this.options
     this.transport.publish('audio', media.microphone)
-    return this.transport.join(call.roomName, {
+    await this.transport.join(call.roomName, {
       orgId: call.orgId,
-      localPeer,
-      remotePeers: listEarlierPeers(call, this.role),
+      userId,
+      role,
+      signalingMessages,
       listener: this.createTransportListener(),
       getIceServers: () => this.iceServers
     })
-  }
-
-  connectPeers({ call, iceServers }: JoinCallResponse): Promise<void> {
-    this.iceServers = iceServers
-    this.store.setState({ call })
-    return this.transport.connectPeers()
+    await Promise.all(ANSWERING_PEERS[role].map((peer) => this.transport.connectPeer(peer)))
   }
 
   startSession(): void {
     const { services, call, onRemoteClose } = this.options
     this.videoPublisher?.startPublishing()
+    this.stopPeerTimeouts = startPeerTimeouts(this.store)
     this.heartbeatTimer = setInterval(
       () => this.sendHeartbeat().catch(console.warn),
       CALL_HEARTBEAT_INTERVAL_MS
@@ -122,6 +111,7 @@ export class CallSession {
   /** Releases every track, connection, timer and listener. It does not notify the server. */
   closeSession(): void {
     clearInterval(this.heartbeatTimer)
+    this.stopPeerTimeouts?.()
     this.unsubscribeFromCall?.()
     this.recorder.flushBatch()
     this.transport.leave()
@@ -148,11 +138,11 @@ export class CallSession {
   }
 
   private createTransportListener(): TransportListener {
-    const mainPeerRole = this.role === 'caller' ? 'expert' : 'caller'
     return {
-      onPeerState: ({ role }, peerState) => {
-        if (role === mainPeerRole) this.store.setState({ peerState })
+      onConnectionState: ({ role }, peerState) => {
+        if (role === this.mainPeerRole) this.store.setState({ peerState })
       },
+      onConnectionReplaced: (peer) => this.handleConnectionReplaced(peer),
       onVideoTrack: (videoTrack) => this.store.setState({ videoTrack }),
       onChannelOpen: (peer) => this.channel.syncPeer(peer),
       onMessage: (peer, text) => this.channel.receiveMessage(peer, text)
@@ -167,27 +157,24 @@ export class CallSession {
   }
 
   private updateCall(call: HelpCall): void {
-    const { localPeer, onRemoteClose } = this.options
+    const { userId, onRemoteClose } = this.options
     const { revision, rejoinCounts } = this.store.getState().call
     if (call.revision <= revision) return
-    const isParticipant = isCallOpen(call) && call.participantIds.includes(localPeer.userId)
+    const isParticipant = isCallOpen(call) && call.participantIds.includes(userId)
     if (!isParticipant) return onRemoteClose(call)
 
     this.store.setState({ call })
-    for (const peer of listEarlierPeers(call, this.role)) {
-      if (call.rejoinCounts[peer.role] > rejoinCounts[peer.role]) this.reconnectPeer(peer)
+    for (const peer of ANSWERING_PEERS[this.role]) {
+      const hasRejoined = call.rejoinCounts[peer.role] > rejoinCounts[peer.role]
+      if (hasRejoined) this.transport.connectPeer(peer).catch(console.warn)
     }
   }
 
-  private reconnectPeer(peer: CallPeer): void {
-    if (peer.role === 'caller') {
-      // Requests are refused until the new channel has delivered the caller's state.
-      this.store.setState(({ shared }) => ({
-        peerState: 'reconnecting',
-        shared: { ...shared, callerStatus: null }
-      }))
-    }
-    this.transport.reconnectPeer(peer).catch(console.warn)
+  private handleConnectionReplaced({ role }: CallPeer): void {
+    if (role === this.mainPeerRole) this.store.setState({ peerState: 'reconnecting' })
+    if (role !== 'caller') return
+    // Requests are refused until the new channel has delivered the caller's state.
+    this.store.setState(({ shared }) => ({ shared: { ...shared, callerStatus: null } }))
   }
 
   private async sendHeartbeat(): Promise<void> {

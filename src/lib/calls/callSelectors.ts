@@ -1,8 +1,7 @@
-import type { PeerState } from '@/services/callTransport'
 import type { CallerStatus, VideoSource } from '@domain/calls/channelMessages'
 import type { CallRole } from '@domain/calls/types'
 
-import type { CallState } from './callStore'
+import type { CallState, PeerState } from './callStore'
 
 export function selectVideoSource({ shared }: CallState): VideoSource | null {
   const video = shared.callerStatus?.video

@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { MediaTrack, PeerState } from '@/services/callTransport'
+import type { PeerConnectionState, MediaTrack } from '@/services/callTransport'
 import type { FrozenFrame, SharedState, VideoSource } from '@domain/calls/channelMessages'
 import { createSharedState } from '@domain/calls/sharedState'
 import type { HelpCall } from '@domain/calls/types'
 import type { MapSurfaces } from '@domain/spatial/rayCast'
 import type { NormalizedPoint, Point3 } from '@domain/spatial/types'
+
+/** `unreachable` and `lost` are `connecting` and `reconnecting` past a timeout; attempts continue. */
+export type PeerState = PeerConnectionState | 'connecting' | 'unreachable' | 'lost'
 
 /** `uri` is a temporary file. */
 export interface CapturedFrame extends Omit<FrozenFrame, 'id'> {

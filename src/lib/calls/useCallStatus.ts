@@ -4,12 +4,12 @@ import { useStore } from 'zustand'
 import type { ColorToken } from '@/lib/theme/tokens'
 import { formatTimer } from '@/lib/time/formatTime'
 import { useServerNowMs } from '@/lib/time/useServerNowMs'
-import type { PeerState } from '@/services/callTransport'
 import { RING_TIMEOUT_MS } from '@domain/calls/limits'
 import { listViewerNames } from '@domain/calls/selectors'
 import type { HelpCall } from '@domain/calls/types'
 
 import type { CallSession } from './CallSession'
+import type { PeerState } from './callStore'
 
 const PEER_STATE_COLORS: Record<PeerState, ColorToken> = {
   connecting: 'caution',

@@ -11,6 +11,6 @@ export function useCalls(): CallManager {
   return manager
 }
 
-export function useCallsState(): CallsState {
-  return useStore(useCalls().store)
+export function useCallsState<Value>(selectValue: (state: CallsState) => Value): Value {
+  return useStore(useCalls().store, selectValue)
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { showError, showToast } from '@/lib/feedback/toast'
@@ -16,7 +16,6 @@ import { useCalls, useCallsState } from './useCalls'
 
 export interface IncomingCall {
   call: HelpCall
-  isAnswering: boolean
   answerCall(): Promise<void>
   declineCall(): void
 }
@@ -25,38 +24,37 @@ export function showAnsweredByColleague(): void {
   showToast({ type: 'info', message: i18n.t('errors:calls.already_answered') })
 }
 
+function showAnswerError(error: unknown): void {
+  if (hasErrorCode(error, 'calls.already_answered')) showAnsweredByColleague()
+  else showError(error)
+}
+
 /** The longest-waiting call that rings for the current expert, unless they are in another. */
 export function useIncomingCall(): IncomingCall | null {
   const { callFunction } = useServices()
   const { id: userId } = useCurrentUser()
   const manager = useCalls()
-  const { session, isJoining } = useCallsState()
   const isOnline = useIsOnline()
   const ringingCalls = useRingingCalls().data ?? []
   const [declinedIds, setDeclinedIds] = useState<string[]>([])
-  // The call leaves `ringingCalls` before the response to the answer arrives.
-  const [answeredCall, setAnsweredCall] = useState<HelpCall | null>(null)
 
   const nextCall = sortCallsByStart(ringingCalls).find(
     (ringingCall) => isRingingFor(ringingCall, userId) && !declinedIds.includes(ringingCall.id)
   )
-  const call = isJoining ? answeredCall : nextCall
-  if (!call || session || !isOnline) return null
+  const call = useCallsState(({ session, isJoining, answeredCall }) => {
+    if (session) return null
+    return isJoining ? answeredCall : nextCall
+  })
 
-  return {
-    call,
-    isAnswering: isJoining,
-    async answerCall() {
-      setAnsweredCall(call)
-      await manager.answerCall(call).catch((error: unknown) => {
-        if (hasErrorCode(error, 'calls.already_answered')) showAnsweredByColleague()
-        else showError(error)
-      })
-      setAnsweredCall(null)
-    },
-    declineCall() {
-      setDeclinedIds([...declinedIds, call.id])
-      void retryWhileUnreachable(() => callFunction(declineHelpCallCallable, { callId: call.id }))
+  return useMemo(() => {
+    if (!call || !isOnline) return null
+    return {
+      call,
+      answerCall: () => manager.answerCall(call).catch(showAnswerError),
+      declineCall() {
+        setDeclinedIds((ids) => [...ids, call.id])
+        void retryWhileUnreachable(() => callFunction(declineHelpCallCallable, { callId: call.id }))
+      }
     }
-  }
+  }, [call, callFunction, isOnline, manager])
 }

@@ -24,8 +24,8 @@ export interface InterruptedCall {
 export function useInterruptedCall(): InterruptedCall | null {
   const { id: userId } = useCurrentUser()
   const manager = useCalls()
-  const { isJoining } = useCallsState()
   const { callId, clearCallId } = useInterruptedCallId()
+  const isRejoining = useCallsState(({ isJoining }) => isJoining && callId !== null)
   const call = useLiveDocument<HelpCall>('helpCalls', callId).data
   const isClosed = call !== undefined && !isCallOpen(call)
 
@@ -37,7 +37,7 @@ export function useInterruptedCall(): InterruptedCall | null {
   return {
     call,
     peerName: call.callerId === userId ? call.expertName : call.callerName,
-    isRejoining: isJoining,
+    isRejoining,
     async rejoinCall() {
       await manager.rejoinCall(call).catch((error: unknown) => {
         showError(error)

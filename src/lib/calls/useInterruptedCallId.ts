@@ -26,7 +26,7 @@ interface InterruptedCallId {
 /** A speaker's call id is stored while the call lasts, so one found at launch was interrupted. */
 export function useInterruptedCallId(): InterruptedCallId {
   const { storage } = useSyncEngine()
-  const { session } = useCallsState()
+  const session = useCallsState((state) => state.session)
   const records = useMemo(() => storage.openStore(OPEN_CALL_FORMAT), [storage])
   const [callId, setCallId] = useState<string | null>(null)
   if (session && callId) setCallId(null)

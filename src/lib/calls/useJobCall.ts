@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router'
 import { useEffect, useMemo } from 'react'
+import { useStore } from 'zustand'
 
 import type { JobWork } from '@/lib/jobs/offline/jobWork'
 import { useJobsEngine } from '@/lib/jobs/offline/useJobsEngine'
@@ -13,7 +14,7 @@ import type { CallSession } from './CallSession'
 import type { JobRunBinding } from './callStore'
 import { captureArFrame } from './captureArFrame'
 import { useCallMarkers } from './useCallMarkers'
-import { useCalls, useCallsState } from './useCalls'
+import { useCalls } from './useCalls'
 import { useSessionState } from './useSessionState'
 
 export interface JobCall {
@@ -71,7 +72,7 @@ function useJobRunBinding(session: CallSession | null, options: JobCallOptions):
 export function useJobCall(options: JobCallOptions): JobCall {
   const { jobId } = options.work.state
   const manager = useCalls()
-  const state = useCallsState()
+  const state = useStore(manager.store)
   const isOwnCall = state.session?.role === 'caller' && state.session.jobId === jobId
   const session = isOwnCall ? state.session : null
   const markers = useCallMarkers(session)

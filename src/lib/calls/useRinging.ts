@@ -1,4 +1,3 @@
-import { getDocFromServer } from 'firebase/firestore'
 import { useEffect } from 'react'
 import { Keyboard } from 'react-native'
 
@@ -6,11 +5,11 @@ import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
 import { i18n } from '@/lib/i18n/i18n'
 import { getDocument } from '@/lib/query/documents'
+import { listenToDocument } from '@/lib/query/listeners'
 import { useServices } from '@/services/services'
 import type { HelpCall } from '@domain/calls/types'
 
-import { useCalls } from './useCalls'
-import { type IncomingCall, showAnsweredByColleague } from './useIncomingCall'
+import { showAnsweredByColleague } from './useIncomingCall'
 
 function showOutcome({ expertId, endCause, callerName: name }: HelpCall, userId: string): void {
   if (expertId !== null && expertId !== userId) return showAnsweredByColleague()
@@ -18,26 +17,20 @@ function showOutcome({ expertId, endCause, callerName: name }: HelpCall, userId:
   showToast({ type: 'info', message: i18n.t(`calls:incoming.${endCause}`, { name }) })
 }
 
-/** Rings while mounted, and afterwards shows the expert why it stopped, unless they stopped it. */
-export function useRinging({ call, isAnswering }: IncomingCall): void {
+/** Rings while mounted, and shows the expert why it stops, unless they stop it. */
+export function useRinging(call: HelpCall, isAnswering: boolean): void {
   const { calls, firestore } = useServices()
   const { id: userId } = useCurrentUser()
-  const { store } = useCalls()
 
   useEffect(() => (isAnswering ? undefined : calls.startRingtone()), [calls, isAnswering])
 
-  useEffect(() => {
-    async function reportOutcome(): Promise<void> {
-      if (store.getState().session) return
-      const snapshot = await getDocFromServer(
-        getDocument<HelpCall>(firestore, 'helpCalls', call.id)
-      )
-      const storedCall = snapshot.data()
-      if (storedCall) showOutcome(storedCall, userId)
-    }
+  // An open keyboard would cover Answer and Decline.
+  useEffect(() => Keyboard.dismiss(), [])
 
-    // An open keyboard would cover Answer and Decline.
-    Keyboard.dismiss()
-    return () => void reportOutcome().catch(console.warn)
-  }, [firestore, call.id, store, userId])
+  useEffect(() => {
+    return listenToDocument(getDocument<HelpCall>(firestore, 'helpCalls', call.id), {
+      onData: (storedCall) => storedCall && showOutcome(storedCall, userId),
+      onError: console.warn
+    })
+  }, [firestore, call.id, userId])
 }

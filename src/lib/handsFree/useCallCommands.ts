@@ -8,7 +8,7 @@ import type { CommandTable } from '@/lib/voice/voiceScope'
 export function useCallCommands(): CommandTable {
   const { t } = useTranslation('calls')
   const manager = useCalls()
-  const { session } = useCallsState()
+  const session = useCallsState((state) => state.session)
   const isMuted = useSessionState(session, (state) => state?.shared.isMuted.caller)
   const isCameraDenied = useSessionState(session, (state) => state?.isCameraDenied)
   const isVideoDeclined = useSessionState(session, (state) => state?.isVideoDeclined)

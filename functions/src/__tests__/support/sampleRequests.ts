@@ -7,7 +7,7 @@ const JOB_DETAILS = { priority: 'normal', dueSiteTime: '2027-01-08T09:00', note:
 export const SAMPLE_REQUESTS = {
   acceptHandoff: { handoffId: 'handoff' },
   acceptJob: { jobId: 'job' },
-  answerHelpCall: { callId: 'call', offers: [{ toId: 'user', sequenceNumber: 1, payload: '{}' }] },
+  answerHelpCall: { callId: 'call' },
   appendAnnotations: {
     callId: 'call',
     annotations: [createStrokeFixture({ frameId: 'frame' }), createMarkerFixture()],
@@ -51,7 +51,7 @@ export const SAMPLE_REQUESTS = {
   publishProcedure: { procedureId: 'procedure', expectedDraftRevision: 1, changeNote: 'Note' },
   reassignSteps: { jobId: 'job', assigneeId: 'user', stepIds: ['step'] },
   registerPushToken: { token: 'token', platform: 'ios' },
-  rejoinHelpCall: { callId: 'call', offers: [{ toId: 'user', sequenceNumber: 1, payload: '{}' }] },
+  rejoinHelpCall: { callId: 'call' },
   renewHelpCall: { callId: 'call' },
   replaceInviteCode: {},
   reportTagMoved: { equipmentId: 'equipment' },
@@ -90,7 +90,7 @@ export const SAMPLE_REQUESTS = {
   transferProcedure: { procedureId: 'procedure', authorId: 'user' },
   unregisterPushToken: { token: 'token' },
   updateJob: { jobId: 'job', ...JOB_DETAILS },
-  watchHelpCall: { callId: 'call', offers: [{ toId: 'user', sequenceNumber: 1, payload: '{}' }] },
+  watchHelpCall: { callId: 'call' },
   withdrawHandoff: { handoffId: 'handoff' },
   withdrawTraining: { assignmentId: 'assignment' }
 }

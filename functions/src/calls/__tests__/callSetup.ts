@@ -32,7 +32,7 @@ export async function setUpRingingCall() {
 
 export async function setUpActiveCall() {
   const setup = await setUpRingingCall()
-  await setup.expert.callFunction(answerHelpCallCallable, { callId: setup.callId, offers: [] })
+  await setup.expert.callFunction(answerHelpCallCallable, { callId: setup.callId })
   return setup
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCallsState } from '@/lib/calls/useCalls'
@@ -12,7 +12,11 @@ import { useServerNowMs } from '@/lib/time/useServerNowMs'
 import { IncomingCallScreen } from './IncomingCallScreen'
 
 /** Mounted only for a ringing call, so that an idle expert does not listen to their presence. */
-function AvailabilityGuard({ incomingCall }: { incomingCall: IncomingCall }): ReactNode {
+const AvailabilityGuard = memo(function AvailabilityGuard({
+  incomingCall
+}: {
+  incomingCall: IncomingCall
+}): ReactNode {
   const { t } = useTranslation('calls', { keyPrefix: 'incoming' })
   const { isAvailable, isLoading, toggleAvailability } = useCallAvailability()
   const nowMs = useServerNowMs(1000)
@@ -30,7 +34,7 @@ function AvailabilityGuard({ incomingCall }: { incomingCall: IncomingCall }): Re
       }}
     />
   )
-}
+})
 
 function ScreenWakeLock(): ReactNode {
   useScreenWakeLock()
@@ -40,7 +44,7 @@ function ScreenWakeLock(): ReactNode {
 /** Also keeps the screen on until the call ends, because watching video involves no touches. */
 export function IncomingCallHost(): ReactNode {
   const incomingCall = useIncomingCall()
-  const { session } = useCallsState()
+  const session = useCallsState((state) => state.session)
 
   return (
     <>

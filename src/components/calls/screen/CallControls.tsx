@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
@@ -46,7 +46,12 @@ function ExpertControls({ session }: { session: CallSession }): ReactNode {
   )
 }
 
-export function CallControls({ session }: { session: CallSession }): ReactNode {
+/** Memoised, because its parent renders again once it has measured it. */
+export const CallControls = memo(function CallControls({
+  session
+}: {
+  session: CallSession
+}): ReactNode {
   if (session.role === 'viewer') return <ViewerControls session={session} />
   return <ExpertControls session={session} />
-}
+})

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import type { Annotator } from '@/lib/calls/Annotator'
@@ -46,17 +46,23 @@ export function DrawingArea({
   children
 }: DrawingAreaProps): ReactNode {
   const { size: viewSize, onLayout } = useViewSize()
-  const size = viewSize && calculateContainedSize(frameSize, viewSize)
+  const windowSize = useWindowDimensions()
+  // The frame is mounted, hidden, before the view is measured, so that a video misses no frame.
+  const size = calculateContainedSize(frameSize, viewSize ?? windowSize)
 
   return (
     <View className="absolute inset-0 items-center justify-center" onLayout={onLayout}>
-      {size && (
-        <GestureDetector gesture={createTouchGesture(annotator, size)}>
-          <View accessible role="img" aria-label={label} collapsable={false} style={size}>
-            {children(size)}
-          </View>
-        </GestureDetector>
-      )}
+      <GestureDetector gesture={createTouchGesture(viewSize && annotator, size)}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          style={{ ...size, opacity: viewSize ? 1 : 0 }}
+        >
+          {children(size)}
+        </View>
+      </GestureDetector>
       <View className="shrink" style={{ height: coveredHeight }} />
     </View>
   )

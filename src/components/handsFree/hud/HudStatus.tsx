@@ -20,7 +20,7 @@ export function HudStatus(): ReactNode {
   const voice = useVoice()
   const isOnline = useIsOnline()
   const { icon, color, label } = describeVoiceStatus(voice)
-  const { session } = useCallsState()
+  const session = useCallsState((state) => state.session)
   if (session && !voice.heard) return <HudCallStatus session={session} />
   return (
     <View className="max-w-full flex-row" style={{ gap }}>

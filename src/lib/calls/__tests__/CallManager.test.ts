@@ -11,7 +11,7 @@ import {
 import { CAMERA_TIMEOUT_MS } from '@/lib/calls/VideoPublisher'
 import { showError, showToast } from '@/lib/feedback/toast'
 import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
-import { CALLER, VIEWER } from '@domain/calls/__tests__/fixtures'
+import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
 import { DomainError } from '@domain/common/errors'
 
 const UNREACHABLE_ERROR = new DomainError('common.unreachable', 'The response was lost')
@@ -78,6 +78,33 @@ describe('joining', () => {
     })
 
     expect(lateExpert.listOpenResources()).toEqual([])
+  })
+
+  it('rings on for the others if the audio of the expert who answers fails', async () => {
+    const server = createFakeCallServer()
+    const expert = server.createDevice(EXPERT)
+    jest.spyOn(expert.services.calls, 'openMedia').mockRejectedValue(new Error('Busy'))
+
+    await expect(expert.manager.answerCall(server.call)).rejects.toMatchObject({
+      code: 'calls.audio_failed'
+    })
+
+    expect(server.call).toMatchObject({
+      status: 'ringing',
+      expertId: null,
+      participantIds: [CALLER.id],
+      declinedExpertIds: [EXPERT.id]
+    })
+  })
+
+  it("rings nobody if the caller's audio fails", async () => {
+    const server = createFakeCallServer()
+    const caller = server.createDevice(CALLER)
+    jest.spyOn(caller.services.calls, 'openMedia').mockRejectedValue(new Error('Busy'))
+
+    await expect(caller.manager.requestExpert(server.call.jobId, 1)).rejects.toThrow('Busy')
+
+    expect(caller.services.callFunction).not.toHaveBeenCalled()
   })
 
   it('cancels a call whose start response was lost', async () => {

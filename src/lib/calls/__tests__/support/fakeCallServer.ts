@@ -6,14 +6,12 @@ import {
   addViewer,
   answerCall,
   appendAnnotations,
+  declineCall,
   leaveCall,
   rejoinCall,
   renewCall
 } from '@domain/calls/transitions'
 
-jest.mock('firebase/firestore', () => ({
-  getDocFromServer: async () => ({ data: () => undefined })
-}))
 jest.mock('@/lib/query/documents')
 jest.mock('@/lib/query/listeners')
 jest.mock('@/lib/feedback/toast')
@@ -22,6 +20,7 @@ jest.mock('@/lib/media/encodeJpeg', () => ({ encodeJpegDataUri: async (uri) => u
 const TRANSITIONS = {
   startHelpCall: (call) => call,
   answerHelpCall: answerCall,
+  declineHelpCall: declineCall,
   watchHelpCall: addViewer,
   rejoinHelpCall: rejoinCall,
   renewHelpCall: renewCall,

@@ -1,26 +1,22 @@
-import type { PeerState } from '@/services/callTransport'
+import type { PeerConnectionState } from '@/services/callTransport'
 import { type ConnectionStats, isConnectionWeak } from '@domain/calls/connectionQuality'
 
 import type { PeerConnection } from './peerConnection'
 
 const POLL_INTERVAL_MS = 2000
-export const CONNECT_TIMEOUT_MS = 20_000
-export const RECONNECT_TIMEOUT_MS = 45_000
 
 interface MonitorListener {
-  onState(state: PeerState): void
+  onState(state: PeerConnectionState): void
   /** Called on every poll while the connection has no working route. */
   onDisconnected(): void
 }
 
-export class PeerStateMonitor {
+export class PeerConnectionMonitor {
   private readonly connection: PeerConnection
   private readonly listener: MonitorListener
   private readonly timer: ReturnType<typeof setInterval>
-  private state: PeerState = 'connecting'
-  /** Null while connected. */
-  private disconnectedAt: number | null = Date.now()
-  private hasConnected = false
+  /** Null until the connection has had a route. */
+  private state: PeerConnectionState | null = null
   private isWeak = false
   private isStopped = false
 
@@ -50,20 +46,14 @@ export class PeerStateMonitor {
     this.updateState()
   }
 
-  private getState(): PeerState {
-    if (this.disconnectedAt === null) return this.isWeak ? 'weak' : 'connected'
-    const elapsedMs = Date.now() - this.disconnectedAt
-    if (this.hasConnected) return elapsedMs < RECONNECT_TIMEOUT_MS ? 'reconnecting' : 'lost'
-    return elapsedMs < CONNECT_TIMEOUT_MS ? 'connecting' : 'unreachable'
+  private getState(): PeerConnectionState | null {
+    if (this.connection.connectionState === 'connected') return this.isWeak ? 'weak' : 'connected'
+    return this.state === null ? null : 'reconnecting'
   }
 
   private updateState(): void {
-    const isConnected = this.connection.connectionState === 'connected'
-    this.hasConnected ||= isConnected
-    this.disconnectedAt = isConnected ? null : (this.disconnectedAt ?? Date.now())
-
     const state = this.getState()
-    if (this.isStopped || state === this.state) return
+    if (this.isStopped || state === null || state === this.state) return
     this.state = state
     this.listener.onState(state)
   }
