@@ -8,7 +8,7 @@ function getQueryKey(jobId: string): QueryKey {
 
 export function addSentMessage(queryClient: QueryClient, message: Message): void {
   queryClient.setQueryData<Message[]>(getQueryKey(message.jobId), (messages = []) => [
-    ...messages,
+    ...messages.filter(({ id }) => id !== message.id),
     message
   ])
 }
