@@ -1,5 +1,5 @@
 import { fitOriginPose } from './levelFrame'
-import { composePoses, invertPose, rotateVector, WORLD_GRAVITY } from './pose'
+import { composePoses, invertPose, rotateVector, transformPoint, WORLD_GRAVITY } from './pose'
 import { calculateMeanPose, selectInlierPoses } from './poseConsensus'
 import type { Point3, Pose } from './types'
 
@@ -54,6 +54,16 @@ function fitAlignment(tagWorldPose: Pose, tagFrame: TagFrame): Alignment {
     world: rotateVector(axis, tagWorldPose.rotation)
   }))
   return { originPose: fitOriginPose(gravity, pivot, axes), gravity, tagWorldPose }
+}
+
+/** Returns the lock's `originPose`, tilted about the printed tag so that `gravity` points down. */
+export function refitOriginPose({ originPose, tagWorldPose }: Alignment, gravity: Point3): Pose {
+  const tagPosition = transformPoint(tagWorldPose.position, invertPose(originPose))
+  const axes = TAG_AXES.map((axis) => ({
+    tag: axis,
+    world: rotateVector(axis, originPose.rotation)
+  }))
+  return fitOriginPose(gravity, { tag: tagPosition, world: tagWorldPose.position }, axes)
 }
 
 export function createAlignmentSession(tagFrame: TagFrame): AlignmentSession {

@@ -24,8 +24,8 @@ export function ResumeScanPanel({
   const progress = { ...summarizeSnapshot(snapshot), currentSectorIndex: null }
   const footer = (
     <>
-      <Button size="large" label={t('resume.action')} onPress={onResume} />
-      <Button variant="secondary" label={t('restart.confirm')} onPress={onRestart} />
+      <Button size="large" label={t('resume.confirm')} onPress={onResume} />
+      <Button variant="secondary" label={t('resume.restart')} onPress={onRestart} />
     </>
   )
 

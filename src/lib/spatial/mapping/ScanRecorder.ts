@@ -1,6 +1,7 @@
 import type { MediaImporter } from '@/lib/media/MediaImporter'
 import { type ArController, selectAlignment } from '@/lib/spatial/ArController'
 import { isDeepEqual } from '@domain/common/isDeepEqual'
+import { refitOriginPose } from '@domain/spatial/alignment'
 import { composePoses, invertPose, transformPoint } from '@domain/spatial/pose'
 import type { ScanOptions } from '@domain/spatial/scan'
 import { HIT_TEST_INTERVAL_MS } from '@domain/spatial/scanHitTests'
@@ -36,7 +37,7 @@ interface ScanRecorderDependencies {
 export class ScanRecorder {
   private readonly controller: ArController
   private readonly mediaImporter: ScanRecorderDependencies['mediaImporter']
-  private readonly originPose: Pose
+  private readonly scanAlignment: ScanOptions['alignment']
   private readonly scan = createScanSession()
   private readonly runningCaptures = new Map<number, Promise<void>>()
   private keyframes: ScanProgress['keyframes'] = []
@@ -51,7 +52,7 @@ export class ScanRecorder {
   ) {
     this.controller = controller
     this.mediaImporter = mediaImporter
-    this.originPose = source.alignment.originPose
+    this.scanAlignment = source.alignment
 
     const view = controller.getWorldView()
     if (view) this.setCameraView(view)
@@ -117,7 +118,10 @@ export class ScanRecorder {
    */
   private getWorldToScanPose(): Pose | null {
     const alignment = this.controller.getAlignment()
-    return alignment && composePoses(this.originPose, invertPose(alignment.originPose))
+    if (!alignment) return null
+    // Before the first map, every lock measures its own `gravity`, with the tag's tilt error.
+    const { originPose, gravity } = this.scanAlignment
+    return composePoses(originPose, invertPose(refitOriginPose(alignment, gravity)))
   }
 
   private setCameraView(view: CameraView): void {

@@ -89,6 +89,20 @@ it('continues a snapshot in the same tag frame in a new AR session', async () =>
   expect(calculateDistance(map.keyframes[1].pose.position, expectedPosition)).toBeCloseTo(0)
 })
 
+it('does not tilt the rest of a first scan when a later lock measures another tag tilt', async () => {
+  const { controller, recorder } = startRecorder()
+  await jest.advanceTimersByTimeAsync(2000)
+
+  controller.cameraProps.ref(null)
+  const tiltedTagPose = createPose(IDENTITY_POSE.position, { pitchDeg: 3 })
+  mountCamera(controller, IDENTITY_POSE, tiltedTagPose)(90)
+  await jest.advanceTimersByTimeAsync(2000)
+
+  const { map } = await recorder.buildMap()
+  const expectedPosition = createWalkView(90).pose.position
+  expect(calculateDistance(map.keyframes[1].pose.position, expectedPosition)).toBeCloseTo(0)
+})
+
 it('adds a plane that the remounted camera found before the tag', async () => {
   const { controller, recorder } = startRecorder()
   controller.cameraProps.ref(null)

@@ -3,7 +3,7 @@ import { ALIGNMENT_POSE_COUNT } from '@domain/spatial/alignment'
 import { composePoses, transformPoint } from '@domain/spatial/pose'
 
 /** Mounts and aligns a camera whose world has the room at `roomPose`; returns its move function. */
-export function mountCamera(controller, roomPose) {
+export function mountCamera(controller, roomPose, tagWorldPose = roomPose) {
   const { ref, onCameraView, onTagPose, onTrackingChange } = controller.cameraProps
   let roomView
   function moveCamera(azimuthDeg) {
@@ -19,7 +19,7 @@ export function mountCamera(controller, roomPose) {
     }
   })
   onTrackingChange('normal')
-  for (let index = 0; index < ALIGNMENT_POSE_COUNT; index++) onTagPose(roomPose)
+  for (let index = 0; index < ALIGNMENT_POSE_COUNT; index++) onTagPose(tagWorldPose)
   moveCamera(0)
   return moveCamera
 }
