@@ -3,10 +3,10 @@ import type Joi from 'joi'
 import type { Role } from '@domain/team/types'
 
 /**
- * `signedIn` admits any authenticated user and `member` any active member of an organisation.
- * A role list admits active members who hold at least one of the roles.
+ * `public` needs no ID token. `signedIn` admits any authenticated user and `member` any active
+ * member of an organisation. A role list admits active members with at least one of the roles.
  */
-export type CallableAccess = 'signedIn' | MemberAccess
+export type CallableAccess = 'public' | 'signedIn' | MemberAccess
 export type MemberAccess = 'member' | readonly Role[]
 
 /** The contract of one callable function, shared by the app and the server. */

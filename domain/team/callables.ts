@@ -48,6 +48,13 @@ export interface SetUserActiveRequest {
   active: boolean
 }
 
+export interface AccountIds {
+  userIds: string[]
+}
+
+/** The limit of one Firebase Auth lookup. */
+export const ACCOUNT_LOOKUP_MAX_COUNT = 100
+
 const languageSchema = Joi.valid(...LANGUAGES)
 
 export const createOrganisationCallable: CallableDefinition<
@@ -109,4 +116,13 @@ export const deleteAccountCallable: CallableDefinition<EmptyObject, EmptyObject,
   name: 'deleteAccount',
   access: 'signedIn',
   requestSchema: Joi.object({})
+}
+
+/** Public, because a device cannot obtain an ID token for a deleted account. */
+export const findDeletedAccountsCallable: CallableDefinition<AccountIds, AccountIds, 'public'> = {
+  name: 'findDeletedAccounts',
+  access: 'public',
+  requestSchema: Joi.object({
+    userIds: Joi.array().items(idSchema.optional()).min(1).max(ACCOUNT_LOOKUP_MAX_COUNT)
+  })
 }

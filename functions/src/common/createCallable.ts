@@ -35,6 +35,12 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   'common.id_conflict': 'already-exists'
 }
 
+function convertError(error: unknown): unknown {
+  if (!(error instanceof DomainError)) return error
+  const { code, message, params } = error
+  return new HttpsError(HTTPS_ERROR_CODES[code] ?? 'failed-precondition', message, { code, params })
+}
+
 function createAuthenticatedCallable<Request, Response>(
   dependencies: ServerDependencies,
   { isLatencySensitive }: { isLatencySensitive?: boolean },
@@ -47,12 +53,7 @@ function createAuthenticatedCallable<Request, Response>(
       const email = auth.token.email ?? ''
       return await handleRequest(data, { ...dependencies, userId: auth.uid, email })
     } catch (error) {
-      if (!(error instanceof DomainError)) throw error
-      const { code, message, params } = error
-      throw new HttpsError(HTTPS_ERROR_CODES[code] ?? 'failed-precondition', message, {
-        code,
-        params
-      })
+      throw convertError(error)
     }
   })
 }
@@ -105,4 +106,19 @@ export function createSignedInCallable<Request, Response>(
   return createAuthenticatedCallable(dependencies, definition, (input, context) =>
     handleRequest(parseInput(definition.requestSchema, input), context)
   )
+}
+
+/** Creates a callable that anyone may call, so `handleRequest` must not return private data. */
+export function createPublicCallable<Request, Response>(
+  dependencies: ServerDependencies,
+  definition: CallableDefinition<Request, Response, 'public'>,
+  handleRequest: (request: Request, context: ServerDependencies) => Promise<NoInfer<Response>>
+): Callable<Request, Response> {
+  return onCall({}, async ({ data }: CallableRequest<Request>) => {
+    try {
+      return await handleRequest(parseInput(definition.requestSchema, data), dependencies)
+    } catch (error) {
+      throw convertError(error)
+    }
+  })
 }

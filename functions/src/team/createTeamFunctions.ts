@@ -4,6 +4,7 @@ import {
   createInviteCallable,
   createOrganisationCallable,
   deleteAccountCallable,
+  findDeletedAccountsCallable,
   joinOrganisationCallable,
   replaceInviteCodeCallable,
   revokeInviteCallable,
@@ -11,13 +12,18 @@ import {
   setUserRolesCallable
 } from '@domain/team/callables'
 import type { User } from '@domain/team/types'
-import { createCallable, createSignedInCallable } from '@functions/common/createCallable'
+import {
+  createCallable,
+  createPublicCallable,
+  createSignedInCallable
+} from '@functions/common/createCallable'
 import type { ServerDependencies } from '@functions/common/dependencies'
 import type { FunctionGroup } from '@functions/common/functionGroup'
 
 import { createInvite } from './createInvite'
 import { createOrganisation } from './createOrganisation'
 import { deleteAccount } from './deleteAccount'
+import { findDeletedAccounts } from './findDeletedAccounts'
 import { handleUserWritten } from './handleUserWritten'
 import { joinOrganisation } from './joinOrganisation'
 import { replaceInviteCode } from './replaceInviteCode'
@@ -38,6 +44,11 @@ export function createTeamFunctions(dependencies: ServerDependencies): FunctionG
       joinOrganisation
     ),
     deleteAccount: createSignedInCallable(dependencies, deleteAccountCallable, deleteAccount),
+    findDeletedAccounts: createPublicCallable(
+      dependencies,
+      findDeletedAccountsCallable,
+      findDeletedAccounts
+    ),
     createInvite: createCallable(dependencies, createInviteCallable, createInvite),
     revokeInvite: createCallable(dependencies, revokeInviteCallable, revokeInvite),
     replaceInviteCode: createCallable(dependencies, replaceInviteCodeCallable, replaceInviteCode),

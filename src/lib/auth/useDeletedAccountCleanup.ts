@@ -1,23 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useEffect } from 'react'
 
 import { deleteUserData } from '@/lib/sync/deleteUserData'
+import { listStoredUserIds } from '@/lib/sync/UserStorage'
 import type { Services } from '@/services/services'
-import { useSessionStore } from '@/state/sessionStore'
+import { useIsOnline } from '@/state/connectionStore'
+import { type Session, useSessionStore } from '@/state/sessionStore'
+import { splitIntoBatches } from '@domain/common/batches'
+import { ACCOUNT_LOOKUP_MAX_COUNT, findDeletedAccountsCallable } from '@domain/team/callables'
+
+function getSignedInUserId(session: Session): string | null {
+  if ('user' in session) return session.user.id
+  return 'account' in session ? session.account.id : null
+}
+
+/** Makes no request if only `signedInUserId` has data on this device. */
+async function deleteDataOfDeletedAccounts(
+  { callFunction, fileStore }: Services,
+  signedInUserId: string | null
+): Promise<void> {
+  const signedOutIds = (await listStoredUserIds(AsyncStorage)).filter((id) => id !== signedInUserId)
+  for (const userIds of splitIntoBatches(signedOutIds, ACCOUNT_LOOKUP_MAX_COUNT)) {
+    const { userIds: deletedIds } = await callFunction(findDeletedAccountsCallable, { userIds })
+    for (const userId of deletedIds) await deleteUserData(fileStore, userId)
+  }
+}
 
 /**
- * Deletes this device's data of an account that was deleted on any device. Only `noOrganisation`
- * proves that: the server has confirmed that the `users` document does not exist. `signedOut` does
- * not, because Firebase Auth reports a deleted account and a changed password alike.
+ * Deletes this device's data of accounts that were deleted on any device. The server must confirm
+ * each one, by a missing `users` document or through `findDeletedAccounts`. A sign-out proves
+ * nothing: Firebase Auth reports `auth/user-token-expired` for a deleted account and for a changed
+ * password alike, and at launch it reports no error at all.
  */
-export function useDeletedAccountCleanup({ auth, fileStore }: Services): void {
-  const userIdWithoutProfile = useSessionStore(({ session }) =>
-    session.status === 'noOrganisation' ? session.account.id : null
-  )
+export function useDeletedAccountCleanup(services: Services): void {
+  const isOnline = useIsOnline()
+  const isRestoring = useSessionStore(({ session }) => session.status === 'restoring')
+  const signedInUserId = useSessionStore(({ session }) => getSignedInUserId(session))
+  const isProfileMissing = useSessionStore(({ session }) => session.status === 'noOrganisation')
 
   useEffect(() => {
-    if (!userIdWithoutProfile) return
-    deleteUserData(fileStore, userIdWithoutProfile).catch(console.warn)
+    if (!signedInUserId || !isProfileMissing) return
+    deleteUserData(services.fileStore, signedInUserId).catch(console.warn)
     // Firebase Auth signs the user out if the reload finds no account.
-    auth.currentUser?.reload().catch(console.warn)
-  }, [auth, fileStore, userIdWithoutProfile])
+    services.auth.currentUser?.reload().catch(console.warn)
+  }, [services, signedInUserId, isProfileMissing])
+
+  useEffect(() => {
+    if (isRestoring || !isOnline) return
+    deleteDataOfDeletedAccounts(services, signedInUserId).catch(console.warn)
+  }, [services, signedInUserId, isRestoring, isOnline])
 }

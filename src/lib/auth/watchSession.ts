@@ -4,7 +4,7 @@ import Joi from 'joi'
 
 import { getDocument } from '@/lib/query/documents'
 import { listenToDocument } from '@/lib/query/listeners'
-import { type RecordFormat, UserStorage } from '@/lib/sync/UserStorage'
+import { DEVICE_OWNER_ID, type RecordFormat, UserStorage } from '@/lib/sync/UserStorage'
 import type { Backend } from '@/services/backend'
 import { type Account, type Session, useSessionStore } from '@/state/sessionStore'
 import type { User } from '@domain/team/types'
@@ -20,7 +20,7 @@ export const SESSION_FORMAT: RecordFormat<User> = {
   schema: Joi.object({ id: Joi.string(), orgId: Joi.string(), roles: Joi.array() }).unknown()
 }
 
-const storedUsers = new UserStorage(AsyncStorage, 'device').openStore(SESSION_FORMAT)
+const storedUsers = new UserStorage(AsyncStorage, DEVICE_OWNER_ID).openStore(SESSION_FORMAT)
 
 function setSession(session: Session): void {
   useSessionStore.setState({ session })

@@ -2,6 +2,7 @@ import Joi from 'joi'
 
 import { SerialQueue } from '@/lib/sync/SerialQueue'
 import {
+  DEVICE_OWNER_ID,
   type KeyValueStorage,
   type RecordFormat,
   type RecordStore,
@@ -39,7 +40,7 @@ export class PushRegistration {
 
   constructor(dependencies: PushRegistrationDependencies) {
     this.dependencies = dependencies
-    this.devices = new UserStorage(dependencies.storage, 'device').openStore(DEVICE_FORMAT)
+    this.devices = new UserStorage(dependencies.storage, DEVICE_OWNER_ID).openStore(DEVICE_FORMAT)
   }
 
   /**

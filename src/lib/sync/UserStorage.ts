@@ -34,6 +34,10 @@ interface UnreadableRecord {
   text: string
 }
 
+/** Replaces the user id for records that belong to no user. */
+export const DEVICE_OWNER_ID = 'device'
+
+const RECORD_KEY_PATTERN = /^stepmark\/([^/]+)\//
 const DOWNLOADS_STORE_NAME = 'downloads'
 const UNREADABLE_STORE_NAME = 'unreadable'
 
@@ -43,6 +47,13 @@ function parseRecord<Value>(text: string, format: RecordFormat<Value>): Value {
     throw new RangeError(`formatVersion (${formatVersion}) must be ${format.version}`)
   }
   return Joi.attempt(value, format.schema, { ...VALIDATION_OPTIONS, convert: false })
+}
+
+/** The ids of the users who have records in `storage`. */
+export async function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys()
+  const ownerIds = new Set(keys.flatMap((key) => RECORD_KEY_PATTERN.exec(key)?.[1] ?? []))
+  return [...ownerIds].filter((ownerId) => ownerId !== DEVICE_OWNER_ID)
 }
 
 /** One user's versioned records, each under the key `stepmark/<userId>/<store name>/<id>`. */

@@ -10,7 +10,8 @@ import { UserStorage } from './UserStorage'
  * none exists once the server has deleted the `users` document.
  */
 export async function deleteUserData(fileStore: FileStore, userId: string): Promise<void> {
-  await new UserStorage(AsyncStorage, userId).removeAllRecords()
   const files = await fileStore.listFiles(getMediaDirectory(userId))
   await Promise.all(files.map(({ path }) => fileStore.deleteFile(path)))
+  // Last, so that `listStoredUserIds` still returns `userId` after an interrupted deletion.
+  await new UserStorage(AsyncStorage, userId).removeAllRecords()
 }

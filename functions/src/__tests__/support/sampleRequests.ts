@@ -37,6 +37,7 @@ export const SAMPLE_REQUESTS = {
     equipmentId: 'equipment',
     title: 'Copy'
   },
+  findDeletedAccounts: { userIds: ['user'] },
   getServerTime: {},
   joinOrganisation: { displayName: 'Ana', code: 'K7MQ2XRD', language: 'en' },
   leaveHelpCall: { callId: 'call' },
