@@ -1,5 +1,6 @@
 import { clamp } from 'three/src/math/MathUtils.js'
 
+import { compareNames } from '@/lib/i18n/compareNames'
 import { i18n } from '@/lib/i18n/i18n'
 import { calculateMetric } from '@domain/metrics/formulas'
 import type { PersonTotals } from '@domain/metrics/report'
@@ -55,7 +56,7 @@ export function sortPeople(
 ): PersonTotals[] {
   const sign = isDescending ? -1 : 1
   return [...people].sort((first, second) => {
-    const nameOrder = first.userName.localeCompare(second.userName)
+    const nameOrder = compareNames(first.userName, second.userName)
     if (column === 'userName') return sign * nameOrder
 
     const firstValue = getCellValue(column, first.totals)

@@ -6,6 +6,7 @@ import { useServices } from '@/services/services'
 import { listenToQuery } from './listeners'
 import type { Loadable } from './loadable'
 import { createOrganisationQuery, type QueryDescription } from './organisationQuery'
+import { sortNaturally } from './sortNaturally'
 import { type SubscriptionOptions, useSubscription } from './useSubscription'
 
 interface LiveQueryOptions extends Omit<SubscriptionOptions, 'queryKey'> {
@@ -20,10 +21,16 @@ export function useLiveQuery<Item>(
   const { firestore } = useServices()
   const { orgId } = useCurrentUser()
 
-  return useSubscription({ queryKey: ['query', description, maxCount], ...options }, (observer) =>
-    listenToQuery(
-      query(createOrganisationQuery(firestore, orgId, description), limit(maxCount)),
-      observer
-    )
+  return useSubscription(
+    { queryKey: ['query', description, maxCount], ...options },
+    ({ onData, onError }) =>
+      listenToQuery(
+        query(createOrganisationQuery(firestore, orgId, description), limit(maxCount)),
+        {
+          onData: (items) =>
+            onData(items.length < maxCount ? sortNaturally(items, description) : items),
+          onError
+        }
+      )
   )
 }

@@ -9,6 +9,7 @@ import { matchesSearchTerms, parseSearchTerms } from '@domain/common/search'
 import { listenToPages, type LoadedPages, type PagesListener } from './listenToPages'
 import { type Loadable, mapLoadable } from './loadable'
 import { createOrganisationQuery, type QueryDescription } from './organisationQuery'
+import { sortNaturally } from './sortNaturally'
 import { type SubscriptionOptions, useSubscription } from './useSubscription'
 
 const PAGE_SIZE = 25
@@ -52,7 +53,12 @@ export function usePagedQuery<Item extends { id: string; searchPrefixes?: string
     ({ onData, onError }) => {
       const baseQuery = createOrganisationQuery(firestore, orgId, description)
       const pagesListener = listenToPages(baseQuery, PAGE_SIZE, {
-        onData(nextPages) {
+        onData(loadedPages) {
+          // Only a list of one page is reordered, because a later page would move the shown rows.
+          const isSinglePage = !loadedPages.hasNextPage && loadedPages.items.length <= PAGE_SIZE
+          const nextPages = isSinglePage
+            ? { ...loadedPages, items: sortNaturally(loadedPages.items, description) }
+            : loadedPages
           onData(nextPages)
           setOwnPages((previous) => replaceEqualDeep(previous, { [queryHash]: nextPages }))
         },

@@ -51,3 +51,15 @@ it('keeps its pages when a list with the same description reports fewer', async 
 
   expect(lists.current[1].data).toMatchObject(ALL_PAGES)
 })
+
+it.each([
+  ['natural order for a single page', false, ['Line 2', 'Line 10']],
+  ["the server's order while a page is missing", true, ['Line 10', 'Line 2']]
+])('uses %s', async (_title, hasNextPage, expectedNames) => {
+  const description = { collectionPath: 'sites', order: [['name', 'asc']] }
+  const { result } = renderHook(() => usePagedQuery(description), { wrapper: QueryProvider })
+
+  await reportPages(0, { items: [{ name: 'Line 10' }, { name: 'Line 2' }], hasNextPage })
+
+  expect(result.current.data.items.map(({ name }) => name)).toEqual(expectedNames)
+})
