@@ -8,6 +8,7 @@ import type { JobRun } from '@/lib/jobs/run/useJobRun'
 import { getParticipantName } from '@domain/jobs/jobDocument'
 import type { StepState } from '@domain/jobs/types'
 
+import { OfferedStepRow } from './OfferedStepRow'
 import { StepCard } from './StepCard'
 import { StepRow } from './StepRow'
 
@@ -25,13 +26,21 @@ export function StepList({ run }: { run: JobRun }): ReactNode {
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false })
   }
 
-  function getSubtitle({ order, status, holderId, doneBy }: StepState): string | undefined {
+  function getSubtitle({ status, holderId, doneBy }: StepState): string | undefined {
     if (status !== 'pending')
       return t(`blocker.${status}`, { name: getParticipantName(job, doneBy) })
-    const offer = findUnansweredOffer(state, order)
-    if (offer) return t('holders.offeredTo', { name: getParticipantName(job, offer.toId) })
     if (holderId === userId) return undefined
     return t('holders.heldBy', { name: getParticipantName(job, holderId) })
+  }
+
+  function renderRow(step: StepState): ReactNode {
+    const { stepId, order, title, status, warning } = step
+    const subtitle = getSubtitle(step)
+    const rowProps = { order, title, status, warning, subtitle, onSelect: run.goToStep }
+    const offer = status === 'pending' && findUnansweredOffer(state, order)
+    if (!offer) return <StepRow key={stepId} {...rowProps} />
+    const receiverName = getParticipantName(job, offer.toId)
+    return <OfferedStepRow key={stepId} {...rowProps} offer={offer} receiverName={receiverName} />
   }
 
   return (
@@ -42,15 +51,7 @@ export function StepList({ run }: { run: JobRun }): ReactNode {
             <StepCard run={run} />
           </View>
         ) : (
-          <StepRow
-            key={step.stepId}
-            order={step.order}
-            title={step.title}
-            status={step.status}
-            warning={step.warning}
-            subtitle={getSubtitle(step)}
-            onSelect={run.goToStep}
-          />
+          renderRow(step)
         )
       )}
     </ScrollView>

@@ -6,7 +6,7 @@ import { StepNumber } from '@/components/core/StepNumber'
 import { StepWarningBadge } from '@/components/jobs/StepWarningBadge'
 import type { StepState } from '@domain/jobs/types'
 
-interface StepRowProps extends Pick<StepState, 'order' | 'title' | 'status' | 'warning'> {
+export interface StepRowProps extends Pick<StepState, 'order' | 'title' | 'status' | 'warning'> {
   subtitle?: string
   onSelect(order: number): void
 }

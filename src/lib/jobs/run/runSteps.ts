@@ -39,9 +39,12 @@ export function findFollowingStep(
   return heldSteps.find(({ order }) => order > finishedOrder) ?? heldSteps[0] ?? steps[0] ?? null
 }
 
-/** Includes an offer past `expiresAt`, because it may have been accepted in time while offline. */
+/**
+ * The newest offer of step `order`. It may be past `expiresAt`, because it may have been accepted
+ * in time while this device was offline.
+ */
 export function findUnansweredOffer({ offers }: JobState, order: number): HandoffOffer | null {
-  return offers.find(({ fromOrder, toOrder }) => fromOrder <= order && order <= toOrder) ?? null
+  return offers.findLast(({ fromOrder, toOrder }) => fromOrder <= order && order <= toOrder) ?? null
 }
 
 /** True if "Before you start" has any content. */
