@@ -16,6 +16,11 @@ export interface StartHelpCallRequest extends CallRequest {
   stepOrder: number
 }
 
+export interface LeaveCallRequest extends CallRequest {
+  /** Undoes the expert's answer instead of ending the call. */
+  isWithdrawal?: boolean
+}
+
 type AppendAnnotationsRequest = CallRequest & AnnotationBatch
 
 interface IceServersResponse {
@@ -73,10 +78,10 @@ export const renewHelpCallCallable: CallableDefinition<CallRequest, IceServersRe
   requestSchema: callRequestSchema
 }
 
-export const leaveHelpCallCallable: CallableDefinition<CallRequest, EmptyObject> = {
+export const leaveHelpCallCallable: CallableDefinition<LeaveCallRequest, EmptyObject> = {
   name: 'leaveHelpCall',
   access: JOB_READER_ROLES,
-  requestSchema: callRequestSchema
+  requestSchema: Joi.object({ callId: idSchema, isWithdrawal: Joi.boolean().optional() })
 }
 
 export const appendAnnotationsCallable: CallableDefinition<AppendAnnotationsRequest, EmptyObject> =

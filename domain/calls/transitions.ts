@@ -70,7 +70,9 @@ export function answerCall(call: HelpCall, expert: Participant, nowMs: number): 
   }
 }
 
-function withdrawAnswer(call: HelpCall): HelpCall {
+/** For an expert who answered but cannot connect. The call rings again, with a new offer. */
+export function withdrawAnswer(call: HelpCall, expert: Participant): HelpCall {
+  if (!isCallOpen(call) || requireRole(call, expert) !== 'expert') return call
   return {
     ...call,
     status: 'ringing',
@@ -79,16 +81,14 @@ function withdrawAnswer(call: HelpCall): HelpCall {
     viewerIds: [],
     participantIds: [call.callerId],
     answeredAt: null,
-    expiresAt: call.startedAt + RING_TIMEOUT_MS
+    expiresAt: call.startedAt + RING_TIMEOUT_MS,
+    rejoinCounts: { ...call.rejoinCounts, expert: call.rejoinCounts.expert + 1 }
   }
 }
 
-/** An expert declines after answering if their audio fails, and the call then rings for the others. */
 export function declineCall(call: HelpCall, expert: Participant): HelpCall {
-  const hasAnswered = call.status === 'active' && call.expertId === expert.id
-  const ringingCall = hasAnswered ? withdrawAnswer(call) : call
-  if (!isRingingFor(ringingCall, expert.id)) return call
-  return { ...ringingCall, declinedExpertIds: [...call.declinedExpertIds, expert.id] }
+  if (!isRingingFor(call, expert.id)) return call
+  return { ...call, declinedExpertIds: [...call.declinedExpertIds, expert.id] }
 }
 
 /** A speaker's heartbeat extends the call and removes expired viewers. A viewer's keeps them in it. */
@@ -135,7 +135,7 @@ export function addViewer(call: HelpCall, viewer: Participant, nowMs: number): H
 /** The call ends when the caller or the expert leaves. */
 export function leaveCall(call: HelpCall, user: Participant, nowMs: number): HelpCall {
   if (!isCallOpen(call)) return call
-  if (user.id in call.viewerNames) {
+  if (user.id in call.viewerNames && user.id !== call.expertId) {
     const viewerIds = call.viewerIds.filter((id) => id !== user.id)
     return setViewerIds(call, viewerIds)
   }

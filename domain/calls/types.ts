@@ -78,7 +78,7 @@ export interface HelpCall extends CopiedJobFields {
   expiresAt: number | null
   /** By user id: when a viewer is removed without another heartbeat. */
   viewerExpiresAt: Record<string, number>
-  /** How often each speaker has returned after a restart. A change makes their peers reconnect. */
+  /** Counts each speaker's rejoins and withdrawn answers. A change makes their peers reconnect. */
   rejoinCounts: Record<SpeakerRole, number>
   /** Append-only: it keeps annotations that were undone or cleared. */
   annotations: Annotation[]

@@ -13,7 +13,7 @@ export type PeerConnectionState = 'connected' | 'weak' | 'reconnecting'
 
 export interface TransportListener {
   onConnectionState(peer: CallPeer, state: PeerConnectionState): void
-  /** A new connection replaces the one to `peer`, because one of the two apps has restarted. */
+  /** A new connection replaces the one to `peer`, after a restart or a withdrawn answer. */
   onConnectionReplaced(peer: CallPeer): void
   /** The caller's video. Remote audio plays by itself. */
   onVideoTrack(track: MediaTrack): void

@@ -8,7 +8,8 @@ import {
   expireCall,
   leaveCall,
   rejoinCall,
-  renewCall
+  renewCall,
+  withdrawAnswer
 } from '../transitions'
 import {
   CALLER,
@@ -57,6 +58,32 @@ describe('declineCall', () => {
     const call = declineCall(createRingingCall(), EXPERT)
 
     expect([EXPERT, OTHER_USER].map(({ id }) => isRingingFor(call, id))).toEqual([false, true])
+  })
+
+  it('keeps the answer of an expert whose decline arrives late', () => {
+    const call = createActiveCall()
+
+    expect(declineCall(call, EXPERT)).toBe(call)
+  })
+})
+
+describe('withdrawAnswer', () => {
+  it('rings again for every expert', () => {
+    const call = withdrawAnswer(createActiveCall(), EXPERT)
+
+    expect([EXPERT, OTHER_USER].map(({ id }) => isRingingFor(call, id))).toEqual([true, true])
+  })
+
+  it('keeps the original ring timeout', () => {
+    expect(withdrawAnswer(createActiveCall(), EXPERT).expiresAt).toBe(createRingingCall().expiresAt)
+  })
+
+  it('requests a new offer from the caller', () => {
+    expect(withdrawAnswer(createActiveCall(), EXPERT).rejoinCounts.expert).toBe(1)
+  })
+
+  it("refuses to withdraw a colleague's answer", () => {
+    expectErrorCode(() => withdrawAnswer(createActiveCall(), OTHER_USER), 'common.permission_denied')
   })
 })
 

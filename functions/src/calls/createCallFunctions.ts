@@ -19,7 +19,8 @@ import {
   type CallTransition,
   declineCall,
   leaveCall,
-  renewCall
+  renewCall,
+  withdrawAnswer
 } from '@domain/calls/transitions'
 import type { HelpCall } from '@domain/calls/types'
 import { isCallOpen } from '@domain/calls/selectors'
@@ -37,6 +38,7 @@ import { changeCall } from './changeCall'
 import { expireHelpCalls, timeOutHelpCall } from './expireHelpCalls'
 import { createIceServers } from './iceServers'
 import { rejoinHelpCall } from './rejoinHelpCall'
+import { scheduleTimeout } from './scheduleTimeout'
 import { startHelpCall } from './startHelpCall'
 
 /** Covers a task that is dispatched at once and waits for the whole ring timeout. */
@@ -95,7 +97,10 @@ export function createCallFunctions(dependencies: ServerDependencies): FunctionG
       }
     ),
     leaveHelpCall: createCallable(dependencies, leaveHelpCallCallable, async (request, context) => {
-      await applyTransition(leaveCall, request, context)
+      const transition = request.isWithdrawal ? withdrawAnswer : leaveCall
+      const call = await applyTransition(transition, request, context)
+      // The call's first task does nothing if it runs before the answer is withdrawn.
+      if (call.status === 'ringing') await scheduleTimeout(context, call)
       return {}
     }),
     appendAnnotations: createCallable(

@@ -1,12 +1,18 @@
 import type { CallRequest } from '@domain/calls/callables'
+import { ANSWERING_PEERS } from '@domain/calls/peers'
 import { rejoinCall, requireRole } from '@domain/calls/transitions'
-import type { HelpCall } from '@domain/calls/types'
+import type { CallRole, HelpCall, SignalingMessage } from '@domain/calls/types'
 import type { MemberContext } from '@functions/common/createCallable'
 
 import { changeCall } from './changeCall'
 import { getSignalingCollection } from './references'
 
-/** Also deletes the signaling messages to the speaker, because the change makes their peers send new ones. */
+/** Excludes answers, which are not sent again and so must outlast a late duplicate request. */
+function isResentOnRejoin({ fromRole, toPeerId }: SignalingMessage, role: CallRole): boolean {
+  return toPeerId === role && ANSWERING_PEERS[fromRole].some((peer) => peer.role === role)
+}
+
+/** Also deletes the offers to the speaker, because the change makes their peers send new ones. */
 export async function rejoinHelpCall(
   { callId }: CallRequest,
   context: MemberContext
@@ -18,7 +24,7 @@ export async function rejoinHelpCall(
     const nextCall = rejoinCall(call, caller, nowMs)
     const role = requireRole(call, caller)
     for (const message of messages.docs) {
-      if (message.data().toPeerId === role) transaction.delete(message.ref)
+      if (isResentOnRejoin(message.data(), role)) transaction.delete(message.ref)
     }
     return nextCall
   })

@@ -1,9 +1,6 @@
-import * as logger from 'firebase-functions/logger'
-
 import type { StartHelpCallRequest } from '@domain/calls/callables'
 import { createCallNotification } from '@domain/calls/callNotification'
 import { createHelpCall } from '@domain/calls/createHelpCall'
-import { RING_TIMEOUT_MS } from '@domain/calls/limits'
 import { leaveCall } from '@domain/calls/transitions'
 import { type HelpCall, OPEN_CALL_STATUSES } from '@domain/calls/types'
 import { DomainError } from '@domain/common/errors'
@@ -15,6 +12,7 @@ import { enqueuePush } from '@functions/push/enqueuePush'
 import { changeCall } from './changeCall'
 import { listReachableExpertIds } from './listReachableExpertIds'
 import { getHelpCallsCollection } from './references'
+import { scheduleTimeout } from './scheduleTimeout'
 
 async function listOpenCalls({ firestore, caller }: MemberContext): Promise<HelpCall[]> {
   const calls = await getHelpCallsCollection(firestore)
@@ -51,17 +49,6 @@ async function storeCall(
     return { ...current, job, call }
   })
   return update.call
-}
-
-/** A failure is only logged, because `expireHelpCalls` closes the call at most a minute late. */
-async function scheduleTimeout({ taskScheduler }: MemberContext, call: HelpCall): Promise<void> {
-  await taskScheduler
-    .scheduleTask({
-      functionName: 'timeOutHelpCall',
-      data: { callId: call.id },
-      runAtMs: call.startedAt + RING_TIMEOUT_MS
-    })
-    .catch((error: unknown) => logger.error(`Call ${call.id} has no timeout task`, error))
 }
 
 /** The caller leaves any earlier call, which stays open on the server if their app was killed. */

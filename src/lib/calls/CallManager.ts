@@ -7,8 +7,8 @@ import type { CallMedia } from '@/services/callService'
 import {
   type AnswerCallResponse,
   answerHelpCallCallable,
-  declineHelpCallCallable,
   type JoinCallResponse,
+  type LeaveCallRequest,
   leaveHelpCallCallable,
   rejoinHelpCallCallable,
   startHelpCallCallable,
@@ -59,6 +59,8 @@ export class CallManager {
     isMicrophonePromptShown: false
   }))
   private readonly options: CallManagerOptions
+  /** By call id. Joining the call again removes its entry, which stops the retries. */
+  private readonly pendingLeaveRequests = new Map<string, LeaveCallRequest>()
   private isJoinCancelled = false
 
   constructor(options: CallManagerOptions) {
@@ -117,13 +119,18 @@ export class CallManager {
     const { session } = this.store.getState()
     if (!session) return
     this.closeSession()
-    this.sendLeaveRequest(session.store.getState().call.id)
+    this.sendLeaveRequest({ callId: session.store.getState().call.id })
   }
 
   /** Ends the user's part in a call that has no session on this device. */
-  sendLeaveRequest(callId: string): void {
+  sendLeaveRequest(request: LeaveCallRequest): void {
     const { callFunction } = this.options.services
-    void retryWhileUnreachable(() => callFunction(leaveHelpCallCallable, { callId }))
+    this.pendingLeaveRequests.set(request.callId, request)
+    void retryWhileUnreachable(async () => {
+      if (this.pendingLeaveRequests.get(request.callId) !== request) return
+      await callFunction(leaveHelpCallCallable, request)
+      this.pendingLeaveRequests.delete(request.callId)
+    })
   }
 
   dismissMissedCall(): void {
@@ -173,45 +180,51 @@ export class CallManager {
     })
 
     // Rendering the call screen occupies the JavaScript thread, so negotiation starts before it.
-    await session.joinRoom(signalingMessages).catch(console.warn)
+    try {
+      await session.joinRoom(signalingMessages)
+    } catch (error) {
+      session.closeSession()
+      this.undoJoinRequest(attempt)
+      throw new DomainError('calls.not_connected', `joinRoom failed: ${error}`)
+    }
     if (this.isJoinCancelled) {
       session.closeSession()
-      return this.sendLeaveRequest(callId)
+      return this.sendLeaveRequest({ callId })
     }
     this.store.setState({ session })
     session.startSession()
   }
 
   /** Opens the audio and sends the request. If either fails, it undoes the other. */
-  private async sendJoinRequest({
-    callId,
-    role,
-    answeredCall,
-    isRejoin,
-    sendRequest
-  }: JoinAttempt): Promise<{ media: CallMedia; response: JoinResponse }> {
-    const { calls, callFunction } = this.options.services
-    const pendingMedia = calls
+  private async sendJoinRequest(
+    attempt: JoinAttempt
+  ): Promise<{ media: CallMedia; response: JoinResponse }> {
+    const { callId, role, answeredCall, sendRequest } = attempt
+    const pendingMedia = this.options.services.calls
       .openMedia({ hasMicrophone: role !== 'viewer' })
       .catch((error: unknown) => {
         throw new DomainError('calls.audio_failed', `openMedia failed: ${error}`)
       })
     // Only an answer can be withdrawn, so every other request waits for the audio.
     if (!answeredCall) await pendingMedia
+    this.pendingLeaveRequests.delete(callId)
     const [media, response] = await Promise.allSettled([pendingMedia, sendRequest()])
 
     if (response.status === 'rejected') {
       if (media.status === 'fulfilled') media.value.closeMedia()
       // The server may have committed the request, and others would then wait for this device.
-      const mayHaveJoined = hasErrorCode(response.reason, 'common.unreachable')
-      if (mayHaveJoined && !isRejoin) this.sendLeaveRequest(callId)
+      if (hasErrorCode(response.reason, 'common.unreachable')) this.undoJoinRequest(attempt)
       throw response.reason
     }
     if (media.status === 'rejected') {
-      void retryWhileUnreachable(() => callFunction(declineHelpCallCallable, { callId }))
+      this.undoJoinRequest(attempt)
       throw media.reason
     }
     return { media: media.value, response: response.value }
+  }
+
+  private undoJoinRequest({ callId, role, isRejoin }: JoinAttempt): void {
+    if (!isRejoin) this.sendLeaveRequest({ callId, isWithdrawal: role === 'expert' })
   }
 
   private handleRemoteClose(call: HelpCall): void {

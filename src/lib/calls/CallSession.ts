@@ -171,7 +171,11 @@ export class CallSession {
   }
 
   private handleConnectionReplaced({ role }: CallPeer): void {
-    if (role === this.mainPeerRole) this.store.setState({ peerState: 'reconnecting' })
+    const { call, peerState } = this.store.getState()
+    if (role === this.mainPeerRole) {
+      const isFirstConnection = call.status === 'ringing' || peerState === 'connecting'
+      this.store.setState({ peerState: isFirstConnection ? 'connecting' : 'reconnecting' })
+    }
     if (role !== 'caller') return
     // Requests are refused until the new channel has delivered the caller's state.
     this.store.setState(({ shared }) => ({ shared: { ...shared, callerStatus: null } }))

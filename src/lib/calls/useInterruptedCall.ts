@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import { useEffect } from 'react'
+import { createContext, useEffect } from 'react'
 
 import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { showError } from '@/lib/feedback/toast'
@@ -19,6 +19,9 @@ export interface InterruptedCall {
   rejoinCall(): Promise<void>
   endCall(): void
 }
+
+/** Lets a head-mounted screen offer the call in its own layout. */
+export const InterruptedCallContext = createContext<InterruptedCall | null>(null)
 
 /** The call that the user was in when the app last stopped, while it is still open. */
 export function useInterruptedCall(): InterruptedCall | null {
@@ -48,7 +51,7 @@ export function useInterruptedCall(): InterruptedCall | null {
     },
     endCall() {
       clearCallId()
-      manager.sendLeaveRequest(call.id)
+      manager.sendLeaveRequest({ callId: call.id })
     }
   }
 }

@@ -12,6 +12,7 @@ import { CAMERA_TIMEOUT_MS } from '@/lib/calls/VideoPublisher'
 import { showError, showToast } from '@/lib/feedback/toast'
 import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
 import { CALLER, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
+import { answerHelpCallCallable } from '@domain/calls/callables'
 import { DomainError } from '@domain/common/errors'
 
 const UNREACHABLE_ERROR = new DomainError('common.unreachable', 'The response was lost')
@@ -80,7 +81,7 @@ describe('joining', () => {
     expect(lateExpert.listOpenResources()).toEqual([])
   })
 
-  it('rings on for the others if the audio of the expert who answers fails', async () => {
+  it('rings again if the audio of the expert who answers fails', async () => {
     const server = createFakeCallServer()
     const expert = server.createDevice(EXPERT)
     jest.spyOn(expert.services.calls, 'openMedia').mockRejectedValue(new Error('Busy'))
@@ -92,9 +93,47 @@ describe('joining', () => {
     expect(server.call).toMatchObject({
       status: 'ringing',
       expertId: null,
-      participantIds: [CALLER.id],
-      declinedExpertIds: [EXPERT.id]
+      participantIds: [CALLER.id]
     })
+  })
+
+  it('rings again if the response to an answer was lost', async () => {
+    const server = createFakeCallServer()
+    const expert = server.createDevice(EXPERT)
+    await expert.services.callFunction(answerHelpCallCallable)
+    expert.services.callFunction.mockRejectedValueOnce(UNREACHABLE_ERROR)
+
+    await expect(expert.manager.answerCall(server.call)).rejects.toBe(UNREACHABLE_ERROR)
+
+    expect(server.call.status).toBe('ringing')
+  })
+
+  it('stops retrying a withdrawal once the expert answers again', async () => {
+    const server = createFakeCallServer()
+    const expert = server.createDevice(EXPERT)
+    expert.services.callFunction
+      .mockRejectedValueOnce(UNREACHABLE_ERROR)
+      .mockRejectedValueOnce(UNREACHABLE_ERROR)
+    await expect(expert.manager.answerCall(server.call)).rejects.toBe(UNREACHABLE_ERROR)
+
+    await expert.manager.answerCall(server.call)
+    await jest.advanceTimersByTimeAsync(10_000)
+
+    expect(server.call.status).toBe('active')
+  })
+
+  it('cancels a call whose offer cannot be created', async () => {
+    const server = createFakeCallServer()
+    const caller = server.createDevice(CALLER)
+    const transport = caller.services.calls.createTransport()
+    jest.spyOn(transport, 'connectPeer').mockRejectedValue(new Error('Invalid TURN URL'))
+    jest.spyOn(caller.services.calls, 'createTransport').mockReturnValue(transport)
+
+    await expect(caller.manager.requestExpert(server.call.jobId, 1)).rejects.toMatchObject({
+      code: 'calls.not_connected'
+    })
+
+    expect([server.call.endCause, caller.listOpenResources()]).toEqual(['cancelled', []])
   })
 
   it("rings nobody if the caller's audio fails", async () => {

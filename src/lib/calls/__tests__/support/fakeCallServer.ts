@@ -9,7 +9,8 @@ import {
   declineCall,
   leaveCall,
   rejoinCall,
-  renewCall
+  renewCall,
+  withdrawAnswer
 } from '@domain/calls/transitions'
 
 jest.mock('@/lib/query/documents')
@@ -24,7 +25,8 @@ const TRANSITIONS = {
   watchHelpCall: addViewer,
   rejoinHelpCall: rejoinCall,
   renewHelpCall: renewCall,
-  leaveHelpCall: leaveCall,
+  leaveHelpCall: (call, user, nowMs, { isWithdrawal }) =>
+ isWithdrawal ? withdrawAnswer(call, user) : leaveCall(call, user, nowMs),
   appendAnnotations: (call, author, nowMs, batch) =>
     appendAnnotations(call, { author, batch }, nowMs)
 }
