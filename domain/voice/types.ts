@@ -43,6 +43,7 @@ export const SIMPLE_COMMAND_TYPES = [
   'unmute',
   'shareVideo',
   'stopVideo',
+  'rejoinCall',
   'endCall',
   'confirmAnchor',
   'showCamera',

@@ -159,6 +159,17 @@ test('both apps restart', async ({ organisation, openCaller, openParticipant, re
   expect(await readCalls()).toMatchObject([{ status: 'active' }])
 })
 
+test('a headset restarts', async ({ defaultDevice, openCaller }) => {
+  const device = defaultDevice === 'phone' ? 'smallHeadset' : 'headset'
+  const caller = await openCaller({ device, devSettings: { headsetModel: 'vuzix' } })
+  await new HandsFreePage(caller.page).sayText('get expert')
+  await caller.page.getByText(/0:5[0-6]/).waitFor()
+
+  await caller.page.goto('/')
+  await caller.getButton('Rejoin').waitFor()
+  await captureScreen(caller.page, 'call-rejoin')
+})
+
 test('a missed call', async ({ organisation, openCaller, openParticipant, readCalls }) => {
   const caller = await openCaller({ devSettings: { isMicrophoneDenied: true } })
   await caller.page.getByRole('img', { name: /^Photo .*of the equipment$/ }).waitFor()

@@ -4,6 +4,7 @@ import { RING_TIMEOUT_MS } from '@domain/calls/limits'
 import { calculateDistance } from '@domain/spatial/pose'
 import { getSignalingCollection } from '@functions/calls/references'
 
+import { HandsFreePage } from '../pages/HandsFreePage'
 import { JobRunPage } from '../pages/JobRunPage'
 import { PumpRoom } from '../pages/PumpRoom'
 import { test } from '../support/callFixtures'
@@ -245,4 +246,28 @@ test('call: audio and video return after the network drops for 10 s', async ({
   await expert.expectReceiving('audio')
   await caller.expectReceiving('audio')
   expect(await readCalls()).toMatchObject([{ status: 'active' }])
+})
+
+test('call: a head-mounted caller rejoins by voice after a restart', async ({
+  organisation,
+  openCaller,
+  openParticipant,
+  readCalls
+}) => {
+  const expert = await openParticipant(organisation.members.expert)
+  const caller = await openCaller({ device: 'headset', devSettings: { headsetModel: 'vuzix' } })
+  const headset = new HandsFreePage(caller.page)
+  await headset.sayText('get expert')
+  await expert.answerCall()
+  await expert.expectReceiving('video')
+  await expert.drawStroke(STROKE_POINTS)
+  await expect.poll(readCalls).toMatchObject([{ annotations: [{ type: 'stroke' }] }])
+
+  await caller.page.goto('/')
+  await expect(headset.getText('Your call is still open')).toBeVisible()
+  await caller.trackConnections()
+  await headset.sayText('rejoin')
+
+  await caller.expectReceiving('audio')
+  await expect(caller.video).toBeVisible()
 })

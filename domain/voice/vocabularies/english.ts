@@ -86,6 +86,7 @@ export const ENGLISH_VOCABULARY: Vocabulary = {
     unmute: ['unmute', 'unmute microphone'],
     shareVideo: ['share video'],
     stopVideo: ['stop video', 'stop sharing'],
+    rejoinCall: ['rejoin', 'rejoin call', 'rejoin the call'],
     endCall: ['end call', 'end the call', 'hang up'],
     confirmAnchor: ['confirm pin'],
     showCamera: ['use camera', 'use the camera'],

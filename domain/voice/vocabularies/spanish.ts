@@ -87,6 +87,7 @@ export const SPANISH_VOCABULARY: Vocabulary = {
     unmute: ['activar micrófono'],
     shareVideo: ['enviar vídeo', 'compartir vídeo'],
     stopVideo: ['detener vídeo', 'parar vídeo'],
+    rejoinCall: ['volver a la llamada', 'retomar llamada'],
     endCall: ['finalizar llamada', 'terminar llamada', 'colgar'],
     confirmAnchor: ['confirmar marcador'],
     showCamera: ['usar cámara', 'usar la cámara'],

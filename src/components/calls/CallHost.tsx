@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { ConfirmSheet } from '@/components/core/ConfirmSheet'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
 import { useCalls, useCallsState } from '@/lib/calls/useCalls'
-import { useInterruptedCall } from '@/lib/calls/useInterruptedCall'
+import { InterruptedCallContext, useInterruptedCall } from '@/lib/calls/useInterruptedCall'
 import { useIsHudShown } from '@/lib/handsFree/handsFreeMode'
 import { useServices } from '@/services/services'
 
@@ -37,11 +37,12 @@ function MicrophonePrompt(): ReactNode {
   )
 }
 
-/** An expert's interrupted call comes before any that rings. */
+/** An expert's interrupted call comes before any that rings. A head-mounted screen offers it itself. */
 function JoinPrompt(): ReactNode {
   const isExpert = useHasRole('expert')
-  const interruptedCall = useInterruptedCall()
-  if (interruptedCall) return <RejoinCallScreen {...interruptedCall} />
+  const isHudShown = useIsHudShown()
+  const interruptedCall = use(InterruptedCallContext)
+  if (interruptedCall) return !isHudShown && <RejoinCallScreen {...interruptedCall} />
   return isExpert && <IncomingCallHost />
 }
 
@@ -51,20 +52,23 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const isHudShown = useIsHudShown()
   const session = useCallsState((state) => state.session)
   const isMicrophonePromptShown = useCallsState((state) => state.isMicrophonePromptShown)
+  const interruptedCall = useInterruptedCall()
   const isCaller = session?.role === 'caller'
   const hasBar = isCaller && !isHudShown
 
   return (
-    <View className="flex-1">
-      {hasBar && <CallerBar session={session} />}
-      <SafeAreaInsetsContext value={hasBar ? { ...insets, top: 0 } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
-      {isCaller && <ScreenStrokes session={session} />}
-      {isCaller && <ScreenCapturePrompt session={session} />}
-      {session && !isCaller && <CallScreen session={session} />}
-      <JoinPrompt />
-      {isMicrophonePromptShown && <MicrophonePrompt />}
-    </View>
+    <InterruptedCallContext value={interruptedCall}>
+      <View className="flex-1">
+        {hasBar && <CallerBar session={session} />}
+        <SafeAreaInsetsContext value={hasBar ? { ...insets, top: 0 } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
+        {isCaller && <ScreenStrokes session={session} />}
+        {isCaller && <ScreenCapturePrompt session={session} />}
+        {session && !isCaller && <CallScreen session={session} />}
+        <JoinPrompt />
+        {isMicrophonePromptShown && <MicrophonePrompt />}
+      </View>
+    </InterruptedCallContext>
   )
 }

@@ -33,7 +33,7 @@ export function QuestionSheet({ voice, prompt }: QuestionSheetProps): ReactNode 
     />
   ))
   return (
-    <Sheet title={prompt.title} footer={footer} onClose={prompt.cancelPrompt}>
+    <Sheet title={prompt.title} footer={footer} onClose={() => prompt.cancelPrompt?.()}>
       <View className="gap-1.5">
         {prompt.paragraphs
           .filter(({ text }) => text !== '')

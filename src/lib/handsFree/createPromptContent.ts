@@ -1,5 +1,6 @@
 import Alert02Icon from '@hugeicons/core-free-icons/Alert02Icon'
 import AlertDiamondIcon from '@hugeicons/core-free-icons/AlertDiamondIcon'
+import Call02Icon from '@hugeicons/core-free-icons/Call02Icon'
 import Mic02Icon from '@hugeicons/core-free-icons/Mic02Icon'
 
 import type { QuestionPrompt, VoicePrompt } from '@/lib/voice/voiceScope'
@@ -11,6 +12,7 @@ function getIllustration({
   commands
 }: QuestionPrompt): Pick<HudTextContent, 'icon' | 'tone'> {
   if (isDanger) return { icon: AlertDiamondIcon, tone: 'danger' }
+  if (commands.rejoinCall) return { icon: Call02Icon }
   const canConfirm = commands.confirm && !commands.confirm.disabledReason
   return canConfirm ? { icon: Mic02Icon } : { icon: Alert02Icon, tone: 'caution' }
 }

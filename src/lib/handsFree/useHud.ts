@@ -16,6 +16,7 @@ import { returnToHandsFreeStart, setHandsFree, useHandsFreeStore } from './hands
 import type { HudContent } from './hudContent'
 import { useCallCommands } from './useCallCommands'
 import { type HudPager, useHudPager } from './useHudPager'
+import { useRejoinPrompt } from './useRejoinPrompt'
 
 const RECOGNIZING_STATUSES: VoiceStatus[] = ['starting', 'listening']
 
@@ -43,7 +44,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
   const callCommands = useCallCommands()
   const isListening = useHandsFreeStore((state) => state.isListening)
   const [isHelpOpen, setIsHelpOpen] = useState(false)
-  const { prompt } = scope
+  const prompt = useRejoinPrompt() ?? scope.prompt
   const isHelpShown = isHelpOpen && !prompt
   const listeningCommands = systemVoice ? {} : createListeningCommands(isListening)
 
@@ -74,7 +75,7 @@ export function useHud(scope: VoiceScope, screenContent: HudContent): Hud {
     ...(isHelpShown && { close: { runCommand: () => setIsHelpOpen(false) } })
   }
   const voice = useVoiceControl(
-    { ...scope, commands },
+    { ...scope, commands, prompt },
     {
       // Dictation also works after "stop listening", for places too noisy for commands.
       isOn: isListening || prompt?.type === 'dictation',

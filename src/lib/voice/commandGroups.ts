@@ -33,6 +33,7 @@ export const COMMAND_GROUPS: CommandGroup[] = [
       'unmute',
       'shareVideo',
       'stopVideo',
+      'rejoinCall',
       'endCall',
       'signOff',
       'selectItem',
@@ -117,6 +118,8 @@ export const ANSWER_NAMES: CommandName[] = [
   'recordNote',
   'goToStep',
   'finishDictation',
+  'endCall',
+  'rejoinCall',
   'confirm'
 ]
 

@@ -49,7 +49,7 @@ export function useVoiceControl(
 
   function getScopeCommands(): CommandTable {
     if (!prompt) return scope.commands
-    const cancel = { runCommand: prompt.cancelPrompt }
+    const cancel = prompt.cancelPrompt && { runCommand: prompt.cancelPrompt }
     if (prompt.type === 'question') return { ...prompt.commands, cancel }
     const finishDictation = {
       runCommand: () => dictation.finishDictation({ isInterimIncluded: true })

@@ -39,7 +39,8 @@ export interface QuestionPrompt {
   isDanger?: boolean
   /** The answers besides "cancel". */
   commands: CommandTable
-  cancelPrompt(): void
+  /** Without it, the user must give one of `commands`. */
+  cancelPrompt?(): void
 }
 
 export type VoicePrompt = DictationPrompt | QuestionPrompt
