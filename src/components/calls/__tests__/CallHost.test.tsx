@@ -20,6 +20,7 @@ import { createFakeDevice } from '@/lib/sync/__tests__/support/fakeDevice'
 import { UserStorage } from '@/lib/sync/UserStorage'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
 import { ServicesContext } from '@/services/services'
+import { CANNED_FRAME_URI } from '@dev/calls/fakeCallService'
 import { CALLER, createRingingCall, EXPERT, VIEWER } from '@domain/calls/__tests__/fixtures'
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }))
@@ -184,6 +185,22 @@ describe("the expert's screen", () => {
 
     expect(screen.getByRole('button', { name: 'Pin on the map' })).toBeOnTheScreen()
     expect(screen.queryByLabelText('Draw')).toBeNull()
+  })
+
+  it('explains a Pin tap outside the frozen frame', async () => {
+    const { expert } = await connectCall()
+    const frame = { id: 'frame', uri: CANNED_FRAME_URI, width: 390, height: 844 }
+    expert.getSession().store.setState(({ shared }) => ({
+      shared: { ...shared, surface: { type: 'frame', tool: 'marker', frame } }
+    }))
+    await renderCallHost(expert, EXPERT)
+
+    fireEvent.press(screen.getByTestId('letterbox', { includeHiddenElements: true }))
+
+    expect(showToast).toHaveBeenCalledWith({
+      type: 'warning',
+      message: 'Tap inside the picture to place the pin.'
+    })
   })
 
   it('selects no tool while the caller has yet to share their view', async () => {

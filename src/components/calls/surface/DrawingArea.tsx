@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import type { Annotator } from '@/lib/calls/Annotator'
@@ -15,6 +15,8 @@ interface DrawingAreaProps {
   coveredHeight: number
   /** Null ignores touches. */
   annotator: Annotator | null
+  /** For a press on the bars beside the frame. */
+  onOutsidePress?(): void
   children(size: Size): ReactNode
 }
 
@@ -43,6 +45,7 @@ export function DrawingArea({
   frameSize,
   coveredHeight,
   annotator,
+  onOutsidePress,
   children
 }: DrawingAreaProps): ReactNode {
   const { size: viewSize, onLayout } = useViewSize()
@@ -52,6 +55,15 @@ export function DrawingArea({
 
   return (
     <View className="absolute inset-0 items-center justify-center" onLayout={onLayout}>
+      {onOutsidePress && (
+        <Pressable
+          testID="letterbox"
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0"
+          onPress={onOutsidePress}
+        />
+      )}
       <GestureDetector gesture={createTouchGesture(viewSize && annotator, size)}>
         <View
           accessible

@@ -4,6 +4,7 @@ import Svg, { Image } from 'react-native-svg'
 import { useStore } from 'zustand'
 
 import type { CallSession } from '@/lib/calls/CallSession'
+import { showToast } from '@/lib/feedback/toast'
 import type { FrozenFrame } from '@domain/calls/channelMessages'
 import { listStrokes } from '@domain/calls/sharedState'
 
@@ -30,10 +31,15 @@ export function FrameSurface({ session, frame, coveredHeight }: FrameSurfaceProp
   const { store, role, annotator, responder } = session
   const shared = useStore(store, (state) => state.shared)
   const canAnnotate = role === 'expert' || shared.surface.tool === 'freeze'
+  const canPlaceMarker = role === 'expert' && shared.surface.tool === 'marker'
   const registerSvg = useCallback(
     (svg: Svg | null) => responder?.setFrameRenderer(svg && (() => renderDataUri(svg))),
     [responder]
   )
+
+  function showOutsideWarning(): void {
+    showToast({ type: 'warning', message: t('surface.tapInside') })
+  }
 
   return (
     <DrawingArea
@@ -41,6 +47,7 @@ export function FrameSurface({ session, frame, coveredHeight }: FrameSurfaceProp
       frameSize={frame}
       coveredHeight={coveredHeight}
       annotator={canAnnotate ? annotator : null}
+      onOutsidePress={canPlaceMarker ? showOutsideWarning : undefined}
     >
       {(size) => (
         <>
