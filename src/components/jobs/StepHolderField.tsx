@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { PickerField } from '@/components/core/PickerField'
 import { AssigneePickerSheet } from '@/components/training/AssigneePickerSheet'
-import type { User } from '@domain/team/types'
+import { createMemberChoice, type MemberChoice } from '@/lib/team/memberChoice'
 
 interface StepHolderFieldProps {
   procedureId: string
@@ -11,26 +11,22 @@ interface StepHolderFieldProps {
   placeholder: string
   /** Offers `placeholder` as a choice that clears the field. */
   isOptional?: boolean
-  onChange(userId: string | null): void
+  member: MemberChoice | null
+  onChange(member: MemberChoice | null): void
 }
 
-/** Chooses an operator or an expert. It starts empty. */
+/** Chooses an operator or an expert. */
 export function StepHolderField({
   procedureId,
   isOptional = false,
+  member,
   onChange,
   ...fieldProps
 }: StepHolderFieldProps): ReactNode {
   const { t } = useTranslation('jobBoard')
-  const [member, setMember] = useState<User | null>(null)
   const [isChoosing, setIsChoosing] = useState(false)
 
-  function selectMember(selectedMember: User | null): void {
-    setMember(selectedMember)
-    onChange(selectedMember?.id ?? null)
-  }
-
-  const clearOption = { label: fieldProps.placeholder, onPress: () => selectMember(null) }
+  const clearOption = { label: fieldProps.placeholder, onPress: () => onChange(null) }
   return (
     <>
       <PickerField
@@ -44,7 +40,7 @@ export function StepHolderField({
           procedureId={procedureId}
           selectedId={member?.id}
           clearOption={isOptional ? clearOption : undefined}
-          onSelect={selectMember}
+          onSelect={(user) => onChange(createMemberChoice(user))}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next'
 
 import { EmailField } from '@/components/auth/EmailField'
 import { Button } from '@/components/core/Button'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Sheet } from '@/components/core/Sheet'
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { useStoredForm } from '@/lib/forms/useStoredForm'
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
 import { useCallable } from '@/lib/query/useCallable'
 import { createInviteCallable } from '@domain/team/callables'
@@ -25,10 +26,19 @@ interface CreateInviteSheetProps {
 export function CreateInviteSheet({ onCreated, onClose }: CreateInviteSheetProps): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'invite' })
   const [inviteId] = useState(randomUUID)
-  const form = useValidatedForm(inviteFormSchema, { email: '', roles: ['operator'] })
+  const { draft, ...form } = useStoredForm('newInvite', inviteFormSchema, {
+    email: '',
+    roles: ['operator']
+  })
+
+  function closeForm(): void {
+    draft.removeDraft()
+    onClose()
+  }
+
   const { mutate, isPending } = useCallable(createInviteCallable, {
     onSuccess(invite) {
-      onClose()
+      closeForm()
       onCreated(invite)
     },
     onError(error) {
@@ -40,12 +50,13 @@ export function CreateInviteSheet({ onCreated, onClose }: CreateInviteSheetProps
   return (
     <Sheet
       title={t('title')}
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={draft.hasChanges}
       footer={
         <Button size="large" label={t('submit')} isLoading={isPending} onPress={submitForm} />
       }
-      onClose={onClose}
+      onClose={closeForm}
     >
+      <RestoredDraftNotice draft={draft} />
       <EmailField
         control={form.control}
         name="email"

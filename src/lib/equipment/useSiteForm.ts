@@ -3,7 +3,7 @@ import Joi from 'joi'
 import { useState } from 'react'
 import type { Control } from 'react-hook-form'
 
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { type FormDraftState, useStoredForm } from '@/lib/forms/useStoredForm'
 import { useCallable } from '@/lib/query/useCallable'
 import { saveSiteCallable } from '@domain/equipment/callables'
 import { formatCoordinates, parseCoordinates } from '@domain/equipment/coordinates/parseCoordinates'
@@ -26,7 +26,7 @@ const siteFormValuesSchema = Joi.object<SiteFormValues>({
 
 interface SiteFormState {
   control: Control<SiteFormValues>
-  isDirty: boolean
+  draft: FormDraftState
   isSaving: boolean
   submitForm(): void
 }
@@ -37,7 +37,8 @@ export function useSiteForm(
 ): SiteFormState {
   const [siteId] = useState(() => site?.id ?? randomUUID())
   const coordinates = site && getSiteCoordinates(site)
-  const { control, formState, handleSubmit, setFocus } = useValidatedForm(siteFormValuesSchema, {
+  const draftId = `site/${site?.id ?? 'new'}`
+  const { control, draft, handleSubmit, setFocus } = useStoredForm(draftId, siteFormValuesSchema, {
     name: site?.name ?? '',
     timeZone: site?.timeZone ?? getDeviceTimeZone() ?? '',
     location: coordinates ? formatCoordinates(coordinates) : ''
@@ -53,7 +54,7 @@ export function useSiteForm(
 
   return {
     control,
-    isDirty: formState.isDirty,
+    draft,
     isSaving: saveSite.isPending,
     submitForm: () => void submitForm()
   }

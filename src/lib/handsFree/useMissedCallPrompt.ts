@@ -47,6 +47,7 @@ export function useMissedCallPrompt({ call, work, takePhoto }: JobRun): VoicePro
   }
 
   return createReviewedDictation({
+    draftId: `dictation/${work.job.id}/question`,
     title: t('missed.ask'),
     hint: t('missed.questionPlaceholder'),
     text: draft.text || null,

@@ -32,6 +32,7 @@ export function useNewProcedurePrompt(): NewProcedurePrompt {
   const prompt =
     request &&
     createReviewedDictation({
+      draftId: `dictation/${request.equipment.id}/newProcedure`,
       title: t('start.titlePrompt', { tagCode: request.equipment.tagCode }),
       hint: t('start.titleHint'),
       text: request.title,

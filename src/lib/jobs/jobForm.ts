@@ -1,5 +1,6 @@
 import Joi from 'joi'
 
+import { type MemberChoice, memberChoiceSchema } from '@/lib/team/memberChoice'
 import { splitSiteTime } from '@/lib/time/siteDate'
 import { idSchema } from '@domain/common/schemas'
 import { JOB_DETAILS_SCHEMAS } from '@domain/jobs/callables'
@@ -16,7 +17,7 @@ export interface JobFormValues {
   /** As typed; `jobFormSchema` converts it to `HH:mm`. Ignored without `dueDate`. */
   dueTime: string
   note: string
-  assigneeId: string | null
+  assignee: MemberChoice | null
 }
 
 export const EMPTY_JOB_FORM: JobFormValues = {
@@ -25,7 +26,7 @@ export const EMPTY_JOB_FORM: JobFormValues = {
   dueDate: null,
   dueTime: '17:00',
   note: '',
-  assigneeId: null
+  assignee: null
 }
 
 const clockTimeSchema = Joi.string().custom(
@@ -38,7 +39,7 @@ export const jobFormSchema = Joi.object<JobFormValues>({
   dueDate: Joi.string().allow(null),
   dueTime: Joi.when('dueDate', { is: null, otherwise: clockTimeSchema }),
   note: JOB_DETAILS_SCHEMAS.note,
-  assigneeId: idSchema.allow(null)
+  assignee: memberChoiceSchema.allow(null)
 })
 
 export function createJobFormValues(job: JobDetails & Pick<Job, 'procedureId'>): JobFormValues {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { QueryClient } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
+import { FormDraftStore } from '@/lib/forms/FormDraftStore'
 import { MediaCache } from '@/lib/media/MediaCache'
 import { MediaImporter } from '@/lib/media/MediaImporter'
 import { UploadQueue } from '@/lib/media/UploadQueue'
@@ -28,6 +29,7 @@ export interface SyncEngine {
   mediaCache: MediaCache
   mediaImporter: MediaImporter
   queryPersister: QueryPersister
+  formDrafts: FormDraftStore
   /** For queued work: refuses to send under any other user's token. */
   callFunction: CallFunction
 }
@@ -44,7 +46,8 @@ export async function loadSyncEngine(
   const mediaDependencies = { userId: user.id, storage, store, connection, fileStore, mediaStore }
   const outbox = new Outbox({ storage, store, connection })
   const uploadQueue = new UploadQueue(mediaDependencies)
-  await Promise.all([outbox.loadEntries(), uploadQueue.loadUploads()])
+  const formDrafts = new FormDraftStore(storage)
+  await Promise.all([outbox.loadEntries(), uploadQueue.loadUploads(), formDrafts.loadDrafts()])
 
   return {
     store,
@@ -55,6 +58,7 @@ export async function loadSyncEngine(
     mediaCache: new MediaCache(mediaDependencies),
     mediaImporter: new MediaImporter({ user, fileStore, mediaCapture }),
     queryPersister: new QueryPersister(storage, queryClient),
+    formDrafts,
     async callFunction(definition, request) {
       await auth.authStateReady()
       if (auth.currentUser?.uid !== user.id) {

@@ -1,11 +1,13 @@
 import { randomUUID } from 'expo-crypto'
+import Joi from 'joi'
 import { useState } from 'react'
 import { type FieldErrors, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/lib/feedback/toast'
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { type FormDraftState, useStoredForm } from '@/lib/forms/useStoredForm'
 import { useCallable } from '@/lib/query/useCallable'
+import { createMemberChoice, type MemberChoice, memberChoiceSchema } from '@/lib/team/memberChoice'
 import type { User } from '@domain/team/types'
 import {
   ASSIGNEE_MAX_COUNT,
@@ -20,58 +22,83 @@ export interface AssignmentDefaults extends Partial<AssignmentTerms> {
   members?: User[]
 }
 
-interface AssignmentForm extends AssignmentTerms {
-  members: User[]
-  errors: FieldErrors<AssignTrainingRequest>
-  isDirty: boolean
+interface AssignmentFormValues extends AssignmentTerms {
+  members: MemberChoice[]
+}
+
+const { requestSchema } = assignTrainingCallable
+const assignmentFormSchema = Joi.object<AssignmentFormValues>({
+  procedureId: requestSchema.extract('procedureId'),
+  dueDate: requestSchema.extract('dueDate'),
+  passScore: requestSchema.extract('passScore'),
+  members: Joi.array().items(memberChoiceSchema.optional()).min(1)
+})
+
+interface AssignmentForm extends AssignmentFormValues {
+  errors: FieldErrors<AssignmentFormValues>
+  draft: FormDraftState
   isPending: boolean
   setProcedureId(procedureId: string): void
   setDueDate(dueDate: string): void
   setPassScore(passScore: number): void
   toggleMember(member: User): void
   submitForm(): void
+  closeForm(): void
 }
 
 export function useAssignmentForm(
   { members: initialMembers = [], ...initialTerms }: AssignmentDefaults,
-  onAssigned: () => void
+  onClose: () => void
 ): AssignmentForm {
   const { t } = useTranslation('training', { keyPrefix: 'assign' })
   const [requestId] = useState(() => randomUUID())
-  const [members, setMembers] = useState(initialMembers)
-  const { control, formState, handleSubmit, setValue } = useValidatedForm(
-    assignTrainingCallable.requestSchema,
+  const draftId = [
+    'assignment',
+    initialTerms.procedureId,
+    ...initialMembers.map(({ id }) => id)
+  ].join('/')
+  const { control, draft, formState, handleSubmit, setValue } = useStoredForm(
+    draftId,
+    assignmentFormSchema,
     {
-      requestId,
       procedureId: '',
       dueDate: '',
       passScore: DEFAULT_PASS_SCORE,
-      userIds: initialMembers.map(({ id }) => id),
+      members: initialMembers.map(createMemberChoice),
       ...initialTerms
     }
   )
-  const [procedureId, dueDate, passScore] = useWatch({
+  const [procedureId, dueDate, passScore, members] = useWatch({
     control,
-    name: ['procedureId', 'dueDate', 'passScore']
+    name: ['procedureId', 'dueDate', 'passScore', 'members']
   })
+
+  function closeForm(): void {
+    draft.removeDraft()
+    onClose()
+  }
+
   const { mutate, isPending } = useCallable(assignTrainingCallable, {
     onSuccess(_response, { userIds }) {
       showToast({ message: t('assigned', { count: userIds.length }) })
-      onAssigned()
+      closeForm()
     }
   })
-  const changeOptions = { shouldDirty: true, shouldValidate: formState.isSubmitted }
+  const changeOptions = { shouldValidate: formState.isSubmitted }
 
   function toggleMember(member: User): void {
     const otherMembers = members.filter(({ id }) => id !== member.id)
-    const nextMembers = otherMembers.length < members.length ? otherMembers : [...members, member]
+    const nextMembers =
+      otherMembers.length < members.length ? otherMembers : [...members, createMemberChoice(member)]
     if (nextMembers.length > ASSIGNEE_MAX_COUNT) {
       showToast({ type: 'warning', message: t('tooManyPeople', { limit: ASSIGNEE_MAX_COUNT }) })
       return
     }
-    const userIds = nextMembers.map(({ id }) => id)
-    setMembers(nextMembers)
-    setValue('userIds', userIds, changeOptions)
+    setValue('members', nextMembers, changeOptions)
+  }
+
+  function sendRequest({ members: chosenMembers, ...terms }: AssignmentFormValues): void {
+    mutate({ ...terms, requestId, userIds: chosenMembers.map(({ id }) => id) })
   }
 
   return {
@@ -80,12 +107,13 @@ export function useAssignmentForm(
     passScore,
     members,
     errors: formState.errors,
-    isDirty: formState.isDirty,
+    draft,
     isPending,
     setProcedureId: (value) => setValue('procedureId', value, changeOptions),
     setDueDate: (value) => setValue('dueDate', value, changeOptions),
     setPassScore: (value) => setValue('passScore', value, changeOptions),
     toggleMember,
-    submitForm: handleSubmit((request) => mutate(request))
+    submitForm: handleSubmit(sendRequest),
+    closeForm
   }
 }

@@ -1,6 +1,8 @@
-import type { CommandTable, Paragraph, VoicePrompt } from './voiceScope'
+import type { StoredDictationPrompt } from './useDictationDraft'
+import type { CommandTable, Paragraph, QuestionPrompt } from './voiceScope'
 
 interface ReviewedDictation {
+  draftId: string
   title: string
   hint: string
   /** Null until the user has dictated. */
@@ -13,14 +15,16 @@ interface ReviewedDictation {
 
 /** A dictation that the user checks before it is stored, for text that cannot be undone. */
 export function createReviewedDictation({
+  draftId,
   title,
   hint,
   text,
   setText,
   createReview,
   cancelPrompt
-}: ReviewedDictation): VoicePrompt {
-  if (text === null) return { type: 'dictation', title, hint, submitText: setText, cancelPrompt }
+}: ReviewedDictation): StoredDictationPrompt | QuestionPrompt {
+  if (text === null)
+    return { type: 'dictation', draftId, title, hint, submitText: setText, cancelPrompt }
   const { paragraphs, commands } = createReview(text)
   const retry = { runCommand: () => setText(null) }
   return { type: 'question', title, paragraphs, commands: { ...commands, retry }, cancelPrompt }

@@ -5,13 +5,20 @@ import { runAction } from '@/lib/procedures/editor/runAction'
 import { capitalizeText } from '@domain/voice/capitalizeText'
 
 import { playCommandTone } from './playCommandTone'
+import { type StoredDictationPrompt, useDictationDraft } from './useDictationDraft'
 import { useSystemVoice } from './useSystemVoice'
-import type { DictationPrompt } from './voiceScope'
 
 /** The silence after an utterance that ends a dictation. A shorter one only separates sentences. */
 export const DICTATION_TIMEOUT_MS = 2000
 
-const EMPTY_TRANSCRIPT = { finalText: '', interimText: '' }
+interface Transcript {
+  finalText: string
+  interimText: string
+  /** True until the user speaks again. Silence does not submit a restored text. */
+  isRestored?: boolean
+}
+
+const EMPTY_TRANSCRIPT: Transcript = { finalText: '', interimText: '' }
 
 interface Dictation {
   text: string
@@ -27,12 +34,17 @@ function joinText(start: string, end: string): string {
 }
 
 /** Collects speech for `prompt`. Text that the prompt refuses stays on screen. */
-export function useDictation(prompt: DictationPrompt | null): Dictation {
+export function useDictation(prompt: StoredDictationPrompt | null): Dictation {
   const systemVoice = useSystemVoice()
   const [transcript, setTranscript] = useState(EMPTY_TRANSCRIPT)
   const text = joinText(transcript.finalText, transcript.interimText)
   const isOpen = prompt !== null
   if (!isOpen && text !== '') setTranscript(EMPTY_TRANSCRIPT)
+  const isSubmitDue = text !== '' && transcript.interimText === '' && !transcript.isRestored
+
+  useDictationDraft(prompt?.draftId, text, (finalText) =>
+    setTranscript({ finalText, interimText: '', isRestored: true })
+  )
 
   async function submitText(finalText: string): Promise<boolean> {
     if (finalText === '') return runAction(() => prompt?.cancelPrompt())
@@ -45,10 +57,10 @@ export function useDictation(prompt: DictationPrompt | null): Dictation {
   const submitFromEffect = useEffectEvent(submitText)
 
   useEffect(() => {
-    if (text === '' || transcript.interimText !== '' || systemVoice) return
+    if (!isSubmitDue || systemVoice) return
     const timer = setTimeout(() => void submitFromEffect(text), DICTATION_TIMEOUT_MS)
     return () => clearTimeout(timer)
-  }, [text, transcript.interimText, systemVoice])
+  }, [text, isSubmitDue, systemVoice])
 
   useEffect(() => {
     if (!isOpen || !systemVoice) return

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/core/FormTextField'
 import { OnlineButton } from '@/components/core/OnlineButton'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Sheet } from '@/components/core/Sheet'
 import { showError } from '@/lib/feedback/toast'
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { useStoredForm } from '@/lib/forms/useStoredForm'
 import { getErrorMessage } from '@/lib/i18n/getErrorMessage'
 import { useCallable } from '@/lib/query/useCallable'
 import { hasErrorCode } from '@domain/common/errors'
@@ -32,7 +33,8 @@ export function EquipmentFormSheet({
 }: EquipmentFormSheetProps): ReactNode {
   const { t } = useTranslation('equipment')
   const [equipmentId] = useState(() => equipment?.id ?? randomUUID())
-  const { control, formState, handleSubmit, setError, setFocus } = useValidatedForm(
+  const { control, draft, handleSubmit, setError, setFocus } = useStoredForm(
+    `equipment/${equipment?.id ?? 'new'}`,
     equipmentFormSchema,
     {
       name: equipment?.name ?? '',
@@ -42,9 +44,15 @@ export function EquipmentFormSheet({
       siteId: equipment?.siteId ?? defaultSiteId
     }
   )
+
+  function closeForm(): void {
+    draft.removeDraft()
+    onClose()
+  }
+
   const saveEquipment = useCallable(saveEquipmentCallable, {
     onSuccess() {
-      onClose()
+      closeForm()
       onSaved?.(equipmentId)
     },
     onError(error) {
@@ -57,7 +65,7 @@ export function EquipmentFormSheet({
   return (
     <Sheet
       title={t(equipment ? 'editEquipment' : 'addEquipment')}
-      hasUnsavedChanges={formState.isDirty}
+      hasUnsavedChanges={draft.hasChanges}
       footer={
         <OnlineButton
           label={t('equipmentForm.save')}
@@ -65,8 +73,9 @@ export function EquipmentFormSheet({
           onPress={submitForm}
         />
       }
-      onClose={onClose}
+      onClose={closeForm}
     >
+      <RestoredDraftNotice draft={draft} />
       <SiteField control={control} />
       <FormTextField
         control={control}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/core/FormTextField'
 import { OnlineButton } from '@/components/core/OnlineButton'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Sheet } from '@/components/core/Sheet'
 import { useSiteForm } from '@/lib/equipment/useSiteForm'
 import type { Site } from '@domain/equipment/types'
@@ -19,18 +20,24 @@ interface SiteFormSheetProps {
 
 export function SiteFormSheet({ site, onSaved, onClose }: SiteFormSheetProps): ReactNode {
   const { t } = useTranslation('equipment')
-  const { control, isDirty, isSaving, submitForm } = useSiteForm(site, (siteId) => {
-    onClose()
+  const { control, draft, isSaving, submitForm } = useSiteForm(site, (siteId) => {
+    closeForm()
     onSaved?.(siteId)
   })
+
+  function closeForm(): void {
+    draft.removeDraft()
+    onClose()
+  }
 
   return (
     <Sheet
       title={t(site ? 'editSite' : 'addSite')}
-      hasUnsavedChanges={isDirty}
+      hasUnsavedChanges={draft.hasChanges}
       footer={<OnlineButton label={t('siteForm.save')} isLoading={isSaving} onPress={submitForm} />}
-      onClose={onClose}
+      onClose={closeForm}
     >
+      <RestoredDraftNotice draft={draft} />
       <FormTextField
         control={control}
         name="name"

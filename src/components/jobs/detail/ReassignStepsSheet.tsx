@@ -12,6 +12,7 @@ import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { showToast } from '@/lib/feedback/toast'
 import { describeStepStatus } from '@/lib/jobs/describeStepStatus'
 import { useJobCallable } from '@/lib/jobs/offline/useJobCallable'
+import type { MemberChoice } from '@/lib/team/memberChoice'
 import { reassignStepsCallable } from '@domain/jobs/callables'
 import type { JobRecord } from '@domain/jobs/jobDocument'
 import { isStepPending } from '@domain/jobs/selectors'
@@ -23,7 +24,7 @@ interface ReassignStepsSheetProps extends JobRecord {
 export function ReassignStepsSheet({ job, state, onClose }: ReassignStepsSheetProps): ReactNode {
   const { t } = useTranslation('jobBoard')
   const { id: userId } = useCurrentUser()
-  const [assigneeId, setAssigneeId] = useState<string | null>(null)
+  const [assignee, setAssignee] = useState<MemberChoice | null>(null)
   const [excludedStepIds, setExcludedStepIds] = useState<string[]>([])
   const reassignment = useJobCallable(reassignStepsCallable, job.id, {
     onSuccess() {
@@ -42,13 +43,15 @@ export function ReassignStepsSheet({ job, state, onClose }: ReassignStepsSheetPr
     setExcludedStepIds(stepIds.includes(stepId) ? [...otherStepIds, stepId] : otherStepIds)
   }
 
-  const isComplete = assigneeId !== null && stepIds.length > 0
+  const isComplete = assignee !== null && stepIds.length > 0
   const footer = (
     <OnlineButton
       label={t('manage.reassign')}
       disabledReason={isComplete ? undefined : t('manage.reassignIncomplete')}
       isLoading={reassignment.isPending}
-      onPress={() => isComplete && reassignment.mutate({ jobId: job.id, assigneeId, stepIds })}
+      onPress={() =>
+        isComplete && reassignment.mutate({ jobId: job.id, assigneeId: assignee.id, stepIds })
+      }
     />
   )
 
@@ -58,7 +61,8 @@ export function ReassignStepsSheet({ job, state, onClose }: ReassignStepsSheetPr
         procedureId={job.procedureId}
         label={t('manage.newHolder')}
         placeholder={t('manage.choosePerson')}
-        onChange={setAssigneeId}
+        member={assignee}
+        onChange={setAssignee}
       />
       <LabeledGroup label={t('manage.pendingSteps')}>
         <ListGroup>

@@ -5,10 +5,11 @@ import { Card } from '@/components/core/Card'
 import { DiscardGuard } from '@/components/core/DiscardGuard'
 import { LoadableView } from '@/components/core/LoadableView'
 import { OnlineButton } from '@/components/core/OnlineButton'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Screen } from '@/components/core/Screen'
 import { JobHeading } from '@/components/jobs/JobHeading'
 import { showToast } from '@/lib/feedback/toast'
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { useStoredForm } from '@/lib/forms/useStoredForm'
 import { createJobDetails, createJobFormValues, jobFormSchema } from '@/lib/jobs/jobForm'
 import { useJobCallable } from '@/lib/jobs/offline/useJobCallable'
 import { navigateBack } from '@/lib/navigation/navigateBack'
@@ -21,21 +22,23 @@ import { JobDetailsFields } from './JobDetailsFields'
 
 function EditJobForm({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation(['jobBoard', 'errors'])
-  const initialValues = createJobFormValues(job)
-  const { control, formState, handleSubmit, reset } = useValidatedForm(jobFormSchema, initialValues)
+  const { control, draft, handleSubmit } = useStoredForm(
+    `job/${job.id}`,
+    jobFormSchema,
+    createJobFormValues(job)
+  )
   const { mutate, isPending, isSuccess } = useJobCallable(updateJobCallable, job.id, {
-    onSuccess: () => showToast({ message: t('form.saved') })
+    onSuccess() {
+      draft.removeDraft()
+      showToast({ message: t('form.saved') })
+    }
   })
-
-  // Untouched fields follow the server, so saving never restores a value that someone replaced.
-  useEffect(() => reset(createJobFormValues(job), { keepDirtyValues: true }), [job, reset])
 
   // Runs after the render in which `DiscardGuard` stops blocking.
   useEffect(() => {
     if (isSuccess) navigateBack()
   }, [isSuccess])
 
-  const hasChanges = Object.keys(formState.dirtyFields).length > 0
   const rejection = getClosedJobRejection(job)
   const footer = (
     <OnlineButton
@@ -48,11 +51,15 @@ function EditJobForm({ job }: { job: Job }): ReactNode {
 
   return (
     <Screen isNarrow title={t('manage.edit')} offlineMessage={t('form.offline')} footer={footer}>
+      <RestoredDraftNotice draft={draft} />
       <Card className="p-3">
         <JobHeading job={job} />
       </Card>
       <JobDetailsFields control={control} timeZone={job.siteTimeZone} />
-      <DiscardGuard hasUnsavedChanges={hasChanges && !isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={draft.hasChanges && !isSuccess}
+        onDiscard={draft.removeDraft}
+      />
     </Screen>
   )
 }

@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next'
 
 import { DiscardGuard } from '@/components/core/DiscardGuard'
 import { OnlineButton } from '@/components/core/OnlineButton'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Screen } from '@/components/core/Screen'
 import { StepHolderField } from '@/components/jobs/StepHolderField'
 import { showToast } from '@/lib/feedback/toast'
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { useStoredForm } from '@/lib/forms/useStoredForm'
 import { createJobDetails, EMPTY_JOB_FORM, jobFormSchema } from '@/lib/jobs/jobForm'
 import { useJobSubject } from '@/lib/jobs/useJobSubject'
 import { useCallable } from '@/lib/query/useCallable'
@@ -22,14 +23,18 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
   const { t } = useTranslation('jobBoard')
   const [jobId] = useState(() => randomUUID())
   const initialValues = { ...EMPTY_JOB_FORM, procedureId }
-  const { control, formState, handleSubmit, setValue } = useValidatedForm(
+  const { control, draft, handleSubmit, setValue } = useStoredForm(
+    `newJob/${procedureId}`,
     jobFormSchema,
     initialValues
   )
-  const selectedProcedureId = useWatch({ control, name: 'procedureId' })
+  const [selectedProcedureId, assignee] = useWatch({ control, name: ['procedureId', 'assignee'] })
   const subject = useJobSubject(selectedProcedureId)
   const { mutate, isPending, isSuccess } = useCallable(createJobCallable, {
-    onSuccess: () => showToast({ message: t('form.created') })
+    onSuccess() {
+      draft.removeDraft()
+      showToast({ message: t('form.created') })
+    }
   })
 
   // Runs after the render in which `DiscardGuard` stops blocking.
@@ -38,8 +43,8 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
   }, [isSuccess, jobId])
 
   const submitForm = handleSubmit((values) => {
-    const { procedureId: chosenId, assigneeId } = values
-    mutate({ jobId, procedureId: chosenId, assigneeId, ...createJobDetails(values) })
+    const assigneeId = values.assignee?.id ?? null
+    mutate({ jobId, procedureId: values.procedureId, assigneeId, ...createJobDetails(values) })
   })
 
   return (
@@ -49,6 +54,7 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
       offlineMessage={t('form.offline')}
       footer={<OnlineButton label={t('form.create')} isLoading={isPending} onPress={submitForm} />}
     >
+      <RestoredDraftNotice draft={draft} />
       <ProcedureField control={control} subject={subject} />
       <JobDetailsFields control={control} timeZone={subject.data?.siteTimeZone} />
       <StepHolderField
@@ -56,9 +62,13 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
         procedureId={selectedProcedureId}
         label={t('form.assignee')}
         placeholder={t('form.noAssignee')}
-        onChange={(userId) => setValue('assigneeId', userId, { shouldDirty: true })}
+        member={assignee}
+        onChange={(member) => setValue('assignee', member)}
       />
-      <DiscardGuard hasUnsavedChanges={formState.isDirty && !isSuccess} />
+      <DiscardGuard
+        hasUnsavedChanges={draft.hasChanges && !isSuccess}
+        onDiscard={draft.removeDraft}
+      />
     </Screen>
   )
 }

@@ -20,6 +20,7 @@ export function DuplicateSheet({ summary, onClose }: DuplicateSheetProps): React
 
   return (
     <ProcedureFormSheet
+      draftId={`duplicateProcedure/${summary.id}`}
       title={t('title')}
       submitLabel={t('confirm')}
       defaultValues={{ title: createCopyTitle(summary.title), equipmentId: summary.equipmentId }}

@@ -52,6 +52,7 @@ export function NewProcedureButton({
       />
       {isFormOpen && (
         <ProcedureFormSheet
+          draftId={`newProcedure/${equipmentId}`}
           title={t('action')}
           submitLabel={t('confirm')}
           defaultValues={{ title: '', equipmentId }}

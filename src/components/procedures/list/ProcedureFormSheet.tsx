@@ -8,11 +8,12 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/core/Button'
 import { FormTextField } from '@/components/core/FormTextField'
 import { PickerField } from '@/components/core/PickerField'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Sheet } from '@/components/core/Sheet'
 import { EquipmentPickerSheet } from '@/components/equipment/EquipmentPickerSheet'
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import { showError } from '@/lib/feedback/toast'
-import { useValidatedForm } from '@/lib/forms/useValidatedForm'
+import { useStoredForm } from '@/lib/forms/useStoredForm'
 import { idSchema } from '@domain/common/schemas'
 import { PROCEDURE_TITLE_MAX_LENGTH } from '@domain/procedures/limits'
 import { procedureTitleSchema } from '@domain/procedures/schemas'
@@ -26,6 +27,7 @@ const procedureFormSchema = Joi.object<ProcedureFormValues>({
 })
 
 interface ProcedureFormSheetProps {
+  draftId: string
   title: string
   submitLabel: string
   defaultValues: ProcedureFormValues
@@ -38,6 +40,7 @@ interface ProcedureFormSheetProps {
 
 /** Asks for the title and the equipment of a new draft, then opens it in the editor. */
 export function ProcedureFormSheet({
+  draftId,
   title,
   submitLabel,
   defaultValues,
@@ -46,17 +49,27 @@ export function ProcedureFormSheet({
   onClose
 }: ProcedureFormSheetProps): ReactNode {
   const { t } = useTranslation('procedures', { keyPrefix: 'form' })
-  const { control, formState, handleSubmit } = useValidatedForm(procedureFormSchema, defaultValues)
+  const { control, draft, formState, handleSubmit } = useStoredForm(
+    draftId,
+    procedureFormSchema,
+    defaultValues
+  )
   const { value: equipmentId, onChange: setEquipmentId } = useController({
     control,
     name: 'equipmentId'
   }).field
   const equipment = useEquipment(equipmentId).data
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  function closeForm(): void {
+    draft.removeDraft()
+    onClose()
+  }
+
   const { mutate, isPending } = useMutation({
     mutationFn: createProcedure,
     onSuccess(procedureId) {
-      onClose()
+      closeForm()
       router.push(`/procedures/${procedureId}/editor`)
     },
     onError: showError
@@ -67,12 +80,13 @@ export function ProcedureFormSheet({
     <>
       <Sheet
         title={title}
-        hasUnsavedChanges={formState.isDirty}
+        hasUnsavedChanges={draft.hasChanges}
         footer={
           <Button size="large" label={submitLabel} isLoading={isPending} onPress={submitForm} />
         }
-        onClose={onClose}
+        onClose={closeForm}
       >
+        <RestoredDraftNotice draft={draft} />
         <FormTextField
           autoFocus
           control={control}

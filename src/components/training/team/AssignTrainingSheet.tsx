@@ -8,6 +8,7 @@ import { ChipRow } from '@/components/core/ChipRow'
 import { DateField } from '@/components/core/DateField'
 import { OnlineButton } from '@/components/core/OnlineButton'
 import { PickerField } from '@/components/core/PickerField'
+import { RestoredDraftNotice } from '@/components/core/RestoredDraftNotice'
 import { Sheet } from '@/components/core/Sheet'
 import { PublishedProcedurePickerSheet } from '@/components/jobs/form/PublishedProcedurePickerSheet'
 import { MemberPickerSheet } from '@/components/team/MemberPickerSheet'
@@ -43,7 +44,7 @@ export function AssignTrainingSheet({ defaults, onClose }: AssignTrainingSheetPr
     <>
       <Sheet
         title={t('assign.title')}
-        hasUnsavedChanges={form.isDirty}
+        hasUnsavedChanges={form.draft.hasChanges}
         footer={
           <OnlineButton
             label={t('assign.submit')}
@@ -51,8 +52,9 @@ export function AssignTrainingSheet({ defaults, onClose }: AssignTrainingSheetPr
             onPress={form.submitForm}
           />
         }
-        onClose={onClose}
+        onClose={form.closeForm}
       >
+        <RestoredDraftNotice draft={form.draft} />
         <PickerField
           label={t('jobBoard:form.procedure')}
           value={subject ? `${subject.procedureTitle} · ${subject.tagCode}` : null}
@@ -65,7 +67,7 @@ export function AssignTrainingSheet({ defaults, onClose }: AssignTrainingSheetPr
           value={membersText || null}
           placeholder={t('assign.choosePeople')}
           hint={t('assign.peopleHint')}
-          error={errors.userIds && t('assign.peopleRequired')}
+          error={errors.members && t('assign.peopleRequired')}
           onPress={() => setPickerName('members')}
         />
         <View className="gap-1">

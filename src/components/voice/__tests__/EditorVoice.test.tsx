@@ -24,6 +24,42 @@ async function renderListeningEditor(steps) {
   return { ...services, readStepsAfterSilence }
 }
 
+describe('a dictation after a restart', () => {
+  async function reopenNoteAfter(...utterances) {
+    const { speechRecognizer } = await renderListeningEditor(1)
+    await speechRecognizer.sayText('record note', ...utterances)
+    screen.unmount()
+    const editor = await renderListeningEditor(1)
+    await editor.speechRecognizer.sayText('record note')
+    return editor
+  }
+
+  it('continues the interrupted text', async () => {
+    const { speechRecognizer, readStepsAfterSilence } = await reopenNoteAfter('place the gasket.')
+
+    await speechRecognizer.sayText('Save the old bolts.')
+
+    expect(await readStepsAfterSilence()).toMatchObject([
+      { body: 'Place the gasket. Save the old bolts.' }
+    ])
+  })
+
+  it('shows the interrupted text without submitting it', async () => {
+    const { readStepsAfterSilence } = await reopenNoteAfter('place the gasket.')
+
+    expect(await readStepsAfterSilence()).toMatchObject([{ body: '' }])
+    expect(screen.getByText(/Place the gasket/)).toBeVisible()
+  })
+
+  it('omits a cancelled text', async () => {
+    const { speechRecognizer, readStepsAfterSilence } = await reopenNoteAfter('wrong', 'cancel')
+
+    await speechRecognizer.sayText('hand-tight')
+
+    expect(await readStepsAfterSilence()).toMatchObject([{ body: 'Hand-tight' }])
+  })
+})
+
 describe('dictation', () => {
   it('joins the sentences that precede a silence', async () => {
     const { speechRecognizer, readStepsAfterSilence } = await renderListeningEditor(1)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto'
-import { createStore } from 'zustand'
+import type { StoreApi } from 'zustand'
 
+import { DraftRecords } from '@/lib/sync/DraftRecords'
 import {
   createEmptyInputDraft,
   INPUT_DRAFT_FORMAT,
@@ -9,7 +10,7 @@ import {
   isThreadInput
 } from '@/lib/sync/inputDraft'
 import type { SyncEngine } from '@/lib/sync/syncEngine'
-import { MAX_STORED_TEXT_LENGTH, type RecordStore } from '@/lib/sync/UserStorage'
+import { MAX_STORED_TEXT_LENGTH } from '@/lib/sync/UserStorage'
 import type { CapturedMedia } from '@domain/media/types'
 
 type InputDraftDependencies = Pick<SyncEngine, 'storage' | 'mediaCache' | 'mediaImporter'>
@@ -22,42 +23,37 @@ function getRecordId({ jobId, kind, stepId }: InputKey): string {
 /** Stores every change to an input, so that it outlives its screen and the app's process. */
 export class InputDraftStore {
   /** By record id. An empty draft has no entry. */
-  readonly store = createStore<Record<string, InputDraft>>(() => ({}))
+  readonly store: StoreApi<Record<string, InputDraft>>
   private readonly dependencies: InputDraftDependencies
-  private readonly records: RecordStore<InputDraft>
+  private readonly records: DraftRecords<InputDraft>
 
   constructor(dependencies: InputDraftDependencies) {
     this.dependencies = dependencies
-    this.records = dependencies.storage.openStore(INPUT_DRAFT_FORMAT)
+    this.records = new DraftRecords(dependencies.storage.openStore(INPUT_DRAFT_FORMAT))
+    this.store = this.records.store
   }
 
-  async loadDrafts(): Promise<void> {
-    const drafts = await this.records.readAll()
-    this.store.setState(Object.fromEntries(drafts.map((draft) => [getRecordId(draft), draft])))
+  loadDrafts(): Promise<void> {
+    return this.records.loadDrafts()
   }
 
   getDraft(key: InputKey): InputDraft {
-    return this.store.getState()[getRecordId(key)] ?? createEmptyInputDraft(key)
+    return this.records.findDraft(getRecordId(key)) ?? createEmptyInputDraft(key)
   }
 
   listDrafts(jobId: string): InputDraft[] {
     return Object.values(this.store.getState()).filter((draft) => draft.jobId === jobId)
   }
 
-  /** Takes effect at once and never rejects: if the storage is full, the draft stays in memory. */
-  async updateDraft(key: InputKey, changes: DraftChanges): Promise<void> {
-    const recordId = getRecordId(key)
+  updateDraft(key: InputKey, changes: DraftChanges): Promise<void> {
     const draft = { ...this.getDraft(key), ...changes, contentId: randomUUID() }
     if (draft.text === '' && draft.mediaKey === null) return this.removeDraft(key)
-    this.store.setState({ [recordId]: draft })
     const storedText = draft.text.slice(0, MAX_STORED_TEXT_LENGTH)
-    await this.records.writeRecord(recordId, { ...draft, text: storedText }).catch(console.warn)
+    return this.records.saveDraft(getRecordId(key), draft, { ...draft, text: storedText })
   }
 
-  async removeDraft(key: InputKey): Promise<void> {
-    const recordId = getRecordId(key)
-    this.store.setState(({ [recordId]: removedDraft, ...otherDrafts }) => otherDrafts, true)
-    await this.records.removeRecords([recordId]).catch(console.warn)
+  removeDraft(key: InputKey): Promise<void> {
+    return this.records.removeDraft(getRecordId(key))
   }
 
   attachPhoto(key: InputKey, photo: CapturedMedia): Promise<void> {

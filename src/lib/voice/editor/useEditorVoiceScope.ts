@@ -10,12 +10,8 @@ import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import type { StepMediaSource } from '@/lib/procedures/editor/useMediaActions'
 import { useSelectedAnchor } from '@/lib/procedures/editor/useSelectedAnchor'
 import { listNearbyOrders } from '@/lib/voice/commandGroups'
-import type {
-  CommandAction,
-  CommandTable,
-  DictationPrompt,
-  VoiceScope
-} from '@/lib/voice/voiceScope'
+import type { StoredDictationPrompt } from '@/lib/voice/useDictationDraft'
+import type { CommandAction, CommandTable, VoiceScope } from '@/lib/voice/voiceScope'
 import { canRedo, canUndo } from '@domain/procedures/editor/history'
 import type { StepChanges } from '@domain/procedures/editor/types'
 
@@ -42,9 +38,10 @@ export function useEditorVoiceScope(session: EditorSession): VoiceScope {
     setDictationTarget({ type, stepId: ensureSelectedStepId(store), order })
   }
 
-  function createDictationPrompt(target: DictationTarget): DictationPrompt {
+  function createDictationPrompt(target: DictationTarget): StoredDictationPrompt {
     return {
       type: 'dictation',
+      draftId: `dictation/${store.getState().procedureId}/${target.type}/${target.stepId}`,
       title: t(`editor.${target.type}`, { order: target.order }),
       hint: t(`editor.${target.type}Hint`),
       submitText(text) {

@@ -8,6 +8,7 @@ import { reportUnchangedDraft } from '@/lib/procedures/editor/reportUnchangedDra
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
 import { type PublishBlocker, usePublishBlockers } from '@/lib/procedures/editor/usePublishBlockers'
 import { useSyncEngine } from '@/lib/sync/useSyncEngine'
+import type { StoredDictationPrompt } from '@/lib/voice/useDictationDraft'
 import type { Paragraph, VoicePrompt } from '@/lib/voice/voiceScope'
 import type { PublishProblem } from '@domain/procedures/findPublishProblems'
 
@@ -101,11 +102,12 @@ export function usePublishPrompt(session: EditorSession): PublishPrompt {
     }
   }
 
-  function createPrompt(openRequest: PublishRequest): VoicePrompt {
+  function createPrompt(openRequest: PublishRequest): VoicePrompt | StoredDictationPrompt {
     if (openRequest.problems.length > 0) return createProblemsPrompt(openRequest.problems)
     if (!openRequest.isDictating) return createConfirmationPrompt(openRequest)
     return {
       type: 'dictation',
+      draftId: `dictation/${store.getState().procedureId}/changeNote`,
       title: t('publish.noteTitle'),
       hint: t('editor:publish.changeNotePlaceholder'),
       submitText(text) {

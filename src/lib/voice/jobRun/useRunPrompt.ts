@@ -126,10 +126,12 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
 
   function createPrompt({ type }: PromptState): VoicePrompt | null {
     if (type === 'danger') return createDangerPrompt()
+    const draftId = `dictation/${jobId}/${type}/${step.id}`
     const text = input.draft.text || null
     const setText = (nextText: string | null): void => input.setText(nextText ?? '')
     if (type !== 'reading') {
       return createReviewedDictation({
+        draftId,
         title: t(`jobRun:${type}.title`, { order }),
         hint: t(`run.hint.${type}`),
         createReview: (dictatedText) =>
@@ -144,6 +146,7 @@ export function useRunPrompt(run: JobRun, blockerText: string | undefined): RunP
     if (!reading) return null
     const limits = formatReadingLimits(reading)
     return createReviewedDictation({
+      draftId,
       title: t('jobRun:reading.label', { unit: reading.unit }),
       hint: limits ? t('run.hint.readingWithLimits', { limits }) : t('run.hint.reading'),
       createReview: (dictatedText) => reviewReading(dictatedText, reading),
