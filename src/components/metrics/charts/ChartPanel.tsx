@@ -7,7 +7,7 @@ import type { MetricsReport } from '@domain/metrics/report'
 
 import { MetricChart, type MetricChartProps } from './MetricChart'
 
-interface ChartPanelProps extends Omit<MetricChartProps, 'report'> {
+export interface ChartPanelProps extends Omit<MetricChartProps, 'report'> {
   report: Loadable<MetricsReport>
 }
 

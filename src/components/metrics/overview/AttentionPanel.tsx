@@ -11,7 +11,6 @@ import {
   PanelLoadState,
   PanelMessage
 } from '@/components/metrics/Panel'
-import { useLayout } from '@/lib/layout/useLayout'
 import { openLiveJob } from '@/lib/metrics/dashboardRoutes'
 import { useAttention } from '@/lib/metrics/useAttention'
 import { formatCount } from '@/lib/query/useCount'
@@ -23,7 +22,7 @@ import { AttentionSheet } from './AttentionSheet'
 interface AttentionPanelProps {
   siteId: string | undefined
   nowMs: number
-  /** Uses two columns, or three if that fits all entries in one row of a wide layout. */
+  /** Lists the entries in two columns. */
   hasColumns?: boolean
 }
 
@@ -33,12 +32,10 @@ export function AttentionPanel({
   hasColumns = false
 }: AttentionPanelProps): ReactNode {
   const { t } = useTranslation('dashboard')
-  const { isWide } = useLayout()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { entries: loadable, flaggedCount, overdueCount } = useAttention(siteId, nowMs)
   const entries = loadable.data ?? []
   const isEmpty = loadable.data?.length === 0
-  const columnClassName = isWide && entries.length === 3 ? 'w-[33%] grow' : 'w-1/2 grow'
 
   const badges = (
     <View className="shrink flex-row flex-wrap gap-1.5">
@@ -57,13 +54,15 @@ export function AttentionPanel({
     <Panel title={t('attention.title')} accessory={badges}>
       <PanelLoadState loadable={loadable} />
       {isEmpty && <PanelMessage text={t('attention.empty')} />}
-      <View className="flex-row flex-wrap">
+      <View
+        className={mergeClasses('flex-row flex-wrap content-stretch', entries.length > 2 && 'grow')}
+      >
         {entries.map((entry) => (
           <AttentionRow
             key={`${entry.kind}/${entry.job.id}`}
             {...entry}
             nowMs={nowMs}
-            className={mergeClasses(hasColumns ? columnClassName : 'w-full', DIVIDER_CLASSES)}
+            className={mergeClasses(hasColumns ? 'w-1/2 grow' : 'w-full', DIVIDER_CLASSES)}
             onOpenJob={openLiveJob}
           />
         ))}

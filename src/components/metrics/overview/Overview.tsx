@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Screen } from '@/components/core/Screen'
-import { ChartPanel } from '@/components/metrics/charts/ChartPanel'
+import { ChartPanel, type ChartPanelProps } from '@/components/metrics/charts/ChartPanel'
 import { FigureCards } from '@/components/metrics/charts/FigureCards'
 import { Columns, MAIN_AND_SIDE_WEIGHTS } from '@/components/metrics/Columns'
 import { useActiveCalls } from '@/lib/calls/callQueries'
@@ -22,8 +22,24 @@ import { PeriodControl } from './PeriodControl'
 import { SitesSection } from './SitesSection'
 import { SlowStepsPanel } from './SlowStepsPanel'
 
-/** Makes the chart as high as the list of steps beside it. */
-const MAIN_PLOT_HEIGHT = 200
+/** Makes a chart as high as the list of steps beside it. */
+const TALL_PLOT_HEIGHT = 200
+/** Ends the first chart at the fold of a window that is 820 high. */
+const FIRST_PLOT_HEIGHT = 162
+
+interface ChartWithSlowStepsProps extends ChartPanelProps {
+  siteId: string | undefined
+}
+
+function ChartWithSlowSteps({ siteId, ...chartProps }: ChartWithSlowStepsProps): ReactNode {
+  const { isTablet } = useLayout()
+  return (
+    <Columns weights={MAIN_AND_SIDE_WEIGHTS}>
+      <ChartPanel plotHeight={isTablet ? TALL_PLOT_HEIGHT : undefined} {...chartProps} />
+      <SlowStepsPanel siteId={siteId} />
+    </Columns>
+  )
+}
 
 interface OverviewProps {
   /** Undefined for all sites. */
@@ -45,7 +61,6 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
   const subtitle = site
     ? t('period.atSite', { dates, city: getTimeZoneCity(site.timeZone) })
     : t('period.atAllSites', { dates })
-  const firstTimeRightChart = <ChartPanel name="firstTimeRight" report={report} />
   const actions = (
     <>
       {isWide && <PeriodControl period={period} className="w-[330px]" />}
@@ -66,7 +81,7 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
     >
       <View className="gap-3">
         <FigureCards report={report} />
-        {site ? (
+        {site && (
           <Columns>
             <AttentionPanel siteId={siteId} nowMs={nowMs} />
             <ActiveJobsPanel
@@ -74,23 +89,25 @@ export function Overview({ site, sites }: OverviewProps): ReactNode {
               openCalls={openCalls.filter((call) => call.siteId === siteId)}
             />
           </Columns>
+        )}
+        {!site && !isWide && <AttentionPanel siteId={siteId} nowMs={nowMs} hasColumns={isTablet} />}
+        {!site && <SitesSection sites={sites} openCalls={openCalls} />}
+        {!site && isWide ? (
+          // A row of its own for `AttentionPanel` would push the first chart below the fold.
+          <>
+            <Columns weights={MAIN_AND_SIDE_WEIGHTS}>
+              <ChartPanel name="jobsCompleted" report={report} plotHeight={FIRST_PLOT_HEIGHT} />
+              <AttentionPanel siteId={siteId} nowMs={nowMs} />
+            </Columns>
+            <ChartWithSlowSteps name="firstTimeRight" report={report} siteId={siteId} />
+          </>
         ) : (
           <>
-            <AttentionPanel siteId={siteId} nowMs={nowMs} hasColumns={isTablet} />
-            <SitesSection sites={sites} openCalls={openCalls} />
+            <ChartWithSlowSteps name="jobsCompleted" report={report} siteId={siteId} />
+            <ChartPanel name="firstTimeRight" report={report} />
           </>
         )}
-        <Columns weights={MAIN_AND_SIDE_WEIGHTS}>
-          <ChartPanel
-            name="jobsCompleted"
-            report={report}
-            plotHeight={isTablet ? MAIN_PLOT_HEIGHT : undefined}
-          />
-          <SlowStepsPanel siteId={siteId} />
-        </Columns>
-        {!isWide && firstTimeRightChart}
         <Columns>
-          {isWide && firstTimeRightChart}
           <ChartPanel name="averageStepTime" report={report} />
           <ChartPanel name="trainingCompletion" report={report} />
         </Columns>
