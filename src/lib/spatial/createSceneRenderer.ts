@@ -9,7 +9,7 @@ import type { CameraView } from '@domain/spatial/types'
 
 import type { SceneGeometry } from './sceneGeometry'
 
-const POINT_SIZE_M = 0.024
+const POINT_SIZE_M = 0.021
 const PLANE_OPACITY = 0.03
 const NEAR_PLANE_M = 0.1
 const FAR_PLANE_M = 1000

@@ -4,15 +4,18 @@ import { Vector3 } from 'three/src/math/Vector3.js'
 
 import { COLORS } from '@/lib/theme/tokens'
 import { createLevelRotation } from '@domain/spatial/levelFrame'
-import { getCoverKeyframe, packPoints } from '@domain/spatial/mapFile'
+import { DEPTH_RAY_STRIDE, getCoverKeyframe, packPoints } from '@domain/spatial/mapFile'
 import { estimateFloorHeight } from '@domain/spatial/plan'
 import { calculateDistance, toQuaternion, toVector3 } from '@domain/spatial/pose'
 import type { SpatialMapFile, SurfacePlane } from '@domain/spatial/types'
 
 const GRID_CELL_SIZE_M = 0.25
 const GRID_HALF_CELL_COUNT = 12
-const FLOOR_BRIGHTNESS = 0.05
-const SURROUNDINGS_BRIGHTNESS = 0.06
+/** Low points are mixed with the brand's navy, because a dimmed `primary` looks grey. */
+const LOW_POINT_BRAND_RATIO = 0.88
+const FLOOR_FADE_HEIGHT_M = 0.2
+/** Of the floor and the surroundings. */
+const MIN_BRIGHTNESS = 0.08
 
 /** Consecutive triples for vertex buffers. Positions are in the tag frame; colours are sRGB. */
 export interface SceneGeometry {
@@ -44,32 +47,44 @@ function createGridLines(map: SpatialMapFile, floorHeightM: number): number[] {
   return packPoints(vertices)
 }
 
+/** The end of each depth ray is a measured surface point too, and more accurate than a voxel. */
+function listSurfaceCoordinates({ points, depthRays }: SpatialMapFile): number[] {
+  return points.concat(depthRays.filter((_, index) => index % DEPTH_RAY_STRIDE >= 3))
+}
+
 /** Points are brighter the higher they are, and fade outside the circle that the expert walked. */
 export function createSceneGeometry(map: SpatialMapFile): SceneGeometry {
   const up = toVector3(map.gravity).negate()
   const walkRadiusM = calculateDistance(getCoverKeyframe(map).pose.position, map.center)
-  const offsets = Array.from({ length: map.points.length / 3 }, (_, index) =>
-    new Vector3().fromArray(map.points, index * 3).sub(map.center)
+  const coordinates = listSurfaceCoordinates(map)
+  const offsets = Array.from({ length: coordinates.length / 3 }, (_, index) =>
+    new Vector3().fromArray(coordinates, index * 3).sub(map.center)
   )
-  const floorHeightM = estimateFloorHeight(offsets.map((offset) => offset.dot(up)))
+  // Depth rays aim at the equipment, so they would raise the estimate.
+  const voxelOffsets = offsets.slice(0, map.points.length / 3)
+  const floorHeightM = estimateFloorHeight(voxelOffsets.map((offset) => offset.dot(up)))
 
   const darkColor = new Color(COLORS.dark.background)
-  const brightColor = new Color(COLORS.dark.primary)
+  const lowColor = new Color(COLORS.dark.primary).lerp(
+    new Color(COLORS.dark.brand),
+    LOW_POINT_BRAND_RATIO
+  )
+  const highColor = new Color(COLORS.dark.primary)
   const color = new Color()
-  const pointColors = new Float32Array(map.points.length)
+  const pointColors = new Float32Array(coordinates.length)
   offsets.forEach((offset, index) => {
-    const height = smoothstep(offset.dot(up) - floorHeightM, 0, walkRadiusM / 3.5)
+    const heightM = offset.dot(up) - floorHeightM
+    const clearance = smoothstep(heightM, 0, FLOOR_FADE_HEIGHT_M)
     const proximity = 1 - smoothstep(offset.length(), walkRadiusM * 0.6, walkRadiusM)
-    const brightness =
-      Math.max(height, FLOOR_BRIGHTNESS) * Math.max(proximity, SURROUNDINGS_BRIGHTNESS)
     color
-      .lerpColors(darkColor, brightColor, brightness)
+      .lerpColors(lowColor, highColor, smoothstep(heightM, 0, walkRadiusM / 2))
+      .lerp(darkColor, 1 - Math.max(clearance * proximity, MIN_BRIGHTNESS))
       .convertLinearToSRGB()
       .toArray(pointColors, index * 3)
   })
 
   return {
-    pointPositions: new Float32Array(map.points),
+    pointPositions: new Float32Array(coordinates),
     pointColors,
     planeTriangles: new Float32Array(map.planes.flatMap(triangulatePlane)),
     gridLines: new Float32Array(createGridLines(map, floorHeightM))
