@@ -28,6 +28,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       autoCorrect={false}
       enterKeyHint="search"
       maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      inputClassName="px-2"
       leading={
         <View className="pl-3">
           <Icon icon={Search01Icon} size={20} color="foreground-muted" />

@@ -10,6 +10,8 @@ import { BAR_MAX_FONT_SCALE, Text } from './Text'
 
 interface StatusPillProps {
   label: string
+  /** Shown instead of `label`, which screen readers still announce. */
+  shortLabel?: string
   /** Colours the icon, or the dot that stands in its position. */
   color?: ColorToken
   icon?: IconSource
@@ -17,11 +19,19 @@ interface StatusPillProps {
 }
 
 /** A short status over the camera. */
-export function StatusPill({ label, color, icon, className }: StatusPillProps): ReactNode {
+export function StatusPill({
+  label,
+  shortLabel,
+  color,
+  icon,
+  className
+}: StatusPillProps): ReactNode {
   const { colors } = useTheme()
   return (
     <View
       role="status"
+      accessible={shortLabel !== undefined}
+      aria-label={shortLabel && label}
       aria-live="polite"
       className={mergeClasses(
         'min-h-10 shrink flex-row items-center gap-2 rounded-full border border-border bg-panel px-4 py-1.5',
@@ -38,7 +48,7 @@ export function StatusPill({ label, color, icon, className }: StatusPillProps): 
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         className="shrink text-[14px] leading-[19px]"
       >
-        {label}
+        {shortLabel ?? label}
       </Text>
     </View>
   )

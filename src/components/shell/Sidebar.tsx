@@ -1,8 +1,9 @@
 import { router, usePathname } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, View } from 'react-native'
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { clamp } from 'three/src/math/MathUtils.js'
 
 import { CountBadge } from '@/components/core/CountBadge'
 import { Icon } from '@/components/core/Icon'
@@ -17,6 +18,11 @@ import {
 } from '@/lib/navigation/destinations'
 import { useBadgeCounts } from '@/lib/navigation/useBadgeCounts'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
+
+const MAX_LABEL_FONT_SCALE = 1.2
+const SIDEBAR_WIDTH = 216
+/** Fits "Procedimientos" on one line at a font scale of 1. */
+const RAIL_WIDTH = 108
 
 /** Replaces the whole stack, so that the screens of the previous destination release their data. */
 function openDestination(path: string): void {
@@ -45,7 +51,7 @@ function SidebarItem({ name, badgeCount = 0 }: SidebarItemProps): ReactNode {
       onPress={() => openDestination(path)}
       className={mergeClasses(
         'min-h-12 items-center rounded-control active:opacity-70',
-        isWide ? 'flex-row gap-2.5 px-3' : 'gap-1 py-2.5',
+        isWide ? 'flex-row gap-2.5 px-3' : 'gap-1 px-1 py-2.5',
         isSelected ? 'bg-surface-muted' : 'bg-surface',
         name === 'settings' && 'mt-auto'
       )}
@@ -54,7 +60,7 @@ function SidebarItem({ name, badgeCount = 0 }: SidebarItemProps): ReactNode {
       <Text
         variant={isSelected ? 'heading' : 'body'}
         color={color}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         className={isWide ? 'flex-1 text-[15px]' : 'text-center text-[12px] leading-[15px]'}
       >
         {label}
@@ -71,12 +77,14 @@ export function Sidebar(): ReactNode {
   const insets = useSafeAreaInsets()
   const user = useCurrentUser()
   const badgeCounts = useBadgeCounts()
+  const labelScale = clamp(useWindowDimensions().fontScale, 1, MAX_LABEL_FONT_SCALE)
+  const width = isWide ? SIDEBAR_WIDTH : RAIL_WIDTH * labelScale
 
   return (
     <View
       role="navigation"
-      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-      className={mergeClasses('border-r border-border bg-surface', isWide ? 'w-[216px]' : 'w-24')}
+      style={{ width, paddingTop: insets.top, paddingBottom: insets.bottom }}
+      className="border-r border-border bg-surface"
     >
       <View
         className={mergeClasses(
@@ -86,12 +94,16 @@ export function Sidebar(): ReactNode {
       >
         <Logo size={32} />
         {isWide && (
-          <Text variant="heading" maxFontSizeMultiplier={1.2} className="text-[18px]">
+          <Text
+            variant="heading"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            className="text-[18px]"
+          >
             {t('appName')}
           </Text>
         )}
       </View>
-      <ScrollView contentContainerClassName={`grow gap-0.5 pb-3 ${isWide ? 'px-3' : 'px-2'}`}>
+      <ScrollView contentContainerClassName={`grow gap-0.5 pb-3 ${isWide ? 'px-3' : 'px-1'}`}>
         {listDestinationNames(user).map((name) => (
           <SidebarItem key={name} name={name} badgeCount={badgeCounts[name]} />
         ))}

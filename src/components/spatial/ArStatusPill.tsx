@@ -1,7 +1,9 @@
+import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { StatusPill } from '@/components/core/StatusPill'
+import { useLayout } from '@/lib/layout/useLayout'
 import type { ArSession, ArStatus } from '@/lib/spatial/useArSession'
 import type { ColorToken } from '@/lib/theme/tokens'
 
@@ -24,8 +26,17 @@ interface ArStatusPillProps {
 
 export function ArStatusPill({ session, alignedLabel }: ArStatusPillProps): ReactNode {
   const { t } = useTranslation('spatial')
+  const { isTablet, isTextLarge } = useLayout()
   const { status, equipment, isAligned } = session
   const statusLabel = t(`status.${status.type}`, { tagCode: equipment.tagCode })
   const label = isAligned && alignedLabel ? alignedLabel : statusLabel
-  return <StatusPill label={label} color={STATUS_COLORS[status.type]} />
+  const color = STATUS_COLORS[status.type]
+
+  // Between a phone's buttons, the full label would wrap at the hyphen of the tag code.
+  if (status.type === 'aligned' && !alignedLabel && isTextLarge && !isTablet) {
+    return (
+      <StatusPill label={label} shortLabel={equipment.tagCode} icon={Tick02Icon} color={color} />
+    )
+  }
+  return <StatusPill label={label} color={color} />
 }

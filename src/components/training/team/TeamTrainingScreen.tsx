@@ -71,7 +71,7 @@ export function TeamTrainingScreen(): ReactNode {
         <SearchField
           label={t('team.searchProcedures')}
           value={procedureText}
-          className="w-36 grow"
+          className="w-40 grow"
           onChangeText={setProcedureText}
         />
       </View>
