@@ -11,6 +11,7 @@ import { captureScreen } from '../support/captureScreen'
 import { VIEWPORTS } from '../support/devices'
 import { test } from '../support/fixtures'
 import { restartApp } from '../support/restartApp'
+import { waitUntilAssignmentToastHidden } from '../support/waitUntilAssignmentToastHidden'
 
 test('home with every role', async ({ organisation, pump, openApp, defaultDevice }) => {
   const { admin } = organisation.members
@@ -28,6 +29,7 @@ test('home with every role', async ({ organisation, pump, openApp, defaultDevice
   await expect(home.getTile('Job board')).toContainText('2 open')
   await expect(page.getByRole('button', { name: 'Continue job' })).toBeVisible()
   await expect(page.locator('img')).toBeVisible()
+  await waitUntilAssignmentToastHidden(page)
   await captureScreen(page, 'home-loaded')
 
   await page.setViewportSize(VIEWPORTS[defaultDevice === 'phone' ? 'smallPhone' : 'portraitTablet'])

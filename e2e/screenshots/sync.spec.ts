@@ -11,6 +11,7 @@ import { getProcedureVersionReference } from '@functions/procedures/references'
 import { captureScreen } from '../support/captureScreen'
 import { VIEWPORTS } from '../support/devices'
 import { test } from '../support/fixtures'
+import { waitUntilAssignmentToastHidden } from '../support/waitUntilAssignmentToastHidden'
 
 const SYNC_PATH = '/settings/sync'
 const JOB_TITLE = 'P-101 · Quarterly pump service'
@@ -60,6 +61,7 @@ test('downloads and unsent work', async ({ organisation, pump: { procedureId }, 
   await page.route('**/map/*', (route) => route.abort())
   const jobId = await addJob(organisation, { procedureId, assigneeId: operator.id })
   await expect(page.getByText('Not downloaded')).toBeVisible()
+  await waitUntilAssignmentToastHidden(page)
   await captureScreen(page, 'sync-download-failed')
 
   await page.unrouteAll()

@@ -19,7 +19,6 @@ import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
 import { useLayout } from '@/lib/layout/useLayout'
 import { DESTINATIONS } from '@/lib/navigation/destinations'
 import type { Loadable } from '@/lib/query/loadable'
-import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { useNowMs } from '@/lib/time/useNowMs'
 
 import { CurrentJobCard } from './CurrentJobCard'
@@ -31,7 +30,7 @@ function OtherJobList({ myJobs }: { myJobs: MyJob[] }): ReactNode {
   const { t } = useTranslation('home')
   const nowMs = useNowMs()
   return (
-    <ListGroup className="grow">
+    <ListGroup>
       <Text role="heading" variant="heading" className="px-4 py-3">
         {t('otherJobs')}
       </Text>
@@ -83,27 +82,25 @@ function NoJobCard(): ReactNode {
   )
 }
 
+interface HomeJobsProps {
+  /** Replaces the compact card that stands in when there is no job and no training. */
+  fallback?: ReactNode
+}
+
 /** The job to continue, or else the next training. A tablet also lists the user's other jobs. */
-export function HomeJobs(): ReactNode {
-  const { isTablet, isWide } = useLayout()
+export function HomeJobs({ fallback }: HomeJobsProps): ReactNode {
+  const { isTablet } = useLayout()
   const loadable = useMyJobs()
   const myJobs = loadable.data ?? []
   const currentJob = selectCurrentJob(myJobs, useCurrentUser().id)
   if (loadable.status !== 'ready') return <JobsPlaceholder loadable={loadable} />
-  if (!currentJob) return <NextTrainingCard fallback={<NoJobCard />} />
+  if (!currentJob) return <NextTrainingCard fallback={fallback ?? <NoJobCard />} />
 
   const otherJobs = myJobs.filter((myJob) => myJob !== currentJob && !myJob.isSignOffPending)
-  const columnClassName = isWide ? 'flex-1' : undefined
   return (
-    <View className={mergeClasses('gap-2.5', isWide && 'flex-row')}>
-      <View className={columnClassName}>
-        <CurrentJobCard myJob={currentJob} />
-      </View>
-      {isTablet && otherJobs.length > 0 && (
-        <View className={columnClassName}>
-          <OtherJobList myJobs={otherJobs} />
-        </View>
-      )}
-    </View>
+    <>
+      <CurrentJobCard myJob={currentJob} />
+      {isTablet && otherJobs.length > 0 && <OtherJobList myJobs={otherJobs} />}
+    </>
   )
 }

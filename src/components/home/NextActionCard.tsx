@@ -7,6 +7,7 @@ import { Button } from '@/components/core/Button'
 import { Text } from '@/components/core/Text'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { useLayout } from '@/lib/layout/useLayout'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { ThemeScope } from '@/providers/ThemeScope'
 import type { Job } from '@domain/jobs/types'
 
@@ -22,7 +23,7 @@ interface NextActionCardProps extends NextAction {
   children?: ReactNode
 }
 
-/** The navy card at the top of Home. */
+/** The navy card at the top of Home. On a tablet, its photo takes the spare height. */
 export function NextActionCard({
   subject,
   statusText,
@@ -35,34 +36,36 @@ export function NextActionCard({
   return (
     <ThemeScope
       scheme="dark"
-      className="grow flex-row flex-wrap content-between items-center gap-x-6 gap-y-3 rounded-card bg-brand p-4"
+      className={mergeClasses('gap-3 rounded-card bg-brand p-4', isTablet && 'grow')}
     >
-      {/* The button wraps below unless the card spans a tablet. */}
-      <View className={isTablet ? 'w-80 grow-[5] gap-3' : 'w-full gap-3'}>
-        <View className="flex-row items-center gap-3">
-          {(isTablet || !isTextLarge) && (
-            <Thumbnail
-              mediaKey={subject.coverMediaKey}
-              className={isTablet ? 'h-24 w-24' : 'h-14 w-14'}
-            />
-          )}
-          <View className="flex-1">
-            <Text variant="caption" color="primary">
-              {statusText}
-            </Text>
-            <Text variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
-              {subject.procedureTitle}
-            </Text>
-            <Text variant="caption" numberOfLines={2}>
-              {subject.equipmentName} <Text variant="mono">{subject.tagCode}</Text>
-            </Text>
-          </View>
+      {isTablet && (
+        <Thumbnail
+          isFullSize
+          mediaKey={subject.coverMediaKey}
+          className="h-24 w-full grow"
+        />
+      )}
+      <View className="flex-row items-center gap-3">
+        {!isTablet && !isTextLarge && (
+          <Thumbnail mediaKey={subject.coverMediaKey} className="h-14 w-14" />
+        )}
+        <View className="flex-1">
+          <Text variant="caption" color="primary">
+            {statusText}
+          </Text>
+          <Text variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
+            {subject.procedureTitle}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {subject.equipmentName} <Text variant="mono">{subject.tagCode}</Text>
+          </Text>
         </View>
-        {children}
       </View>
-      <ThemeScope scheme="light" className="min-w-48 max-w-full grow">
+      {children}
+      <ThemeScope scheme="light">
         <Button
           variant="plain"
+          size={isTablet ? 'large' : 'regular'}
           icon={ArrowRight01Icon}
           label={actionLabel}
           className="flex-row-reverse bg-surface"

@@ -15,7 +15,7 @@ import { STEP_HOLDER_ROLES } from '@domain/team/roles'
 /** Lets an admin take the roles that the checklist's other steps need. */
 export function OwnRolesOffer(): ReactNode {
   const { t } = useTranslation('home', { keyPrefix: 'setup' })
-  const { isTablet } = useLayout()
+  const { isTablet, isWide } = useLayout()
   const { id: userId, roles } = useCurrentUser()
   const { mutate, isPending } = useCallable(setUserRolesCallable, {
     onSuccess: () => showToast({ message: t('rolesAdded') })
@@ -27,7 +27,7 @@ export function OwnRolesOffer(): ReactNode {
     <View
       className={mergeClasses(
         'gap-3 border-t border-border p-4',
-        isTablet && 'flex-row items-center justify-between'
+        isTablet && !isWide && 'flex-row items-center justify-between'
       )}
     >
       <Text variant="secondary" color="foreground-muted" className="shrink">

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/core/ListRow'
 import { ProgressBar } from '@/components/core/ProgressBar'
 import { StepNumber } from '@/components/core/StepNumber'
 import { Text } from '@/components/core/Text'
-import { type SetupStep, useSetupChecklist } from '@/lib/home/useSetupChecklist'
+import type { SetupChecklist, SetupStep } from '@/lib/home/useSetupChecklist'
 import { useLayout } from '@/lib/layout/useLayout'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 
@@ -39,27 +39,24 @@ function SetupStepRow({ step, order, isCurrent }: SetupStepRowProps): ReactNode 
       className={mergeClasses(
         'min-h-12 rounded-control px-2 py-2',
         isCurrent && 'bg-surface-muted',
-        isTablet && 'min-h-16 w-1/2',
-        isWide && 'w-[33.3%]'
+        isTablet && 'min-h-16',
+        isTablet && (isWide ? 'grow' : 'w-1/2')
       )}
       onPress={() => router.push(step.path)}
     />
   )
 }
 
-export function SetupChecklistCard(): ReactNode {
+export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist }): ReactNode {
   const { t } = useTranslation('home', { keyPrefix: 'setup' })
-  const { isTablet } = useLayout()
-  const checklist = useSetupChecklist()
-  if (!checklist) return null
-
+  const { isTablet, isWide } = useLayout()
   const { steps, dismissChecklist } = checklist
   const currentStep = steps.find((step) => !step.isDone)
   const doneCount = steps.filter((step) => step.isDone).length
   const progressText = t('progress', { doneCount, stepCount: steps.length })
 
   return (
-    <Card className="p-0">
+    <Card className={mergeClasses('p-0', isTablet && 'grow')}>
       <View className="gap-2.5 px-4 pt-3">
         <View className="flex-row items-center">
           <View className="flex-1">
@@ -79,7 +76,7 @@ export function SetupChecklistCard(): ReactNode {
         </View>
         <ProgressBar label={progressText} fraction={doneCount / steps.length} />
       </View>
-      <View className={mergeClasses('px-2 pb-2 pt-3', isTablet && 'flex-row flex-wrap')}>
+      <View className={mergeClasses('grow px-2 pb-2 pt-3', isTablet && !isWide && 'flex-row flex-wrap content-start')}>
         {steps.map((step, index) => (
           <SetupStepRow
             key={step.name}

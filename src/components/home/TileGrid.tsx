@@ -10,6 +10,7 @@ import { useCurrentUser } from '@/lib/auth/useCurrentUser'
 import { arrangeTiles, type TileName } from '@/lib/home/arrangeTiles'
 import { useLayout } from '@/lib/layout/useLayout'
 import { DESTINATIONS, listDestinationNames } from '@/lib/navigation/destinations'
+import { mergeClasses } from '@/lib/theme/mergeClasses'
 
 import { TILE_COMPONENTS } from './tileComponents'
 
@@ -30,13 +31,16 @@ function CompactTile({ name }: { name: TileName }): ReactNode {
 }
 
 export function TileGrid(): ReactNode {
+  const layout = useLayout()
   const destinationNames = listDestinationNames(useCurrentUser())
-  const { names, compactNames, columnCount } = arrangeTiles(destinationNames, useLayout())
+  const { names, compactNames, columnCount } = arrangeTiles(destinationNames, layout)
   // Rounded down, so that a rounding error never wraps the last tile of a row.
   const width = `${Math.floor(1000 / columnCount) / 10}%` as const
+  // On a wide tablet, the next action is beside the grid, with a weight of 2.
+  const weightClassName = columnCount === 1 && !layout.isTextLarge ? 'flex-1' : 'flex-[2]'
 
   return (
-    <View className="-m-[5px] flex-row flex-wrap">
+    <View className={mergeClasses('-m-[5px] flex-row flex-wrap content-stretch', layout.isWide && weightClassName)}>
       {names.map((name) => {
         const Tile = TILE_COMPONENTS[name]
         return (

@@ -13,9 +13,14 @@ import { isUploadPending, useMediaUri } from '@/lib/media/useMediaUri'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { getThumbnailKey, isVideoKey } from '@domain/media/mediaKey'
 
-function ThumbnailContent({ mediaKey }: { mediaKey: string }): ReactNode {
+interface ThumbnailContentProps {
+  mediaKey: string
+  isFullSize: boolean
+}
+
+function ThumbnailContent({ mediaKey, isFullSize }: ThumbnailContentProps): ReactNode {
   const { t } = useTranslation('media')
-  const uri = useMediaUri(getThumbnailKey(mediaKey))
+  const uri = useMediaUri(isFullSize ? mediaKey : getThumbnailKey(mediaKey))
 
   if (uri.status === 'loading') return <View aria-busy className="absolute inset-0" />
   if (isUploadPending(uri)) {
@@ -55,11 +60,13 @@ function ThumbnailContent({ mediaKey }: { mediaKey: string }): ReactNode {
 interface ThumbnailProps {
   /** Null shows a placeholder, as for equipment without a map. */
   mediaKey: string | null
+  /** Loads the photo itself, for a frame that is larger than its thumbnail file. */
+  isFullSize?: boolean
   /** Overrides the default size of 68 points. */
   className?: string
 }
 
-export function Thumbnail({ mediaKey, className }: ThumbnailProps): ReactNode {
+export function Thumbnail({ mediaKey, isFullSize = false, className }: ThumbnailProps): ReactNode {
   return (
     <View
       className={mergeClasses(
@@ -68,7 +75,7 @@ export function Thumbnail({ mediaKey, className }: ThumbnailProps): ReactNode {
       )}
     >
       {mediaKey ? (
-        <ThumbnailContent mediaKey={mediaKey} />
+        <ThumbnailContent mediaKey={mediaKey} isFullSize={isFullSize} />
       ) : (
         <Icon icon={CubeIcon} color="foreground-muted" />
       )}

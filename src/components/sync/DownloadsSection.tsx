@@ -1,28 +1,22 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Card } from '@/components/core/Card'
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
 import { LoadableView } from '@/components/core/LoadableView'
-import { Text } from '@/components/core/Text'
 import { Thumbnail } from '@/components/media/Thumbnail'
 import { getJobTitle, type MyJob } from '@/lib/jobs/offline/jobWork'
 import { useMyJobs } from '@/lib/jobs/offline/useMyJobs'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 
 import { JobDownloadStatus } from './JobDownloadStatus'
+import { NoDownloadsCard } from './NoDownloadsCard'
 import { SyncRow } from './SyncRow'
 
 function DownloadList({ myJobs }: { myJobs: MyJob[] }): ReactNode {
   const { t } = useTranslation('sync')
   if (myJobs.length === 0) {
-    return (
-      <Card>
-        <Text variant="secondary" color="foreground-muted">
-          {t('downloads.empty')}
-        </Text>
-      </Card>
-    )
+    return <NoDownloadsCard icon={DESTINATIONS.myJobs.icon} message={t('downloads.empty')} />
   }
   return (
     <ListGroup>
@@ -45,7 +39,7 @@ export function DownloadsSection(): ReactNode {
   const hint = myJobs.data?.length ? t('downloads.hint') : undefined
 
   return (
-    <LabeledGroup label={t('downloads.title')} hint={hint}>
+    <LabeledGroup label={t('downloads.title')} hint={hint} className={hint ? undefined : 'grow'}>
       <LoadableView loadable={myJobs} skeletonLayout="rows" skeletonRowCount={1}>
         {(data) => <DownloadList myJobs={data} />}
       </LoadableView>

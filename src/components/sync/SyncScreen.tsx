@@ -1,12 +1,9 @@
 import RefreshIcon from '@hugeicons/core-free-icons/RefreshIcon'
-import Tick02Icon from '@hugeicons/core-free-icons/Tick02Icon'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Button } from '@/components/core/Button'
-import { Card } from '@/components/core/Card'
-import { EmptyState } from '@/components/core/EmptyState'
 import { Screen } from '@/components/core/Screen'
 import { TrainingDownloadsSection } from '@/components/training/TrainingDownloadsSection'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
@@ -21,19 +18,25 @@ import { STEP_HOLDER_ROLES } from '@domain/team/roles'
 
 import { DownloadsSection } from './DownloadsSection'
 import { NotAppliedSection } from './NotAppliedSection'
+import { type SyncSummary, SyncSummaryCard } from './SyncSummaryCard'
 import { UnreadableSection } from './UnreadableSection'
 import { FailedUploadsSection, RunningUploadsSection } from './UploadSections'
 import { WaitingSection } from './WaitingSection'
 
+function getSummary(unsentCount: number, reviewCount: number): SyncSummary {
+  if (reviewCount > 0) return 'needsReview'
+  return unsentCount > 0 ? 'unsent' : 'synced'
+}
+
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation('sync')
-  const { isTablet } = useLayout()
+  const { isTablet, isWide } = useLayout()
   const canHoldSteps = useHasRole(...STEP_HOLDER_ROLES)
   const manualSync = useManualSync()
   const unsentCount = useSyncState(selectUnsentCount)
   const notAppliedCount = useNotAppliedWork().length
   const unreadableCount = useUnreadableRecords().recordCount
-  const isSynced = unsentCount + notAppliedCount + unreadableCount === 0
+  const summary = getSummary(unsentCount, notAppliedCount + unreadableCount)
 
   const footer = unsentCount > 0 && (
     <Button
@@ -48,25 +51,16 @@ export function SyncScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} offlineMessage={t('offlineMessage')} footer={footer}>
-      <View className={mergeClasses('gap-5', isTablet && 'flex-row flex-wrap items-start')}>
-        <View className={mergeClasses('gap-5', isTablet && 'min-w-96 flex-[3]')}>
-          {isSynced && (
-            <Card className="p-0">
-              <EmptyState
-                icon={Tick02Icon}
-                tone="success"
-                title={t('synced.title')}
-                message={t('synced.message')}
-              />
-            </Card>
-          )}
+      <View className={mergeClasses('gap-5', isTablet && 'grow', isWide && 'flex-row')}>
+        {(isTablet || summary === 'synced') && (
+          <SyncSummaryCard summary={summary} className={isWide ? 'flex-[2]' : undefined} />
+        )}
+        <View className={mergeClasses('gap-5', isWide ? 'flex-[3]' : 'grow')}>
           <FailedUploadsSection />
           <NotAppliedSection />
           <UnreadableSection />
           <RunningUploadsSection />
           <WaitingSection />
-        </View>
-        <View className={mergeClasses('gap-5', isTablet && 'min-w-80 flex-[2]')}>
           {canHoldSteps && <DownloadsSection />}
           <TrainingDownloadsSection />
         </View>

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { LabeledGroup } from '@/components/core/LabeledGroup'
 import { ListGroup } from '@/components/core/ListGroup'
-import { Text } from '@/components/core/Text'
 import { Thumbnail } from '@/components/media/Thumbnail'
+import { NoDownloadsCard } from '@/components/sync/NoDownloadsCard'
 import { SyncRow } from '@/components/sync/SyncRow'
 import { useEquipment } from '@/lib/equipment/useEquipment'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { useTrainingContent } from '@/lib/training/useTrainingContent'
 import { useTrainingState } from '@/lib/training/useTrainingEngine'
 
@@ -32,14 +33,16 @@ export function TrainingDownloadsSection(): ReactNode {
   const { t } = useTranslation('training', { keyPrefix: 'downloads' })
   const procedureIds = Object.keys(useTrainingState((state) => state.downloads))
 
+  if (procedureIds.length === 0) {
+    return (
+      <LabeledGroup label={t('title')} className="grow">
+        <NoDownloadsCard icon={DESTINATIONS.training.icon} message={t('hint')} />
+      </LabeledGroup>
+    )
+  }
   return (
-    <LabeledGroup label={t('title')} hint={procedureIds.length > 0 ? t('hint') : undefined}>
+    <LabeledGroup label={t('title')} hint={t('hint')}>
       <ListGroup>
-        {procedureIds.length === 0 && (
-          <Text variant="secondary" color="foreground-muted" className="p-4">
-            {t('hint')}
-          </Text>
-        )}
         {procedureIds.map((procedureId) => (
           <DownloadRow key={procedureId} procedureId={procedureId} />
         ))}

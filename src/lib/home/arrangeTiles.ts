@@ -12,6 +12,7 @@ const MAIN_TILE_NAMES: TileName[] = [
   'team'
 ]
 const TILE_NAMES: TileName[] = [...MAIN_TILE_NAMES, 'equipment', 'jobHistory']
+const MAX_SINGLE_COLUMN_TILE_COUNT = 3
 
 interface TileArrangement {
   names: TileName[]
@@ -21,16 +22,16 @@ interface TileArrangement {
 }
 
 function getColumnCount(tileCount: number, { isTablet, isWide, isTextLarge }: Layout): number {
-  if (isTextLarge) return isTablet ? 2 : 1
-  // A wide tablet shows at most two rows.
-  return isWide ? Math.max(2, Math.ceil(tileCount / 2)) : 2
+  if (!isTablet) return isTextLarge ? 1 : 2
+  // On a wide tablet, the grid has half of the width.
+  return tileCount <= MAX_SINGLE_COLUMN_TILE_COUNT || (isWide && isTextLarge) ? 1 : 2
 }
 
-/** In two columns, the tiles that follow the last row with a main tile are compact. */
+/** In two columns on a phone, the tiles that follow the last row with a main tile are compact. */
 export function arrangeTiles(destinationNames: DestinationName[], layout: Layout): TileArrangement {
   const names = TILE_NAMES.filter((name) => destinationNames.includes(name))
   const columnCount = getColumnCount(names.length, layout)
   const mainCount = names.filter((name) => MAIN_TILE_NAMES.includes(name)).length
-  const fullCount = columnCount === 2 ? mainCount + (mainCount % 2) : names.length
+  const fullCount = columnCount === 2 && !layout.isTablet ? mainCount + (mainCount % 2) : names.length
   return { names: names.slice(0, fullCount), compactNames: names.slice(fullCount), columnCount }
 }

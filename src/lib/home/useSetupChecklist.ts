@@ -59,7 +59,7 @@ function useSetupSteps(isEnabled: boolean): SetupStep[] | null {
   ]
 }
 
-interface SetupChecklist {
+export interface SetupChecklist {
   steps: SetupStep[]
   dismissChecklist(): void
 }

@@ -131,7 +131,7 @@ export function EquipmentListScreen(): ReactNode {
           selectedId ? (
             <EquipmentDetailScreen key={selectedId} equipmentId={selectedId} />
           ) : (
-            <DetailPlaceholder message={t('list.noSelection')} />
+            <DetailPlaceholder icon={DESTINATIONS.equipment.icon} message={t('list.noSelection')} />
           )
         }
       />

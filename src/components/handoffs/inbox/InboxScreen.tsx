@@ -88,7 +88,7 @@ export function InboxScreen(): ReactNode {
   const detail = selection.selectedId ? (
     <ThreadScreen key={selection.selectedId} jobId={selection.selectedId} />
   ) : (
-    <DetailPlaceholder message={t('inbox.noSelection')} />
+    <DetailPlaceholder icon={DESTINATIONS.inbox.icon} message={t('inbox.noSelection')} />
   )
   return <SplitView list={list} detail={detail} />
 }

@@ -5,6 +5,7 @@ import { pressControl } from '@/__tests__/support/interactions'
 import { createUserFixture } from '@/__tests__/support/organisationFixture'
 import { renderWithServices } from '@/__tests__/support/renderWithServices'
 import { SetupChecklistCard } from '@/components/home/SetupChecklistCard'
+import { useSetupChecklist } from '@/lib/home/useSetupChecklist'
 import { useLiveQuery } from '@/lib/query/useLiveQuery'
 import { UserStorage } from '@/lib/sync/UserStorage'
 import { createFakeKeyValueStorage } from '@dev/fakes/fakeKeyValueStorage'
@@ -17,13 +18,18 @@ function createEngine() {
   return { storage: new UserStorage(createFakeKeyValueStorage(new Map()), 'user-1') }
 }
 
+function Checklist() {
+  const checklist = useSetupChecklist()
+  return checklist && <SetupChecklistCard checklist={checklist} />
+}
+
 function renderChecklist(documentCounts, options = {}) {
   useLiveQuery.mockImplementation(({ collectionPath }, { isEnabled }) => {
     if (!isEnabled) return { status: 'loading' }
     const data = Array(documentCounts[collectionPath] ?? 0).fill({ id: `${collectionPath}-1` })
     return { status: 'ready', data }
   })
-  return renderWithServices(<SetupChecklistCard />, { engine: createEngine(), ...options })
+  return renderWithServices(<Checklist />, { engine: createEngine(), ...options })
 }
 
 it('counts the steps whose documents exist', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { DetailPlaceholder } from '@/components/core/DetailPlaceholder'
 import { SplitView } from '@/components/core/SplitView'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 
 import { JobDetailScreen } from './JobDetailScreen'
 
@@ -22,7 +23,7 @@ export function JobSplitView({
   const detail = jobId ? (
     <DetailScreen key={jobId} jobId={jobId} />
   ) : (
-    <DetailPlaceholder message={t('detail.noSelection')} />
+    <DetailPlaceholder icon={DESTINATIONS.jobBoard.icon} message={t('detail.noSelection')} />
   )
   return <SplitView list={children} detail={detail} />
 }

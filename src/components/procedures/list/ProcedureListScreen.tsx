@@ -89,7 +89,7 @@ export function ProcedureListScreen({
         selectedId ? (
           <ProcedureDetailScreen key={selectedId} procedureId={selectedId} />
         ) : (
-          <DetailPlaceholder message={t('list.noSelection')} />
+          <DetailPlaceholder icon={DESTINATIONS.procedures.icon} message={t('list.noSelection')} />
         )
       }
     />

@@ -15,6 +15,7 @@ import { SplitView } from '@/components/core/SplitView'
 import { TrainingDetailScreen } from '@/components/training/detail/TrainingDetailScreen'
 import { NoProceduresState } from '@/components/training/NoProceduresState'
 import { useHasRole } from '@/lib/auth/useCurrentUser'
+import { DESTINATIONS } from '@/lib/navigation/destinations'
 import { useDetailSelection } from '@/lib/navigation/useDetailSelection'
 import { useProcedureList } from '@/lib/procedures/useProcedureList'
 import { mapLoadable } from '@/lib/query/loadable'
@@ -109,7 +110,7 @@ export function TrainingListScreen(): ReactNode {
   const detail = selectedId ? (
     <TrainingDetailScreen key={selectedId} procedureId={selectedId} />
   ) : (
-    <DetailPlaceholder message={t('list.noSelection')} />
+    <DetailPlaceholder icon={DESTINATIONS.training.icon} message={t('list.noSelection')} />
   )
   return <SplitView list={list} detail={detail} />
 }
