@@ -1,7 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { View } from 'react-native'
+import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { advanceTime, pressButton } from '@/__tests__/support/interactions'
+import { HudPanel } from '@/components/handsFree/hud/HudPanel'
 import { renderEditor } from '@/components/procedures/editor/__tests__/support/renderEditor'
 
 import { DWELL_DURATION_MS } from '@/lib/handsFree/DwellDetector'
@@ -53,15 +56,33 @@ describe('dwell', () => {
   })
 })
 
-it.each([
-  ['swipe-left', 'Step 2 of 2'],
-  ['hold', 'Note for step 1']
-])('answers the gesture %s with "%s"', async (gestureId, expectedHeading) => {
+it('selects the next step after a swipe to the left', async () => {
+  await renderHudEditor()
+  const events = [
+    { state: State.BEGAN, absoluteX: 500 },
+    { state: State.ACTIVE, absoluteX: 400 },
+    { state: State.END, absoluteX: 300 }
+  ]
+
+  await act(async () => fireGestureHandler(getByGestureTestId('swipe'), events))
+
+  expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen()
+})
+
+it('starts dictating a note after a hold', async () => {
   await renderHudEditor()
 
-  await act(async () => fireGestureHandler(getByGestureTestId(gestureId)))
+  await act(async () => fireGestureHandler(getByGestureTestId('hold')))
 
-  expect(screen.getByText(expectedHeading)).toBeOnTheScreen()
+  expect(screen.getByText('Note for step 1')).toBeOnTheScreen()
+})
+
+it('lets a gesture that starts on the step card reach the scene', async () => {
+  await renderHudEditor()
+
+  const [card] = screen.UNSAFE_getAllByType(HudPanel)
+
+  expect(card.findByType(View).props.style).toContainEqual({ pointerEvents: 'none' })
 })
 
 it('marks the control that has the D-pad focus', async () => {

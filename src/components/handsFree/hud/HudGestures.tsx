@@ -1,32 +1,43 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
+import {
+  Gesture,
+  GestureDetector,
+  type PanGestureHandlerEventPayload
+} from 'react-native-gesture-handler'
 
+import { SwipeDetector, type TouchSample } from '@/lib/handsFree/SwipeDetector'
 import { useVoice } from '@/lib/voice/voiceContext'
 import type { CommandName } from '@domain/voice/types'
+
+function createTouchSample({ absoluteX, absoluteY }: PanGestureHandlerEventPayload): TouchSample {
+  return { x: absoluteX, y: absoluteY, timeMs: performance.now() }
+}
 
 /** Swipe to change step, and hold to dictate. Taps belong to the scene inside. */
 export function HudGestures({ children }: { children: ReactNode }): ReactNode {
   const { commands, pressCommand } = useVoice()
+  const [swipeDetector] = useState(() => new SwipeDetector())
 
-  function createHandler(name: CommandName): () => void {
-    return () => commands[name] && pressCommand({ name })
+  function pressAvailableCommand(name: CommandName): void {
+    if (commands[name]) pressCommand({ name })
   }
 
-  const gesture = Gesture.Race(
-    Gesture.Fling()
-      .direction(Directions.LEFT)
-      .runOnJS(true)
-      .onStart(createHandler('nextStep'))
-      .withTestId('swipe-left'),
-    Gesture.Fling()
-      .direction(Directions.RIGHT)
-      .runOnJS(true)
-      .onStart(createHandler('previousStep')),
-    Gesture.LongPress().runOnJS(true).onStart(createHandler('recordNote')).withTestId('hold')
-  )
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .onBegin((event) => swipeDetector.startTouch(createTouchSample(event)))
+    .onEnd((event, isReleased) => {
+      const direction = isReleased && swipeDetector.endTouch(createTouchSample(event))
+      if (direction) pressAvailableCommand(direction === 'left' ? 'nextStep' : 'previousStep')
+    })
+    .withTestId('swipe')
+  const hold = Gesture.LongPress()
+    .runOnJS(true)
+    .onStart(() => pressAvailableCommand('recordNote'))
+    .withTestId('hold')
+
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Race(swipe, hold)}>
       <View collapsable={false} className="absolute inset-0">
         {children}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View, type ViewProps } from 'react-native'
 
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import { mergeClasses } from '@/lib/theme/mergeClasses'
 import { type Tone, TONE_STYLES } from '@/lib/theme/tokens'
@@ -8,6 +9,7 @@ import { useTheme } from '@/lib/theme/useTheme'
 
 export const PANEL_BORDER_WIDTH = 2
 
+/** Holds no control, so that a swipe or a hold that starts on it reaches the scene. */
 export function HudPanel({
   tone,
   className,
@@ -25,7 +27,7 @@ export function HudPanel({
   return (
     <View
       className={mergeClasses('rounded-card bg-panel', className)}
-      style={[frameStyle, style]}
+      style={[overlayStyles.ignoreTouches, frameStyle, style]}
       {...props}
     />
   )

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { HudCallStatus } from '@/components/calls/caller/HudCallStatus'
 import { Icon } from '@/components/core/Icon'
+import { overlayStyles } from '@/components/core/overlayStyles'
 import { describeVoiceStatus } from '@/components/voice/describeVoiceStatus'
 import { useCallsState } from '@/lib/calls/useCalls'
 import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
@@ -23,7 +24,7 @@ export function HudStatus(): ReactNode {
   const session = useCallsState((state) => state.session)
   if (session && !voice.heard) return <HudCallStatus session={session} />
   return (
-    <View className="max-w-full flex-row" style={{ gap }}>
+    <View className="max-w-full flex-row" style={[overlayStyles.ignoreTouches, { gap }]}>
       {!isOnline && !voice.heard && (
         <HudPanel tone="caution" className="rounded-full">
           <HudText text={t('offline.title')} variant="strong" color="caution" />
