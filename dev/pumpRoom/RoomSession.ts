@@ -161,6 +161,7 @@ export class RoomSession implements ArCameraHandle {
       const worldPoints = this.props.isPointCloudVisible ? this.featurePoints : []
       drawOverlay(this.overlay, this.camera, {
         markers: this.getDrawnMarkers(),
+        markerScale: this.props.markerScale,
         featurePoints: worldPoints.map(this.sensors.transformWorldToRoom)
       })
     })

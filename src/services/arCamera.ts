@@ -33,6 +33,8 @@ export interface ArCameraProps {
   /** World pose of the tag frame. Markers are hidden while it is null. */
   originPose: Pose | null
   markers: Marker[]
+  /** Multiplies every marker's size on screen. */
+  markerScale: number
   /** Draws the detected feature points. */
   isPointCloudVisible: boolean
   /** `width` and `height` are the size of the view in points. */

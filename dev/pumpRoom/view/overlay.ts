@@ -11,6 +11,7 @@ const FEATURE_POINT_RADIUS = 1.6
 /** Positions are in the room frame. */
 interface OverlayContent {
   markers: Marker[]
+  markerScale: number
   featurePoints: Point3[]
 }
 
@@ -18,7 +19,7 @@ interface OverlayContent {
 export function drawOverlay(
   context: CanvasRenderingContext2D,
   camera: RoomCamera,
-  { markers, featurePoints }: OverlayContent
+  { markers, markerScale, featurePoints }: OverlayContent
 ): void {
   const { width, height } = camera.size
   // Assigning the size also clears the canvas.
@@ -38,6 +39,7 @@ export function drawOverlay(
     if (!point) continue
     context.save()
     context.translate(point.x * width, point.y * height)
+    context.scale(markerScale, markerScale)
     drawMarker(context, marker)
     context.restore()
   }

@@ -14,6 +14,7 @@ interface MarkerLayerProps {
   session: ArSession
   originPose: Pose | null
   markers: Marker[]
+  markerScale: number
   isHidden: boolean
 }
 
@@ -21,6 +22,7 @@ interface MarkerNodeProps {
   session: ArSession
   originPose: Pose
   marker: Marker
+  markerScale: number
   isVisible: boolean
   zIndex: number
 }
@@ -38,7 +40,7 @@ const LOG_SCALE_STEP = Math.log(1.03)
 
 /** Nodes are pooled by index and never removed: inserting one between siblings can crash iOS. */
 export function MarkerLayer(props: MarkerLayerProps): ReactElement {
-  const { session, isHidden } = props
+  const { session, markerScale, isHidden } = props
   const originPose = props.originPose ?? IDENTITY_POSE
   const markers = props.originPose ? props.markers : []
   const [nodeCount, setNodeCount] = useState(0)
@@ -54,6 +56,7 @@ export function MarkerLayer(props: MarkerLayerProps): ReactElement {
             session={session}
             originPose={originPose}
             marker={marker}
+ markerScale={markerScale}
             isVisible={index < markers.length}
             zIndex={marker.variant === 'current' ? nodeCount : index}
           />
@@ -64,10 +67,10 @@ export function MarkerLayer(props: MarkerLayerProps): ReactElement {
 }
 
 function MarkerNode(props: MarkerNodeProps): ReactElement {
-  const { session, originPose, marker, isVisible, zIndex } = props
+  const { session, originPose, marker, markerScale, isVisible, zIndex } = props
   const worldPosition = transformTagToWorld(marker.position, originPose)
   const metresPerPoint = useStore(session, (state) => calculateMetresPerPoint(state, worldPosition))
-  const scale = metresPerPoint ?? 1
+  const scale = markerScale * (metresPerPoint ?? 1)
 
   return (
     <ViroNode

@@ -25,6 +25,8 @@ const NO_MARKERS: Marker[] = []
 interface ArViewProps {
   session: ArSession
   markers?: Marker[]
+  /** Enlarges the drawn markers, but not the targets of `onMarkerPress`. */
+  markerScale?: number
   /** A tag-frame position that an arrow points to while it is off screen. */
   guideTarget?: Point3 | null
   hasReticle?: boolean
@@ -50,6 +52,7 @@ function TrackingAdvice({ trackingState }: { trackingState: TrackingState }): Re
 export function ArView({
   session,
   markers = NO_MARKERS,
+  markerScale = 1,
   guideTarget,
   hasReticle = false,
   isPointCloudVisible = false,
@@ -83,6 +86,7 @@ export function ArView({
             equipmentId={equipment.id}
             originPose={status.type === 'aligned' ? status.alignment.originPose : null}
             markers={markers}
+            markerScale={markerScale}
             isPointCloudVisible={isPointCloudVisible}
           />
         </GestureSurface>

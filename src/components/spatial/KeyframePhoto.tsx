@@ -11,6 +11,7 @@ import { ViewerFrame } from './viewer/ViewerFrame'
 interface KeyframePhotoProps {
   keyframe: Keyframe
   markers?: readonly ViewerMarker[]
+  markerScale?: number
   /** As in `calculateCoverFit`. Without it, the photo is framed to keep `markers` in view. */
   focus?: NormalizedPoint
   zoom?: number
@@ -23,6 +24,7 @@ interface KeyframePhotoProps {
 export function KeyframePhoto({
   keyframe,
   markers = [],
+  markerScale,
   focus,
   zoom,
   className,
@@ -39,6 +41,7 @@ export function KeyframePhoto({
           <PhotoSurface
             keyframe={keyframe}
             markers={markers}
+            markerScale={markerScale}
             size={size}
             framing={{ ...framing, zoom: zoom ?? framing.zoom }}
             label={t('photoLabel')}

@@ -3,6 +3,7 @@ import type { CameraView, Marker, NormalizedPoint, Point3, Size } from '@domain/
 
 /** Between the centres of two heads, so that each keeps a touch target of its own. */
 export const MIN_HEAD_SPACING = 44
+export const REGULAR_HEAD_RADIUS = 18
 
 /** Between the edge of a head and another marker's anchor, so that the anchor stays visible. */
 const MIN_ANCHOR_CLEARANCE = 8
@@ -53,7 +54,7 @@ function createMarkerGeometry(headRadius: number, stemLength: number): MarkerGeo
   return { headRadius, stemLength, headOffsets }
 }
 
-const REGULAR_GEOMETRY = createMarkerGeometry(18, 38)
+const REGULAR_GEOMETRY = createMarkerGeometry(REGULAR_HEAD_RADIUS, 38)
 const CURRENT_GEOMETRY = createMarkerGeometry(24, 64)
 
 function getMarkerGeometry({ variant }: Marker): MarkerGeometry {

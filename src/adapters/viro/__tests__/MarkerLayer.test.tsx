@@ -48,6 +48,13 @@ it.each([0.3, 1, 5])('draws one unit as one screen point at %d m', async (distan
   expect(getNodes().markerNodes[0].props.scale[0] * pointsPerMetre).toBeCloseTo(1, 1)
 })
 
+it('multiplies the size on screen by markerScale', async () => {
+  await renderArCamera({ markers: [createMarker('1')], markerScale: 2 })
+
+  const pointsPerMetre = 400
+  expect(getNodes().markerNodes[0].props.scale[0] * pointsPerMetre).toBeCloseTo(2, 1)
+})
+
 it("puts the label's baseline half a digit's height below the centre of its disc", async () => {
   await renderArCamera({ markers: [createMarker('1')] })
 

@@ -9,9 +9,11 @@ import { PannedPhoto } from '@/components/handsFree/scene/PannedPhoto'
 import { useBlockerContent } from '@/components/jobs/run/useBlockerContent'
 import { ArView } from '@/components/spatial/ArView'
 import { OffScreenArrow } from '@/components/spatial/OffScreenArrow'
+import { createHudMarkers } from '@/lib/handsFree/createHudMarkers'
 import { createBriefingPage, createStepCard } from '@/lib/handsFree/createRunContent'
 import { createRetryCommands } from '@/lib/handsFree/describeLoadState'
 import { describeCameraScene, describeMapScene } from '@/lib/handsFree/describeScene'
+import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import { useMissedCallPrompt } from '@/lib/handsFree/useMissedCallPrompt'
 import { usePhotoAim } from '@/lib/handsFree/usePhotoAim'
 import { useRunOverlay } from '@/lib/handsFree/useRunOverlay'
@@ -56,6 +58,8 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
   const isLive = run.view === 'ar'
   const map = useSpatialMap(isLive ? null : work.version.spatialMapId)
   const photo = usePhotoAim(map.data ?? null, step)
+  const { fontSize } = useHudMetrics()
+  const hudMarkers = createHudMarkers(markers, { selectedOrder: step.order, fontSize })
 
   function getNotice(): Paragraph[] {
     if (confirmation) {
@@ -76,7 +80,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
   function renderScene(isActive: boolean): ReactNode {
     return (
       <>
-        {isLive && <ArView session={arSession} markers={markers} />}
+        {isLive && <ArView session={arSession} {...hudMarkers} />}
         {/* Between the card and the notice, which cover the edges that `ArView` would use. */}
         {arSession.isAligned && (
           <View
@@ -88,11 +92,7 @@ export function HudJobRun({ run }: { run: JobRun }): ReactNode {
         )}
         {/* A working head is never still, so the photo follows it only while zoomed in. */}
         {photo && (
-          <PannedPhoto
-            photo={photo}
-            markers={markers}
-            isTrackingHead={isActive && photo.zoom > 1}
-          />
+          <PannedPhoto photo={photo} {...hudMarkers} isTrackingHead={isActive && photo.zoom > 1} />
         )}
         <HudCallSurface call={run.call} />
         {overlay?.mediaKey && <StepMedia mediaKey={overlay.mediaKey} />}

@@ -3,15 +3,14 @@ import { useWindowDimensions } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 
 import { KeyframePhoto } from '@/components/spatial/KeyframePhoto'
+import type { HudMarkers } from '@/lib/handsFree/createHudMarkers'
 import { useHeadTracking } from '@/lib/handsFree/useHeadTracking'
 import type { PhotoAim } from '@/lib/handsFree/usePhotoAim'
 import { useKeyframePrefetch } from '@/lib/spatial/useKeyframePrefetch'
 import { calculateCoverFit, VIEW_CENTER } from '@domain/spatial/projection'
-import type { Marker } from '@domain/spatial/types'
 
-interface PannedPhotoProps {
+interface PannedPhotoProps extends HudMarkers {
   photo: PhotoAim
-  markers: Marker[]
   isTrackingHead: boolean
   onTap?(): void
 }
@@ -20,6 +19,7 @@ interface PannedPhotoProps {
 export function PannedPhoto({
   photo,
   markers,
+  markerScale,
   isTrackingHead,
   onTap
 }: PannedPhotoProps): ReactNode {
@@ -38,7 +38,7 @@ export function PannedPhoto({
     <Animated.View
       style={[{ position: 'absolute', left: '50%', top: '50%', width, height }, animatedStyle]}
     >
-      <KeyframePhoto keyframe={keyframe} markers={markers} focus={VIEW_CENTER} onTap={onTap} />
+      <KeyframePhoto keyframe={keyframe} markers={markers} markerScale={markerScale} focus={VIEW_CENTER} onTap={onTap} />
     </Animated.View>
   )
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 
 import { ArView } from '@/components/spatial/ArView'
 import { Reticle } from '@/components/spatial/Reticle'
+import { createHudMarkers } from '@/lib/handsFree/createHudMarkers'
+import { useHudMetrics } from '@/lib/handsFree/useHudMetrics'
 import type { PhotoAim } from '@/lib/handsFree/usePhotoAim'
 import { useEditorState } from '@/lib/procedures/editor/editorStore'
 import type { EditorSession } from '@/lib/procedures/editor/useEditorSession'
@@ -25,7 +27,9 @@ export function PlacementScene({ session, photo, isActive }: PlacementSceneProps
   const { store, arSession, sceneSource } = session
   const { pressCommand } = useVoice()
   const markers = useEditorState(store, (state) => state.markers)
-  const { stepId, anchor } = useSelectedAnchor(store)
+  const { stepId, order, anchor } = useSelectedAnchor(store)
+  const { fontSize } = useHudMetrics()
+  const hudMarkers = createHudMarkers(markers, { selectedOrder: order, fontSize })
   const isDwellOn = usePreferencesStore((preferences) => preferences.isDwellOn)
   const canAim = photo !== null || arSession.isAligned
 
@@ -41,12 +45,12 @@ export function PlacementScene({ session, photo, isActive }: PlacementSceneProps
   return (
     <>
       {sceneSource === 'camera' && (
-        <ArView session={arSession} markers={markers} onTap={placeAnchor} />
+        <ArView session={arSession} {...hudMarkers} onTap={placeAnchor} />
       )}
       {photo && (
         <PannedPhoto
           photo={photo}
-          markers={markers}
+          {...hudMarkers}
           isTrackingHead={isActive}
           onTap={placeAnchor}
         />

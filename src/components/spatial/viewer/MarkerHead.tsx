@@ -29,10 +29,17 @@ interface MarkerHeadProps {
   marker: ViewerMarker
   center: ViewPoint
   radius: number
+  iconScale: number
   onPress?(markerId: string): void
 }
 
-export function MarkerHead({ marker, center, radius, onPress }: MarkerHeadProps): ReactNode {
+export function MarkerHead({
+  marker,
+  center,
+  radius,
+  iconScale,
+  onPress
+}: MarkerHeadProps): ReactNode {
   const { t } = useTranslation('viewer')
   const { id, label, variant } = marker
   const icon = VARIANT_ICONS[variant]
@@ -64,7 +71,7 @@ export function MarkerHead({ marker, center, radius, onPress }: MarkerHeadProps)
       {icon && (
         <HugeiconsIcon
           icon={icon}
-          size={label ? 12 : 20}
+          size={(label ? 12 : 20) * iconScale}
           color={MARKER_LABEL_COLOR}
           strokeWidth={label ? 3 : 2.2}
         />

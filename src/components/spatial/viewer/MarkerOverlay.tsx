@@ -32,6 +32,7 @@ function LeaderLine({ marker, anchor, head }: MarkerLayout): ReactNode {
 
 interface MarkerOverlayProps {
   markers: readonly ViewerMarker[]
+  markerScale?: number
   size: Size
   projectPosition(position: Point3): NormalizedPoint | null
   onMarkerPress?(markerId: string): void
@@ -39,15 +40,18 @@ interface MarkerOverlayProps {
 
 export function MarkerOverlay({
   markers,
+  markerScale = 1,
   size,
   projectPosition,
   onMarkerPress
 }: MarkerOverlayProps): ReactNode {
-  const layouts = layOutMarkers(markers, projectPosition, size)
+  // The layout is in units of `markerScale` points, so that the spacing grows with the heads.
+  const layoutSize = { width: size.width / markerScale, height: size.height / markerScale }
+  const layouts = layOutMarkers(markers, projectPosition, layoutSize)
   return (
     <>
       <View aria-hidden className="absolute inset-0" style={overlayStyles.ignoreTouches}>
-        <Svg {...size}>
+        <Svg {...size} viewBox={`0 0 ${layoutSize.width} ${layoutSize.height}`}>
           {layouts.map((layout) => (
             <LeaderLine key={layout.marker.id} {...layout} />
           ))}
@@ -59,8 +63,9 @@ export function MarkerOverlay({
             <MarkerHead
               key={marker.id}
               marker={marker}
-              center={head}
-              radius={headRadius}
+              center={{ x: head.x * markerScale, y: head.y * markerScale }}
+              radius={headRadius * markerScale}
+              iconScale={markerScale}
               onPress={onMarkerPress}
             />
           )

@@ -21,6 +21,7 @@ const BACKDROP_OPACITY = 0.45
 interface PhotoSurfaceProps extends GestureHandlers {
   keyframe: Keyframe
   markers: readonly ViewerMarker[]
+  markerScale?: number
   size: Size
   framing: Framing
   label: string
@@ -34,6 +35,7 @@ function isInsideImage({ x, y }: NormalizedPoint): boolean {
 export function PhotoSurface({
   keyframe,
   markers,
+  markerScale,
   size,
   framing,
   label,
@@ -83,6 +85,7 @@ export function PhotoSurface({
       </GestureSurface>
       <MarkerOverlay
         markers={markers}
+        markerScale={markerScale}
         size={size}
         projectPosition={projectPosition}
         onMarkerPress={onMarkerPress}

@@ -49,6 +49,7 @@ export async function renderArCamera(overrides: Partial<ArCameraProps> = {}) {
       equipmentId="pump-1"
       originPose={IDENTITY_POSE}
       markers={[]}
+      markerScale={1}
       isPointCloudVisible={false}
       {...callbacks}
       {...props}
