@@ -1,5 +1,7 @@
 import type { MediaCapture } from '@/services/mediaCapture'
+import { useDevSettings } from '@dev/menu/devSettings'
 import { createCanvasContext } from '@dev/pumpRoom/view/canvas'
+import type { CapturedMedia } from '@domain/media/types'
 
 import { fetchBlob } from './fetchBlob'
 import { SAMPLE_CLIP_DURATION_MS, SAMPLE_FILE_NAMES } from './sampleMedia'
@@ -9,8 +11,17 @@ const cameraPhoto = fetchBlob(`/${SAMPLE_FILE_NAMES.cameraPhoto}`)
 const libraryPhoto = fetchBlob(`/${SAMPLE_FILE_NAMES.libraryPhoto}`)
 const clip = fetchBlob(`/${SAMPLE_FILE_NAMES.clip}`)
 
+async function createCameraPhoto(): Promise<CapturedMedia> {
+  return { kind: 'photo', uri: URL.createObjectURL(await cameraPhoto) }
+}
+
 export const fakeMediaCapture: MediaCapture = {
-  takePhoto: async () => ({ kind: 'photo', uri: URL.createObjectURL(await cameraPhoto) }),
+  takePhoto() {
+    if (!useDevSettings.getState().isKilledDuringPhoto) return createCameraPhoto()
+    // As on Android, the app restarts at its root and this call never settles.
+    location.assign('/')
+    return new Promise(() => undefined)
+  },
   pickFromLibrary: async () => ({ kind: 'photo', uri: URL.createObjectURL(await libraryPhoto) }),
   recordVideo: async () => ({
     kind: 'video',
@@ -18,7 +29,8 @@ export const fakeMediaCapture: MediaCapture = {
     contentType: 'video/mp4',
     durationMs: SAMPLE_CLIP_DURATION_MS
   }),
-  getPendingCapture: async () => null,
+  getPendingCapture: async () =>
+    useDevSettings.getState().isKilledDuringPhoto ? createCameraPhoto() : null,
   async extractVideoFrame(videoUri) {
     const video = document.createElement('video')
     await new Promise((resolve, reject) => {

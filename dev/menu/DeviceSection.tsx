@@ -9,6 +9,7 @@ export function DeviceSection(): ReactNode {
       <FlagButton flag="isMicrophoneDenied" label="Deny microphone" />
       <FlagButton flag="isArUnsupported" label="No AR support" />
       <FlagButton flag="isDiskFull" label="Full disk" />
+      <FlagButton flag="isKilledDuringPhoto" label="Kill app in camera" />
     </MenuSection>
   )
 }

@@ -10,6 +10,7 @@ export interface DevFlags {
   isMicrophoneDenied: boolean
   isRecognizerMissing: boolean
   isDiskFull: boolean
+  isKilledDuringPhoto: boolean
   isTagHidden: boolean
   isArUnsupported: boolean
   isTrackingPoor: boolean
@@ -29,6 +30,7 @@ const DEFAULT_SETTINGS: DevSettings = {
   isMicrophoneDenied: false,
   isRecognizerMissing: false,
   isDiskFull: false,
+  isKilledDuringPhoto: false,
   isTagHidden: false,
   isArUnsupported: false,
   isTrackingPoor: false,
