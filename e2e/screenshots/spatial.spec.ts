@@ -30,7 +30,7 @@ test('mapping all round', async ({ organisation, openApp }) => {
   await continueButton.click()
   await expect(page.getByText('Aligned to P-101')).toBeVisible()
   await captureScreen(page, 'map-resume')
-  await continueButton.click()
+  await page.getByRole('button', { name: 'Yes, continue scan' }).click()
   await mappingPage.walkToCoverage(70)
   await captureScreen(page, 'map-enough')
   await mappingPage.saveMap()
