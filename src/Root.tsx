@@ -11,13 +11,19 @@ import type { Services } from '@/services/services'
 
 const routes = require.context('./app')
 
+function DeletedAccountCleanup({ services }: { services: Services }): ReactNode {
+  useDeletedAccountCleanup(services)
+  return null
+}
+
+/** Must subscribe to no state, because rendering `ExpoRoot` again discards the loaded data. */
 export function Root({ services }: { services: Services }): ReactNode {
   useEffect(() => watchNetwork(), [])
   useEffect(() => watchSession(services), [services])
-  useDeletedAccountCleanup(services)
 
   return (
     <AppProviders services={services}>
+      <DeletedAccountCleanup services={services} />
       <ExpoRoot context={routes} />
     </AppProviders>
   )

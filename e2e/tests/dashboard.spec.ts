@@ -67,3 +67,19 @@ test('dashboard: a pin changes colour when an operator completes its step', asyn
 
   await expect(dashboard.getMarkerDisc(2)).toHaveCSS('background-color', DONE_MARKER_COLOR)
 })
+
+test('dashboard: loaded figures stay when the connection drops', async ({
+  organisation,
+  pump,
+  openApp
+}) => {
+  const path = `/dashboard/sites/${pump.siteId}`
+  const page = await openApp(organisation.members.manager, { path })
+  const figure = new DashboardPage(page).getFigure('First time right')
+  await expect(figure).toContainText('No data')
+
+  await page.context().setOffline(true)
+
+  await expect(page.getByText('Figures may be out of date')).toBeVisible()
+  await expect(figure).toContainText('No data')
+})
