@@ -49,6 +49,7 @@ test('a call in AR', async ({ organisation, jobId, openCaller, openParticipant }
   await expert.video.waitFor()
   await expert.drawStroke(CIRCLE_POINTS)
   await captureScreen(caller.page, 'call-operator-ar')
+  await expert.page.getByText('Pin A placed').waitFor({ state: 'hidden' })
   await captureScreen(expert.page, 'call-expert-drawing')
 
   await expert.selectTool('Freeze')

@@ -124,6 +124,7 @@ test('inbox and thread', async ({ organisation, pump, openApp }) => {
   await inbox.sendMessage('Is the 19 mm socket still there?')
   await sendMessage(operator, jobId, 'Yes, on the trolley.')
   await expect(inbox.getText(/^Yes, on the trolley/)).toBeVisible()
+  await expect(page.getByText('wants to hand steps to you')).toBeHidden()
   await captureScreen(page, 'thread-offer')
   await inbox.attachPhoto()
   await inbox.sendMessage('This one?')
