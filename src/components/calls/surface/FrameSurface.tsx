@@ -4,7 +4,7 @@ import Svg, { Image } from 'react-native-svg'
 import { useStore } from 'zustand'
 
 import type { CallSession } from '@/lib/calls/CallSession'
-import { showToast } from '@/lib/feedback/toast'
+import { showOutsideTapHint } from '@/lib/calls/showOutsideTapHint'
 import type { FrozenFrame } from '@domain/calls/channelMessages'
 import { listStrokes } from '@domain/calls/sharedState'
 
@@ -37,17 +37,13 @@ export function FrameSurface({ session, frame, coveredHeight }: FrameSurfaceProp
     [responder]
   )
 
-  function showOutsideWarning(): void {
-    showToast({ type: 'warning', message: t('surface.tapInside') })
-  }
-
   return (
     <DrawingArea
       label={t('surface.frame')}
       frameSize={frame}
       coveredHeight={coveredHeight}
       annotator={canAnnotate ? annotator : null}
-      onOutsidePress={canPlaceMarker ? showOutsideWarning : undefined}
+      onOutsidePress={canPlaceMarker ? showOutsideTapHint : undefined}
     >
       {(size) => (
         <>

@@ -6,6 +6,7 @@ import { EquipmentViewer } from '@/components/spatial/EquipmentViewer'
 import { MapLoadableView } from '@/components/spatial/MapLoadableView'
 import { selectStepOrder } from '@/lib/calls/callSelectors'
 import type { CallSession } from '@/lib/calls/CallSession'
+import { showOutsideTapHint } from '@/lib/calls/showOutsideTapHint'
 import { useCallMarkers } from '@/lib/calls/useCallMarkers'
 import { showToast } from '@/lib/feedback/toast'
 import { useJobWork } from '@/lib/jobs/offline/useJobWork'
@@ -45,6 +46,7 @@ export function MapSurface({ session }: { session: CallSession }): ReactNode {
           closeUp={step?.keyframe}
           hasControls={isExpert}
           onSurfacePress={isExpert ? placeMarker : undefined}
+          onOutsidePress={showOutsideTapHint}
         />
       )}
     </MapLoadableView>

@@ -33,13 +33,12 @@ const MARKERS = [
   { id: 'back', label: '2', variant: 'pending', position: createPoint(0, 0, -0.5) }
 ]
 
-async function renderViewer(props) {
+async function renderViewer(props, layout = { width: 400, height: 300 }) {
   const { services, wrapper } = await startDevice()
   for (const { mediaKey } of MAP.keyframes) {
     await services.fileStore.writeText(getMediaPath('user', mediaKey), 'JPEG')
   }
   render(<EquipmentViewer map={MAP} markers={MARKERS} {...props} />, { wrapper })
-  const layout = { width: 400, height: 300 }
   fireEvent(screen.getByTestId('viewer-frame'), 'layout', { nativeEvent: { layout } })
   await advanceTime()
 }
@@ -97,6 +96,17 @@ it('reports null for a tap that hits no mapped surface', async () => {
   tapSurface({ x: 0.5, y: 0.01 })
 
   expect(onSurfacePress).toHaveBeenCalledWith(null)
+})
+
+it('reports a tap beside the photo to onOutsidePress only', async () => {
+  const handlers = { onSurfacePress: jest.fn(), onOutsidePress: jest.fn() }
+  await renderViewer(handlers, { width: 300, height: 600 })
+  act(() => screen.UNSAFE_getByType(GestureSurface).props.onPinch(0.1))
+
+  tapSurface({ x: 0.5, y: 0.01 })
+
+  expect(handlers.onOutsidePress).toHaveBeenCalledTimes(1)
+  expect(handlers.onSurfacePress).not.toHaveBeenCalled()
 })
 
 it('shows every marker on the plan, also outside the scanned points', async () => {

@@ -40,6 +40,7 @@ export function PhotoMode({
   hasControls,
   onMarkerPress,
   onSurfacePress,
+  onOutsidePress,
   onViewChange
 }: PhotoModeProps): ReactNode {
   const { t } = useTranslation('viewer')
@@ -99,6 +100,7 @@ export function PhotoMode({
         onDrag={hasControls ? panZoom.panBy : undefined}
         onPinch={hasControls ? panZoom.zoomBy : undefined}
         onTap={onSurfacePress && handleTap}
+        onOutsidePress={onOutsidePress}
         onMarkerPress={onMarkerPress}
       />
       {hasControls && keyframes.length > 1 && (

@@ -26,6 +26,8 @@ interface PhotoSurfaceProps extends GestureHandlers {
   framing: Framing
   label: string
   onMarkerPress?(markerId: string): void
+  /** Replaces `onTap` for a tap beside the image. */
+  onOutsidePress?(): void
 }
 
 function isInsideImage({ x, y }: NormalizedPoint): boolean {
@@ -40,6 +42,7 @@ export function PhotoSurface({
   framing,
   label,
   onMarkerPress,
+  onOutsidePress,
   onTap,
   ...gestureHandlers
 }: PhotoSurfaceProps): ReactNode {
@@ -56,6 +59,7 @@ export function PhotoSurface({
   function handleTap(viewPoint: NormalizedPoint): void {
     const imagePoint = mapViewToImage(viewPoint, fit)
     if (isInsideImage(imagePoint)) onTap?.(imagePoint)
+    else onOutsidePress?.()
   }
 
   if (uri.status !== 'ready') {

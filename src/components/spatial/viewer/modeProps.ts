@@ -6,6 +6,8 @@ export interface ViewerHandlers {
   onMarkerPress?(markerId: string): void
   /** Receives null when the tap hits no mapped surface. */
   onSurfacePress?(position: Point3 | null): void
+  /** Replaces `onSurfacePress` for a tap on the backdrop beside a photo. */
+  onOutsidePress?(): void
   /** Receives the pose of the camera whose view is shown. */
   onViewChange?(pose: Pose): void
 }
