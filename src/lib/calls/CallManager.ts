@@ -60,7 +60,7 @@ export class CallManager {
   }))
   private readonly options: CallManagerOptions
   /** By call id. Joining the call again removes its entry, which stops the retries. */
-  private readonly pendingLeaveRequests = new Map<string, LeaveCallRequest>()
+  private readonly latestLeaveRequests = new Map<string, LeaveCallRequest>()
   private isJoinCancelled = false
 
   constructor(options: CallManagerOptions) {
@@ -125,11 +125,10 @@ export class CallManager {
   /** Ends the user's part in a call that has no session on this device. */
   sendLeaveRequest(request: LeaveCallRequest): void {
     const { callFunction } = this.options.services
-    this.pendingLeaveRequests.set(request.callId, request)
+    this.latestLeaveRequests.set(request.callId, request)
     void retryWhileUnreachable(async () => {
-      if (this.pendingLeaveRequests.get(request.callId) !== request) return
+      if (this.latestLeaveRequests.get(request.callId) !== request) return
       await callFunction(leaveHelpCallCallable, request)
-      this.pendingLeaveRequests.delete(request.callId)
     })
   }
 
@@ -207,7 +206,7 @@ export class CallManager {
       })
     // Only an answer can be withdrawn, so every other request waits for the audio.
     if (!answeredCall) await pendingMedia
-    this.pendingLeaveRequests.delete(callId)
+    this.latestLeaveRequests.delete(callId)
     const [media, response] = await Promise.allSettled([pendingMedia, sendRequest()])
 
     if (response.status === 'rejected') {

@@ -122,6 +122,18 @@ describe('joining', () => {
     expect(server.call.status).toBe('active')
   })
 
+  it('retries a leave request after an earlier one for the same call succeeds', async () => {
+    const server = createFakeCallServer()
+    const { manager, services } = server.createDevice(CALLER)
+    services.callFunction.mockResolvedValueOnce({}).mockRejectedValueOnce(UNREACHABLE_ERROR)
+
+    manager.sendLeaveRequest({ callId: server.call.id })
+    manager.sendLeaveRequest({ callId: server.call.id })
+    await jest.advanceTimersByTimeAsync(10_000)
+
+    expect(services.callFunction).toHaveBeenCalledTimes(3)
+  })
+
   it('cancels a call whose offer cannot be created', async () => {
     const server = createFakeCallServer()
     const caller = server.createDevice(CALLER)
