@@ -11,15 +11,16 @@ export function RestoredDraftNotice({ draft }: { draft: FormDraftState }): React
   const { t } = useTranslation('common', { keyPrefix: 'restoredDraft' })
   if (!draft.restoredDraft) return null
 
-  const { savedAt, values, hasConflicts } = draft.restoredDraft
+  const { savedAt, values, hasConflicts, submissionId } = draft.restoredDraft
   const time = formatDateTime(savedAt)
   if (Object.keys(values).length === 0)
     return <Notice title={t('outdatedTitle')} message={t('conflictMessage', { time })} />
 
+  const message = t(hasConflicts ? 'conflictMessage' : 'message', { time })
   return (
     <Notice
       title={t('title')}
-      message={t(hasConflicts ? 'conflictMessage' : 'message', { time })}
+      message={submissionId ? t('submittedMessage', { time }) : message}
       action={{ label: t('reset'), onPress: draft.resetForm }}
     />
   )

@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -25,7 +24,6 @@ interface CreateInviteSheetProps {
 
 export function CreateInviteSheet({ onCreated, onClose }: CreateInviteSheetProps): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'invite' })
-  const [inviteId] = useState(randomUUID)
   const { draft, ...form } = useStoredForm('newInvite', inviteFormSchema, {
     email: '',
     roles: ['operator']
@@ -45,7 +43,9 @@ export function CreateInviteSheet({ onCreated, onClose }: CreateInviteSheetProps
       form.setError('email', { message: getErrorMessage(error) }, { shouldFocus: true })
     }
   })
-  const submitForm = form.handleSubmit((values) => mutate({ ...values, inviteId }))
+  const submitForm = form.handleSubmit(async (values) =>
+    mutate({ ...values, inviteId: await draft.reserveSubmissionId() })
+  )
 
   return (
     <Sheet

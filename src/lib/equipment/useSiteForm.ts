@@ -1,6 +1,4 @@
-import { randomUUID } from 'expo-crypto'
 import Joi from 'joi'
-import { useState } from 'react'
 import type { Control } from 'react-hook-form'
 
 import { type FormDraftState, useStoredForm } from '@/lib/forms/useStoredForm'
@@ -35,7 +33,6 @@ export function useSiteForm(
   site: Site | undefined,
   onSaved: (siteId: string) => void
 ): SiteFormState {
-  const [siteId] = useState(() => site?.id ?? randomUUID())
   const coordinates = site && getSiteCoordinates(site)
   const draftId = `site/${site?.id ?? 'new'}`
   const { control, draft, handleSubmit, setFocus } = useStoredForm(draftId, siteFormValuesSchema, {
@@ -43,12 +40,15 @@ export function useSiteForm(
     timeZone: site?.timeZone ?? getDeviceTimeZone() ?? '',
     location: coordinates ? formatCoordinates(coordinates) : ''
   })
-  const saveSite = useCallable(saveSiteCallable, { onSuccess: () => onSaved(siteId) })
+  const saveSite = useCallable(saveSiteCallable, {
+    onSuccess: (_response, { siteId }) => onSaved(siteId)
+  })
 
-  const submitForm = handleSubmit(({ location, ...fields }) => {
+  const submitForm = handleSubmit(async ({ location, ...fields }) => {
     const result = parseCoordinates(location)
     // `LocationField` shows the error.
     if ('errorCode' in result) return setFocus('location')
+    const siteId = site?.id ?? (await draft.reserveSubmissionId())
     saveSite.mutate({ siteId, ...fields, ...(result.coordinates ?? { lat: null, lng: null }) })
   })
 

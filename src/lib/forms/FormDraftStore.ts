@@ -16,10 +16,11 @@ interface FieldChange {
 interface FormDraft {
   savedAt: number
   changes: FieldChange[]
+  /** The client-generated id of a create request that was sent and not confirmed. */
+  submissionId: string | null
 }
 
-export interface RestoredDraft<Values> {
-  savedAt: number
+export interface RestoredDraft<Values> extends Pick<FormDraft, 'savedAt' | 'submissionId'> {
   values: Partial<Values>
   /** True if a change is omitted from `values`, because its field has another initial value now. */
   hasConflicts: boolean
@@ -31,7 +32,8 @@ export const FORM_DRAFT_FORMAT: RecordFormat<FormDraft> = {
   version: 1,
   schema: Joi.object({
     savedAt: Joi.number(),
-    changes: Joi.array().items({ name: Joi.string(), baseValue: Joi.any(), value: Joi.any() })
+    changes: Joi.array().items({ name: Joi.string(), baseValue: Joi.any(), value: Joi.any() }),
+    submissionId: Joi.string().allow(null)
   })
 }
 
@@ -66,6 +68,7 @@ export class FormDraftStore {
     )
     return {
       savedAt: draft.savedAt,
+      submissionId: changes.length > 0 ? draft.submissionId : null,
       values: Object.fromEntries(
         changes.map(({ name, value }) => [name, value])
       ) as Partial<Values>,
@@ -73,16 +76,22 @@ export class FormDraftStore {
     }
   }
 
-  /** Writes nothing if the stored draft has the same changes, so `savedAt` is the last edit. */
-  async saveDraft(draftId: string, initialValues: FormValues, values: FormValues): Promise<void> {
+  /** Writes nothing if the stored draft is the same, so `savedAt` is the last edit. */
+  async saveDraft(
+    draftId: string,
+    initialValues: FormValues,
+    values: FormValues,
+    submissionId: string | null = null
+  ): Promise<void> {
     const changes = listChangedFields(initialValues, values).map((name) => ({
       name,
       baseValue: initialValues[name],
       value: truncateText(values[name])
     }))
-    if (isDeepEqual(changes, this.records.findDraft(draftId)?.changes ?? [])) return
-    if (changes.length === 0) return this.removeDraft(draftId)
-    await this.records.saveDraft(draftId, { savedAt: Date.now(), changes })
+    const draft = this.records.findDraft(draftId)
+    if (changes.length === 0) return draft ? this.removeDraft(draftId) : undefined
+    if (draft?.submissionId === submissionId && isDeepEqual(changes, draft.changes)) return
+    await this.records.saveDraft(draftId, { savedAt: Date.now(), changes, submissionId })
   }
 
   removeDraft(draftId: string): Promise<void> {

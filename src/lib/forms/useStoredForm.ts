@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto'
 import type Joi from 'joi'
 import { useEffect, useRef, useState } from 'react'
 import {
@@ -19,6 +20,11 @@ export interface FormDraftState {
   restoredDraft: RestoredDraft<FieldValues> | null
   /** Replaces `formState.isDirty`, which does not count restored values. */
   hasChanges: boolean
+  /**
+   * Resolves to the id for a create request, once the draft stores it. The id stays the same until
+   * `resetForm`, also after a restart, so that a resubmission is idempotent.
+   */
+  reserveSubmissionId(): Promise<string>
   resetForm(): void
   /** Call it after a successful submit or a confirmed discard. Later changes are not stored. */
   removeDraft(): void
@@ -46,6 +52,7 @@ export function useStoredForm<Values extends FieldValues>(
   const values = useWatch({ control: form.control })
   const baseValuesRef = useRef(initialValues)
   const isRemovedRef = useRef(false)
+  const submissionIdRef = useRef(restoredDraft?.submissionId ?? null)
 
   useEffect(() => {
     const baseValues = baseValuesRef.current
@@ -55,13 +62,22 @@ export function useStoredForm<Values extends FieldValues>(
       if (uneditedValues.some((value) => isDeepEqual(value, form.getValues()[name])))
         form.setValue(name as Path<Values>, initialValues[name])
     }
-    if (!isRemovedRef.current) void formDrafts.saveDraft(draftId, initialValues, form.getValues())
+    if (isRemovedRef.current) return
+    void formDrafts.saveDraft(draftId, initialValues, form.getValues(), submissionIdRef.current)
   }, [draftId, form, formDrafts, initialValues, restoredDraft, values])
 
   const draft: FormDraftState = {
     restoredDraft,
     hasChanges: listChangedFields(initialValues, values).length > 0,
+    async reserveSubmissionId() {
+      const submissionId = submissionIdRef.current ?? randomUUID()
+      submissionIdRef.current = submissionId
+      if (!isRemovedRef.current)
+        await formDrafts.saveDraft(draftId, initialValues, form.getValues(), submissionId)
+      return submissionId
+    },
     resetForm() {
+      submissionIdRef.current = null
       form.reset(initialValues)
       setRestoredDraft(null)
     },

@@ -1,6 +1,4 @@
-import { randomUUID } from 'expo-crypto'
 import Joi from 'joi'
-import { useState } from 'react'
 import { type FieldErrors, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -51,7 +49,6 @@ export function useAssignmentForm(
   onClose: () => void
 ): AssignmentForm {
   const { t } = useTranslation('training', { keyPrefix: 'assign' })
-  const [requestId] = useState(() => randomUUID())
   const draftId = [
     'assignment',
     initialTerms.procedureId,
@@ -97,7 +94,11 @@ export function useAssignmentForm(
     setValue('members', nextMembers, changeOptions)
   }
 
-  function sendRequest({ members: chosenMembers, ...terms }: AssignmentFormValues): void {
+  async function sendRequest({
+    members: chosenMembers,
+    ...terms
+  }: AssignmentFormValues): Promise<void> {
+    const requestId = await draft.reserveSubmissionId()
     mutate({ ...terms, requestId, userIds: chosenMembers.map(({ id }) => id) })
   }
 

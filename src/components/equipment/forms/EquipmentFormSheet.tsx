@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { FormTextField } from '@/components/core/FormTextField'
@@ -32,7 +31,6 @@ export function EquipmentFormSheet({
   onClose
 }: EquipmentFormSheetProps): ReactNode {
   const { t } = useTranslation('equipment')
-  const [equipmentId] = useState(() => equipment?.id ?? randomUUID())
   const { control, draft, handleSubmit, setError, setFocus } = useStoredForm(
     `equipment/${equipment?.id ?? 'new'}`,
     equipmentFormSchema,
@@ -51,7 +49,7 @@ export function EquipmentFormSheet({
   }
 
   const saveEquipment = useCallable(saveEquipmentCallable, {
-    onSuccess() {
+    onSuccess(_response, { equipmentId }) {
       closeForm()
       onSaved?.(equipmentId)
     },
@@ -60,7 +58,10 @@ export function EquipmentFormSheet({
       setError('tagCode', { message: getErrorMessage(error) }, { shouldFocus: true })
     }
   })
-  const submitForm = handleSubmit((fields) => saveEquipment.mutate({ equipmentId, ...fields }))
+  const submitForm = handleSubmit(async (fields) => {
+    const equipmentId = equipment?.id ?? (await draft.reserveSubmissionId())
+    saveEquipment.mutate({ equipmentId, ...fields })
+  })
 
   return (
     <Sheet

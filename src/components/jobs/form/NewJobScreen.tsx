@@ -1,6 +1,5 @@
-import { randomUUID } from 'expo-crypto'
 import { router } from 'expo-router'
-import { type ReactNode, useEffect, useState } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -21,7 +20,6 @@ import { ProcedureField } from './ProcedureField'
 
 export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): ReactNode {
   const { t } = useTranslation('jobBoard')
-  const [jobId] = useState(() => randomUUID())
   const initialValues = { ...EMPTY_JOB_FORM, procedureId }
   const { control, draft, handleSubmit, setValue } = useStoredForm(
     `newJob/${procedureId}`,
@@ -30,19 +28,22 @@ export function NewJobScreen({ procedureId = '' }: { procedureId?: string }): Re
   )
   const [selectedProcedureId, assignee] = useWatch({ control, name: ['procedureId', 'assignee'] })
   const subject = useJobSubject(selectedProcedureId)
-  const { mutate, isPending, isSuccess } = useCallable(createJobCallable, {
+  const { mutate, isPending, isSuccess, variables } = useCallable(createJobCallable, {
     onSuccess() {
       draft.removeDraft()
       showToast({ message: t('form.created') })
     }
   })
 
+  const createdJobId = isSuccess ? variables.jobId : null
+
   // Runs after the render in which `DiscardGuard` stops blocking.
   useEffect(() => {
-    if (isSuccess) router.replace(`/jobs/${jobId}`)
-  }, [isSuccess, jobId])
+    if (createdJobId) router.replace(`/jobs/${createdJobId}`)
+  }, [createdJobId])
 
-  const submitForm = handleSubmit((values) => {
+  const submitForm = handleSubmit(async (values) => {
+    const jobId = await draft.reserveSubmissionId()
     const assigneeId = values.assignee?.id ?? null
     mutate({ jobId, procedureId: values.procedureId, assigneeId, ...createJobDetails(values) })
   })

@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto'
-import { type ReactNode, useState } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ProcedureFormSheet } from '@/components/procedures/list/ProcedureFormSheet'
@@ -16,7 +15,6 @@ interface DuplicateSheetProps {
 export function DuplicateSheet({ summary, onClose }: DuplicateSheetProps): ReactNode {
   const { t } = useTranslation('procedures', { keyPrefix: 'duplicate' })
   const { outbox, callFunction } = useSyncEngine()
-  const [procedureId] = useState(() => randomUUID())
 
   return (
     <ProcedureFormSheet
@@ -25,7 +23,8 @@ export function DuplicateSheet({ summary, onClose }: DuplicateSheetProps): React
       submitLabel={t('confirm')}
       defaultValues={{ title: createCopyTitle(summary.title), equipmentId: summary.equipmentId }}
       otherEquipmentHint={t('otherEquipmentHint')}
-      createProcedure={async (values) => {
+      createProcedure={async (values, draft) => {
+        const procedureId = await draft.reserveSubmissionId()
         await outbox.flushStream(summary.id)
         await callFunction(duplicateProcedureCallable, {
           ...values,

@@ -13,7 +13,7 @@ import { Sheet } from '@/components/core/Sheet'
 import { EquipmentPickerSheet } from '@/components/equipment/EquipmentPickerSheet'
 import { useEquipment } from '@/lib/equipment/useEquipment'
 import { showError } from '@/lib/feedback/toast'
-import { useStoredForm } from '@/lib/forms/useStoredForm'
+import { type FormDraftState, useStoredForm } from '@/lib/forms/useStoredForm'
 import { idSchema } from '@domain/common/schemas'
 import { PROCEDURE_TITLE_MAX_LENGTH } from '@domain/procedures/limits'
 import { procedureTitleSchema } from '@domain/procedures/schemas'
@@ -34,7 +34,7 @@ interface ProcedureFormSheetProps {
   /** Shown while the chosen equipment differs from the default. */
   otherEquipmentHint?: string
   /** Resolves to the id of the new draft. */
-  createProcedure(values: ProcedureFormValues): Promise<string>
+  createProcedure(values: ProcedureFormValues, draft: FormDraftState): Promise<string>
   onClose(): void
 }
 
@@ -67,7 +67,7 @@ export function ProcedureFormSheet({
   }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: createProcedure,
+    mutationFn: (values: ProcedureFormValues) => createProcedure(values, draft),
     onSuccess(procedureId) {
       closeForm()
       router.push(`/procedures/${procedureId}/editor`)

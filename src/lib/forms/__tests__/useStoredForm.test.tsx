@@ -97,6 +97,40 @@ describe('after a restart', () => {
   })
 })
 
+describe('the submission id', () => {
+  async function submitForm() {
+    const form = await launchForm()
+    await form.setValue('name', 'Feed pump')
+    return { form, submissionId: await form.getDraft().reserveSubmissionId() }
+  }
+
+  it('survives a later edit and a restart', async () => {
+    const { form, submissionId } = await submitForm()
+    await form.setValue('model', 'X2')
+
+    const restoredForm = await launchForm()
+
+    expect(await restoredForm.getDraft().reserveSubmissionId()).toBe(submissionId)
+  })
+
+  it('changes when the form is reset', async () => {
+    const { submissionId } = await submitForm()
+    const form = await launchForm()
+
+    await act(async () => form.getDraft().resetForm())
+
+    expect(await form.getDraft().reserveSubmissionId()).not.toBe(submissionId)
+  })
+
+  it('is not restored from a draft whose every change is outdated', async () => {
+    const { submissionId } = await submitForm()
+
+    const form = await launchForm({ serverValues: { name: 'Main pump', model: 'X1' } })
+
+    expect(await form.getDraft().reserveSubmissionId()).not.toBe(submissionId)
+  })
+})
+
 describe('when the server changes an open form', () => {
   const NEWER_VALUES = { name: 'Main pump', model: 'X3' }
 
