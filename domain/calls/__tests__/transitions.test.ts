@@ -83,7 +83,10 @@ describe('withdrawAnswer', () => {
   })
 
   it("refuses to withdraw a colleague's answer", () => {
-    expectErrorCode(() => withdrawAnswer(createActiveCall(), OTHER_USER), 'common.permission_denied')
+    expectErrorCode(
+      () => withdrawAnswer(createActiveCall(), OTHER_USER),
+      'common.permission_denied'
+    )
   })
 })
 

@@ -5,7 +5,10 @@ import type { HelpCall } from '@domain/calls/types'
 import type { MemberContext } from '@functions/common/createCallable'
 
 /** A failure is only logged, because `expireHelpCalls` closes the call at most a minute late. */
-export async function scheduleTimeout({ taskScheduler }: MemberContext, call: HelpCall): Promise<void> {
+export async function scheduleTimeout(
+  { taskScheduler }: MemberContext,
+  call: HelpCall
+): Promise<void> {
   await taskScheduler
     .scheduleTask({
       functionName: 'timeOutHelpCall',

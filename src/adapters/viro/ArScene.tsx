@@ -90,7 +90,7 @@ export function ArScene(): ReactElement {
         session={session}
         originPose={props.originPose}
         markers={props.markers}
- markerScale={props.markerScale}
+        markerScale={props.markerScale}
         isHidden={isCapturing}
       />
       {targetName !== null && (

@@ -56,7 +56,7 @@ export function MarkerLayer(props: MarkerLayerProps): ReactElement {
             session={session}
             originPose={originPose}
             marker={marker}
- markerScale={markerScale}
+            markerScale={markerScale}
             isVisible={index < markers.length}
             zIndex={marker.variant === 'current' ? nodeCount : index}
           />

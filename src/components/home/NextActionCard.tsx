@@ -39,11 +39,7 @@ export function NextActionCard({
       className={mergeClasses('gap-3 rounded-card bg-brand p-4', isTablet && 'grow')}
     >
       {isTablet && (
-        <Thumbnail
-          isFullSize
-          mediaKey={subject.coverMediaKey}
-          className="h-24 w-full grow"
-        />
+        <Thumbnail isFullSize mediaKey={subject.coverMediaKey} className="h-24 w-full grow" />
       )}
       <View className="flex-row items-center gap-3">
         {!isTablet && !isTextLarge && (

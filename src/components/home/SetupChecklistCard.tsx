@@ -76,7 +76,12 @@ export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist })
         </View>
         <ProgressBar label={progressText} fraction={doneCount / steps.length} />
       </View>
-      <View className={mergeClasses('grow px-2 pb-2 pt-3', isTablet && !isWide && 'flex-row flex-wrap content-start')}>
+      <View
+        className={mergeClasses(
+          'grow px-2 pb-2 pt-3',
+          isTablet && !isWide && 'flex-row flex-wrap content-start'
+        )}
+      >
         {steps.map((step, index) => (
           <SetupStepRow
             key={step.name}

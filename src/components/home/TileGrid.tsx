@@ -40,7 +40,12 @@ export function TileGrid(): ReactNode {
   const weightClassName = columnCount === 1 && !layout.isTextLarge ? 'flex-1' : 'flex-[2]'
 
   return (
-    <View className={mergeClasses('-m-[5px] flex-row flex-wrap content-stretch', layout.isWide && weightClassName)}>
+    <View
+      className={mergeClasses(
+        '-m-[5px] flex-row flex-wrap content-stretch',
+        layout.isWide && weightClassName
+      )}
+    >
       {names.map((name) => {
         const Tile = TILE_COMPONENTS[name]
         return (

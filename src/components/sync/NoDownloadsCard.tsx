@@ -15,7 +15,9 @@ interface NoDownloadsCardProps {
 export function NoDownloadsCard({ icon, message }: NoDownloadsCardProps): ReactNode {
   const { isTablet } = useLayout()
   return (
-    <Card className={mergeClasses('items-center gap-3', isTablet ? 'grow justify-center' : 'flex-row')}>
+    <Card
+      className={mergeClasses('items-center gap-3', isTablet ? 'grow justify-center' : 'flex-row')}
+    >
       <IconTile icon={icon} className="h-12 w-12" />
       <Text
         variant="secondary"

@@ -32,6 +32,7 @@ export function arrangeTiles(destinationNames: DestinationName[], layout: Layout
   const names = TILE_NAMES.filter((name) => destinationNames.includes(name))
   const columnCount = getColumnCount(names.length, layout)
   const mainCount = names.filter((name) => MAIN_TILE_NAMES.includes(name)).length
-  const fullCount = columnCount === 2 && !layout.isTablet ? mainCount + (mainCount % 2) : names.length
+  const fullCount =
+    columnCount === 2 && !layout.isTablet ? mainCount + (mainCount % 2) : names.length
   return { names: names.slice(0, fullCount), compactNames: names.slice(fullCount), columnCount }
 }

@@ -38,7 +38,13 @@ export function PannedPhoto({
     <Animated.View
       style={[{ position: 'absolute', left: '50%', top: '50%', width, height }, animatedStyle]}
     >
-      <KeyframePhoto keyframe={keyframe} markers={markers} markerScale={markerScale} focus={VIEW_CENTER} onTap={onTap} />
+      <KeyframePhoto
+        keyframe={keyframe}
+        markers={markers}
+        markerScale={markerScale}
+        focus={VIEW_CENTER}
+        onTap={onTap}
+      />
     </Animated.View>
   )
 }

@@ -48,12 +48,7 @@ export function PlacementScene({ session, photo, isActive }: PlacementSceneProps
         <ArView session={arSession} {...hudMarkers} onTap={placeAnchor} />
       )}
       {photo && (
-        <PannedPhoto
-          photo={photo}
-          {...hudMarkers}
-          isTrackingHead={isActive}
-          onTap={placeAnchor}
-        />
+        <PannedPhoto photo={photo} {...hudMarkers} isTrackingHead={isActive} onTap={placeAnchor} />
       )}
       {canAim && <Reticle />}
       {/* A dwell never moves an anchor that is already placed. */}

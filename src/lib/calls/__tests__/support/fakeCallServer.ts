@@ -26,7 +26,7 @@ const TRANSITIONS = {
   rejoinHelpCall: rejoinCall,
   renewHelpCall: renewCall,
   leaveHelpCall: (call, user, nowMs, { isWithdrawal }) =>
- isWithdrawal ? withdrawAnswer(call, user) : leaveCall(call, user, nowMs),
+    isWithdrawal ? withdrawAnswer(call, user) : leaveCall(call, user, nowMs),
   appendAnnotations: (call, author, nowMs, batch) =>
     appendAnnotations(call, { author, batch }, nowMs)
 }
