@@ -7,6 +7,7 @@ import { Card } from '@/components/core/Card'
 import { IconTile } from '@/components/core/IconTile'
 import { ListGroup } from '@/components/core/ListGroup'
 import { ListRow } from '@/components/core/ListRow'
+import { LoadableView } from '@/components/core/LoadableView'
 import { Notice } from '@/components/core/Notice'
 import { Skeleton } from '@/components/core/Skeleton'
 import { Text } from '@/components/core/Text'
@@ -48,7 +49,7 @@ function OtherJobList({ myJobs }: { myJobs: MyJob[] }): ReactNode {
 }
 
 /** Smaller than the states of `LoadableView`, so that the tiles below stay in view. */
-function JobsPlaceholder({ loadable }: { loadable: Loadable<unknown> }): ReactNode {
+function CompactPlaceholder({ loadable }: { loadable: Loadable<unknown> }): ReactNode {
   const { t } = useTranslation(['home', 'common'])
   if (loadable.status === 'error') {
     const action = { label: t('common:retry'), onPress: loadable.retry }
@@ -64,6 +65,16 @@ function JobsPlaceholder({ loadable }: { loadable: Loadable<unknown> }): ReactNo
     )
   }
   return <Skeleton rowCount={1} />
+}
+
+/** Fills the column beside the tiles. */
+function ColumnPlaceholder({ loadable }: { loadable: Loadable<unknown> }): ReactNode {
+  if (loadable.status === 'loading') return <Skeleton layout="photoDetail" />
+  return (
+    <Card className="grow p-0">
+      <LoadableView loadable={loadable} />
+    </Card>
+  )
 }
 
 /** As high as the skeleton, so that the tiles below do not move when loading ends. */
@@ -89,11 +100,12 @@ interface HomeJobsProps {
 
 /** The job to continue, or else the next training. A tablet also lists the user's other jobs. */
 export function HomeJobs({ fallback }: HomeJobsProps): ReactNode {
-  const { isTablet } = useLayout()
+  const { isTablet, isWide } = useLayout()
   const loadable = useMyJobs()
   const myJobs = loadable.data ?? []
   const currentJob = selectCurrentJob(myJobs, useCurrentUser().id)
-  if (loadable.status !== 'ready') return <JobsPlaceholder loadable={loadable} />
+  const Placeholder = isWide ? ColumnPlaceholder : CompactPlaceholder
+  if (loadable.status !== 'ready') return <Placeholder loadable={loadable} />
   if (!currentJob) return <NextTrainingCard fallback={fallback ?? <NoJobCard />} />
 
   const otherJobs = myJobs.filter((myJob) => myJob !== currentJob && !myJob.isSignOffPending)
